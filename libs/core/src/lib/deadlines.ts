@@ -1,0 +1,49 @@
+import { addMonths, dateOf, HOUR_MS, MINUTE_MS } from "./calendar";
+import { MIN_SHARES } from "./pricing";
+import type { PaymentMode } from "./vocabulary";
+
+export const MIN_NOTICE_HOURS = 2;
+export const MAX_NOTICE_MONTHS = 18;
+export const SOLO_HOLD_MINUTES = 30;
+export const GROUP_HOLD_HOURS = 48;
+export const GROUP_CUTOFF_HOURS = 72;
+export const GROUP_NOTICE_HOURS = 96;
+export const MAX_UNPAID_HOLDS = 3;
+
+export interface BookableWindow {
+    earliestStart: number;
+    latestStart: number;
+    firstDate: string;
+    lastDate: string;
+}
+
+export function bookableWindow(now: number): BookableWindow {
+    const earliestStart = now + MIN_NOTICE_HOURS * HOUR_MS;
+    const latestStart = addMonths(now, MAX_NOTICE_MONTHS);
+    return { earliestStart, latestStart, firstDate: dateOf(earliestStart), lastDate: dateOf(latestStart) };
+}
+
+export function startRefusal(startsAt: number, now: number): "too_soon" | "too_far_ahead" | null {
+    const { earliestStart, latestStart } = bookableWindow(now);
+    if (startsAt < earliestStart) return "too_soon";
+    return startsAt > latestStart ? "too_far_ahead" : null;
+}
+
+export function groupRefusal(
+    startsAt: number,
+    partySize: number,
+    now: number
+): "group_too_soon" | "group_of_one" | null {
+    if (startsAt - now < GROUP_NOTICE_HOURS * HOUR_MS) return "group_too_soon";
+    return partySize < MIN_SHARES ? "group_of_one" : null;
+}
+
+export function holdDeadline(mode: PaymentMode, startsAt: number, now: number): number {
+    return mode === "group"
+        ? Math.min(now + GROUP_HOLD_HOURS * HOUR_MS, startsAt - GROUP_CUTOFF_HOURS * HOUR_MS)
+        : now + SOLO_HOLD_MINUTES * MINUTE_MS;
+}
+
+export function hasLapsed(deadline: number, now: number): boolean {
+    return now >= deadline;
+}

@@ -1,0 +1,15 @@
+packages:
+    - "apps/*"
+    - "libs/*"
+
+overrides:
+    "sax@>=0.6.0": "^1.4.1"
+
+ignoredBuiltDependencies:
+    - esbuild
+
+# Both peers are optional and unused here: tsdown's declaration output and the ajv form resolver.
+peerDependencyRules:
+    allowedVersions:
+        typescript: "7"
+        ajv-formats: "3"
