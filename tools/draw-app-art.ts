@@ -1,21 +1,37 @@
-import sharp from "sharp";
+// Redraws the pictures in apps/mobile/assets. Run it with `npx tsx tools/draw-app-art.ts` and commit the result.
+import { fileURLToPath } from "node:url";
 
-import { DEMO_VESSELS } from "../apps/server/src/demo/catalogue";
+import sharp, { type Sharp } from "sharp";
 
-const FILES = [
-    "icon.png",
-    "adaptive-icon.png",
-    "splash-icon.png",
-    "favicon.png",
-    "welcome.webp",
-    "occasion-celebration.webp",
-    "occasion-leisure.webp",
-    "occasion-luxury.webp",
-    "empty-trips.webp",
-    "empty-search.webp",
-];
-for (const [index, file] of FILES.entries()) {
-    await sharp(Buffer.from(DEMO_VESSELS[index]?.pictures[0] ?? ""))
-        .resize(file === "welcome.webp" ? 900 : 600, 600)
-        .toFile(`apps/mobile/assets/${file}`);
+import { drawEmblem } from "./app-art/emblem";
+import { drawNoResults, drawNoTrips } from "./app-art/empty-states";
+import { drawCelebration, drawLeisure, drawLuxury, drawWelcome } from "./app-art/occasions";
+
+function png(svg: string): Sharp {
+    return sharp(Buffer.from(svg)).png({ compressionLevel: 9 });
 }
+
+function webp(svg: string): Sharp {
+    return sharp(Buffer.from(svg)).webp({ quality: 86, smartSubsample: true });
+}
+
+const ASSETS: Record<string, Sharp> = {
+    // The App Store refuses an icon with an alpha channel.
+    "icon.png": png(drawEmblem(1, "deep")).removeAlpha(),
+    // Android may mask everything outside the middle 61%.
+    "adaptive-icon.png": png(drawEmblem(0.72, "none")),
+    "splash-icon.png": png(drawEmblem(1, "none")),
+    "favicon.png": png(drawEmblem(1.2, "deep")).resize(64),
+    "welcome.webp": webp(drawWelcome()),
+    "occasion-celebration.webp": webp(drawCelebration()),
+    "occasion-leisure.webp": webp(drawLeisure()),
+    "occasion-luxury.webp": webp(drawLuxury()),
+    "empty-trips.webp": webp(drawNoTrips()),
+    "empty-search.webp": webp(drawNoResults()),
+};
+
+await Promise.all(
+    Object.entries(ASSETS).map(([name, image]) =>
+        image.toFile(fileURLToPath(new URL(`../apps/mobile/assets/${name}`, import.meta.url)))
+    )
+);
