@@ -11,7 +11,6 @@ export default defineConfig({
                     name: "unit",
                     include: ["libs/*/src/**/*.spec.ts", "apps/server/src/**/*.spec.ts", "tools/**/*.spec.ts"],
                     exclude: ["**/*.pg.spec.ts", "**/node_modules/**"],
-                    globalSetup: "apps/server/src/testing/embedded-template.ts",
                 },
             },
             {

@@ -7,3 +7,6 @@ export * from "./lib/trip-changes";
 export * from "./lib/typed-input";
 export * from "./lib/vessels";
 export * from "./lib/vocabulary";
+export * from "./lib/search";
+export * from "./lib/fleet";
+export * from "./lib/accounts";

@@ -83,3 +83,18 @@ export interface LiveEventPayload {
 
 /** The response header that carries the server's clock, in milliseconds since 1970. */
 export const SERVER_TIME_HEADER = "server-time";
+
+/** Entries of a booking's history. A `payment` without a share is the whole amount, or the rest of a group's. */
+export const ACTIVITY_KINDS = [
+    "created",
+    "links_created",
+    "payment",
+    "surplus_payment",
+    "confirmed",
+    "date_changed",
+    "cancelled",
+    "expired",
+    "completed",
+    "refund_returned",
+] as const;
+export type ActivityKind = (typeof ACTIVITY_KINDS)[number];

@@ -1,0 +1,3 @@
+import type { Job } from "../job-runner";
+
+export const ACCOUNT_JOBS: Job[] = [];

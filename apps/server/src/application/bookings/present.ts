@@ -1,0 +1,44 @@
+import { firstName, HOUR_MS } from "@boat-rental/core";
+import type { Booking, Share } from "../../domain/bookings";
+import { groupLinkUrl, payLinkUrl, photoUrl } from "../../domain/links";
+import type { Context } from "../context";
+import type { BookingRecord, ShareRecord } from "./record";
+import { countedCents, coveringPayment, shareStatus, whyNotCancellable, whyNotMovable } from "./standing";
+
+function presentShare(publicUrl: string, booking: BookingRecord, share: ShareRecord): Share {
+    const payment = coveringPayment(booking, share.id);
+    return {
+        id: share.id,
+        label: share.label,
+        amountCents: share.amountCents,
+        linkUrl: payLinkUrl(publicUrl, share.token),
+        providerRef: payment?.providerRef ?? null,
+        status: shareStatus(booking, share),
+        paidAt: payment?.paidAt ? new Date(payment.paidAt).toISOString() : null,
+        coveredByOrganiser: payment?.shareId === null,
+    };
+}
+
+/** The booking as its renter sees it. The route's schema drops the record's other fields. */
+export function presentBooking({ publicUrl, clock }: Context, booking: BookingRecord): Booking {
+    const now = clock.now();
+    const holdUntil = booking.holdUntil.toISOString();
+    return {
+        ...booking,
+        photoUrl: booking.coverPhotoId && photoUrl(publicUrl, booking.coverPhotoId, "card"),
+        skipperName: firstName(booking.skipperName),
+        startsAt: booking.startsAt.toISOString(),
+        durationHours: (booking.endsAt.getTime() - booking.startsAt.getTime()) / HOUR_MS,
+        paidCents: countedCents(booking),
+        holdUntil,
+        groupDeadline: booking.paymentMode === "group" ? holdUntil : null,
+        createdAt: booking.createdAt.toISOString(),
+        cancelledAt: booking.cancelledAt?.toISOString() ?? null,
+        paymentUrl: payLinkUrl(publicUrl, booking.payToken),
+        groupUrl: booking.groupToken && groupLinkUrl(publicUrl, booking.groupToken),
+        cancelRefusal: whyNotCancellable(booking, "renter", now),
+        dateChangeRefusal: whyNotMovable(booking, now),
+        shares: booking.shares.map((share) => presentShare(publicUrl, booking, share)),
+        history: booking.history.map((entry) => ({ ...entry, at: new Date(entry.at).toISOString() })),
+    };
+}

@@ -1,0 +1,42 @@
+import { BOOKING_STATUSES, STATUSES_OF_TAB } from "@boat-rental/core";
+import { sql } from "kysely";
+import type { TripsQuery } from "../../domain/booking-requests";
+import type { Booking } from "../../domain/bookings";
+import { PAGE_SIZE, pageOf, type Page } from "../../domain/paging";
+import type { Context } from "../context";
+import { presentBooking } from "./present";
+import { loadBooking, loadBookings, ofRenter } from "./record";
+
+export async function readTrip(context: Context, renterId: string, bookingId: string): Promise<Booking> {
+    return presentBooking(context, await loadBooking(context.db, ofRenter(renterId, bookingId)));
+}
+
+/** Trips still ahead come soonest first; the other lists, latest first. */
+export async function listTrips(
+    context: Context,
+    renterId: string,
+    { tab, cursor }: TripsQuery
+): Promise<Page<Booking>> {
+    const soonestFirst = tab === "upcoming" || tab === "pending";
+    const order = sql.raw(soonestFirst ? "starts_at, id" : "starts_at desc, id desc");
+    const afterCursor = cursor
+        ? sql`and (starts_at, id) ${sql.raw(soonestFirst ? ">" : "<")} (${cursor.at}, ${cursor.id})`
+        : sql``;
+    const limit = sql.lit(PAGE_SIZE + 1);
+    // A page of each status comes straight off the index, so the cost does not grow with the account.
+    const bookings = await loadBookings(
+        context.db,
+        sql`b.id = any(array(
+            select id from unnest(${tab ? STATUSES_OF_TAB[tab] : BOOKING_STATUSES}::text[]) wanted, lateral (
+                select id, starts_at from bookings
+                where renter_id = ${renterId} and status = wanted ${afterCursor}
+                order by ${order} limit ${limit}
+            ) page order by ${order} limit ${limit}
+        )) order by ${order}`
+    );
+    return pageOf(
+        bookings,
+        ({ startsAt, id }) => ({ at: startsAt, id }),
+        (booking) => presentBooking(context, booking)
+    );
+}

@@ -1,0 +1,3 @@
+import type { Job } from "../job-runner";
+
+export const FLEET_JOBS: Job[] = [];

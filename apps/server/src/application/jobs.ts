@@ -1,0 +1,16 @@
+import { ACCOUNT_JOBS } from "./accounts/jobs";
+import { completeTrips } from "./bookings/completion";
+import { expireHolds } from "./bookings/expiry";
+import { FLEET_JOBS } from "./fleet/jobs";
+import type { Job } from "./job-runner";
+import { pollPayments } from "./payments/polling";
+import { sendRefunds } from "./payments/refunds";
+
+export const JOBS: readonly Job[] = [
+    pollPayments,
+    expireHolds,
+    sendRefunds,
+    completeTrips,
+    ...FLEET_JOBS,
+    ...ACCOUNT_JOBS,
+];

@@ -1,0 +1,127 @@
+import { payoutCents, sumCents } from "@boat-rental/core";
+import { sql } from "kysely";
+import pMap from "p-map";
+import type { ChargeState } from "../../gateways/payment-gateway";
+import { loadBookings, type BookingRecord, type PaymentRecord } from "../bookings/record";
+import { countedCents } from "../bookings/standing";
+import type { Context } from "../context";
+import { GATEWAY_CONCURRENCY, gatewayNamed } from "./methods";
+
+const BATCH_SIZE = 200;
+const BEFORE_ANY_ID = "00000000-0000-0000-0000-000000000000";
+
+export interface AuditReport {
+    bookings: number;
+    receivedCents: number;
+    differences: { bookingId: string; problem: string }[];
+}
+
+/** What the records of a batch do not carry. */
+interface Ledger {
+    payoutCents: Map<string, number>;
+    refundsMadeByHand: Set<string>;
+}
+
+function receivedCents(payment: PaymentRecord): number {
+    return payment.paidAt === null ? 0 : payment.amountCents;
+}
+
+function* paymentProblems(
+    booking: BookingRecord,
+    payment: PaymentRecord,
+    charge: ChargeState,
+    ledger: Ledger
+): Generator<string> {
+    const { paidCents, refundedCents } = charge.status === "paid" ? charge : { paidCents: 0, refundedCents: 0 };
+    if (paidCents !== receivedCents(payment)) {
+        yield `payment ${payment.id}: the gateway received ${paidCents}, the books say ${receivedCents(payment)}`;
+    }
+    const refunds = booking.refunds.filter(
+        (refund) => refund.paymentId === payment.id && !ledger.refundsMadeByHand.has(refund.id)
+    );
+    const total = (status: string): number =>
+        sumCents(refunds.filter((refund) => refund.status === status).map((refund) => refund.amountCents));
+    // A pending refund may already have been made at the gateway.
+    if (refundedCents < total("succeeded") || refundedCents > total("succeeded") + total("pending")) {
+        yield `payment ${payment.id}: the gateway refunded ${refundedCents}, the books say ${total("succeeded")}`;
+    }
+}
+
+function* balanceProblems(booking: BookingRecord, ledger: Ledger): Generator<string> {
+    const { status, totalCents } = booking;
+    const received = sumCents(booking.payments.map(receivedCents));
+    const counted = countedCents(booking);
+    const kept = counted - (booking.refundCents ?? 0);
+    const refunds = sumCents(booking.refunds.map((refund) => refund.amountCents));
+    if (received !== kept + refunds) yield `received ${received}, but kept ${kept} and refunded or owes ${refunds}`;
+
+    const keptFitsStatus = {
+        pending_payment: kept < totalCents,
+        confirmed: kept === totalCents,
+        completed: kept === totalCents,
+        cancelled: kept >= 0 && counted <= totalCents,
+        expired: kept === 0,
+    };
+    if (!keptFitsStatus[status]) yield `is ${status} with ${kept} of ${totalCents} kept`;
+
+    const payout = ledger.payoutCents.get(booking.id) ?? 0;
+    const earned = status === "completed" || status === "cancelled" ? payoutCents(booking, kept) : 0;
+    if (payout !== earned) yield `the owner earned ${earned}, but the payout is ${payout}`;
+}
+
+/** One snapshot, so that a busy server cannot make the books look torn. */
+function readBatch({ db }: Context, afterId: string): Promise<{ bookings: BookingRecord[]; ledger: Ledger }> {
+    return db
+        .transaction()
+        .setIsolationLevel("repeatable read")
+        .execute(async (snapshot) => {
+            const bookings = await loadBookings(
+                snapshot,
+                sql`b.id > ${afterId} order by b.id limit ${sql.lit(BATCH_SIZE)}`
+            );
+            const inBatch = sql<boolean>`booking_id = any(${bookings.map((booking) => booking.id)})`;
+            const payouts = await snapshot
+                .selectFrom("payouts")
+                .select(["bookingId", "amountCents"])
+                .where(inBatch)
+                .where("status", "!=", "void")
+                .execute();
+            const byHand = await snapshot
+                .selectFrom("refunds")
+                .select("id")
+                .where(inBatch)
+                .where("manualReference", "is not", null)
+                .execute();
+            const ledger = {
+                payoutCents: new Map(payouts.map((payout) => [payout.bookingId, payout.amountCents])),
+                refundsMadeByHand: new Set(byHand.map((refund) => refund.id)),
+            };
+            return { bookings, ledger };
+        });
+}
+
+async function problemsOf(context: Context, booking: BookingRecord, ledger: Ledger): Promise<string[]> {
+    const problems = [...balanceProblems(booking, ledger)];
+    for (const payment of booking.payments) {
+        const charge = await gatewayNamed(context, payment.gateway).readCharge(payment.id);
+        problems.push(...paymentProblems(booking, payment, charge, ledger));
+    }
+    return problems;
+}
+
+/** Checks every booking's balance, and every payment and refund against the gateway's own records. */
+export async function auditBooks(context: Context): Promise<AuditReport> {
+    const report: AuditReport = { bookings: 0, receivedCents: 0, differences: [] };
+    for (let afterId: string | undefined = BEFORE_ANY_ID; afterId;) {
+        const { bookings, ledger }: Awaited<ReturnType<typeof readBatch>> = await readBatch(context, afterId);
+        async function check(booking: BookingRecord): Promise<void> {
+            for (const problem of await problemsOf(context, booking, ledger))
+                report.differences.push({ bookingId: booking.id, problem });
+            report.receivedCents += sumCents(booking.payments.map(receivedCents));
+        }
+        await pMap(bookings, check, { concurrency: GATEWAY_CONCURRENCY });
+        report.bookings += bookings.length;
+        afterId = bookings.at(-1)?.id;
+    }
+    return report;
+}

@@ -1,0 +1,95 @@
+import { fileURLToPath } from "node:url";
+import { createAdapter } from "@socket.io/postgres-adapter";
+import type { Logger } from "pino";
+import type { Context } from "../application/context";
+import { JobRunner } from "../application/job-runner";
+import { JOBS } from "../application/jobs";
+import { createPool, type Storage } from "../database/connection";
+import { addControlRoutes } from "../demo/control-routes";
+import { StoppableClock } from "../demo/stoppable-clock";
+import { systemClock } from "../domain/clock";
+import type { PaymentGateway } from "../gateways/payment-gateway";
+import { sandboxCheckoutPage } from "../gateways/sandbox/checkout-page";
+import { SandboxGateway } from "../gateways/sandbox/sandbox-gateway";
+import { addRoutes, createApp } from "../http/app";
+import type { GuardSettings } from "../http/guards";
+import { attachSockets, createSocketServer, liveUpdatesOver } from "../http/realtime";
+import type { App } from "../http/router";
+import { serveWebApp } from "../http/web-app";
+import type { AccountGateways } from "./account-gateways";
+
+const WEB_BUILD = fileURLToPath(new URL("app", import.meta.url));
+
+export interface Parts extends AccountGateways {
+    storage: Storage;
+    log: Logger;
+    publicUrl: string;
+    guards: GuardSettings;
+    /** Real gateways, or the sandbox, never both. `stand-in` adds the control routes to the sandbox. */
+    payments: readonly PaymentGateway[] | "sandbox" | "stand-in";
+}
+
+export interface Assembly {
+    app: App;
+    context: Context;
+    jobs: JobRunner;
+    /** Finishes the requests and jobs under way, then closes the storage. */
+    close(): Promise<void>;
+}
+
+/** Wires a server together. It neither listens nor runs jobs until told to. */
+export async function assemble({
+    storage,
+    log,
+    publicUrl,
+    guards,
+    payments,
+    mailer,
+    identityProvider,
+}: Parts): Promise<Assembly> {
+    const { db } = storage;
+    const clock = payments === "stand-in" ? new StoppableClock() : systemClock;
+    const sandbox = new SandboxGateway({
+        db,
+        clock,
+        publicUrl,
+        deliver: ({ headers, body }) => app.inject({ method: "POST", url: "/callbacks/sandbox", headers, body }),
+    });
+
+    const io = createSocketServer();
+    // Its own pool, since listening holds a connection for good.
+    const relay = storage.serverUrl ? createPool({ connectionString: storage.serverUrl, max: 2 }, log) : null;
+    if (relay)
+        io.adapter(
+            createAdapter(relay, { errorHandler: (error) => log.warn({ err: error }, "could not relay an event") })
+        );
+
+    const gateways = typeof payments === "string" ? [sandbox] : payments;
+    const context: Context = {
+        db,
+        clock,
+        log,
+        publicUrl,
+        gateways,
+        mailer,
+        identityProvider,
+        live: liveUpdatesOver(io),
+        wakeJobs: () => jobs.wake(),
+    };
+    const jobs: JobRunner = new JobRunner(context, JOBS);
+
+    const app: App = await createApp(context, guards);
+    if (clock instanceof StoppableClock) addControlRoutes(app, { context, clock, sandbox, jobs });
+    if (gateways.includes(sandbox)) await app.register(async (scope: App) => sandboxCheckoutPage(scope, sandbox));
+    await addRoutes(app, context);
+    await serveWebApp(app, WEB_BUILD);
+    attachSockets(app, io, context);
+
+    async function close(): Promise<void> {
+        await jobs.stop();
+        await app.close();
+        await relay?.end();
+        await storage.close();
+    }
+    return { app, context, jobs, close };
+}

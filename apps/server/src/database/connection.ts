@@ -1,0 +1,68 @@
+import { CamelCasePlugin, Kysely, PostgresDialect } from "kysely";
+import pg from "pg";
+import type { Logger } from "pino";
+import type { Tables } from "./tables";
+
+export type Database = Kysely<Tables>;
+
+export interface Storage {
+    db: Database;
+    /** Set for a PostgreSQL server, which other processes may share. */
+    serverUrl: string | null;
+    close(): Promise<void>;
+}
+
+const POOL_SIZE = 10;
+const CONNECT_TIMEOUT_MS = 10_000;
+const MAX_PREPARED_STATEMENTS = 1000;
+const MAX_PREPARED_PARAMETERS = 40;
+
+function parseSafeInteger(text: string): number {
+    const value = Number(text);
+    if (!Number.isSafeInteger(value)) throw new RangeError(`${text} does not fit a JavaScript number`);
+    return value;
+}
+
+const types = new pg.TypeOverrides();
+types.setTypeParser(pg.types.builtins.DATE, (text: string) => text);
+types.setTypeParser(pg.types.builtins.INT8, parseSafeInteger);
+
+const statementNames = new Map<string, string>();
+
+/** A named statement is planned once per connection. Bulk inserts vary in shape, so they stay unnamed. */
+function statementName(text: string, parameterCount: number): string | undefined {
+    if (parameterCount === 0 || parameterCount > MAX_PREPARED_PARAMETERS) return undefined;
+    if (!statementNames.has(text) && statementNames.size < MAX_PREPARED_STATEMENTS) {
+        statementNames.set(text, `s${statementNames.size}`);
+    }
+    return statementNames.get(text);
+}
+
+export function createPool(config: pg.PoolConfig, log: Logger): pg.Pool {
+    const pool = new pg.Pool({ types, ...config });
+    // Without these handlers a dropped connection would end the process. The query that was using it still rejects.
+    pool.on("connect", (client) => client.on("error", (error) => log.warn({ err: error }, "database connection lost")));
+    pool.on("error", () => {});
+    return pool;
+}
+
+export function databaseOver(pool: pg.Pool): Database {
+    pool.on("connect", (client) => {
+        const run = client.query.bind(client);
+        Object.assign(client, {
+            query: (text: string, values: unknown[]) => run({ text, values, name: statementName(text, values.length) }),
+        });
+    });
+    return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }), plugins: [new CamelCasePlugin()] });
+}
+
+export function openPostgres(url: string, log: Logger): Storage {
+    const db = databaseOver(
+        createPool({ connectionString: url, max: POOL_SIZE, connectionTimeoutMillis: CONNECT_TIMEOUT_MS }, log)
+    );
+    return { db, serverUrl: url, close: () => db.destroy() };
+}
+
+export function violatedConstraint(error: unknown): string | undefined {
+    return error instanceof Error && "constraint" in error ? String(error.constraint) : undefined;
+}

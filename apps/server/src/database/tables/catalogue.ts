@@ -1,0 +1,63 @@
+import type { Amenity, Occasion, VesselStatus, VesselType } from "@boat-rental/core";
+import type { Generated } from "kysely";
+
+export interface MarinasTable {
+    id: Generated<string>;
+    name: string;
+    address: string;
+    city: string;
+    cityKey: string;
+    state: string;
+    lat: number;
+    lng: number;
+    placeId: string | null;
+    listed: Generated<boolean>;
+    createdBy: string | null;
+}
+
+export interface PhotosTable {
+    id: Generated<string>;
+    ownerId: string;
+    source: Buffer;
+    createdAt: Date;
+}
+
+export interface VesselsTable {
+    id: Generated<string>;
+    ownerId: string;
+    type: VesselType;
+    name: string;
+    lengthFt: number;
+    capacity: number;
+    amenities: Generated<Amenity[]>;
+    photoIds: Generated<string[]>;
+    marinaId: string;
+    skipperName: string;
+    skipperLicense: string;
+    status: VesselStatus;
+    rejectReason: string | null;
+    submittedAt: Date | null;
+    reviewedAt: Date | null;
+    createdAt: Date;
+}
+
+export interface ItinerariesTable {
+    id: Generated<string>;
+    vesselId: string;
+    position: Generated<number>;
+    title: string;
+    description: Generated<string>;
+    stops: Generated<string[]>;
+    durationHours: number;
+    priceCents: number;
+    startTimes: string[];
+    occasions: Occasion[];
+    active: Generated<boolean>;
+}
+
+export interface CatalogueTables {
+    marinas: MarinasTable;
+    photos: PhotosTable;
+    vessels: VesselsTable;
+    itineraries: ItinerariesTable;
+}

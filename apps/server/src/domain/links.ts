@@ -1,0 +1,18 @@
+export const PHOTO_SIZES = ["card", "full"] as const;
+export type PhotoSize = (typeof PHOTO_SIZES)[number];
+
+export function payLinkUrl(publicUrl: string, token: string): string {
+    return `${publicUrl}/pay/${token}`;
+}
+
+export function attemptUrl(publicUrl: string, token: string, paymentId: string): string {
+    return `${payLinkUrl(publicUrl, token)}/attempts/${paymentId}`;
+}
+
+export function groupLinkUrl(publicUrl: string, token: string): string {
+    return `${publicUrl}/group/${token}`;
+}
+
+export function photoUrl(publicUrl: string, photoId: string, size: PhotoSize): string {
+    return `${publicUrl}/photos/${photoId}/${size}`;
+}

@@ -1,0 +1,9 @@
+export interface Letter {
+    to: string;
+    subject: string;
+    text: string;
+}
+
+export interface Mailer {
+    send(letter: Letter): Promise<void>;
+}

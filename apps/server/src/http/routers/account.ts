@@ -1,0 +1,4 @@
+import type { Context } from "../../application/context";
+import type { App } from "../router";
+
+export function accountRoutes(_app: App, _context: Context): void {}

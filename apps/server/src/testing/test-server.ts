@@ -1,0 +1,75 @@
+import getPort from "get-port";
+import { pino } from "pino";
+import { assemble, type Parts } from "../cli/assemble";
+import { openPostgres } from "../database/connection";
+import { openInMemory } from "../database/embedded";
+import { migrate } from "../database/migrate";
+import type { Letter } from "../gateways/mailer";
+import { apiClient, signUp } from "./api-client";
+import { createTestDatabase } from "./databases";
+import { addVessel, setClock } from "./fixtures";
+
+/** Where the clock stands when a test server starts: Monday 1 March 2027, 09:00 in Brasília. */
+export const START = Date.parse("2027-03-01T09:00:00-03:00");
+
+/**
+ * The real server on a free port, with the control routes and no demo data: on PGlite, or on PostgreSQL in that suite.
+ * Background jobs run when a control route or `jobs.runUntilIdle()` asks.
+ */
+export async function startTestServer(overrides: Partial<Parts> = {}) {
+    const log = pino({ level: process.env.TEST_LOG ?? "error" });
+    const database = process.env.TEST_ENGINE === "postgres" ? await createTestDatabase() : null;
+    const storage = database ? openPostgres(database.url, log) : await openInMemory(log);
+    await migrate(storage.db);
+
+    const port = await getPort({ host: "127.0.0.1" });
+    const url = `http://127.0.0.1:${port}`;
+    const letters: Letter[] = [];
+    const mailer = { send: async (letter: Letter) => void letters.push(letter) };
+    const server = await assemble({
+        storage,
+        log,
+        publicUrl: url,
+        payments: "stand-in",
+        guards: { rateLimits: false },
+        mailer,
+        identityProvider: null,
+        ...overrides,
+    });
+    await server.app.listen({ host: "127.0.0.1", port });
+    const visitor = apiClient(url);
+    if (!overrides.payments) await setClock(visitor, START);
+
+    const { db } = storage;
+    async function signUpStaff() {
+        const staff = await signUp(url);
+        await db
+            .updateTable("users")
+            .set({ roles: ["renter", "staff"] })
+            .where("id", "=", staff.user.id)
+            .execute();
+        return staff;
+    }
+    async function addBoat(options?: Parameters<typeof addVessel>[2]) {
+        const owner = await signUp(url, { name: "Otto Dono" });
+        return { owner, boat: await addVessel(db, owner.user.id, options) };
+    }
+    async function close() {
+        await server.close();
+        await database?.drop();
+    }
+    return {
+        ...server,
+        url,
+        db,
+        visitor,
+        letters,
+        databaseUrl: database?.url,
+        signUp: (details = {}) => signUp(url, details),
+        signUpStaff,
+        addBoat,
+        close,
+    };
+}
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;

@@ -1,0 +1,77 @@
+// Builds dist/: the server as one file, and the app's web build. A part whose sources did not change is skipped.
+import { execSync } from "node:child_process";
+import { createHash } from "node:crypto";
+import { cpSync, existsSync, mkdirSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from "node:fs";
+import { join, resolve } from "node:path";
+import { brotliCompressSync, constants, gzipSync } from "node:zlib";
+
+const STAMPS = "node_modules/.cache/boat-rental";
+const NOT_SOURCE = /^(node_modules|dist|\.expo|testing)$|\.spec\.tsx?$/;
+
+function filesUnder(path: string, skip?: RegExp): string[] {
+    if (!statSync(path).isDirectory()) return [path];
+    return readdirSync(path)
+        .filter((name) => !skip?.test(name))
+        .flatMap((name) => filesUnder(join(path, name), skip));
+}
+
+async function buildIfChanged(
+    name: string,
+    sources: string[],
+    output: string,
+    build: () => Promise<void> | void
+): Promise<void> {
+    const hash = createHash("sha256");
+    for (const file of [...sources, "libs", "pnpm-lock.yaml", "tools/build.ts"].flatMap((path) =>
+        filesUnder(path, NOT_SOURCE)
+    )) {
+        hash.update(file).update(readFileSync(file));
+    }
+    const fingerprint = hash.digest("hex");
+    const stamp = join(STAMPS, name);
+    if (existsSync(output) && existsSync(stamp) && readFileSync(stamp, "utf8") === fingerprint) {
+        return console.log(`The ${name} is up to date.`);
+    }
+    console.log(`Building the ${name}…`);
+    rmSync(stamp, { force: true });
+    await build();
+    mkdirSync(STAMPS, { recursive: true });
+    writeFileSync(stamp, fingerprint);
+}
+
+async function buildServer(): Promise<void> {
+    const { build } = await import("tsdown");
+    await build({
+        config: false,
+        entry: { "boat-rental": "apps/server/src/cli/main.ts" },
+        clean: false,
+        dts: false,
+        logLevel: "warn",
+    });
+    // The server reads these from beside its own file.
+    for (const folder of ["database/revisions", "http/pages/templates"]) {
+        const copy = join("dist", folder.split("/").at(-1) ?? folder);
+        rmSync(copy, { recursive: true, force: true });
+        cpSync(join("apps/server/src", folder), copy, { recursive: true });
+    }
+}
+
+function buildWebApp(): void {
+    const env = { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", CI: "1" };
+    execSync("npx expo export --platform web --output-dir dist/web", {
+        cwd: "apps/mobile",
+        env,
+        stdio: ["ignore", "ignore", "inherit"],
+    });
+    rmSync("dist/app", { recursive: true, force: true });
+    cpSync(resolve("apps/mobile/dist/web"), "dist/app", { recursive: true });
+    for (const file of filesUnder("dist/app").filter((path) => /\.(js|ttf)$/.test(path))) {
+        const content = readFileSync(file);
+        writeFileSync(`${file}.gz`, gzipSync(content, { level: 9 }));
+        writeFileSync(`${file}.br`, brotliCompressSync(content, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }));
+    }
+}
+
+await buildIfChanged("server", ["apps/server"], "dist/boat-rental.mjs", buildServer);
+if (!process.argv.includes("--server-only"))
+    await buildIfChanged("app", ["apps/mobile"], "dist/app/index.html", buildWebApp);
