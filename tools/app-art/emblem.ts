@@ -11,7 +11,7 @@ function wave(y: number, crests: number, colour: string): string {
 /** Two sails that make an A, before the sun. It fits a circle of radius 400 around the origin. */
 function emblem(): string {
     return [
-        disc(128, -112, 150, "#FF9560"),
+        disc(168, -168, 118, "#FF9560"),
         shape("M-16-372V96H-262Q-190-180-16-372z", SAND),
         shape("M16-372Q190-180 262 96H16z", "#8CC8F5"),
         shape("M-316 128H316Q280 214 214 244H-214Q-280 214-316 128z", SAND),

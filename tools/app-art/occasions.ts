@@ -108,7 +108,7 @@ export function drawWelcome(): string {
         livery: "coral",
         lengthFt: 36,
         scene: "sugarloaf",
-        hour: "sunset",
+        hour: "morning",
         view: "underway",
         festive: true,
         seed: 36_141,
