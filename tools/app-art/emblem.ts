@@ -8,7 +8,7 @@ function wave(y: number, crests: number, colour: string): string {
     return `<path d="${path}" fill="none" stroke="${colour}" stroke-width="30"/>`;
 }
 
-/** Two sails that make an A, before the sun. It fits a circle of radius 400 around the origin. */
+/** A boat under sail, before the sun. It fits a circle of radius 400 around the origin. */
 function emblem(): string {
     return [
         disc(168, -168, 118, "#FF9560"),
