@@ -1,0 +1,49 @@
+import { selectChosenLanguage, startLiveUpdates, useAppSelector } from "@boat-rental/redux";
+import { BarlowSemiCondensed_600SemiBold } from "@expo-google-fonts/barlow-semi-condensed/600SemiBold";
+import { useFonts } from "expo-font";
+import { StatusBar } from "expo-status-bar";
+import { useEffect, type ReactElement } from "react";
+import { Platform } from "react-native";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { Provider } from "react-redux";
+import { PersistGate } from "redux-persist/integration/react";
+import { AppFrame } from "./components/AppFrame";
+import { API_URL } from "./config";
+import { deviceLanguage, i18n } from "./i18n";
+import { Navigation } from "./navigation/Navigation";
+import { persistor, store } from "./store";
+import { forwardDeviceSignals } from "./store/device-signals";
+import { DISPLAY_FONT } from "./theme";
+
+function RestoredApp(): ReactElement {
+    const language = useAppSelector(selectChosenLanguage) ?? deviceLanguage();
+
+    useEffect(() => {
+        void i18n.changeLanguage(language);
+        if (Platform.OS === "web") document.documentElement.lang = language;
+    }, [language]);
+    useEffect(() => forwardDeviceSignals(store.dispatch), []);
+    useEffect(() => startLiveUpdates(store, API_URL), []);
+
+    return (
+        <AppFrame>
+            <StatusBar />
+            <Navigation />
+        </AppFrame>
+    );
+}
+
+export function App(): ReactElement | null {
+    const [fontLoaded, fontError] = useFonts({ [DISPLAY_FONT]: BarlowSemiCondensed_600SemiBold });
+    if (!fontLoaded && !fontError) return null;
+
+    return (
+        <Provider store={store}>
+            <PersistGate persistor={persistor}>
+                <SafeAreaProvider>
+                    <RestoredApp />
+                </SafeAreaProvider>
+            </PersistGate>
+        </Provider>
+    );
+}

@@ -1,0 +1,70 @@
+import { DAY_MS, dateOf, dateParts, formatMoney, HOUR_MS, MINUTE_MS, timeOf, type Language } from "@boat-rental/core";
+import type { TFunction } from "i18next";
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+
+/** "13 mar", "sáb, 13 mar", "sáb, 13 mar 2027", "sábado, 13 de março de 2027", "março de 2027". */
+export type DateStyle = "short" | "weekday" | "medium" | "long" | "month";
+
+export interface Format {
+    language: Language;
+    money: (cents: number, style?: "exact" | "short") => string;
+    /** Takes a `YYYY-MM-DD` date. */
+    date: (date: string, style?: DateStyle) => string;
+    /** Takes milliseconds or ISO 8601, and answers in Brasília time: "sáb, 13 mar, 09:00". */
+    instant: (instant: number | string) => string;
+    /** "4 h" or "4 h 30 min". */
+    hours: (hours: number) => string;
+    /** Time left or elapsed: "2 d 3 h", "3 h 05 min", and "29:59" in the last hour. */
+    span: (ms: number) => string;
+    decimal: (value: number) => string;
+    /** "Ana, Bia e Caio". */
+    list: (items: readonly string[]) => string;
+}
+
+const twoDigits = (value: number): string => String(value).padStart(2, "0");
+
+function createFormat(t: TFunction, language: Language): Format {
+    const months = t("dates.months", { returnObjects: true });
+    const weekdays = t("dates.weekdays", { returnObjects: true });
+
+    const date: Format["date"] = (calendarDate, style = "weekday") => {
+        const parts = dateParts(calendarDate);
+        const month = months[parts.month - 1] ?? "";
+        const weekday = weekdays[parts.weekday] ?? "";
+        return t(`dates.${style}`, { ...parts, month, weekday, mon: month.slice(0, 3), wkd: weekday.slice(0, 3) });
+    };
+
+    return {
+        language,
+        date,
+        money: (cents, style) => formatMoney(cents, language, style),
+        instant(instant) {
+            const ms = new Date(instant).getTime();
+            return `${date(dateOf(ms))}, ${timeOf(ms)}`;
+        },
+        hours(hours) {
+            const minutes = Math.round((hours % 1) * 60);
+            return t(minutes ? "dates.hoursMinutes" : "dates.hours", { hours: Math.floor(hours), minutes });
+        },
+        span(ms) {
+            const whole = Math.max(0, ms);
+            const hours = Math.floor(whole / HOUR_MS);
+            const minutes = twoDigits(Math.floor(whole / MINUTE_MS) % 60);
+            if (hours > 48) return t("dates.daysHours", { days: Math.floor(whole / DAY_MS), hours: hours % 24 });
+            if (hours > 0) return t("dates.hoursMinutes", { hours, minutes });
+            return `${minutes}:${twoDigits(Math.floor(whole / 1000) % 60)}`;
+        },
+        decimal: (value) => value.toLocaleString(language),
+        list: (items) =>
+            items.length < 2
+                ? items.join("")
+                : t("common.list", { most: items.slice(0, -1).join(", "), last: items.at(-1) }),
+    };
+}
+
+export function useFormat(): Format {
+    const { t, i18n } = useTranslation();
+    const language = i18n.language as Language;
+    return useMemo(() => createFormat(t, language), [t, language]);
+}

@@ -1,0 +1,44 @@
+import { toApiError } from "@boat-rental/api";
+import { useRef, useState } from "react";
+import type { FieldPath, FieldValues, UseFormReturn } from "react-hook-form";
+
+export interface Submission {
+    submit: () => void;
+    submitting: boolean;
+    /** A failure that no field of the form could show. Give it to an ErrorNotice. */
+    error: unknown;
+}
+
+/** Validates, runs `send` once however fast the taps, and puts the server's field errors beside their fields. */
+export function useSubmit<Values extends FieldValues, Output>(
+    form: UseFormReturn<Values, unknown, Output>,
+    send: (values: Output) => Promise<unknown>
+): Submission {
+    const [error, setError] = useState<unknown>(null);
+    const busy = useRef(false);
+
+    const sendValid = async (values: Output): Promise<void> => {
+        try {
+            await send(values);
+        } catch (failure) {
+            const placeable = Object.entries(toApiError(failure).fields ?? {}).filter(
+                ([name]) => form.getValues(name as FieldPath<Values>) !== undefined
+            );
+            placeable.forEach(([name, message], index) =>
+                form.setError(name as FieldPath<Values>, { message }, { shouldFocus: index === 0 })
+            );
+            if (placeable.length === 0) setError(failure);
+        }
+    };
+
+    const submit = (): void => {
+        if (busy.current) return;
+        busy.current = true;
+        setError(null);
+        void form
+            .handleSubmit(sendValid)()
+            .finally(() => (busy.current = false));
+    };
+
+    return { submit, submitting: form.formState.isSubmitting, error };
+}

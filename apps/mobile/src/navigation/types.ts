@@ -1,0 +1,47 @@
+import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native";
+import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { ComponentType } from "react";
+import type { AccountParams, SignedOutAccountParams } from "../screens/account/routes";
+import type { ExploreParams } from "../screens/explore/routes";
+import type { FleetParams } from "../screens/fleet/routes";
+import type { SignInParams } from "../screens/sign-in/routes";
+import type { TripParams } from "../screens/trips/routes";
+import type { TripTab } from "@boat-rental/core";
+
+export type TabParams = {
+    Explore: undefined;
+    MyTrips: { tab?: TripTab } | undefined;
+    Profile: undefined;
+};
+
+export type RootParams = { Tabs: NavigatorScreenParams<TabParams> | undefined } & SignInParams &
+    SignedOutAccountParams &
+    ExploreParams &
+    TripParams &
+    FleetParams &
+    AccountParams;
+
+export type RouteProps<Name extends keyof RootParams> = NativeStackScreenProps<RootParams, Name>;
+
+export type TabProps<Name extends keyof TabParams> = CompositeScreenProps<
+    BottomTabScreenProps<TabParams, Name>,
+    NativeStackScreenProps<RootParams>
+>;
+
+interface Route<Name extends keyof RootParams> {
+    component: ComponentType<RouteProps<Name>>;
+    /** The screen's web address and deep link. Params that are not in it travel in the query, as text. */
+    path: string;
+    /** How to read the params that are not text. */
+    parse?: Record<string, (text: string) => unknown>;
+}
+
+/** An area's screens, by name. */
+export type Routes<Params> = { [Name in keyof Params & keyof RootParams]: Route<Name> };
+
+declare global {
+    namespace ReactNavigation {
+        interface RootParamList extends RootParams {}
+    }
+}

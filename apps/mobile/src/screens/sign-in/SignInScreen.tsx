@@ -1,0 +1,81 @@
+import { useLogInMutation } from "@boat-rental/api";
+import { selectSessionWasRejected, signedIn, useAppDispatch, useAppSelector } from "@boat-rental/redux";
+import { yupResolver } from "@hookform/resolvers/yup";
+import { Image } from "expo-image";
+import type { ReactElement } from "react";
+import { useForm, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+import { object, string } from "yup";
+import welcome from "../../../assets/welcome.webp";
+import { Button } from "../../components/Button";
+import { ErrorNotice } from "../../components/ErrorNotice";
+import { personInputs } from "../../components/form/person-inputs";
+import { personRules } from "../../components/form/person-rules";
+import { FormTextField } from "../../components/form/TextField";
+import { Notice } from "../../components/Notice";
+import { Screen } from "../../components/Screen";
+import { useSubmit } from "../../hooks/useSubmit";
+import type { RouteProps } from "../../navigation/types";
+import { space, useAppTheme } from "../../theme";
+import { SignInExtras } from "../account/SignInExtras";
+
+const resolver = yupResolver(object({ email: personRules.email, password: string().required("required") }));
+
+export function SignInScreen({ navigation }: RouteProps<"SignIn">): ReactElement {
+    const { t } = useTranslation();
+    const { colors } = useAppTheme();
+    const dispatch = useAppDispatch();
+    const sessionEnded = useAppSelector(selectSessionWasRejected);
+    const [logIn] = useLogInMutation();
+    const form = useForm({ resolver, defaultValues: { email: "", password: "" } });
+    const email = useWatch({ control: form.control, name: "email" });
+    const { submit, submitting, error } = useSubmit(form, async (body) => {
+        dispatch(signedIn(await logIn({ body }).unwrap()));
+    });
+
+    return (
+        <Screen title={t("signIn.title")} headerless layout="edge">
+            <Image source={welcome} alt="" style={styles.picture} />
+            <View style={[styles.band, { backgroundColor: colors.band }]}>
+                <Text role="heading" variant="headlineLarge" style={{ color: colors.onBand }}>
+                    A Bordo
+                </Text>
+                <Text variant="bodyLarge" style={{ color: colors.onBand }}>
+                    {t("signIn.tagline")}
+                </Text>
+            </View>
+            <View style={styles.form}>
+                {sessionEnded && <Notice text={t("signIn.sessionEnded")} announce />}
+                <FormTextField
+                    control={form.control}
+                    name="email"
+                    label={t("person.email")}
+                    {...personInputs.email}
+                    enterKeyHint="next"
+                    onSubmitEditing={() => form.setFocus("password")}
+                />
+                <FormTextField
+                    control={form.control}
+                    name="password"
+                    label={t("person.password")}
+                    password
+                    autoComplete="current-password"
+                    enterKeyHint="go"
+                    onSubmitEditing={submit}
+                />
+                <ErrorNotice error={error} onRetry={submit} />
+                <Button kind="main" label={t("signIn.title")} loading={submitting} onPress={submit} />
+                <Button label={t("signIn.createAccount")} onPress={() => navigation.navigate("SignUp")} />
+                <SignInExtras email={email} />
+            </View>
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    picture: { width: "100%", aspectRatio: 16 / 9 },
+    band: { gap: space.xs, padding: space.lg },
+    form: { gap: space.lg, padding: space.lg, paddingTop: space.xl },
+});

@@ -1,0 +1,37 @@
+import { screen, userEvent } from "@testing-library/react-native";
+import { Refusal, renderScreen, USER } from "../../testing/render";
+import { SignUpScreen } from "./SignUpScreen";
+
+const TYPED = {
+    "Full name": "Ana Souza",
+    CPF: "529.982.247-25",
+    "Mobile number": "(11) 98765-4321",
+    "E-mail": "ana@example.com",
+    Password: "passeio-de-barco",
+};
+
+async function signUp(reply, typed = {}) {
+    const app = await renderScreen(SignUpScreen, { user: null, replies: { "POST /auth/register": reply } });
+    for (const [label, text] of Object.entries({ ...TYPED, ...typed })) {
+        await userEvent.paste(screen.getByLabelText(label), text);
+    }
+    await userEvent.press(screen.getByRole("button", { name: "Create account" }));
+    return app;
+}
+
+test("a new account is signed in", async () => {
+    const { store } = await signUp({ token: "fresh", user: USER });
+    expect(store.getState().session).toMatchObject({ token: "fresh", user: USER });
+});
+
+test("a wrong CPF is named, and nothing is sent", async () => {
+    const { requests } = await signUp({}, { CPF: "111.111.111-11" });
+    expect(await screen.findByText(/This CPF is not valid/)).toBeOnTheScreen();
+    expect(requests).toEqual([]);
+});
+
+test("the server's refusal shows beside its field, and what was typed stays", async () => {
+    await signUp(new Refusal(409, { code: "email_taken", fields: { email: "email_taken" } }));
+    expect(await screen.findByText(/already has an account/)).toBeOnTheScreen();
+    expect(screen.getByLabelText("CPF")).toHaveDisplayValue(TYPED.CPF);
+});

@@ -1,0 +1,21 @@
+import { baseApi } from "@boat-rental/api";
+import { networkChanged, type AppDispatch } from "@boat-rental/redux";
+import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from "expo-network";
+import { AppState } from "react-native";
+
+/** Tells the store when the network comes and goes, and when the app returns to the front. Returns its undo. */
+export function forwardDeviceSignals(dispatch: AppDispatch): () => void {
+    const report = ({ isConnected }: NetworkState): void => {
+        dispatch(networkChanged({ online: isConnected !== false }));
+    };
+    void getNetworkStateAsync().then(report);
+
+    const subscriptions = [
+        addNetworkStateListener(report),
+        AppState.addEventListener("change", (state) => {
+            const { onFocus, onFocusLost } = baseApi.internalActions;
+            dispatch(state === "active" ? onFocus() : onFocusLost());
+        }),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+}

@@ -1,0 +1,78 @@
+import { baseApi, type ApiServices } from "@boat-rental/api";
+import {
+    combineReducers,
+    configureStore,
+    type EnhancedStore,
+    type Middleware,
+    type ThunkDispatch,
+    type UnknownAction,
+} from "@reduxjs/toolkit";
+import {
+    createMigrate,
+    persistReducer,
+    persistStore,
+    type MigrationManifest,
+    type Persistor,
+    type Storage,
+} from "redux-persist";
+import { connectivitySlice } from "./connectivity";
+import { exploreReducer } from "./explore";
+import { fleetReducer } from "./fleet";
+import { preferencesSlice } from "./preferences";
+import { endsSession, sessionSlice } from "./session";
+
+const combined = combineReducers({
+    api: baseApi.reducer,
+    session: sessionSlice.reducer,
+    preferences: preferencesSlice.reducer,
+    connectivity: connectivitySlice.reducer,
+    explore: exploreReducer,
+    fleet: fleetReducer,
+});
+
+export type RootState = ReturnType<typeof combined>;
+export type AppDispatch = ThunkDispatch<RootState, ApiServices, UnknownAction>;
+export type AppStore = Omit<EnhancedStore<RootState>, "dispatch"> & { dispatch: AppDispatch };
+
+const PERSISTED: (keyof RootState)[] = ["session", "preferences", "explore", "fleet"];
+const PERSONAL: Partial<RootState> = { fleet: undefined };
+
+/** When a stored slice changes shape, raise the version and add its migration under that number. */
+const STORED_VERSION = 1;
+const MIGRATIONS: MigrationManifest = {};
+
+function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {
+    return combined(endsSession(action) ? { ...state, ...PERSONAL } : state, action);
+}
+
+/** Also aborts the calls in flight, whose answers belong to the person who left. */
+const forgetAnswersWithSession: Middleware = (store) => (next) => (action) => {
+    const result = next(action);
+    if (endsSession(action)) store.dispatch(baseApi.util.resetApiState());
+    return result;
+};
+
+export function createAppStore({ storage, ...services }: ApiServices & { storage: Storage }): {
+    store: AppStore;
+    persistor: Persistor;
+} {
+    const persistence = {
+        key: "a-bordo",
+        version: STORED_VERSION,
+        migrate: createMigrate(MIGRATIONS),
+        whitelist: PERSISTED,
+        storage,
+        // On a timeout redux-persist would start empty, then overwrite what was stored.
+        timeout: 0,
+    };
+    const store = configureStore({
+        reducer: persistReducer(persistence, rootReducer) as typeof rootReducer,
+        middleware: (defaults) =>
+            // Uploads and redux-persist put objects in actions that are not plain data.
+            defaults({ thunk: { extraArgument: services }, serializableCheck: false, immutableCheck: false }).concat(
+                baseApi.middleware,
+                forgetAnswersWithSession
+            ),
+    });
+    return { store, persistor: persistStore(store) };
+}
