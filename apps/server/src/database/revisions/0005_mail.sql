@@ -9,3 +9,4 @@ create table mail_outbox (
 );
 
 create index mail_to_send on mail_outbox (send_at);
+create index mail_by_user on mail_outbox (user_id);

@@ -22,6 +22,43 @@ export interface SessionsTable {
     expiresAt: Date;
 }
 
+export interface BankDetailsTable {
+    userId: string;
+    holderName: string;
+    bankName: string;
+    branch: string;
+    accountNumber: string;
+    pixKey: string | null;
+}
+
+export interface RecoveryLinksTable {
+    mailId: string;
+    tokenHash: string;
+    userId: string;
+    expiresAt: Date;
+}
+
+export interface IdentitiesTable {
+    issuer: string;
+    subject: string;
+    userId: string;
+}
+
+export interface SocialAttemptsTable {
+    secretHash: string;
+    state: string | null;
+    nonce: string;
+    codeVerifier: string;
+    client: "phone" | "web";
+    purpose: "sign_in" | "confirm";
+    expiresAt: Date;
+    codeHash: string | null;
+    issuer: string | null;
+    subject: string | null;
+    email: string | null;
+    name: string | null;
+}
+
 export interface MailOutboxTable {
     id: Generated<string>;
     userId: string;
@@ -34,5 +71,9 @@ export interface MailOutboxTable {
 export interface AccountTables {
     users: UsersTable;
     sessions: SessionsTable;
+    bankDetails: BankDetailsTable;
+    recoveryLinks: RecoveryLinksTable;
+    identities: IdentitiesTable;
+    socialAttempts: SocialAttemptsTable;
     mailOutbox: MailOutboxTable;
 }
