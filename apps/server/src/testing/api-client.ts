@@ -54,3 +54,9 @@ export async function signUp(baseUrl: string, overrides = {}) {
 }
 
 export type Person = Awaited<ReturnType<typeof signUp>>;
+
+/** A fresh session, for when the clock has moved past the old one. */
+export async function logInAgain(baseUrl: string, { user }: Person): Promise<Person> {
+    const { token } = await ok(apiClient(baseUrl).post("/auth/login", { email: user.email, password: PASSWORD }));
+    return { ...apiClient(baseUrl, token), token, user };
+}

@@ -1,4 +1,4 @@
-import { isValidCpf } from "@brazilian-utils/brazilian-utils";
+import { isValidCpf } from "@brazilian-utils/brazilian-utils/is-valid-cpf";
 import { parsePhoneNumberFromString } from "libphonenumber-js/mobile";
 
 // Each reader returns the clean form of what a person typed, or null when it cannot be read safely.

@@ -1,22 +1,13 @@
 import { HOUR_MS, instantOf, MINUTE_MS } from "@boat-rental/core";
-import { afterAll, beforeAll, beforeEach, describe, expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 import { ok } from "../../testing/api-client";
 import { book, bookAsGroup, orderFor, pay, setClock } from "../../testing/fixtures";
-import { START, startTestServer } from "../../testing/test-server";
+import { TRIP_DATE as DATE, useBookingScene } from "../../testing/booking-scene";
+import { START } from "../../testing/test-server";
 
-let server, renter, boat;
-beforeAll(async () => {
-    server = await startTestServer();
-});
-afterAll(() => server.close());
-beforeEach(async () => {
-    await setClock(server.visitor, START);
-    renter = await server.signUp();
-    ({ boat } = await server.addBoat());
-});
-
-const DATE = "2027-03-20";
-const order = (overrides = {}, headers = {}) => renter.post("/bookings", orderFor(boat, DATE, overrides), headers);
+const scene = useBookingScene();
+const order = (overrides = {}, headers = {}) =>
+    scene.renter.post("/bookings", orderFor(scene.boat, DATE, overrides), headers);
 
 describe("creating a booking", () => {
     test("adds the fee and holds the date for 30 minutes", async () => {
@@ -36,17 +27,17 @@ describe("creating a booking", () => {
     });
 
     test("refuses a taken date, and takes it over once the hold has lapsed", async () => {
-        const first = await book(renter, boat, DATE);
-        const other = await server.signUp();
-        expect(await other.post("/bookings", orderFor(boat, DATE))).toMatchObject({
+        const first = await book(scene.renter, scene.boat, DATE);
+        const other = await scene.server.signUp();
+        expect(await other.post("/bookings", orderFor(scene.boat, DATE))).toMatchObject({
             status: 409,
             body: { code: "date_taken" },
         });
 
         // No sweep runs, so the second booking has to settle the first.
-        server.context.clock.stopAt(START + 30 * MINUTE_MS);
-        expect((await other.post("/bookings", orderFor(boat, DATE))).status).toBe(201);
-        expect((await renter.get(`/bookings/${first.id}`)).body.status).toBe("expired");
+        scene.server.context.clock.stopAt(START + 30 * MINUTE_MS);
+        expect((await other.post("/bookings", orderFor(scene.boat, DATE))).status).toBe(201);
+        expect((await scene.renter.get(`/bookings/${first.id}`)).body.status).toBe("expired");
     });
 
     test.each([
@@ -79,74 +70,75 @@ describe("creating a booking", () => {
         expect([first.status, second.status]).toEqual([201, 201]);
         expect(second.body.id).toBe(first.body.id);
         expect((await order({ date: "2027-03-21" }, key)).body.code).toBe("idempotency_key_reused");
-        expect((await renter.get("/bookings")).body.items).toHaveLength(1);
+        expect((await scene.renter.get("/bookings")).body.items).toHaveLength(1);
     });
 
     test("allows three unpaid holds at a time", async () => {
-        const first = await book(renter, boat, "2027-04-01");
-        await book(renter, boat, "2027-04-02");
-        await book(renter, boat, "2027-04-03");
+        const first = await book(scene.renter, scene.boat, "2027-04-01");
+        await book(scene.renter, scene.boat, "2027-04-02");
+        await book(scene.renter, scene.boat, "2027-04-03");
         expect(await order()).toMatchObject({ status: 409, body: { code: "too_many_holds" } });
-        await pay(server.visitor, first.paymentUrl);
+        await pay(scene.server.visitor, first.paymentUrl);
         expect((await order()).status).toBe(201);
     });
 
     test("does not sell a vessel that is not approved", async () => {
-        ({ boat } = await server.addBoat({ vessel: { status: "pending_review" } }));
+        Object.assign(scene, await scene.server.addBoat({ vessel: { status: "pending_review" } }));
         expect((await order()).status).toBe(404);
     });
 
     test("hides a booking from everyone but its renter", async () => {
-        const { id } = await book(renter, boat, DATE);
-        const stranger = await server.signUp();
+        const { id } = await book(scene.renter, scene.boat, DATE);
+        const stranger = await scene.server.signUp();
         expect((await stranger.get(`/bookings/${id}`)).status).toBe(404);
         expect((await stranger.post(`/bookings/${id}/cancel`)).status).toBe(404);
         expect((await stranger.get("/bookings")).body.items).toEqual([]);
-        expect((await server.visitor.get(`/bookings/${id}`)).status).toBe(401);
+        expect((await scene.server.visitor.get(`/bookings/${id}`)).status).toBe(401);
     });
 });
 
 describe("a group booking", () => {
     test("puts the odd cent on the first share and makes a link for each", async () => {
-        ({ boat } = await server.addBoat({ itinerary: { priceCents: 90_909 } }));
-        const { shares, groupDeadline } = await bookAsGroup(renter, boat, DATE);
+        Object.assign(scene, await scene.server.addBoat({ itinerary: { priceCents: 90_909 } }));
+        const { shares, groupDeadline } = await bookAsGroup(scene.renter, scene.boat, DATE);
         expect(shares.map((share) => share.amountCents)).toEqual([33_334, 33_333, 33_333]);
         expect(new Set(shares.map((share) => share.linkUrl)).size).toBe(3);
         expect(Date.parse(groupDeadline)).toBe(START + 48 * HOUR_MS);
     });
 
     test("ends 72 hours before a trip that is exactly 96 hours away", async () => {
-        const { groupDeadline } = await bookAsGroup(renter, boat, "2027-03-05");
+        const { groupDeadline } = await bookAsGroup(scene.renter, scene.boat, "2027-03-05");
         expect(Date.parse(groupDeadline)).toBe(instantOf("2027-03-02", "09:00"));
     });
 
     test("keeps its links when split again alike, and refuses other shares", async () => {
-        const { id, shares } = await bookAsGroup(renter, boat, DATE);
-        const split = (labels) => renter.post(`/bookings/${id}/group`, { shares: labels.map((label) => ({ label })) });
+        const { id, shares } = await bookAsGroup(scene.renter, scene.boat, DATE);
+        const split = (labels) =>
+            scene.renter.post(`/bookings/${id}/group`, { shares: labels.map((label) => ({ label })) });
         expect((await split([" Ana", "Bia ", "Caio"])).body.shares).toEqual(shares);
         expect((await split(["Ana", "Bia"])).status).toBe(409);
         expect((await split(["A", "B", "C", "D"])).body.fields).toEqual({ shares: "more_shares_than_people" });
     });
 
     test("is rebooked with the same names, once however often it is asked", async () => {
-        const old = await bookAsGroup(renter, boat, DATE);
-        await pay(server.visitor, old.shares[0].linkUrl);
-        await setClock(server.visitor, old.groupDeadline);
+        const old = await bookAsGroup(scene.renter, scene.boat, DATE);
+        await pay(scene.server.visitor, old.shares[0].linkUrl);
+        await setClock(scene.server.visitor, old.groupDeadline);
 
-        const again = await ok(renter.post(`/bookings/${old.id}/rebook`));
+        const again = await ok(scene.renter.post(`/bookings/${old.id}/rebook`));
         expect(again).toMatchObject({
             status: "pending_payment",
             date: DATE,
             shares: [{ label: "Ana", status: "open" }, { label: "Bia" }, { label: "Caio" }],
         });
         expect(again.id).not.toBe(old.id);
-        expect((await ok(renter.post(`/bookings/${old.id}/rebook`))).id).toBe(again.id);
+        expect((await ok(scene.renter.post(`/bookings/${old.id}/rebook`))).id).toBe(again.id);
     });
 
     test("gets no second free hold of a date after one lapsed with nothing paid", async () => {
-        const old = await bookAsGroup(renter, boat, DATE);
-        await setClock(server.visitor, old.groupDeadline);
-        expect(await renter.post(`/bookings/${old.id}/rebook`)).toMatchObject({
+        const old = await bookAsGroup(scene.renter, scene.boat, DATE);
+        await setClock(scene.server.visitor, old.groupDeadline);
+        expect(await scene.renter.post(`/bookings/${old.id}/rebook`)).toMatchObject({
             status: 409,
             body: { code: "group_hold_used" },
         });
@@ -156,13 +148,13 @@ describe("a group booking", () => {
 
 test("My trips pages through a tab without repeats or gaps", async () => {
     const dates = Array.from({ length: 23 }, (_, day) => `2027-05-${String(day + 1).padStart(2, "0")}`);
-    for (const date of dates) await pay(server.visitor, (await book(renter, boat, date)).paymentUrl);
-    await book(renter, boat, DATE);
+    for (const date of dates) await pay(scene.server.visitor, (await book(scene.renter, scene.boat, date)).paymentUrl);
+    await book(scene.renter, scene.boat, DATE);
 
-    const first = await ok(renter.get("/bookings?tab=upcoming"));
-    const second = await ok(renter.get(`/bookings?tab=upcoming&cursor=${first.nextCursor}`));
+    const first = await ok(scene.renter.get("/bookings?tab=upcoming"));
+    const second = await ok(scene.renter.get(`/bookings?tab=upcoming&cursor=${first.nextCursor}`));
     expect([...first.items, ...second.items].map((trip) => trip.date)).toEqual(dates);
     expect(second.nextCursor).toBeNull();
-    expect((await ok(renter.get("/bookings?tab=pending"))).items.map((trip) => trip.date)).toEqual([DATE]);
-    expect((await renter.get("/bookings?cursor=broken")).body.fields).toEqual({ cursor: "invalid_cursor" });
+    expect((await ok(scene.renter.get("/bookings?tab=pending"))).items.map((trip) => trip.date)).toEqual([DATE]);
+    expect((await scene.renter.get("/bookings?cursor=broken")).body.fields).toEqual({ cursor: "invalid_cursor" });
 });

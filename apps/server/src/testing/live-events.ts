@@ -1,0 +1,10 @@
+import { io } from "socket.io-client";
+
+/** Connects as the app does, and keeps every event that arrives. */
+export async function listenTo(url: string, token: string) {
+    const socket = io(url, { auth: { token }, transports: ["websocket"], reconnection: false });
+    const events = [];
+    socket.onAny((event, payload) => events.push({ event, ...payload }));
+    await new Promise((resolve, reject) => socket.once("connect", resolve).once("connect_error", reject));
+    return { socket, events, names: () => events.map(({ event }) => event) };
+}
