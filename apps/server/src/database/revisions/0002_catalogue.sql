@@ -62,3 +62,11 @@ create table itineraries (
 );
 
 create index itineraries_by_vessel on itineraries (vessel_id, position);
+
+-- Made from the photo's source on first request.
+create table photo_renditions (
+    photo_id uuid not null references photos on delete cascade,
+    size text not null,
+    jpeg bytea not null,
+    primary key (photo_id, size)
+);

@@ -22,6 +22,12 @@ export interface PhotosTable {
     createdAt: Date;
 }
 
+export interface PhotoRenditionsTable {
+    photoId: string;
+    size: string;
+    jpeg: Buffer;
+}
+
 export interface VesselsTable {
     id: Generated<string>;
     ownerId: string;
@@ -58,6 +64,7 @@ export interface ItinerariesTable {
 export interface CatalogueTables {
     marinas: MarinasTable;
     photos: PhotosTable;
+    photoRenditions: PhotoRenditionsTable;
     vessels: VesselsTable;
     itineraries: ItinerariesTable;
 }

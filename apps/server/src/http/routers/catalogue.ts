@@ -1,4 +1,105 @@
+import { z } from "zod";
+import { listMarinas } from "../../application/catalogue/marinas";
+import { CatalogueMirror } from "../../application/catalogue/mirror";
+import { readPhoto } from "../../application/catalogue/photos";
+import { pinMarinas, searchVessels } from "../../application/catalogue/search";
+import { listFreeDates, readVessel } from "../../application/catalogue/vessel";
 import type { Context } from "../../application/context";
+import { IdParams } from "../../domain/fields";
+import { PHOTO_SIZES } from "../../domain/links";
+import { Marina } from "../../domain/marinas";
+import { FreeDatesQuery, VesselFilters, VesselSearch } from "../../domain/vessel-queries";
+import { FreeDates, MarinaPin, SearchPage, Vessel } from "../../domain/vessels";
 import type { App } from "../router";
 
-export function catalogueRoutes(_app: App, _context: Context): void {}
+export function catalogueRoutes(app: App, context: Context): void {
+    const config = { access: "public" } as const;
+    const tags = ["catalogue"];
+    // What is free changes with every booking that the caller makes, moves or cancels.
+    const datedTags = ["catalogue", "bookings"];
+    const mirror = new CatalogueMirror(context);
+
+    app.get(
+        "/marinas",
+        {
+            config,
+            schema: {
+                operationId: "listMarinas",
+                summary: "The public marinas, by city",
+                tags,
+                response: { 200: z.object({ items: z.array(Marina) }) },
+            },
+        },
+        async () => ({ items: await listMarinas(context) })
+    );
+
+    app.get(
+        "/marinas/pins",
+        {
+            config,
+            schema: {
+                operationId: "listMarinaPins",
+                summary: "For the map: each marina with matching vessels, their count and lowest price",
+                tags: datedTags,
+                querystring: VesselFilters,
+                response: { 200: z.object({ items: z.array(MarinaPin) }) },
+            },
+        },
+        async ({ query }) => ({ items: await pinMarinas(mirror, query) })
+    );
+
+    app.get(
+        "/vessels",
+        {
+            config,
+            schema: {
+                operationId: "searchVessels",
+                summary: "Search the approved vessels",
+                tags: datedTags,
+                querystring: VesselSearch,
+                response: { 200: SearchPage },
+            },
+        },
+        ({ query }) => searchVessels(mirror, query)
+    );
+
+    app.get(
+        "/vessels/:id",
+        {
+            config,
+            schema: {
+                operationId: "getVessel",
+                summary: "An approved vessel",
+                tags,
+                params: IdParams,
+                response: { 200: Vessel },
+            },
+        },
+        ({ params }) => readVessel(mirror, params.id)
+    );
+
+    app.get(
+        "/vessels/:id/free-dates",
+        {
+            config,
+            schema: {
+                operationId: "getFreeDates",
+                summary: "The dates on which a vessel can be booked",
+                tags: datedTags,
+                params: IdParams,
+                querystring: FreeDatesQuery,
+                response: { 200: FreeDates },
+            },
+        },
+        async ({ params, query }) => ({ dates: await listFreeDates(mirror, params.id, query) })
+    );
+
+    app.get(
+        "/photos/:id/:size",
+        { config, schema: { hide: true, params: IdParams.extend({ size: z.enum(PHOTO_SIZES) }) } },
+        async ({ params }, reply) => {
+            const jpeg = await readPhoto(context, params.id, params.size);
+            return reply.type("image/jpeg").header("cache-control", "public, max-age=31536000, immutable").send(jpeg);
+        }
+    );
+}

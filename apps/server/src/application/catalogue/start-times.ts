@@ -1,0 +1,41 @@
+import { bookableWindow, dateOf, MINUTE_MS, timeOf } from "@boat-rental/core";
+
+/** Clock times, both included. */
+export type Hours = readonly [from: string, to: string];
+export const WHOLE_DAY: Hours = ["00:00", "23:59"];
+
+/** The bookable window in the terms of an itinerary: dates and whole minutes. */
+export class StartWindow {
+    private static latest: StartWindow | undefined;
+    readonly firstDate: string;
+    readonly lastDate: string;
+    private readonly firstTime: string;
+    private readonly lastTime: string;
+
+    /** The window moves once a minute, and working it out costs more than a search. */
+    static at(now: number): StartWindow {
+        const instant = now % MINUTE_MS === 0 ? now : now - (now % MINUTE_MS) + 1;
+        if (this.latest?.instant !== instant) this.latest = new StartWindow(instant);
+        return this.latest;
+    }
+
+    private constructor(readonly instant: number) {
+        const { earliestStart, latestStart, lastDate } = bookableWindow(instant);
+        const firstStart = Math.ceil(earliestStart / MINUTE_MS) * MINUTE_MS;
+        this.firstDate = dateOf(firstStart);
+        this.firstTime = timeOf(firstStart);
+        this.lastDate = lastDate;
+        this.lastTime = timeOf(latestStart);
+    }
+
+    /** When a trip on that date may start, or null if none may. */
+    hoursOn(date: string): Hours | null {
+        if (date < this.firstDate || date > this.lastDate) return null;
+        if (date === this.firstDate) return [this.firstTime, WHOLE_DAY[1]];
+        return date === this.lastDate ? [WHOLE_DAY[0], this.lastTime] : WHOLE_DAY;
+    }
+}
+
+export function startsWithin(startTimes: readonly string[], [from, to]: Hours): boolean {
+    return startTimes.some((time) => time >= from && time <= to);
+}
