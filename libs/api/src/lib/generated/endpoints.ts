@@ -1,5 +1,5 @@
 import { baseApi as api } from "../base-api";
-export const addTagTypes = ["account", "bookings"] as const;
+export const addTagTypes = ["account", "catalogue", "bookings"] as const;
 const injectedRtkApi = api
     .enhanceEndpoints({
         addTagTypes,
@@ -37,6 +37,57 @@ const injectedRtkApi = api
             getMe: build.query<GetMeApiResponse, GetMeApiArg>({
                 query: () => ({ url: `/me` }),
                 providesTags: ["account"],
+            }),
+            listMarinas: build.query<ListMarinasApiResponse, ListMarinasApiArg>({
+                query: () => ({ url: `/marinas` }),
+                providesTags: ["catalogue"],
+            }),
+            listMarinaPins: build.query<ListMarinaPinsApiResponse, ListMarinaPinsApiArg>({
+                query: (queryArg) => ({
+                    url: `/marinas/pins`,
+                    params: {
+                        city: queryArg.city,
+                        marinaId: queryArg.marinaId,
+                        date: queryArg.date,
+                        partySize: queryArg.partySize,
+                        type: queryArg["type"],
+                        sizeBand: queryArg.sizeBand,
+                        occasion: queryArg.occasion,
+                    },
+                }),
+                providesTags: ["catalogue", "bookings"],
+            }),
+            searchVessels: build.query<SearchVesselsApiResponse, SearchVesselsApiArg>({
+                query: (queryArg) => ({
+                    url: `/vessels`,
+                    params: {
+                        city: queryArg.city,
+                        marinaId: queryArg.marinaId,
+                        date: queryArg.date,
+                        partySize: queryArg.partySize,
+                        type: queryArg["type"],
+                        sizeBand: queryArg.sizeBand,
+                        occasion: queryArg.occasion,
+                        sort: queryArg.sort,
+                        cursor: queryArg.cursor,
+                    },
+                }),
+                providesTags: ["catalogue", "bookings"],
+            }),
+            getVessel: build.query<GetVesselApiResponse, GetVesselApiArg>({
+                query: (queryArg) => ({ url: `/vessels/${queryArg.id}` }),
+                providesTags: ["catalogue"],
+            }),
+            getFreeDates: build.query<GetFreeDatesApiResponse, GetFreeDatesApiArg>({
+                query: (queryArg) => ({
+                    url: `/vessels/${queryArg.id}/free-dates`,
+                    params: {
+                        from: queryArg["from"],
+                        to: queryArg.to,
+                        startTime: queryArg.startTime,
+                    },
+                }),
+                providesTags: ["catalogue", "bookings"],
             }),
             createBooking: build.mutation<CreateBookingApiResponse, CreateBookingApiArg>({
                 query: (queryArg) => ({
@@ -145,6 +196,53 @@ export type LogOutApiResponse = /** status 200 Default Response */ Done;
 export type LogOutApiArg = void;
 export type GetMeApiResponse = /** status 200 Default Response */ User;
 export type GetMeApiArg = void;
+export type ListMarinasApiResponse = /** status 200 Default Response */ {
+    items: Marina[];
+};
+export type ListMarinasApiArg = void;
+export type ListMarinaPinsApiResponse = /** status 200 Default Response */ {
+    items: MarinaPin[];
+};
+export type ListMarinaPinsApiArg = {
+    /** Case and accents do not matter. */
+    city?: string;
+    marinaId?: string;
+    /** YYYY-MM-DD */
+    date?: string;
+    partySize?: number;
+    type?: "speedboat" | "yacht" | "sailboat" | "other";
+    sizeBand?: "small" | "medium" | "large";
+    occasion?: "celebration" | "leisure" | "luxury";
+};
+export type SearchVesselsApiResponse = /** status 200 Default Response */ SearchPage;
+export type SearchVesselsApiArg = {
+    /** Case and accents do not matter. */
+    city?: string;
+    marinaId?: string;
+    /** YYYY-MM-DD */
+    date?: string;
+    partySize?: number;
+    type?: "speedboat" | "yacht" | "sailboat" | "other";
+    sizeBand?: "small" | "medium" | "large";
+    occasion?: "celebration" | "leisure" | "luxury";
+    /** `price` is lowest first and `capacity` largest first. */
+    sort?: "recommended" | "price" | "capacity";
+    cursor?: string;
+};
+export type GetVesselApiResponse = /** status 200 Default Response */ Vessel;
+export type GetVesselApiArg = {
+    id: string;
+};
+export type GetFreeDatesApiResponse = /** status 200 Default Response */ FreeDates;
+export type GetFreeDatesApiArg = {
+    /** YYYY-MM-DD. Left out, the first bookable date. */
+    from?: string;
+    /** YYYY-MM-DD, included. Left out, the last bookable date. */
+    to?: string;
+    /** HH:mm. Left out, any of the vessel's start times. */
+    startTime?: string;
+    id: string;
+};
 export type CreateBookingApiResponse = /** status 201 Default Response */ Booking;
 export type CreateBookingApiArg = {
     "idempotency-key"?: string;
@@ -275,6 +373,108 @@ export type Marina = {
     lat: number;
     lng: number;
 };
+export type MarinaPin = {
+    marina: Marina;
+    count: number;
+    /** With the service fee. */
+    fromTotalCents: number;
+};
+export type ItineraryOutline = {
+    id: string;
+    title: string;
+    stops: string[];
+    durationHours: number;
+    /** With the service fee. */
+    totalCents: number;
+    occasions: ("celebration" | "leisure" | "luxury")[];
+};
+export type VesselCard = {
+    id: string;
+    name: string;
+    type: "speedboat" | "yacht" | "sailboat" | "other";
+    lengthFt: number;
+    sizeBand: "small" | "medium" | "large";
+    capacity: number;
+    amenities: (
+        | "grill"
+        | "cooler"
+        | "sound"
+        | "toilet"
+        | "shade"
+        | "floating_mat"
+        | "snorkel"
+        | "suite"
+        | "air_conditioning"
+    )[];
+    /** The first photo, in card size. */
+    coverUrl: string | null;
+    marina: {
+        id: string;
+        name: string;
+        city: string;
+        state: string;
+    };
+    coverFullUrl: string | null;
+    /** With the service fee. */
+    fromTotalCents: number;
+    itinerary: ItineraryOutline;
+};
+export type OccasionCounts = {
+    celebration: number;
+    leisure: number;
+    luxury: number;
+};
+export type SearchPage = {
+    items: VesselCard[];
+    nextCursor: string | null;
+    /** On the first page: how many vessels match. */
+    total?: number;
+    occasionCounts?: OccasionCounts;
+    /** On an empty first page, when only the date is in the way. In calendar order. */
+    nearestFreeDates?: string[];
+};
+export type Itinerary = {
+    id: string;
+    title: string;
+    stops: string[];
+    durationHours: number;
+    /** With the service fee. */
+    totalCents: number;
+    occasions: ("celebration" | "leisure" | "luxury")[];
+    description: string;
+    priceCents: number;
+    startTimes: string[];
+};
+export type Vessel = {
+    id: string;
+    name: string;
+    type: "speedboat" | "yacht" | "sailboat" | "other";
+    lengthFt: number;
+    sizeBand: "small" | "medium" | "large";
+    capacity: number;
+    amenities: (
+        | "grill"
+        | "cooler"
+        | "sound"
+        | "toilet"
+        | "shade"
+        | "floating_mat"
+        | "snorkel"
+        | "suite"
+        | "air_conditioning"
+    )[];
+    /** The first photo, in card size. */
+    coverUrl: string | null;
+    /** In full size, cover first. */
+    photoUrls: string[];
+    /** First name only. */
+    skipperName: string;
+    marina: Marina;
+    itineraries: Itinerary[];
+};
+export type FreeDates = {
+    dates: string[];
+};
 export type Share = {
     id: string;
     /** Empty when none was given. The first share is the organiser's. */
@@ -403,6 +603,16 @@ export const {
     useLogOutMutation,
     useGetMeQuery,
     useLazyGetMeQuery,
+    useListMarinasQuery,
+    useLazyListMarinasQuery,
+    useListMarinaPinsQuery,
+    useLazyListMarinaPinsQuery,
+    useSearchVesselsQuery,
+    useLazySearchVesselsQuery,
+    useGetVesselQuery,
+    useLazyGetVesselQuery,
+    useGetFreeDatesQuery,
+    useLazyGetFreeDatesQuery,
     useCreateBookingMutation,
     useListBookingsQuery,
     useLazyListBookingsQuery,
