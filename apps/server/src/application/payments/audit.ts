@@ -2,7 +2,7 @@ import { payoutCents, sumCents } from "@boat-rental/core";
 import { sql } from "kysely";
 import pMap from "p-map";
 import type { ChargeState } from "../../gateways/payment-gateway";
-import { loadBookings, type BookingRecord, type PaymentRecord } from "../bookings/record";
+import { loadBookings, type BookingFilter, type BookingRecord, type PaymentRecord } from "../bookings/record";
 import { countedCents } from "../bookings/standing";
 import type { Context } from "../context";
 import { GATEWAY_CONCURRENCY, gatewayNamed } from "./methods";
@@ -69,16 +69,18 @@ function* balanceProblems(booking: BookingRecord, ledger: Ledger): Generator<str
     if (payout !== earned) yield `the owner earned ${earned}, but the payout is ${payout}`;
 }
 
+interface Checked {
+    booking: BookingRecord;
+    problems: string[];
+}
+
 /** One snapshot, so that a busy server cannot make the books look torn. */
-function readBatch({ db }: Context, afterId: string): Promise<{ bookings: BookingRecord[]; ledger: Ledger }> {
+function readBooks({ db }: Context, filter: BookingFilter): Promise<{ bookings: BookingRecord[]; ledger: Ledger }> {
     return db
         .transaction()
         .setIsolationLevel("repeatable read")
         .execute(async (snapshot) => {
-            const bookings = await loadBookings(
-                snapshot,
-                sql`b.id > ${afterId} order by b.id limit ${sql.lit(BATCH_SIZE)}`
-            );
+            const bookings = await loadBookings(snapshot, filter);
             const inBatch = sql<boolean>`booking_id = any(${bookings.map((booking) => booking.id)})`;
             const payouts = await snapshot
                 .selectFrom("payouts")
@@ -100,28 +102,43 @@ function readBatch({ db }: Context, afterId: string): Promise<{ bookings: Bookin
         });
 }
 
-async function problemsOf(context: Context, booking: BookingRecord, ledger: Ledger): Promise<string[]> {
-    const problems = [...balanceProblems(booking, ledger)];
-    for (const payment of booking.payments) {
-        const charge = await gatewayNamed(context, payment.gateway).readCharge(payment.id);
-        problems.push(...paymentProblems(booking, payment, charge, ledger));
+async function checkBookings(context: Context, filter: BookingFilter): Promise<Checked[]> {
+    const { bookings, ledger } = await readBooks(context, filter);
+    async function check(booking: BookingRecord): Promise<Checked> {
+        const problems = [...balanceProblems(booking, ledger)];
+        for (const payment of booking.payments) {
+            const charge = await gatewayNamed(context, payment.gateway).readCharge(payment.id);
+            problems.push(...paymentProblems(booking, payment, charge, ledger));
+        }
+        return { booking, problems };
     }
-    return problems;
+    return pMap(bookings, check, { concurrency: GATEWAY_CONCURRENCY });
 }
 
 /** Checks every booking's balance, and every payment and refund against the gateway's own records. */
 export async function auditBooks(context: Context): Promise<AuditReport> {
-    const report: AuditReport = { bookings: 0, receivedCents: 0, differences: [] };
-    for (let afterId: string | undefined = BEFORE_ANY_ID; afterId;) {
-        const { bookings, ledger }: Awaited<ReturnType<typeof readBatch>> = await readBatch(context, afterId);
-        async function check(booking: BookingRecord): Promise<void> {
-            for (const problem of await problemsOf(context, booking, ledger))
-                report.differences.push({ bookingId: booking.id, problem });
-            report.receivedCents += sumCents(booking.payments.map(receivedCents));
+    const totals = { bookings: 0, receivedCents: 0 };
+    const suspects: string[] = [];
+    let afterId: string | undefined = BEFORE_ANY_ID;
+    while (afterId) {
+        const batch: Checked[] = await checkBookings(
+            context,
+            sql`b.id > ${afterId} order by b.id limit ${sql.lit(BATCH_SIZE)}`
+        );
+        for (const { booking, problems } of batch) {
+            totals.bookings += 1;
+            totals.receivedCents += sumCents(booking.payments.map(receivedCents));
+            if (problems.length > 0) suspects.push(booking.id);
         }
-        await pMap(bookings, check, { concurrency: GATEWAY_CONCURRENCY });
-        report.bookings += bookings.length;
-        afterId = bookings.at(-1)?.id;
+        afterId = batch.at(-1)?.booking.id;
     }
-    return report;
+
+    // Money can move between reading our books and the gateway's, so a difference has to show twice.
+    const rechecked = await checkBookings(context, sql`b.id = any(${suspects})`);
+    return {
+        ...totals,
+        differences: rechecked.flatMap(({ booking, problems }) =>
+            problems.map((problem) => ({ bookingId: booking.id, problem }))
+        ),
+    };
 }
