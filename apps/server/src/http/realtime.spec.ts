@@ -1,8 +1,8 @@
 import { expect, test } from "vitest";
-import { useBookingScene } from "../testing/booking-scene";
+import { setUpBookingScene } from "../testing/booking-scene";
 import { listenTo } from "../testing/live-events";
 
-const scene = useBookingScene();
+const scene = setUpBookingScene();
 
 test("a socket needs a session", async () => {
     await expect(listenTo(scene.server.url, "made-up")).rejects.toThrow("no_session");

@@ -7,7 +7,7 @@ import { START, startTestServer, type TestServer } from "./test-server";
 export const TRIP_DATE = "2027-03-20";
 
 /** Gives each test of a file a fresh renter, owner and boat at the starting time, and audits the books after it. */
-export function useBookingScene() {
+export function setUpBookingScene() {
     const scene = {} as { server: TestServer; renter: Person; owner: Person; boat: Boat };
     beforeAll(async () => {
         scene.server = await startTestServer();

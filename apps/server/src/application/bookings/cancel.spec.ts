@@ -1,13 +1,13 @@
 import { DAY_MS, HOUR_MS, instantOf, MINUTE_MS } from "@boat-rental/core";
 import { describe, expect, test, vi } from "vitest";
 import { logInAgain, ok } from "../../testing/api-client";
-import { TRIP_DATE, useBookingScene } from "../../testing/booking-scene";
+import { TRIP_DATE, setUpBookingScene } from "../../testing/booking-scene";
 import { book, bookAsGroup, pay, setClock } from "../../testing/fixtures";
 import { auditBooks } from "../payments/audit";
 import { markPayoutPaid } from "../payments/payouts";
 import { markRefundPaidByHand } from "../payments/refunds";
 
-const scene = useBookingScene();
+const scene = setUpBookingScene();
 const gateway = () => scene.server.context.gateways[0];
 const goTo = (hoursBefore) => setClock(scene.renter, instantOf(TRIP_DATE, "09:00") - hoursBefore * HOUR_MS);
 const cancel = (booking, body?) => scene.renter.post(`/bookings/${booking.id}/cancel`, body);

@@ -2,10 +2,10 @@ import { HOUR_MS, instantOf, MINUTE_MS } from "@boat-rental/core";
 import { describe, expect, test } from "vitest";
 import { ok } from "../../testing/api-client";
 import { book, bookAsGroup, orderFor, pay, setClock } from "../../testing/fixtures";
-import { TRIP_DATE as DATE, useBookingScene } from "../../testing/booking-scene";
+import { TRIP_DATE as DATE, setUpBookingScene } from "../../testing/booking-scene";
 import { START } from "../../testing/test-server";
 
-const scene = useBookingScene();
+const scene = setUpBookingScene();
 const order = (overrides = {}, headers = {}) =>
     scene.renter.post("/bookings", orderFor(scene.boat, DATE, overrides), headers);
 

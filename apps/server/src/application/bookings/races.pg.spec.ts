@@ -10,7 +10,7 @@ const ROUNDS = 15;
 const sum = (items) => items.reduce((total, item) => total + item.amountCents, 0);
 const statusesOf = async (answers) => (await Promise.all(answers)).map((answer) => answer.status).sort();
 
-function useTwoProcesses(env) {
+function setUpTwoProcesses(env) {
     const pair = {};
     beforeAll(async () => {
         pair.database = await openSharedDatabase();
@@ -117,7 +117,7 @@ async function expectEveryRoundToHold(pair, race) {
 }
 
 describe("across two processes", () => {
-    const pair = useTwoProcesses({});
+    const pair = setUpTwoProcesses({});
 
     test("50 simultaneous bookings of one date give one 201 and 49 409s", async () => {
         await expectOneOfFiftyToGetTheDate(await pair.newScene());
@@ -141,7 +141,7 @@ describe("across two processes", () => {
 });
 
 describe("with the locks taken away, this no longer holds:", () => {
-    const pair = useTwoProcesses({
+    const pair = setUpTwoProcesses({
         NODE_OPTIONS: `--import tsx --import ${new URL("../../testing/without-locks.ts", import.meta.url)}`,
     });
     const brokenExpectation = { name: "AssertionError" };

@@ -36,14 +36,12 @@ export async function searchVessels(mirror: CatalogueMirror, search: VesselSearc
         .filter((offer) => admits(offer.listing) && (!after || comparePlaces(offer, after) > 0));
     const last = offers.length > PAGE_SIZE ? offers[PAGE_SIZE - 1] : undefined;
     const page = {
-        items: offers
-            .slice(0, PAGE_SIZE)
-            .map(({ listing, itinerary }) => ({
-                ...listing,
-                coverFullUrl: listing.photoUrls[0] ?? null,
-                itinerary,
-                fromTotalCents: itinerary.totalCents,
-            })),
+        items: offers.slice(0, PAGE_SIZE).map(({ listing, itinerary }) => ({
+            ...listing,
+            coverFullUrl: listing.photoUrls[0] ?? null,
+            itinerary,
+            fromTotalCents: itinerary.totalCents,
+        })),
         nextCursor: last ? writeCursor(last, list) : null,
     };
     if (after) return page;

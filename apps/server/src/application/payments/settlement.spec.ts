@@ -1,12 +1,12 @@
 import { DAY_MS, MINUTE_MS } from "@boat-rental/core";
 import { sql } from "kysely";
 import { describe, expect, onTestFinished, test, vi } from "vitest";
-import { TRIP_DATE, useBookingScene } from "../../testing/booking-scene";
+import { TRIP_DATE, setUpBookingScene } from "../../testing/booking-scene";
 import { book, bookAsGroup, openAttempt, pay, setClock, settle } from "../../testing/fixtures";
 import { listenTo } from "../../testing/live-events";
 import { START } from "../../testing/test-server";
 
-const scene = useBookingScene();
+const scene = setUpBookingScene();
 const statuses = (items) => items.map((item) => item.status);
 const attempt = (url, body) => scene.server.visitor.post(`${url}/attempts`, body);
 const gateway = () => scene.server.context.gateways[0];
