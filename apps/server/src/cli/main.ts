@@ -1,9 +1,23 @@
 #!/usr/bin/env node
-import { Command, Option } from "commander";
+import { Command, InvalidArgumentError, Option } from "commander";
+import { runAudit, runMigrate, runSetStaff } from "./admin";
 import { runDemo, runStandIn } from "./demo";
 import { describeApi } from "./openapi";
+import { OperatorError } from "./operator-error";
+import { runServe } from "./serve";
 
-const port = new Option("--port <number>", "the port to listen on").env("PORT").default(8080).argParser(Number);
+const DEFAULT_PORT = 8080;
+
+function readPort(text: string): number {
+    const port = text.trim() === "" ? DEFAULT_PORT : Number(text);
+    if (Number.isInteger(port) && port >= 1 && port <= 65_535) return port;
+    throw new InvalidArgumentError("Give a number from 1 to 65535.");
+}
+
+const port = new Option("--port <number>", "the port to listen on")
+    .env("PORT")
+    .default(DEFAULT_PORT)
+    .argParser(readPort);
 const program = new Command("boat-rental").description("A Bordo, a marketplace for crewed boat trips");
 
 program
@@ -20,8 +34,40 @@ program
     .action((options: { port: number; databaseUrl?: string }) => runStandIn(options.port, options.databaseUrl));
 
 program
+    .command("serve")
+    .description("run in production, on PostgreSQL and behind an HTTPS proxy")
+    .addOption(port)
+    .action((options: { port: number }) => runServe(options.port));
+
+program
+    .command("db")
+    .description("look after the database in DATABASE_URL, or the demo's in DATA_DIR")
+    .command("migrate")
+    .description("apply the missing SQL revisions")
+    .action(runMigrate);
+
+const admin = program.command("admin").description("work on the data in DATABASE_URL, or the demo's in DATA_DIR");
+admin
+    .command("audit")
+    .description("check the books against themselves and the gateway; exits with 1 on a difference")
+    .action(runAudit);
+admin
+    .command("grant-staff <email>")
+    .description("give an account the staff role")
+    .action((email: string) => runSetStaff(email, true));
+admin
+    .command("revoke-staff <email>")
+    .description("take the staff role from an account")
+    .action((email: string) => runSetStaff(email, false));
+
+program
     .command("openapi")
     .description("print the API's OpenAPI description")
     .action(async () => void process.stdout.write(await describeApi()));
 
-await program.parseAsync();
+try {
+    await program.parseAsync();
+} catch (error) {
+    if (!(error instanceof OperatorError)) throw error;
+    program.error(error.message.replace(/^/gm, "error: "));
+}

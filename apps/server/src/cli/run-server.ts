@@ -1,14 +1,36 @@
 import type { Assembly } from "./assemble";
+import { failsWith, OperatorError } from "./operator-error";
 
 export interface Address {
     host: string;
     port: number;
 }
 
+const STOP_WITHIN_MS = 25_000;
+const CLOSE_IDLE_EVERY_MS = 100;
+
+async function stop({ app, context, close }: Assembly): Promise<never> {
+    context.log.info("stopping");
+    setTimeout(() => {
+        context.log.error("work was still under way at the deadline; the next process resumes it");
+        process.exit(1);
+    }, STOP_WITHIN_MS);
+    // A kept-alive connection would otherwise stay open long after its last answer.
+    setInterval(() => app.server.closeIdleConnections(), CLOSE_IDLE_EVERY_MS);
+    await close();
+    context.log.info("stopped");
+    process.exit(0);
+}
+
 /** Listens and runs the background jobs until the process is told to stop. */
-export async function runServer(server: Assembly, address: Address): Promise<void> {
-    await server.app.listen(address);
+export async function runServer(server: Assembly, { host, port }: Address): Promise<void> {
+    await server.app.ready();
+    await server.app.listen({ host, port }).catch((error: NodeJS.ErrnoException) => {
+        if (error.code !== "EADDRINUSE") failsWith(`Cannot listen on ${host}, port ${port}`)(error);
+        throw new OperatorError(`Port ${port} is in use. Stop the program that has it, or choose another PORT.`);
+    });
     server.jobs.start();
-    for (const signal of ["SIGINT", "SIGTERM"])
-        process.once(signal, () => void server.close().then(() => process.exit(0)));
+    // One Ctrl-C can arrive twice: from the terminal, and again from npm.
+    let stopping: Promise<never> | undefined;
+    for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => void (stopping ??= stop(server)));
 }

@@ -7,6 +7,8 @@ import type { App } from "./router";
 
 export interface GuardSettings {
     rateLimits: boolean;
+    /** The only peers whose X-Forwarded-For is believed. */
+    trustedProxies?: string[];
 }
 
 export function serverOptions(_settings: GuardSettings): FastifyServerOptions {
