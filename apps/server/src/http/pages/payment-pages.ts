@@ -1,10 +1,54 @@
+import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
+import QRCode from "qrcode";
 import { z } from "zod";
+import type { PaymentRecord } from "../../application/bookings/record";
 import type { Context } from "../../application/context";
 import { startAttempt } from "../../application/payments/attempts";
+import { attemptsOf, linkStage } from "../../application/payments/link-stage";
+import { findGroup, findPayLink, type PayLink } from "../../application/payments/links";
 import { AttemptRequest } from "../../domain/booking-requests";
+import { notFound } from "../../domain/errors";
+import { Id } from "../../domain/fields";
+import { attemptUrl, payLinkUrl } from "../../domain/links";
+import { refusalFor } from "../error-replies";
 import type { App } from "../router";
+import type { RefusedForm } from "./choice-view";
+import { sendGroupPage } from "./group-page";
+import { PAGE_ROUTE, sendPage, serveAssets } from "./html";
+import { isTestMode, sendLinkPage } from "./link-page";
+import { isFormPost, LinkParams, usePageScope } from "./page-scope";
 
-export function paymentPages(app: App, context: Context): void {
+const AttemptParams = LinkParams.extend({ paymentId: Id });
+const LINK_ROUTE = { ...PAGE_ROUTE, schema: { hide: true, params: LinkParams } };
+const ATTEMPT_ROUTE = { ...PAGE_ROUTE, schema: { hide: true, params: AttemptParams } };
+
+function found<Thing>(thing: Thing | undefined | null): Thing {
+    if (!thing) throw notFound("page");
+    return thing;
+}
+
+export async function paymentPages(app: App, context: Context): Promise<void> {
+    await usePageScope(app, context.publicUrl, isTestMode(context));
+    serveAssets(app);
+
+    async function loadAttempt(params: z.infer<typeof AttemptParams>): Promise<[PayLink, PaymentRecord]> {
+        const link = found(await findPayLink(context, params.token));
+        return [link, found(attemptsOf(link).find(({ id }) => id === params.paymentId))];
+    }
+
+    async function showRefusedForm(error: FastifyError, request: FastifyRequest, reply: FastifyReply): Promise<FastifyReply> {
+        const token = LinkParams.safeParse(request.params).data?.token;
+        if (!token || !isFormPost(request) || !request.body) throw error;
+        const refusal = refusalFor(error, request);
+        const link = found(await findPayLink(context, token));
+        return sendLinkPage(reply.code(refusal.status), context, link, "choose", { refusal, typed: request.body });
+    }
+
+    app.get("/pay/:token", LINK_ROUTE, async ({ params, query }, reply) => {
+        const link = found(await findPayLink(context, params.token));
+        return sendLinkPage(reply, context, link, "trocar" in (query as object) ? "choose" : "resume");
+    });
+
     app.post(
         "/pay/:token/attempts",
         {
@@ -12,11 +56,47 @@ export function paymentPages(app: App, context: Context): void {
             schema: {
                 operationId: "startAttempt",
                 summary: "Open or resume a payment attempt",
-                params: z.object({ token: z.string().regex(/^[\w-]{22}$/) }),
+                params: LinkParams,
                 body: AttemptRequest,
                 response: { 201: z.object({ paymentId: z.string(), url: z.string() }) },
             },
+            preValidation(request, _reply, done) {
+                // The form sends its installment picker even while Pix hides it.
+                const typed: RefusedForm["typed"] = request.body;
+                if (isFormPost(request) && typed.method === "pix") delete typed.installments;
+                done();
+            },
+            errorHandler: showRefusedForm,
         },
-        async ({ params, body }, reply) => reply.code(201).send(await startAttempt(context, params.token, body))
+        async (request, reply) => {
+            const attempt = await startAttempt(context, request.params.token, request.body);
+            return isFormPost(request) ? reply.redirect(attempt.url, 303) : reply.code(201).send(attempt);
+        }
     );
+
+    // A refused form leaves this in the address bar.
+    app.get("/pay/:token/attempts", LINK_ROUTE, ({ params }, reply) => reply.redirect(payLinkUrl("", params.token)));
+
+    app.get("/pay/:token/attempts/:paymentId", ATTEMPT_ROUTE, async ({ params }, reply) =>
+        sendLinkPage(reply, context, ...(await loadAttempt(params)))
+    );
+
+    // Without JavaScript this frame refreshes in place of the Pix page, whose code someone may be selecting.
+    app.get("/pay/:token/attempts/:paymentId/status", ATTEMPT_ROUTE, async ({ params }, reply) => {
+        const [link, attempt] = await loadAttempt(params);
+        const { name } = linkStage(link, attempt, context.clock.now());
+        const status = attempt.paidAt ? "paid" : name === "pix" || name === "processing" ? "waiting" : "closed";
+        return sendPage(reply, "pix-status", { status, attemptPath: attemptUrl("", link.token, attempt.id) });
+    });
+
+    app.get("/pay/:token/attempts/:paymentId/qr", ATTEMPT_ROUTE, async ({ params }, reply) => {
+        const [, { pixCode }] = await loadAttempt(params);
+        return reply.type("image/png").send(await QRCode.toBuffer(found(pixCode), { scale: 8 }));
+    });
+
+    app.get("/group/:token", LINK_ROUTE, async ({ params: { token } }, reply) =>
+        sendGroupPage(reply, context, found(await findGroup(context, token)), token)
+    );
+
+    for (const path of ["/pay/*", "/group/*"]) app.get(path, PAGE_ROUTE, () => found(null));
 }

@@ -1,0 +1,67 @@
+import { dateOf, dateParts, formatMoney, HOUR_MS, MINUTE_MS, timeOf, type Language } from "@boat-rental/core";
+import { catalogues, type Messages } from "@boat-rental/translations";
+import { createInstance } from "i18next";
+
+type KeysOf<Tree> = {
+    [Name in keyof Tree & string]: Tree[Name] extends string
+        ? Name extends `${infer Plural}_${"one" | "other"}`
+            ? Plural
+            : Name
+        : `${Name}.${KeysOf<Omit<Tree[Name], keyof unknown[]>>}`;
+}[keyof Tree & string];
+
+export type MessageKey = KeysOf<Messages>;
+
+/** How the server speaks in one language. All of it is plain text, in Brasília time. */
+export interface Wording {
+    /** A `count` among the values picks the plural form. */
+    t(key: MessageKey, values?: Record<string, string | number>): string;
+    money(cents: number): string;
+    /** A `YYYY-MM-DD` date as "sáb, 13 mar" or "sábado, 13 de março de 2027". */
+    date(date: string, style?: "weekday" | "long"): string;
+    /** "sáb, 13 mar, 09:00". */
+    instant(instant: number): string;
+    /** "25 min", "6 h" or "4 h 30 min". */
+    span(ms: number): string;
+}
+
+function createWording(language: Language): Wording {
+    const i18n = createInstance({ lng: language, resources: catalogues, initAsync: false });
+    void i18n.init();
+    const { months, weekdays } = catalogues[language].translation.dates;
+
+    // An i18next call costs more than the rest of a payment page, so each message is looked up once.
+    const messages = new Map<string, string>();
+    const t: Wording["t"] = (key, values) => {
+        const count = values?.["count"];
+        const form = count === undefined ? key : `${key} ${count}`;
+        let message = messages.get(form);
+        if (message === undefined) {
+            message = i18n.t(key, { skipInterpolation: true, ...(count !== undefined && { count: Number(count) }) });
+            messages.set(form, message);
+        }
+        return values ? message.replace(/{{(\w+)}}/g, (blank, name: string) => String(values[name] ?? blank)) : message;
+    };
+
+    const date: Wording["date"] = (calendarDate, style = "weekday") => {
+        const parts = dateParts(calendarDate);
+        const month = months[parts.month - 1] ?? "";
+        const weekday = weekdays[parts.weekday] ?? "";
+        return t(`dates.${style}`, { ...parts, month, weekday, mon: month.slice(0, 3), wkd: weekday.slice(0, 3) });
+    };
+
+    return {
+        t,
+        date,
+        money: (cents) => formatMoney(cents, language),
+        instant: (instant) => `${date(dateOf(instant))}, ${timeOf(instant)}`,
+        span(ms) {
+            const hours = Math.floor(ms / HOUR_MS);
+            const minutes = Math.floor((ms % HOUR_MS) / MINUTE_MS);
+            if (hours === 0) return t("pages.minutes", { minutes: Math.max(1, minutes) });
+            return t(minutes === 0 ? "dates.hours" : "dates.hoursMinutes", { hours, minutes });
+        },
+    };
+}
+
+export const WORDING: Record<Language, Wording> = { "pt-BR": createWording("pt-BR"), en: createWording("en") };

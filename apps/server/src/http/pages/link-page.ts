@@ -1,0 +1,86 @@
+import type { FastifyReply } from "fastify";
+import type { PaymentRecord } from "../../application/bookings/record";
+import type { Context } from "../../application/context";
+import { linkStage, paidShareCount, type LinkStage } from "../../application/payments/link-stage";
+import type { PayLink } from "../../application/payments/links";
+import { availableMethods } from "../../application/payments/methods";
+import { attemptUrl, payLinkUrl } from "../../domain/links";
+import { choiceView, wordPayment, type RefusedForm } from "./choice-view";
+import { sendPage, words } from "./html";
+import { linkOutcome, receiptEntries } from "./receipt-view";
+import { shareName, tripView } from "./trip-view";
+
+const { t, money } = words;
+
+export function isTestMode({ gateways }: Context): boolean {
+    return gateways.some((gateway) => !gateway.movesRealMoney);
+}
+
+function wordSubject({ booking, share }: PayLink): string {
+    if (share) return share.label ? t("pages.subject.share", { name: share.label }) : shareName(share);
+    const open = booking.shares.length - paidShareCount(booking);
+    if (booking.shares.length === 0) return t("pages.subject.whole");
+    return open === 0 ? t("pages.subject.rest") : t("pages.subject.openShares", { count: open });
+}
+
+/** The page's script reloads it when this changes. */
+function fingerprint({ booking }: PayLink, stage: LinkStage, state: string): string {
+    if (stage.name === "choose") return `choose ${stage.owedCents}`;
+    if (stage.name !== "receipt") return `${stage.name} ${stage.attempt.id}`;
+    return [state, booking.date, ...booking.refunds.map((refund) => refund.status)].join(" ");
+}
+
+export function sendLinkPage(
+    reply: FastifyReply,
+    context: Context,
+    link: PayLink,
+    focus: PaymentRecord | "resume" | "choose",
+    refused?: RefusedForm
+): FastifyReply {
+    const { booking, share, token } = link;
+    const now = context.clock.now();
+    const stage = linkStage(link, focus, now);
+    const trip = tripView(booking, context.publicUrl, now);
+    const subject = wordSubject(link);
+    const path = payLinkUrl("", token);
+    const isOrganisers = !share || share.position === 0;
+    const askedCents = share?.amountCents ?? (stage.name === "choose" ? stage.owedCents : null);
+
+    const page = {
+        trip,
+        subject,
+        path,
+        testMode: isTestMode(context),
+        ownTripId: isOrganisers ? booking.id : null,
+        entries: receiptEntries(link),
+        preview: {
+            url: payLinkUrl(context.publicUrl, token),
+            text: askedCents === null ? subject : `${subject}: ${money(askedCents)}`,
+        },
+        watch: {
+            url: typeof focus === "object" ? attemptUrl("", token, focus.id) : focus === "choose" ? `${path}?trocar` : path,
+            state: fingerprint(link, stage, trip.state),
+            seconds: "attempt" in stage ? 3 : 15,
+        },
+    };
+
+    if (stage.name === "receipt") {
+        const outcome = linkOutcome(link, trip);
+        return sendPage(reply, "receipt", { ...page, title: outcome.title, outcome });
+    }
+    if (stage.name === "choose") {
+        const title = isOrganisers ? t("pages.choice.ownTitle") : t("pages.invitation", { organiser: trip.organiser });
+        const choice = choiceView(link, stage, availableMethods(context), refused);
+        return sendPage(reply, "choice", { ...page, title, choice, amount: money(stage.owedCents), isShare: !!share });
+    }
+    const { attempt } = stage;
+    return sendPage(reply, stage.name, {
+        ...page,
+        title: t(`pages.${stage.name}.title`),
+        amount: money(attempt.amountCents),
+        how: wordPayment(attempt),
+        attemptPath: attemptUrl("", token, attempt.id),
+        pixCode: attempt.pixCode,
+        hostedUrl: attempt.hostedUrl,
+    });
+}

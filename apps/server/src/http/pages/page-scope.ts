@@ -1,0 +1,48 @@
+import formBody from "@fastify/formbody";
+import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
+import { z } from "zod";
+import type { Refusal } from "../../domain/errors";
+import { refusalFor, replyWithError } from "../error-replies";
+import type { App } from "../router";
+import { sendPage, words } from "./html";
+
+export const LinkParams = z.object({ token: z.string().regex(/^[\w-]{22}$/) });
+
+export function isFormPost(request: FastifyRequest): boolean {
+    return request.headers["content-type"]?.startsWith("application/x-www-form-urlencoded") ?? false;
+}
+
+function sendErrorPage(reply: FastifyReply, { status }: Refusal, testMode: boolean): FastifyReply {
+    const cause = status === 404 ? "notFound" : status === 429 ? "tooFast" : status < 500 ? "unreadable" : "fault";
+    const title = words.t(`pages.error.${cause}.title`);
+    return sendPage(reply.code(status), "error", { title, text: words.t(`pages.error.${cause}.text`), testMode });
+}
+
+/** A program that posts JSON gets the API's error. A browser gets a page. */
+function wantsPage(request: FastifyRequest): boolean {
+    return request.method !== "POST" || isFormPost(request);
+}
+
+/** Makes the routes of `app` private pages: they take forms, stay out of caches and indexes, and fail as HTML. */
+export async function usePageScope(app: App, publicUrl: string, testMode: boolean): Promise<void> {
+    const headers = {
+        "cache-control": "no-store",
+        "referrer-policy": "no-referrer",
+        "x-robots-tag": "noindex, nofollow",
+        "x-content-type-options": "nosniff",
+        // form-action also governs where a post is redirected. A gateway's page is reached by a link, never by a post.
+        "content-security-policy":
+            "default-src 'none'; style-src 'self'; script-src 'self'; img-src 'self' data:; connect-src 'self'; " +
+            `frame-src 'self'; frame-ancestors 'self'; base-uri 'none'; form-action 'self' ${new URL(publicUrl).origin}`,
+    };
+    app.addHook("onRequest", (_request, reply, done) => {
+        reply.headers(headers);
+        done();
+    });
+    app.setErrorHandler((error: FastifyError, request, reply) =>
+        wantsPage(request)
+            ? sendErrorPage(reply, refusalFor(error, request), testMode)
+            : replyWithError(error, request, reply)
+    );
+    await app.register(formBody);
+}

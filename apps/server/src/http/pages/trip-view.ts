@@ -1,0 +1,64 @@
+import { firstName } from "@boat-rental/core";
+import type { BookingRecord, ShareRecord } from "../../application/bookings/record";
+import { paidShareCount, tripState, type TripState } from "../../application/payments/link-stage";
+import { photoUrl } from "../../domain/links";
+import { words } from "./html";
+
+const { t } = words;
+
+export interface TripView {
+    state: TripState;
+    organiser: string;
+    vessel: string;
+    itinerary: string;
+    photo: string | null;
+    /** Absolute, for chat apps. */
+    previewPhoto: string | null;
+    date: string;
+    shortDate: string;
+    time: string;
+    duration: string;
+    place: string;
+    deadline: { at: string; left: string } | null;
+    progress: { paid: number; of: number } | null;
+    boarding: { marina: string; address: string; directions: string; skipper: string } | null;
+}
+
+export function shareName({ label, position }: ShareRecord): string {
+    return label || t("pages.unnamedShare", { number: position + 1 });
+}
+
+/** All that a link may tell about a trip. Templates never see the record, so nothing else can leak. */
+export function tripView(booking: BookingRecord, publicUrl: string, now: number): TripView {
+    const { marina, coverPhotoId, shares } = booking;
+    const state = tripState(booking, now);
+    const holdUntil = booking.holdUntil.getTime();
+    const collecting = state === "collecting";
+    return {
+        state,
+        organiser: firstName(booking.renterName) || t("pages.unnamedOrganiser"),
+        vessel: booking.vesselName,
+        itinerary: booking.itineraryTitle,
+        photo: coverPhotoId && photoUrl("", coverPhotoId, "card"),
+        previewPhoto: coverPhotoId && photoUrl(publicUrl, coverPhotoId, "card"),
+        date: words.date(booking.date, "long"),
+        shortDate: words.date(booking.date),
+        time: booking.startTime,
+        duration: words.span(booking.endsAt.getTime() - booking.startsAt.getTime()),
+        place: `${marina.city}, ${marina.state}`,
+        deadline: collecting ? { at: words.instant(holdUntil), left: words.span(holdUntil - now) } : null,
+        progress:
+            shares.length > 0 && (collecting || state === "confirmed")
+                ? { paid: paidShareCount(booking), of: shares.length }
+                : null,
+        boarding:
+            state === "confirmed"
+                ? {
+                      marina: marina.name,
+                      address: marina.address,
+                      directions: `https://www.google.com/maps/dir/?api=1&destination=${marina.lat},${marina.lng}`,
+                      skipper: firstName(booking.skipperName),
+                  }
+                : null,
+    };
+}
