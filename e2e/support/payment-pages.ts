@@ -21,7 +21,12 @@ interface Payment {
     payerName?: string;
 }
 
-async function submitChoice(page: Page, method: RegExp, { link, payerName }: Payment, installments?: number): Promise<void> {
+async function submitChoice(
+    page: Page,
+    method: RegExp,
+    { link, payerName }: Payment,
+    installments?: number
+): Promise<void> {
     if (link) await page.goto(link);
     const submit = page.getByRole("button", { name: /^(Pagar agora|Tentar de novo)$/ });
     const changeMethod = page.getByRole("link", { name: "Mudar a forma de pagamento" });

@@ -35,7 +35,8 @@ export function linkStage(link: PayLink, focus: PaymentRecord | "resume" | "choo
     if (owed === 0) return { name: "receipt" };
 
     const attempts = attemptsOf(link);
-    const last = typeof focus === "string" ? (attempts.findLast(({ processing }) => processing) ?? attempts.at(-1)) : focus;
+    const last =
+        typeof focus === "string" ? (attempts.findLast(({ processing }) => processing) ?? attempts.at(-1)) : focus;
     const choice = { name: "choose", owedCents: owed, last, setback: null } as const;
     if (!last || focus === "choose") return choice;
     if (last.status === "failed") return { ...choice, setback: "failed" };

@@ -1,4 +1,13 @@
-import { evenPlan, FULL_REFUND_HOURS, HALF_REFUND_HOURS, installmentPlans, MAX_NAME_LENGTH, PAYMENT_METHODS, type EvenPlan, type PaymentMethod } from "@boat-rental/core";
+import {
+    evenPlan,
+    FULL_REFUND_HOURS,
+    HALF_REFUND_HOURS,
+    installmentPlans,
+    MAX_NAME_LENGTH,
+    PAYMENT_METHODS,
+    type EvenPlan,
+    type PaymentMethod,
+} from "@boat-rental/core";
 import type { LinkStage } from "../../application/payments/link-stage";
 import type { PayLink } from "../../application/payments/links";
 import { methodsOfMode } from "../../application/payments/methods";

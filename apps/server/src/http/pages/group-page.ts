@@ -10,7 +10,12 @@ import { shareName, tripView } from "./trip-view";
 
 const { t, money } = words;
 
-export function sendGroupPage(reply: FastifyReply, context: Context, booking: BookingRecord, token: string): FastifyReply {
+export function sendGroupPage(
+    reply: FastifyReply,
+    context: Context,
+    booking: BookingRecord,
+    token: string
+): FastifyReply {
     const trip = tripView(booking, context.publicUrl, context.clock.now());
     const outcome = trip.state === "collecting" ? null : tripOutcome(booking, trip);
     const shares = booking.shares.map((share) => ({

@@ -42,7 +42,8 @@ for (const file of readdirSync(FOLDER).filter((name) => name.endsWith(".eta"))) 
 
 function sendText(reply: FastifyReply, type: string, text: string, gzipped?: Buffer): FastifyReply {
     reply.type(`${type}; charset=utf-8`).header("vary", "accept-encoding");
-    if (!/\bgzip\b(?!;\s*q=0(?![.\d]*[1-9]))/.test(reply.request.headers["accept-encoding"] ?? "")) return reply.send(text);
+    if (!/\bgzip\b(?!;\s*q=0(?![.\d]*[1-9]))/.test(reply.request.headers["accept-encoding"] ?? ""))
+        return reply.send(text);
     // A page is a few kilobytes, for which a trip to the thread pool costs more than compressing it here.
     return reply.header("content-encoding", "gzip").send(gzipped ?? gzipSync(text, { level: 1 }));
 }

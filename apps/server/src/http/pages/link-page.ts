@@ -58,7 +58,12 @@ export function sendLinkPage(
             text: askedCents === null ? subject : `${subject}: ${money(askedCents)}`,
         },
         watch: {
-            url: typeof focus === "object" ? attemptUrl("", token, focus.id) : focus === "choose" ? `${path}?trocar` : path,
+            url:
+                typeof focus === "object"
+                    ? attemptUrl("", token, focus.id)
+                    : focus === "choose"
+                      ? `${path}?trocar`
+                      : path,
             state: fingerprint(link, stage, trip.state),
             seconds: "attempt" in stage ? 3 : 15,
         },

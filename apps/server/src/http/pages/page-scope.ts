@@ -24,7 +24,7 @@ function wantsPage(request: FastifyRequest): boolean {
 }
 
 /** Makes the routes of `app` private pages: they take forms, stay out of caches and indexes, and fail as HTML. */
-export async function usePageScope(app: App, publicUrl: string, testMode: boolean): Promise<void> {
+export async function makePageScope(app: App, publicUrl: string, testMode: boolean): Promise<void> {
     const headers = {
         "cache-control": "no-store",
         "referrer-policy": "no-referrer",

@@ -16,7 +16,7 @@ import type { RefusedForm } from "./choice-view";
 import { sendGroupPage } from "./group-page";
 import { PAGE_ROUTE, sendPage, serveAssets } from "./html";
 import { isTestMode, sendLinkPage } from "./link-page";
-import { isFormPost, LinkParams, usePageScope } from "./page-scope";
+import { isFormPost, LinkParams, makePageScope } from "./page-scope";
 
 const AttemptParams = LinkParams.extend({ paymentId: Id });
 const LINK_ROUTE = { ...PAGE_ROUTE, schema: { hide: true, params: LinkParams } };
@@ -28,7 +28,7 @@ function found<Thing>(thing: Thing | undefined | null): Thing {
 }
 
 export async function paymentPages(app: App, context: Context): Promise<void> {
-    await usePageScope(app, context.publicUrl, isTestMode(context));
+    await makePageScope(app, context.publicUrl, isTestMode(context));
     serveAssets(app);
 
     async function loadAttempt(params: z.infer<typeof AttemptParams>): Promise<[PayLink, PaymentRecord]> {
@@ -36,7 +36,11 @@ export async function paymentPages(app: App, context: Context): Promise<void> {
         return [link, found(attemptsOf(link).find(({ id }) => id === params.paymentId))];
     }
 
-    async function showRefusedForm(error: FastifyError, request: FastifyRequest, reply: FastifyReply): Promise<FastifyReply> {
+    async function showRefusedForm(
+        error: FastifyError,
+        request: FastifyRequest,
+        reply: FastifyReply
+    ): Promise<FastifyReply> {
         const token = LinkParams.safeParse(request.params).data?.token;
         if (!token || !isFormPost(request) || !request.body) throw error;
         const refusal = refusalFor(error, request);
