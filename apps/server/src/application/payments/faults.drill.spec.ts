@@ -44,6 +44,12 @@ async function takeTrip(post, boat, number) {
     return id;
 }
 
+/** The server has to come back by itself. */
+async function expectRecoveryFrom(command, url) {
+    await promisify(exec)(command);
+    await expect.poll(async () => (await apiClient(url).get("/health")).status, { timeout: 60_000 }).toBe(200);
+}
+
 test(
     `the books balance after ${KILLS} kills and a PostgreSQL restart under load`,
     { timeout: 20 * 60_000 },
@@ -70,13 +76,7 @@ test(
 
         for (let kill = 1; kill <= KILLS; kill++) {
             await sleep(150 + ((kill * 137) % 400));
-            if (kill === KILLS / 2) {
-                await promisify(exec)(restartPostgres);
-                // The server has to come back by itself.
-                await expect
-                    .poll(async () => (await apiClient(server.url).get("/health")).status, { timeout: 60_000 })
-                    .toBe(200);
-            }
+            if (kill === KILLS / 2) await expectRecoveryFrom(restartPostgres, server.url);
             await server.stop("SIGKILL");
             server = await database.startStandIn({ PORT: server.port });
         }
