@@ -1,1 +1,104 @@
-export const FLEET_RULES = true;
+import { HOUR_MS, isClockTime } from "./calendar";
+import { MAX_PRICE_CENTS, MIN_PRICE_CENTS } from "./pricing";
+import { readDecimal, readPrice } from "./typed-input";
+import { DOCUMENT_KINDS, type DocumentKind, type Occasion, type VesselStatus } from "./vocabulary";
+
+export const MAX_PHOTOS = 15;
+export const MAX_FILE_BYTES = 15 * 1024 * 1024;
+export const MAX_PICTURE_PIXELS = 100_000_000;
+/** Pictures are shrunk to this many pixels on their longer side. */
+export const PICTURE_SIDE = 2048;
+
+export const MAX_TITLE_LENGTH = 80;
+export const MAX_ADDRESS_LENGTH = 200;
+export const MAX_PARAGRAPH_LENGTH = 1000;
+export const MAX_CAPACITY = 300;
+export const MAX_ITINERARIES = 10;
+export const MAX_START_TIMES = 12;
+export const MAX_STOPS = 12;
+export const REVIEW_REMINDER_HOURS = 20;
+
+const STATES = "AC AL AM AP BA CE DF ES GO MA MG MS MT PA PB PE PI PR RJ RN RO RR RS SC SE SP TO".split(" ");
+
+// As in typed-input.ts, each reader returns the clean form of what was typed, or null.
+
+function within(value: number | null, least: number, most: number): number | null {
+    return value !== null && value >= least && value <= most ? value : null;
+}
+
+export function readItineraryPrice(typed: string): number | null {
+    return within(readPrice(typed), MIN_PRICE_CENTS, MAX_PRICE_CENTS);
+}
+
+export function readLengthFt(typed: string): number | null {
+    return within(readDecimal(typed.trim().replace(/(p[ée]s|ft|')$/i, "")), 10, 400);
+}
+
+/** "4", "4,5", "4h30" or "4:30", as hours. */
+export function readDurationHours(typed: string): number | null {
+    const text = typed.replace(/\s/g, "").toLowerCase();
+    const [, hours, minutes] = /^(\d{1,2})[h:]([0-5]\d)(?:min)?$/.exec(text) ?? [];
+    return within(hours ? Number(hours) + Number(minutes) / 60 : readDecimal(text.replace(/h(oras?)?$/, "")), 0.5, 24);
+}
+
+/** A list such as "9h, 14:30", as `HH:mm` in order. */
+export function readStartTimes(typed: string): string[] | null {
+    const words = typed.split(/[\s,;]+/).filter((word) => !/^(e|and|)$/i.test(word));
+    const times = words.map((word) => {
+        const [, hours, minutes = "00"] = /^(\d{1,2})(?:[h:](\d{2}))?h?$/i.exec(word) ?? [];
+        return hours ? `${hours.padStart(2, "0")}:${minutes}` : "";
+    });
+    const isValid = times.length > 0 && times.length <= MAX_START_TIMES && times.every(isClockTime);
+    return isValid ? [...new Set(times)].sort() : null;
+}
+
+export function readState(typed: string): string | null {
+    const state = typed.trim().toUpperCase();
+    return STATES.includes(state) ? state : null;
+}
+
+/** Latitude and longitude as a maps app copies them, with a decimal point or comma. They must lie in Brazil. */
+export function readCoordinates(typed: string): { lat: number; lng: number } | null {
+    const pair = /^\(?(-?\d{1,2}[.,]\d+)[\s,;]+(-\d{2}[.,]\d+)\)?$/.exec(typed.trim().replace(/[−–]/g, "-"));
+    const [north = null, east = null] = pair?.slice(1).map((degrees) => Number(degrees.replace(",", "."))) ?? [];
+    const lat = within(north, -34, 6);
+    const lng = within(east, -74, -28);
+    return lat === null || lng === null ? null : { lat, lng };
+}
+
+/** What staff vouch for when they approve a vessel. */
+export interface ReviewedFacts {
+    capacity: number;
+    skipperLicense: string;
+    documentIds: Partial<Record<DocumentKind, string>>;
+    itineraries: readonly { id?: string | null; occasions: readonly Occasion[] }[];
+}
+
+export function changesReviewedFacts(before: ReviewedFacts, after: ReviewedFacts): boolean {
+    const wasLuxury = (id?: string | null): boolean =>
+        before.itineraries.some((old) => old.id === id && old.occasions.includes("luxury"));
+    return (
+        before.capacity !== after.capacity ||
+        before.skipperLicense !== after.skipperLicense ||
+        DOCUMENT_KINDS.some((kind) => before.documentIds[kind] !== after.documentIds[kind]) ||
+        after.itineraries.some(({ id, occasions }) => occasions.includes("luxury") && !wasLuxury(id))
+    );
+}
+
+/** Saving a vessel in one of these statuses sends it to review, whatever changed. */
+export function savingResubmits(status: VesselStatus): boolean {
+    return status === "draft" || status === "rejected";
+}
+
+export type StaffDecision = "approve" | "reject" | "suspend" | "reinstate";
+
+export const STAFF_DECISIONS: Record<StaffDecision, { from: readonly VesselStatus[]; to: VesselStatus }> = {
+    approve: { from: ["pending_review"], to: "approved" },
+    reject: { from: ["pending_review"], to: "rejected" },
+    suspend: { from: ["pending_review", "approved"], to: "suspended" },
+    reinstate: { from: ["suspended"], to: "approved" },
+};
+
+export function isReviewOverdue(submittedAt: number, now: number): boolean {
+    return now - submittedAt > REVIEW_REMINDER_HOURS * HOUR_MS;
+}

@@ -1,3 +1,5 @@
 import type { Job } from "../job-runner";
+import { remindReviewers } from "./review-requests";
+import { sweepUploads } from "./uploads";
 
-export const FLEET_JOBS: Job[] = [];
+export const FLEET_JOBS: readonly Job[] = [remindReviewers, sweepUploads];

@@ -1,4 +1,14 @@
 import type { Context } from "../../application/context";
 import type { App } from "../router";
+import { moneyDueRoutes } from "./money-due";
+import { ownerRoutes } from "./owners";
+import { reviewRoutes } from "./review";
+import { uploadRoutes } from "./uploads";
 
-export function fleetRoutes(_app: App, _context: Context): void {}
+export async function fleetRoutes(app: App, context: Context): Promise<void> {
+    // Only the uploads' scope reads multipart bodies.
+    await app.register((scope: App) => uploadRoutes(scope, context));
+    ownerRoutes(app, context);
+    reviewRoutes(app, context);
+    moneyDueRoutes(app, context);
+}

@@ -1,5 +1,5 @@
 import { baseApi as api } from "../base-api";
-export const addTagTypes = ["account", "catalogue", "bookings"] as const;
+export const addTagTypes = ["account", "catalogue", "bookings", "fleet", "uploads"] as const;
 const injectedRtkApi = api
     .enhanceEndpoints({
         addTagTypes,
@@ -74,9 +74,28 @@ const injectedRtkApi = api
                 }),
                 providesTags: ["catalogue", "bookings"],
             }),
+            submitVessel: build.mutation<SubmitVesselApiResponse, SubmitVesselApiArg>({
+                query: (queryArg) => ({
+                    url: `/vessels`,
+                    method: "POST",
+                    body: queryArg.vesselFormInput,
+                    headers: {
+                        "idempotency-key": queryArg["idempotency-key"],
+                    },
+                }),
+                invalidatesTags: ["fleet", "account"],
+            }),
             getVessel: build.query<GetVesselApiResponse, GetVesselApiArg>({
                 query: (queryArg) => ({ url: `/vessels/${queryArg.id}` }),
                 providesTags: ["catalogue"],
+            }),
+            editVessel: build.mutation<EditVesselApiResponse, EditVesselApiArg>({
+                query: (queryArg) => ({
+                    url: `/vessels/${queryArg.id}`,
+                    method: "PUT",
+                    body: queryArg.vesselFormInput,
+                }),
+                invalidatesTags: ["fleet", "catalogue"],
             }),
             getFreeDates: build.query<GetFreeDatesApiResponse, GetFreeDatesApiArg>({
                 query: (queryArg) => ({
@@ -158,6 +177,154 @@ const injectedRtkApi = api
                 }),
                 invalidatesTags: ["bookings"],
             }),
+            uploadPhoto: build.mutation<UploadPhotoApiResponse, UploadPhotoApiArg>({
+                query: (queryArg) => ({
+                    url: `/uploads/photos`,
+                    method: "POST",
+                    body: queryArg.body,
+                }),
+                invalidatesTags: ["uploads"],
+            }),
+            uploadDocument: build.mutation<UploadDocumentApiResponse, UploadDocumentApiArg>({
+                query: (queryArg) => ({
+                    url: `/uploads/documents`,
+                    method: "POST",
+                    body: queryArg.body,
+                }),
+                invalidatesTags: ["uploads"],
+            }),
+            getDocument: build.query<GetDocumentApiResponse, GetDocumentApiArg>({
+                query: (queryArg) => ({ url: `/documents/${queryArg.id}` }),
+                providesTags: ["uploads"],
+            }),
+            listMyVessels: build.query<ListMyVesselsApiResponse, ListMyVesselsApiArg>({
+                query: (queryArg) => ({
+                    url: `/me/vessels`,
+                    params: {
+                        cursor: queryArg.cursor,
+                    },
+                }),
+                providesTags: ["fleet"],
+            }),
+            getVesselFile: build.query<GetVesselFileApiResponse, GetVesselFileApiArg>({
+                query: (queryArg) => ({ url: `/vessels/${queryArg.id}/file` }),
+                providesTags: ["fleet"],
+            }),
+            listVesselBookings: build.query<ListVesselBookingsApiResponse, ListVesselBookingsApiArg>({
+                query: (queryArg) => ({
+                    url: `/vessels/${queryArg.id}/bookings`,
+                    params: {
+                        cursor: queryArg.cursor,
+                        when: queryArg.when,
+                    },
+                }),
+                providesTags: ["bookings"],
+            }),
+            getVesselCalendar: build.query<GetVesselCalendarApiResponse, GetVesselCalendarApiArg>({
+                query: (queryArg) => ({ url: `/vessels/${queryArg.id}/calendar` }),
+                providesTags: ["bookings"],
+            }),
+            blockDate: build.mutation<BlockDateApiResponse, BlockDateApiArg>({
+                query: (queryArg) => ({
+                    url: `/vessels/${queryArg.id}/blocks/${queryArg.date}`,
+                    method: "PUT",
+                }),
+                invalidatesTags: ["bookings"],
+            }),
+            unblockDate: build.mutation<UnblockDateApiResponse, UnblockDateApiArg>({
+                query: (queryArg) => ({
+                    url: `/vessels/${queryArg.id}/blocks/${queryArg.date}`,
+                    method: "DELETE",
+                }),
+                invalidatesTags: ["bookings"],
+            }),
+            listReviewQueue: build.query<ListReviewQueueApiResponse, ListReviewQueueApiArg>({
+                query: (queryArg) => ({
+                    url: `/staff/review-queue`,
+                    params: {
+                        cursor: queryArg.cursor,
+                    },
+                }),
+                providesTags: ["fleet"],
+            }),
+            lookUpVessels: build.query<LookUpVesselsApiResponse, LookUpVesselsApiArg>({
+                query: (queryArg) => ({
+                    url: `/staff/vessels`,
+                    params: {
+                        cursor: queryArg.cursor,
+                        status: queryArg.status,
+                        name: queryArg.name,
+                    },
+                }),
+                providesTags: ["fleet"],
+            }),
+            reviewVessel: build.mutation<ReviewVesselApiResponse, ReviewVesselApiArg>({
+                query: (queryArg) => ({
+                    url: `/vessels/${queryArg.id}/review`,
+                    method: "POST",
+                    body: queryArg.body,
+                }),
+                invalidatesTags: ["fleet", "catalogue", "bookings"],
+            }),
+            suspendVessel: build.mutation<SuspendVesselApiResponse, SuspendVesselApiArg>({
+                query: (queryArg) => ({
+                    url: `/vessels/${queryArg.id}/suspend`,
+                    method: "POST",
+                    body: queryArg.body,
+                }),
+                invalidatesTags: ["fleet", "catalogue", "bookings"],
+            }),
+            reinstateVessel: build.mutation<ReinstateVesselApiResponse, ReinstateVesselApiArg>({
+                query: (queryArg) => ({
+                    url: `/vessels/${queryArg.id}/reinstate`,
+                    method: "POST",
+                    body: queryArg.body,
+                }),
+                invalidatesTags: ["fleet", "catalogue", "bookings"],
+            }),
+            listMyPayouts: build.query<ListMyPayoutsApiResponse, ListMyPayoutsApiArg>({
+                query: (queryArg) => ({
+                    url: `/me/payouts`,
+                    params: {
+                        cursor: queryArg.cursor,
+                    },
+                }),
+                providesTags: ["bookings"],
+            }),
+            listDuePayouts: build.query<ListDuePayoutsApiResponse, ListDuePayoutsApiArg>({
+                query: (queryArg) => ({
+                    url: `/staff/payouts`,
+                    params: {
+                        cursor: queryArg.cursor,
+                    },
+                }),
+                providesTags: ["bookings"],
+            }),
+            listDueRefunds: build.query<ListDueRefundsApiResponse, ListDueRefundsApiArg>({
+                query: (queryArg) => ({
+                    url: `/staff/refunds`,
+                    params: {
+                        cursor: queryArg.cursor,
+                    },
+                }),
+                providesTags: ["bookings"],
+            }),
+            markPayoutPaid: build.mutation<MarkPayoutPaidApiResponse, MarkPayoutPaidApiArg>({
+                query: (queryArg) => ({
+                    url: `/staff/payouts/${queryArg.id}/paid`,
+                    method: "POST",
+                    body: queryArg.body,
+                }),
+                invalidatesTags: ["bookings"],
+            }),
+            markRefundPaid: build.mutation<MarkRefundPaidApiResponse, MarkRefundPaidApiArg>({
+                query: (queryArg) => ({
+                    url: `/staff/refunds/${queryArg.id}/paid`,
+                    method: "POST",
+                    body: queryArg.body,
+                }),
+                invalidatesTags: ["bookings"],
+            }),
             startAttempt: build.mutation<StartAttemptApiResponse, StartAttemptApiArg>({
                 query: (queryArg) => ({
                     url: `/pay/${queryArg.token}/attempts`,
@@ -229,9 +396,19 @@ export type SearchVesselsApiArg = {
     sort?: "recommended" | "price" | "capacity";
     cursor?: string;
 };
+export type SubmitVesselApiResponse = /** status 201 Default Response */ VesselFile;
+export type SubmitVesselApiArg = {
+    "idempotency-key"?: string;
+    vesselFormInput: VesselFormInput;
+};
 export type GetVesselApiResponse = /** status 200 Default Response */ Vessel;
 export type GetVesselApiArg = {
     id: string;
+};
+export type EditVesselApiResponse = /** status 200 Default Response */ VesselFile;
+export type EditVesselApiArg = {
+    id: string;
+    vesselFormInput: VesselFormInput;
 };
 export type GetFreeDatesApiResponse = /** status 200 Default Response */ FreeDates;
 export type GetFreeDatesApiArg = {
@@ -312,6 +489,143 @@ export type CallOffBookingApiArg = {
     id: string;
     body: {
         reason: "weather" | "breakdown" | "no_show";
+    };
+};
+export type UploadPhotoApiResponse = /** status 201 Default Response */ Upload;
+export type UploadPhotoApiArg = {
+    body: {
+        file: Blob;
+    };
+};
+export type UploadDocumentApiResponse = /** status 201 Default Response */ Upload;
+export type UploadDocumentApiArg = {
+    body: {
+        file: Blob;
+    };
+};
+export type GetDocumentApiResponse = unknown;
+export type GetDocumentApiArg = {
+    id: string;
+};
+export type ListMyVesselsApiResponse = /** status 200 Default Response */ {
+    items: FleetVessel[];
+    nextCursor: string | null;
+};
+export type ListMyVesselsApiArg = {
+    cursor?: string;
+};
+export type GetVesselFileApiResponse = /** status 200 Default Response */ VesselFile;
+export type GetVesselFileApiArg = {
+    id: string;
+};
+export type ListVesselBookingsApiResponse = /** status 200 Default Response */ {
+    items: VesselBooking[];
+    nextCursor: string | null;
+};
+export type ListVesselBookingsApiArg = {
+    cursor?: string;
+    when?: "upcoming" | "past";
+    id: string;
+};
+export type GetVesselCalendarApiResponse = /** status 200 Default Response */ VesselCalendar;
+export type GetVesselCalendarApiArg = {
+    id: string;
+};
+export type BlockDateApiResponse = /** status 200 Default Response */ Done;
+export type BlockDateApiArg = {
+    id: string;
+    /** YYYY-MM-DD */
+    date: string;
+};
+export type UnblockDateApiResponse = /** status 200 Default Response */ Done;
+export type UnblockDateApiArg = {
+    id: string;
+    /** YYYY-MM-DD */
+    date: string;
+};
+export type ListReviewQueueApiResponse = /** status 200 Default Response */ {
+    items: FleetVessel[];
+    nextCursor: string | null;
+};
+export type ListReviewQueueApiArg = {
+    cursor?: string;
+};
+export type LookUpVesselsApiResponse = /** status 200 Default Response */ {
+    items: FleetVessel[];
+    nextCursor: string | null;
+};
+export type LookUpVesselsApiArg = {
+    cursor?: string;
+    status?: "draft" | "pending_review" | "approved" | "rejected" | "suspended";
+    /** How the name starts, whatever its case and accents. */
+    name?: string;
+};
+export type ReviewVesselApiResponse = /** status 200 Default Response */ VesselFile;
+export type ReviewVesselApiArg = {
+    id: string;
+    body: {
+        /** Needed to reject or suspend. The owner reads it. */
+        reason?: string | null;
+        /** The revision that was looked at. */
+        expectedRevision?: number | null;
+        decision: "approve" | "reject";
+    };
+};
+export type SuspendVesselApiResponse = /** status 200 Default Response */ VesselFile;
+export type SuspendVesselApiArg = {
+    id: string;
+    body: {
+        /** Needed to reject or suspend. The owner reads it. */
+        reason?: string | null;
+        /** The revision that was looked at. */
+        expectedRevision?: number | null;
+    };
+};
+export type ReinstateVesselApiResponse = /** status 200 Default Response */ VesselFile;
+export type ReinstateVesselApiArg = {
+    id: string;
+    body: {
+        /** Needed to reject or suspend. The owner reads it. */
+        reason?: string | null;
+        /** The revision that was looked at. */
+        expectedRevision?: number | null;
+    };
+};
+export type ListMyPayoutsApiResponse = /** status 200 Default Response */ {
+    items: Payout[];
+    nextCursor: string | null;
+};
+export type ListMyPayoutsApiArg = {
+    cursor?: string;
+};
+export type ListDuePayoutsApiResponse = /** status 200 Default Response */ {
+    items: DuePayout[];
+    nextCursor: string | null;
+};
+export type ListDuePayoutsApiArg = {
+    cursor?: string;
+};
+export type ListDueRefundsApiResponse = /** status 200 Default Response */ {
+    items: DueRefund[];
+    nextCursor: string | null;
+};
+export type ListDueRefundsApiArg = {
+    cursor?: string;
+};
+export type MarkPayoutPaidApiResponse = /** status 200 Default Response */ Done;
+export type MarkPayoutPaidApiArg = {
+    id: string;
+    body: {
+        /** The transfer's identifier. */
+        reference: string;
+    };
+};
+export type MarkRefundPaidApiResponse = /** status 200 Default Response */ Done;
+export type MarkRefundPaidApiArg = {
+    id: string;
+    body: {
+        /** The transfer's identifier. */
+        reference: string;
     };
 };
 export type StartAttemptApiResponse = /** status 201 Default Response */ {
@@ -432,6 +746,124 @@ export type SearchPage = {
     occasionCounts?: OccasionCounts;
     /** On an empty first page, when only the date is in the way. In calendar order. */
     nearestFreeDates?: string[];
+};
+export type Upload = {
+    id: string;
+    url: string;
+    mediaType: "application/pdf" | "image/jpeg";
+};
+export type VesselFile = {
+    id: string;
+    name: string;
+    status: "draft" | "pending_review" | "approved" | "rejected" | "suspended";
+    /** Why staff last rejected or suspended it. Approval clears it. */
+    rejectReason: string | null;
+    submittedAt: string | null;
+    revision: number;
+    reviewedAt: string | null;
+    owner: {
+        id: string;
+        name: string;
+        cpf: string | null;
+        email: string | null;
+        phone: string | null;
+    };
+    type: "speedboat" | "yacht" | "sailboat" | "other";
+    lengthFt: number;
+    capacity: number;
+    amenities: (
+        | "grill"
+        | "cooler"
+        | "sound"
+        | "toilet"
+        | "shade"
+        | "floating_mat"
+        | "snorkel"
+        | "suite"
+        | "air_conditioning"
+    )[];
+    photos: Upload[];
+    documents: {
+        id: string;
+        url: string;
+        mediaType: "application/pdf" | "image/jpeg";
+        kind: "registration" | "insurance" | "owner_id";
+    }[];
+    marina: {
+        id: string;
+        name: string;
+        address: string;
+        city: string;
+        state: string;
+        lat: number;
+        lng: number;
+        /** False for a new one, until the vessel is approved. */
+        listed: boolean;
+    };
+    itineraries: {
+        id: string;
+        title: string;
+        description: string;
+        stops: string[];
+        durationHours: number;
+        priceCents: number;
+        startTimes: string[];
+        occasions: ("celebration" | "leisure" | "luxury")[];
+    }[];
+    skipperName: string;
+    skipperLicense: string;
+};
+export type VesselFormInput = {
+    name: string;
+    type: "speedboat" | "yacht" | "sailboat" | "other";
+    /** As typed: "26" or "26,5". */
+    lengthFt: string;
+    /** Passengers, without the crew. */
+    capacity: number;
+    amenities?: (
+        | "grill"
+        | "cooler"
+        | "sound"
+        | "toilet"
+        | "shade"
+        | "floating_mat"
+        | "snorkel"
+        | "suite"
+        | "air_conditioning"
+    )[];
+    /** From POST /uploads/photos. The first is the cover. */
+    photoIds?: string[];
+    /** From POST /uploads/documents. */
+    documentIds: {
+        registration: string;
+        insurance: string;
+        owner_id: string;
+    };
+    /** Give this or newMarina. */
+    marinaId?: string | null;
+    newMarina?: {
+        name: string;
+        address: string;
+        city: string;
+        state: string;
+        /** Such as "-22.919, -43.170". */
+        coordinates: string;
+    } | null;
+    itineraries: {
+        /** Of an itinerary that the vessel already has. */
+        id?: string | null;
+        title: string;
+        description?: string;
+        stops?: string[];
+        /** As typed: "4", "4,5" or "4h30". */
+        durationHours: string;
+        /** In reais, as typed: "2000" or "R$ 2.000,00". */
+        price: string;
+        startTimes: string[];
+        occasions: ("celebration" | "leisure" | "luxury")[];
+    }[];
+    skipperName: string;
+    skipperLicense: string;
 };
 export type Itinerary = {
     id: string;
@@ -593,6 +1025,74 @@ export type CancellationPreview = {
         refundCents: number;
     }[];
 };
+export type FleetVessel = {
+    id: string;
+    name: string;
+    city: string;
+    photoUrl: string | null;
+    status: "draft" | "pending_review" | "approved" | "rejected" | "suspended";
+    /** Why staff last rejected or suspended it. Approval clears it. */
+    rejectReason: string | null;
+    submittedAt: string | null;
+};
+export type VesselBooking = {
+    id: string;
+    renterName: string;
+    itineraryTitle: string;
+    date: string;
+    startTime: string;
+    partySize: number;
+    /** The owner's price, without the fee. */
+    priceCents: number;
+    status: "pending_payment" | "confirmed" | "cancelled" | "expired" | "completed";
+    cancelReason: ("weather" | "breakdown" | "no_show" | "vessel_suspended") | null;
+    /** Whether the caller may cancel it now. */
+    canCallOff: boolean;
+};
+export type VesselCalendar = {
+    blocked: string[];
+    /** Includes unpaid holds. */
+    booked: string[];
+};
+export type Payout = {
+    vesselName: string;
+    /** The trip's. */
+    date: string;
+    amountCents: number;
+    /** The booking's, since each has one payout. */
+    id: string;
+    status: "due" | "paid" | "void";
+    paidAt: string | null;
+    reference: string | null;
+};
+export type BankDetails = {
+    holderName: string;
+    bankName: string;
+    branch: string;
+    accountNumber: string;
+    pixKey: string | null;
+};
+export type DuePayout = {
+    vesselName: string;
+    /** The trip's. */
+    date: string;
+    amountCents: number;
+    /** The booking's, since each has one payout. */
+    id: string;
+    ownerName: string;
+    ownerCpf: string | null;
+    bankDetails: BankDetails | null;
+};
+export type DueRefund = {
+    vesselName: string;
+    /** The trip's. */
+    date: string;
+    amountCents: number;
+    id: string;
+    method: "pix" | "card";
+    /** The gateway's. The money goes back to the account that it came from. */
+    paymentReference: string;
+};
 export const {
     useCheckHealthQuery,
     useLazyCheckHealthQuery,
@@ -609,8 +1109,10 @@ export const {
     useLazyListMarinaPinsQuery,
     useSearchVesselsQuery,
     useLazySearchVesselsQuery,
+    useSubmitVesselMutation,
     useGetVesselQuery,
     useLazyGetVesselQuery,
+    useEditVesselMutation,
     useGetFreeDatesQuery,
     useLazyGetFreeDatesQuery,
     useCreateBookingMutation,
@@ -625,5 +1127,34 @@ export const {
     useChangeBookingDateMutation,
     useRebookMutation,
     useCallOffBookingMutation,
+    useUploadPhotoMutation,
+    useUploadDocumentMutation,
+    useGetDocumentQuery,
+    useLazyGetDocumentQuery,
+    useListMyVesselsQuery,
+    useLazyListMyVesselsQuery,
+    useGetVesselFileQuery,
+    useLazyGetVesselFileQuery,
+    useListVesselBookingsQuery,
+    useLazyListVesselBookingsQuery,
+    useGetVesselCalendarQuery,
+    useLazyGetVesselCalendarQuery,
+    useBlockDateMutation,
+    useUnblockDateMutation,
+    useListReviewQueueQuery,
+    useLazyListReviewQueueQuery,
+    useLookUpVesselsQuery,
+    useLazyLookUpVesselsQuery,
+    useReviewVesselMutation,
+    useSuspendVesselMutation,
+    useReinstateVesselMutation,
+    useListMyPayoutsQuery,
+    useLazyListMyPayoutsQuery,
+    useListDuePayoutsQuery,
+    useLazyListDuePayoutsQuery,
+    useListDueRefundsQuery,
+    useLazyListDueRefundsQuery,
+    useMarkPayoutPaidMutation,
+    useMarkRefundPaidMutation,
     useStartAttemptMutation,
 } = injectedRtkApi;

@@ -1,0 +1,55 @@
+import type { DocumentKind } from "@boat-rental/core";
+import { sql, type Selectable } from "kysely";
+import type { Database } from "../../database/connection";
+import type { VesselsTable } from "../../database/tables/catalogue";
+import { notFound } from "../../domain/errors";
+import type { Upload, VesselFile } from "../../domain/fleet";
+import type { Caller } from "../accounts/sessions";
+import { lockVessel } from "../bookings/locks";
+import type { Context } from "../context";
+import type { Work } from "../transaction";
+import { isOwnerOrStaff } from "./access";
+import { presentDocument, presentPhoto } from "./uploads";
+
+export interface VesselRecord
+    extends Selectable<VesselsTable>, Pick<VesselFile, "revision" | "owner" | "marina" | "itineraries"> {
+    documents: { id: string; kind: DocumentKind; mediaType: Upload["mediaType"] }[];
+}
+
+async function loadVessel(db: Database, vesselId: string): Promise<VesselRecord> {
+    const { rows } = await sql<VesselRecord>`
+        select v.*, coalesce(f.revision, 0) as revision, to_json(m) as marina,
+            json_build_object('id', u.id, 'name', u.name, 'cpf', u.cpf, 'email', u.email, 'phone', u.phone) as owner,
+            (select coalesce(json_agg(i order by position), '[]') from itineraries i
+                where vessel_id = v.id and active) as itineraries,
+            (select coalesce(json_agg(json_build_object('id', d.id, 'kind', kind, 'media_type', media_type)
+                    order by array_position('{registration,insurance,owner_id}', kind)), '[]')
+                from vessel_documents join documents d on d.id = document_id where vessel_id = v.id) as documents
+        from vessels v
+        join marinas m on m.id = v.marina_id
+        join users u on u.id = v.owner_id
+        left join vessel_filings f on f.vessel_id = v.id
+        where v.id = ${vesselId}`.execute(db);
+    if (!rows[0]) throw notFound("vessel");
+    return rows[0];
+}
+
+export async function loadLockedVessel(work: Work, vesselId: string): Promise<VesselRecord> {
+    await lockVessel(work, vesselId);
+    return loadVessel(work.db, vesselId);
+}
+
+export async function readVesselFile({ db, publicUrl }: Context, caller: Caller, id: string): Promise<VesselFile> {
+    const vessel = await loadVessel(db, id);
+    if (!isOwnerOrStaff(caller, vessel.ownerId)) throw notFound("vessel");
+    return {
+        ...vessel,
+        submittedAt: vessel.submittedAt?.toISOString() ?? null,
+        reviewedAt: vessel.reviewedAt?.toISOString() ?? null,
+        photos: vessel.photoIds.map((photoId) => presentPhoto(publicUrl, photoId)),
+        documents: vessel.documents.map(({ id, kind, mediaType }) => ({
+            ...presentDocument(publicUrl, id, mediaType),
+            kind,
+        })),
+    };
+}

@@ -1,0 +1,68 @@
+import type { Context } from "../../application/context";
+import { listDuePayouts, listDueRefunds, listOwnPayouts } from "../../application/fleet/money-lists";
+import { markPayoutPaid } from "../../application/payments/payouts";
+import { markRefundPaidByHand } from "../../application/payments/refunds";
+import { IdParams } from "../../domain/fields";
+import { PageQuery, PaidRequest } from "../../domain/fleet-requests";
+import { DuePayout, DueRefund, Payout } from "../../domain/money-due";
+import { pageShape } from "../../domain/paging";
+import { Done, DONE, type App } from "../router";
+
+export function moneyDueRoutes(app: App, context: Context): void {
+    const config = { access: "staff" } as const;
+    const ofAList = { tags: ["bookings"], querystring: PageQuery };
+    const ofATransfer = { tags: ["bookings"], params: IdParams, body: PaidRequest, response: { 200: Done } };
+
+    app.get(
+        "/me/payouts",
+        {
+            schema: {
+                ...ofAList,
+                operationId: "listMyPayouts",
+                summary: "The caller's payouts, newest first",
+                response: { 200: pageShape(Payout) },
+            },
+        },
+        ({ caller, query }) => listOwnPayouts(context, caller.userId, query.cursor)
+    );
+
+    app.get(
+        "/staff/payouts",
+        {
+            config,
+            schema: {
+                ...ofAList,
+                operationId: "listDuePayouts",
+                summary: "The payouts that are due, oldest first",
+                response: { 200: pageShape(DuePayout) },
+            },
+        },
+        ({ query }) => listDuePayouts(context, query.cursor)
+    );
+
+    app.get(
+        "/staff/refunds",
+        {
+            config,
+            schema: {
+                ...ofAList,
+                operationId: "listDueRefunds",
+                summary: "The refunds to be made by hand, oldest first",
+                response: { 200: pageShape(DueRefund) },
+            },
+        },
+        ({ query }) => listDueRefunds(context, query.cursor)
+    );
+
+    app.post(
+        "/staff/payouts/:id/paid",
+        { config, schema: { ...ofATransfer, operationId: "markPayoutPaid", summary: "Record a payout's transfer" } },
+        ({ params, body }) => markPayoutPaid(context, params.id, body.reference).then(() => DONE)
+    );
+
+    app.post(
+        "/staff/refunds/:id/paid",
+        { config, schema: { ...ofATransfer, operationId: "markRefundPaid", summary: "Record a refund made by hand" } },
+        ({ params, body }) => markRefundPaidByHand(context, params.id, body.reference).then(() => DONE)
+    );
+}

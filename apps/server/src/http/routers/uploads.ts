@@ -1,0 +1,64 @@
+import multipart from "@fastify/multipart";
+import { MAX_FILE_BYTES } from "@boat-rental/core";
+import type { Context } from "../../application/context";
+import { readDocument, storeUpload } from "../../application/fleet/uploads";
+import { Refusal } from "../../domain/errors";
+import { IdParams } from "../../domain/fields";
+import { Upload } from "../../domain/fleet";
+import { FileUpload } from "../../domain/fleet-requests";
+import type { App } from "../router";
+
+const UPLOADS = [
+    { kind: "photo", operationId: "uploadPhoto", summary: "Store a JPEG, PNG or WebP picture of up to 15 MB" },
+    { kind: "document", operationId: "uploadDocument", summary: "Store a PDF or a picture of up to 15 MB" },
+] as const;
+
+export async function uploadRoutes(app: App, context: Context): Promise<void> {
+    const tags = ["uploads"];
+    await app.register(multipart, {
+        attachFieldsToBody: "keyValues",
+        limits: { files: 1, fields: 4, fieldSize: 1024, fileSize: MAX_FILE_BYTES },
+    });
+    app.setErrorHandler((error) => {
+        if (!(error instanceof app.multipartErrors.RequestFileTooLargeError)) throw error;
+        const code = "file_too_large";
+        throw new Refusal(413, { code, message: "A file may be at most 15 MB.", fields: { file: code } });
+    });
+
+    for (const { kind, ...naming } of UPLOADS) {
+        app.post(
+            `/uploads/${kind}s`,
+            {
+                config: { rateLimit: { max: 60, timeWindow: "1 minute" } },
+                schema: {
+                    ...naming,
+                    tags,
+                    consumes: ["multipart/form-data"],
+                    body: FileUpload,
+                    response: { 201: Upload },
+                },
+            },
+            async ({ caller, body }, reply) =>
+                reply.code(201).send(await storeUpload(context, caller.userId, kind, body.file))
+        );
+    }
+
+    app.get(
+        "/documents/:id",
+        {
+            schema: {
+                operationId: "getDocument",
+                summary: "A document's PDF or JPEG, for its owner and staff",
+                tags,
+                params: IdParams,
+            },
+        },
+        async ({ caller, params }, reply) => {
+            const { mediaType, content } = await readDocument(context, caller, params.id);
+            return reply
+                .type(mediaType)
+                .headers({ "cache-control": "no-store", "content-disposition": "attachment" })
+                .send(content);
+        }
+    );
+}

@@ -1,0 +1,50 @@
+import { expect, test } from "vitest";
+import { HOUR_MS } from "./calendar";
+import {
+    changesReviewedFacts,
+    isReviewOverdue,
+    readCoordinates,
+    readDurationHours,
+    readItineraryPrice,
+    readLengthFt,
+    readStartTimes,
+    readState,
+} from "./fleet";
+
+const GLORIA = { lat: -22.919, lng: -43.17 };
+
+test.each([
+    ["R$ 2.000", readItineraryPrice, 200_000],
+    ["500.000,01", readItineraryPrice, null],
+    ["26,5", readLengthFt, 26.5],
+    ["32 pés", readLengthFt, 32],
+    ["9 m", readLengthFt, null],
+    ["4,5 h", readDurationHours, 4.5],
+    ["4 h 30 min", readDurationHours, 4.5],
+    ["4:15", readDurationHours, 4.25],
+    ["25", readDurationHours, null],
+    ["14h30 e 9h, 09:00", readStartTimes, ["09:00", "14:30"]],
+    ["9, 25h", readStartTimes, null],
+    ["9 am", readStartTimes, null],
+    [",", readStartTimes, null],
+    [" rj", readState, "RJ"],
+    ["XX", readState, null],
+    ["-22.919, -43.170", readCoordinates, GLORIA],
+    ["(-22,919, -43,170)", readCoordinates, GLORIA],
+    ["−22,919;−43,170", readCoordinates, GLORIA],
+    ["-43.170, -22.919", readCoordinates, null],
+    ["22.919, 43.170", readCoordinates, null],
+])("reading %j", (typed, read, clean) => {
+    expect(read(typed)).toEqual(clean);
+});
+
+test("a luxury tag needs a review on each itinerary that gains it", () => {
+    const facts = (...itineraries) => ({ capacity: 8, skipperLicense: "A", documentIds: {}, itineraries });
+    const luxury = { id: "1", occasions: ["luxury"] };
+    expect(changesReviewedFacts(facts(luxury), facts(luxury, { occasions: ["leisure"] }))).toBe(false);
+    expect(changesReviewedFacts(facts(luxury), facts(luxury, { occasions: ["luxury"] }))).toBe(true);
+});
+
+test("a review is overdue past 20 hours", () => {
+    expect([isReviewOverdue(0, 20 * HOUR_MS), isReviewOverdue(0, 20 * HOUR_MS + 1)]).toEqual([false, true]);
+});
