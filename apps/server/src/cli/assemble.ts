@@ -4,6 +4,7 @@ import type { Logger } from "pino";
 import type { Context } from "../application/context";
 import { JobRunner } from "../application/job-runner";
 import { JOBS } from "../application/jobs";
+import { dropLapsedCounters } from "../application/operations/rate-counters";
 import { createPool, type Storage } from "../database/connection";
 import { addControlRoutes } from "../demo/control-routes";
 import { StoppableClock } from "../demo/stoppable-clock";
@@ -76,7 +77,7 @@ export async function assemble({
         live: liveUpdatesOver(io),
         wakeJobs: () => jobs.wake(),
     };
-    const jobs: JobRunner = new JobRunner(context, JOBS);
+    const jobs: JobRunner = new JobRunner(context, guards.rateLimits ? [...JOBS, dropLapsedCounters] : JOBS);
 
     const app: App = await createApp(context, guards);
     if (clock instanceof StoppableClock) addControlRoutes(app, { context, clock, sandbox, jobs });

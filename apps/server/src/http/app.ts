@@ -1,5 +1,6 @@
 import { SERVER_TIME_HEADER } from "@boat-rental/core";
-import Fastify, { type FastifyBaseLogger } from "fastify";
+import compress from "@fastify/compress";
+import Fastify, { type FastifyBaseLogger, type FastifyReply, type FastifyRequest } from "fastify";
 import type { ZodTypeProvider } from "fastify-type-provider-zod";
 import type { Context } from "../application/context";
 import { notFound } from "../domain/errors";
@@ -8,6 +9,7 @@ import { enforceContract } from "./contract";
 import { replyWithError } from "./error-replies";
 import { addGuards, serverOptions, type GuardSettings } from "./guards";
 import { paymentPages } from "./pages/payment-pages";
+import { RequestLog } from "./request-log";
 import type { App } from "./router";
 import { accountRoutes } from "./routers/account";
 import { authRoutes } from "./routers/auth";
@@ -28,17 +30,31 @@ const ROUTERS = [
     paymentPages,
 ];
 
+/** A smaller answer reaches a phone in the first round trip anyway. */
+const COMPRESS_FROM_BYTES = 4096;
+
+function answerNotFound(request: FastifyRequest, reply: FastifyReply): void {
+    replyWithError(notFound("route"), request, reply);
+}
+
 /** The server with its guards and no routes yet, so that a mode can add hooks that cover them all. */
 export async function createApp(context: Context, settings: GuardSettings): Promise<App> {
     const loggerInstance: FastifyBaseLogger = context.log;
-    const app = Fastify({ ...serverOptions(settings), loggerInstance }).withTypeProvider<ZodTypeProvider>();
+    const app = Fastify({
+        ...serverOptions(settings),
+        loggerInstance,
+        logController: new RequestLog(),
+        // A path that cannot be decoded, or whose parts are too long, names nothing.
+        frameworkErrors: (_error, request, reply) => answerNotFound(request, reply),
+    }).withTypeProvider<ZodTypeProvider>();
     app.setErrorHandler(replyWithError);
-    app.setNotFoundHandler((request, reply) => replyWithError(notFound("route"), request, reply));
+    app.setNotFoundHandler(answerNotFound);
     app.addHook("onRequest", (_request, reply, done) => {
         reply.header(SERVER_TIME_HEADER, context.clock.now());
         done();
     });
     await addGuards(app, context, settings);
+    await app.register(compress, { encodings: ["gzip"], threshold: COMPRESS_FROM_BYTES, globalDecompression: false });
     guardAccess(app, context);
     await enforceContract(app);
     return app;

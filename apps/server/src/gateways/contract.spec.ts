@@ -1,0 +1,169 @@
+import { randomUUID } from "node:crypto";
+import { DAY_MS, MINUTE_MS } from "@boat-rental/core";
+import { afterAll, beforeAll, beforeEach, describe, expect, test } from "vitest";
+import { StoppableClock } from "../demo/stoppable-clock";
+import { startLocalBank } from "../testing/local-bank";
+import { START, startTestServer } from "../testing/test-server";
+import type { GatewayCallback, PaymentGateway } from "./payment-gateway";
+import { SandboxGateway } from "./sandbox/sandbox-gateway";
+
+/** A gateway, and the levers that only its provider or a payer has. */
+interface Rig {
+    gateway: PaymentGateway;
+    /** Pays an open charge, and answers with the callback that the provider sends about it. */
+    pay(paymentId: string): Promise<GatewayCallback>;
+    /** Lets the refunds under way succeed. */
+    endRefunds(): void;
+    close(): Promise<void>;
+}
+
+async function sandboxRig(clock: StoppableClock): Promise<Rig> {
+    const { db, url, close } = await startTestServer();
+    const sent: GatewayCallback[] = [];
+    const gateway = new SandboxGateway({ db, clock, publicUrl: url, deliver: async (callback) => sent.push(callback) });
+    const pay = (paymentId: string) => gateway.settle(paymentId, "succeeded").then(() => sent.at(-1));
+    return { gateway, pay, endRefunds: () => {}, close };
+}
+
+async function pixRig(clock: StoppableClock): Promise<Rig> {
+    const bank = await startLocalBank(clock);
+    async function pay(paymentId: string) {
+        bank.pay(paymentId);
+        return bank.takeCallback();
+    }
+    return { gateway: bank.gateway(), pay, endRefunds: bank.endRefunds, close: bank.close };
+}
+
+const RIGS = [
+    { name: "sandbox", method: "card", refundDays: null, start: sandboxRig },
+    { name: "sandbox", method: "pix", refundDays: 90, start: sandboxRig },
+    { name: "pix", method: "pix", refundDays: 90, start: pixRig },
+] as const;
+
+describe.each(RIGS)("the $name gateway, paying by $method", ({ method, refundDays, start }) => {
+    const clock = new StoppableClock();
+    const expiresAt = new Date(START + 30 * MINUTE_MS);
+    let rig: Rig;
+    let gateway: PaymentGateway;
+    let paymentId: string;
+
+    beforeAll(async () => {
+        rig = await start(clock);
+        gateway = rig.gateway;
+    });
+    afterAll(() => rig.close());
+    beforeEach(() => {
+        clock.stopAt(START);
+        paymentId = randomUUID();
+    });
+
+    const open = () =>
+        gateway.openCharge({
+            paymentId,
+            method,
+            amountCents: 33_304,
+            installments: 1,
+            description: "A Bordo: Maré Mansa",
+            expiresAt,
+            returnUrl: "https://boats.example/back",
+        });
+    const openAndPay = () => open().then(() => rig.pay(paymentId));
+    const paid = (refundedCents = 0) => ({ status: "paid", paidAt: new Date(START), paidCents: 33_304, refundedCents });
+
+    async function refundToItsEnd(amountCents: number, refundId = randomUUID()) {
+        await gateway.refund({ refundId, paymentId, amountCents });
+        rig.endRefunds();
+        return gateway.refund({ refundId, paymentId, amountCents });
+    }
+
+    test("an opened charge waits for the payer, and gives them a way to pay", async () => {
+        const opened = await open();
+        expect(gateway.methods).toContain(method);
+        expect(opened.providerRef).toMatch(/\w/);
+        expect(method === "pix" ? opened.pixCode : opened.hostedUrl).toMatch(/\w/);
+        expect(await gateway.readCharge(paymentId)).toEqual({ status: "open" });
+    });
+
+    test("opening again, at once, later or after payment, gives the same charge", async () => {
+        const [first, second] = await Promise.all([open(), open()]);
+        expect(second).toEqual(first);
+        await rig.pay(paymentId);
+        expect(await open()).toEqual(first);
+        expect(await gateway.readCharge(paymentId)).toEqual(paid());
+    });
+
+    test("a charge lasts exactly as long as the hold, however late it is opened again", async () => {
+        await open();
+        clock.stopAt(START + 20 * MINUTE_MS);
+        await open();
+        clock.stopAt(expiresAt.getTime() - 1000);
+        expect(await gateway.readCharge(paymentId)).toEqual({ status: "open" });
+        clock.stopAt(expiresAt.getTime());
+        expect(await gateway.readCharge(paymentId)).toEqual({ status: "failed" });
+    });
+
+    test("a paid charge keeps its amount and time, also after it would have expired", async () => {
+        await openAndPay();
+        clock.stopAt(START + DAY_MS);
+        expect(await gateway.readCharge(paymentId)).toEqual(paid());
+    });
+
+    test("a charge that was never opened is missing, and cancelling it is harmless", async () => {
+        expect(await gateway.readCharge(paymentId)).toEqual({ status: "missing" });
+        expect(await gateway.cancelCharge(paymentId)).toEqual({ status: "missing" });
+    });
+
+    test("cancelling closes an open charge for good, however often it is asked", async () => {
+        await open();
+        const states = await Promise.all([gateway.cancelCharge(paymentId), gateway.cancelCharge(paymentId)]);
+        await open();
+        states.push(await gateway.cancelCharge(paymentId), await gateway.readCharge(paymentId));
+        expect(states.map(({ status }) => status)).toEqual(["failed", "failed", "failed", "failed"]);
+    });
+
+    test("cancelling a paid charge reports the money", async () => {
+        await openAndPay();
+        expect(await gateway.cancelCharge(paymentId)).toEqual(paid());
+    });
+
+    test("a callback names its payment, and anything else is not a callback", async () => {
+        expect(gateway.paymentIdsInCallback(await openAndPay())).toEqual([paymentId]);
+        for (const body of ["", "null", "[]", "<html>", '{"pix":7}']) {
+            expect(gateway.paymentIdsInCallback({ headers: {}, body })).toBeNull();
+        }
+    });
+
+    test("a refund that is asked for many times at once is made once", async () => {
+        await openAndPay();
+        const refundId = randomUUID();
+        const states = await Promise.all(
+            [1, 2, 3].map(() => gateway.refund({ refundId, paymentId, amountCents: 16_652 }))
+        );
+        expect(states).not.toContain("impossible");
+        expect(await refundToItsEnd(16_652, refundId)).toBe("succeeded");
+        expect(await gateway.readCharge(paymentId)).toEqual(paid(16_652));
+    });
+
+    test("partial refunds add up to the whole, and not a cent more", async () => {
+        await openAndPay();
+        expect(await refundToItsEnd(33_299)).toBe("succeeded");
+        expect(await refundToItsEnd(5)).toBe("succeeded");
+        expect(await refundToItsEnd(1)).toBe("impossible");
+        expect(await gateway.readCharge(paymentId)).toEqual(paid(33_304));
+    });
+
+    test("an unpaid or missing charge cannot be refunded", async () => {
+        expect(await refundToItsEnd(100)).toBe("impossible");
+        await open();
+        expect(await refundToItsEnd(100)).toBe("impossible");
+    });
+
+    test("past the provider's window a new refund is impossible, and an earlier one still reads as made", async () => {
+        await openAndPay();
+        const earlier = randomUUID();
+        await refundToItsEnd(100, earlier);
+        clock.stopAt(START + ((refundDays ?? 365) + 1) * DAY_MS);
+        expect(await refundToItsEnd(100)).toBe(refundDays === null ? "succeeded" : "impossible");
+        expect(await refundToItsEnd(100, earlier)).toBe("succeeded");
+    });
+});

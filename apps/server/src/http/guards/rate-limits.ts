@@ -1,0 +1,91 @@
+import { MINUTE_MS } from "@boat-rental/core";
+import rateLimit, {
+    normalizeIP,
+    type FastifyRateLimitStore,
+    type FastifyRateLimitStoreCtor,
+} from "@fastify/rate-limit";
+import type { FastifyReply, FastifyRequest, RouteOptions } from "fastify";
+import { LRUCache } from "lru-cache";
+import type { Context } from "../../application/context";
+import { countHit, resetCounter } from "../../application/operations/rate-counters";
+import { Refusal } from "../../domain/errors";
+import type { Credentials } from "../../domain/users";
+import type { App } from "../router";
+
+/** Generous, since a mobile carrier puts many people behind one address and a list loads many pictures. */
+export const GENERAL_LIMIT = { max: 3000, windowMs: MINUTE_MS };
+export const SIGN_IN_LIMIT = { max: 10, windowMs: 15 * MINUTE_MS };
+const MAX_TRACKED_ADDRESSES = 50_000;
+
+function tooFast(waitMs: number): Refusal {
+    const message = `Too many requests. Try again in ${Math.ceil(waitMs / 1000)} seconds.`;
+    return new Refusal(429, { code: "too_many_requests", message });
+}
+
+function refuseFor(waitMs: number, reply: FastifyReply): Refusal {
+    reply.header("retry-after", Math.ceil(waitMs / 1000));
+    return tooFast(waitMs);
+}
+
+/** Covers every request, even to no route or with no session, so it stays in this process's memory. */
+function limitEveryRequest(app: App, { clock }: Context): void {
+    const windows = new LRUCache<string, { hits: number; resetsAt: number }>({ max: MAX_TRACKED_ADDRESSES });
+    app.addHook("onRequest", (request, reply, done) => {
+        const address = normalizeIP(request.ip ?? "");
+        const now = clock.now();
+        let window = windows.get(address);
+        if (!window || window.resetsAt <= now) {
+            window = { hits: 0, resetsAt: now + GENERAL_LIMIT.windowMs };
+            windows.set(address, window);
+        }
+        done(++window.hits > GENERAL_LIMIT.max ? refuseFor(window.resetsAt - now, reply) : undefined);
+    });
+}
+
+/** Backs each route's `config.rateLimit` with the database, so that the limit holds across processes. */
+function sharedStore(context: Context): FastifyRateLimitStoreCtor {
+    return class SharedStore implements FastifyRateLimitStore {
+        private route = "";
+
+        incr(key: string, callback: Parameters<FastifyRateLimitStore["incr"]>[1], windowMs: number): void {
+            countHit(context, `${this.route} ${key}`, windowMs).then(
+                ({ hits, resetsInMs }) => callback(null, { current: hits, ttl: resetsInMs }),
+                callback
+            );
+        }
+
+        child(options: object): FastifyRateLimitStore {
+            // The plugin's types leave out where it puts the route.
+            const { routeInfo } = options as { routeInfo: RouteOptions };
+            return Object.assign(new SharedStore(), { route: `${routeInfo.method} ${routeInfo.url}` });
+        }
+    };
+}
+
+/** Stops many addresses from guessing one password. A try is counted before it is checked, and success clears all. */
+function limitSignInsPerAccount(app: App, context: Context): void {
+    const keyOf = (request: FastifyRequest): string => `sign-in ${(request.body as Credentials).email}`;
+
+    async function count(request: FastifyRequest, reply: FastifyReply): Promise<void> {
+        const { hits, resetsInMs } = await countHit(context, keyOf(request), SIGN_IN_LIMIT.windowMs);
+        if (hits > SIGN_IN_LIMIT.max) throw refuseFor(resetsInMs, reply);
+    }
+    async function clearOnSuccess(request: FastifyRequest, reply: FastifyReply): Promise<void> {
+        if (reply.statusCode === 200) await resetCounter(context, keyOf(request));
+    }
+    app.addHook("onRoute", (route) => {
+        if (route.url !== "/auth/login") return;
+        route.preHandler = [count, route.preHandler ?? []].flat();
+        route.onSend = [clearOnSuccess, route.onSend ?? []].flat();
+    });
+}
+
+export async function limitRates(app: App, context: Context): Promise<void> {
+    limitEveryRequest(app, context);
+    limitSignInsPerAccount(app, context);
+    await app.register(rateLimit, {
+        global: false,
+        store: sharedStore(context),
+        errorResponseBuilder: (_request, { ttl }) => tooFast(ttl),
+    });
+}

@@ -1,0 +1,127 @@
+import { randomUUID } from "node:crypto";
+import { setTimeout as sleep } from "node:timers/promises";
+import { createSecureContext } from "node:tls";
+import formBody from "@fastify/formbody";
+import Fastify from "fastify";
+import { systemClock, type Clock } from "../domain/clock";
+import { BankClient, type BankAccess } from "../gateways/pix/bank-client";
+import { PixGateway } from "../gateways/pix/pix-gateway";
+import { makeCertificates } from "./certificates";
+import { BankLedger, PIX_KEY, problem, type BankAnswer } from "./local-bank-ledger";
+
+const CLIENT = { clientId: "a-bordo", clientSecret: "a-secret-for-the-local-bank" };
+export const TOKEN_SECONDS = 3600;
+
+export interface BankFault {
+    /** Matched against the method and route, such as "PUT /cob/:txid". */
+    call: RegExp;
+    times?: number;
+    delayMs?: number;
+    /** Runs first, for something that happens while the request is on its way. */
+    meanwhile?: () => unknown;
+    /** Sent in place of the real answer. */
+    answer?: BankAnswer;
+    /** The request takes effect, and then its answer is lost. */
+    losesAnswer?: boolean;
+}
+
+/** A bank on loopback that speaks the Central Bank's Pix API over mutual TLS, and misbehaves on request. */
+export async function startLocalBank(clock: Clock = systemClock) {
+    const certificates = await makeCertificates();
+    const app = Fastify({
+        https: { ...certificates.server, requestCert: true, rejectUnauthorized: true },
+        forceCloseConnections: true,
+    });
+    await app.register(formBody);
+    const ledger = new BankLedger(clock);
+    const tokens = new Map<string, number>();
+    const faults: BankFault[] = [];
+    const traffic: { method: string; route: string; params: object; body: unknown; answer: BankAnswer }[] = [];
+    const webhook = { url: "" };
+    let news: object[] = [];
+
+    function serve(method: string, route: string, handle: (params, body, authorization) => BankAnswer) {
+        async function handler({ params, body, headers }, reply) {
+            const fault = faults.find(({ call, times = 1 }) => times > 0 && call.test(`${method} ${route}`));
+            if (fault) fault.times = (fault.times ?? 1) - 1;
+            await fault?.meanwhile?.();
+            if (fault?.delayMs) await sleep(fault.delayMs);
+            const mayCall = route === "/token" || clock.now() < (tokens.get(headers.authorization) ?? 0);
+            const answer =
+                fault?.answer ?? (mayCall ? handle(params, body, headers.authorization) : problem(401, "AcessoNegado"));
+            traffic.push({ method, route, params: { ...params }, body, answer: structuredClone(answer) });
+            if (fault?.losesAnswer) return reply.hijack().raw.destroy();
+            if (answer.status >= 400 && answer.body) reply.type("application/problem+json");
+            return reply.code(answer.status).send(answer.body);
+        }
+        app.route({ method, url: `/v2${route}`, handler });
+    }
+
+    serve("POST", "/token", (_params, form, authorization) => {
+        const isClient = authorization === `Basic ${btoa(`${CLIENT.clientId}:${CLIENT.clientSecret}`)}`;
+        if (!isClient || form.grant_type !== "client_credentials")
+            return { status: 401, body: { error: "invalid_client" } };
+        const token = randomUUID();
+        tokens.set(`Bearer ${token}`, clock.now() + TOKEN_SECONDS * 1000);
+        return { status: 200, body: { access_token: token, token_type: "Bearer", expires_in: TOKEN_SECONDS } };
+    });
+    serve("GET", "/cob/:txid", ({ txid }) => ledger.readCharge(txid));
+    serve("PUT", "/cob/:txid", ({ txid }, body) => ledger.putCharge(txid, body));
+    serve("PATCH", "/cob/:txid", ({ txid }, body) => ledger.patchCharge(txid, body));
+    serve("GET", "/pix/:e2eid/devolucao/:id", ({ e2eid, id }) => ledger.readRefund(e2eid, id));
+    serve("PUT", "/pix/:e2eid/devolucao/:id", ({ e2eid, id }, body) => ledger.putRefund(e2eid, id, body));
+    serve("PUT", "/webhook/:chave", ({ chave }, { webhookUrl }) => {
+        if (chave !== PIX_KEY) return problem(400, "WebhookOperacaoInvalida");
+        webhook.url = webhookUrl;
+        return { status: 200 };
+    });
+    const apiUrl = `${await app.listen({ host: "127.0.0.1", port: 0 })}/v2`;
+    const tokenUrl = `${apiUrl}/token`;
+
+    /** Everything that happened since the last callback, as one batch. Taking it and not sending it loses it. */
+    function takeCallback() {
+        const body = JSON.stringify({ pix: news });
+        news = [];
+        return { headers: { "content-type": "application/json" }, body };
+    }
+
+    return {
+        ledger,
+        traffic,
+        webhook,
+        tokens,
+        takeCallback,
+        misbehave: (fault: BankFault) => void faults.push(fault),
+        behave: () => void faults.splice(0),
+        pay: (paymentId: string) => void news.push(ledger.pay(paymentId.replaceAll("-", ""))),
+        endRefunds: (status: "DEVOLVIDO" | "NAO_REALIZADO" = "DEVOLVIDO") =>
+            void news.push(...ledger.endRefunds(status)),
+        /** Posts to the registered path, on the server that stands for the public address. */
+        sendCallback: (serverUrl: string) =>
+            fetch(`${serverUrl}${new URL(webhook.url).pathname}/pix`, { method: "POST", ...takeCallback() }),
+        /** A gateway for this bank. Each one has its own token, like each server process. */
+        gateway(overrides: Partial<BankAccess> = {}) {
+            const identity = createSecureContext(certificates.client);
+            const client = new BankClient({ apiUrl, tokenUrl, ...CLIENT, identity, clock, ...overrides });
+            return new PixGateway(
+                client,
+                { key: PIX_KEY, merchantName: "Fulano de Tal", merchantCity: "BRASILIA" },
+                clock
+            );
+        },
+        authority: certificates.client.ca,
+        settings: {
+            PIX_API_URL: apiUrl,
+            PIX_TOKEN_URL: tokenUrl,
+            PIX_CLIENT_ID: CLIENT.clientId,
+            PIX_CLIENT_SECRET: CLIENT.clientSecret,
+            PIX_KEY,
+            PIX_TLS_CERT_FILE: certificates.files.cert,
+            PIX_TLS_KEY_FILE: certificates.files.key,
+            PIX_TLS_CA_FILE: certificates.files.ca,
+        },
+        close: () => app.close().finally(certificates.remove),
+    };
+}
+
+export type LocalBank = Awaited<ReturnType<typeof startLocalBank>>;
