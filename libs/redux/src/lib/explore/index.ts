@@ -1,3 +1,9 @@
-import { createSlice } from "@reduxjs/toolkit";
+import { combineReducers } from "@reduxjs/toolkit";
+import { filtersReducer } from "./filters";
+import { savedReducer } from "./saved";
 
-export const exploreReducer = createSlice({ name: "explore", initialState: {}, reducers: {} }).reducer;
+export * from "./filters";
+export * from "./saved";
+export * from "./vessel-pages";
+
+export const exploreReducer = combineReducers({ filters: filtersReducer, saved: savedReducer });

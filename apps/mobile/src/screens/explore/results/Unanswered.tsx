@@ -1,0 +1,68 @@
+import {
+    filtersReplaced,
+    searchKey,
+    selectIsOffline,
+    selectSaved,
+    useAppDispatch,
+    useAppSelector,
+    type SearchFilters,
+} from "@boat-rental/redux";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+import { Button } from "../../../components/Button";
+import { EmptyState } from "../../../components/EmptyState";
+import { ErrorState, LoadingState } from "../../../components/QueryView";
+import { space } from "../../../theme";
+import { useAnswers } from "../search/useAnswers";
+import { useBookableDates } from "../useFilters";
+
+/** In place of results that neither the server nor the device has. Offline, it offers the searches that were saved. */
+export function Unanswered({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactElement {
+    const { t } = useTranslation();
+    const dispatch = useAppDispatch();
+    const answersOf = useAnswers();
+    const { firstDate } = useBookableDates();
+    const isOffline = useAppSelector(selectIsOffline);
+    const { searches } = useAppSelector(selectSaved);
+
+    if (!isOffline) return error ? <ErrorState error={error} onRetry={onRetry} /> : <LoadingState />;
+
+    const describe = (filters: SearchFilters): string => {
+        const { occasion, type, sizeBand, sort } = filters;
+        const { place, date, party } = answersOf(filters);
+        return [
+            occasion && t(`occasion.${occasion}`),
+            place ?? t("explore.search.any.place"),
+            date,
+            party,
+            type && t(`vesselType.${type}`),
+            sizeBand && t(`explore.sizeName.${sizeBand}`),
+            sort && t(`explore.sort.${sort}`),
+        ]
+            .filter(Boolean)
+            .join(" · ");
+    };
+    const usable = searches.filter(({ filters, answer }) => answer.total && (filters.date ?? firstDate) >= firstDate);
+
+    return (
+        <EmptyState icon="wifi-off" title={t("explore.unsaved.title")} text={t("explore.unsaved.text")}>
+            {usable.length > 0 && (
+                <View style={styles.saved}>
+                    <Text variant="titleSmall">{t("explore.unsaved.saved")}</Text>
+                    {usable.map(({ filters }) => (
+                        <Button
+                            key={searchKey(filters)}
+                            kind="tonal"
+                            label={describe(filters)}
+                            onPress={() => dispatch(filtersReplaced(filters))}
+                        />
+                    ))}
+                </View>
+            )}
+        </EmptyState>
+    );
+}
+
+const styles = StyleSheet.create({ saved: { alignSelf: "stretch", gap: space.sm, paddingTop: space.sm } });

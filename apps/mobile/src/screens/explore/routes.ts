@@ -1,0 +1,13 @@
+import type { Occasion } from "@boat-rental/core";
+import type { Routes } from "../../navigation/types";
+import { VesselDetailScreen } from "./vessel/VesselDetailScreen";
+
+export { ExploreScreen as ExploreTab } from "./ExploreScreen";
+
+export type ExploreParams = {
+    VesselDetail: { vesselId: string; itineraryId?: string; date?: string; partySize?: number; occasion?: Occasion };
+};
+
+export const exploreRoutes: Routes<ExploreParams> = {
+    VesselDetail: { component: VesselDetailScreen, path: "boats/:vesselId", parse: { partySize: Number } },
+};

@@ -1,0 +1,22 @@
+import type { PropsWithChildren, ReactElement } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+import { space } from "../../../theme";
+
+/** One line of chips that scrolls sideways, out to the edges of its parent. */
+export function ChipRow({ children }: PropsWithChildren): ReactElement {
+    return (
+        <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            style={styles.row}
+            contentContainerStyle={styles.chips}
+        >
+            {children}
+        </ScrollView>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flexGrow: 0, flexShrink: 0 },
+    chips: { gap: space.sm, paddingHorizontal: space.lg },
+});

@@ -1,0 +1,76 @@
+import type { SearchFilters } from "@boat-rental/redux";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Button } from "../../../components/Button";
+import { Sheet } from "../../../components/Sheet";
+import { space } from "../../../theme";
+import type { Question } from "../occasions";
+import { useFilters } from "../useFilters";
+import { BoatPicker, DatePicker, PartyPicker, SortPicker } from "./pickers";
+import { PlacePicker } from "./PlacePicker";
+import type { NearMe } from "./useNearMe";
+
+export type SheetName = Question | "filters" | "sort";
+
+interface SearchSheetsProps {
+    open: SheetName | null;
+    /** How many boats the filters match, once known. */
+    total?: number;
+    nearMe: NearMe;
+    onClose: () => void;
+}
+
+/** Every choice applies at once, so closing a sheet never loses one. A sheet with one choice closes with it. */
+export function SearchSheets({ open, total, nearMe, onClose }: SearchSheetsProps): ReactElement | null {
+    const { t } = useTranslation();
+    const [filters, change] = useFilters();
+    if (!open) return null;
+
+    const pick = (answer: SearchFilters): void => {
+        change(answer);
+        onClose();
+    };
+    const clearOrShow = (cleared: SearchFilters): ReactElement => (
+        <View style={styles.actions}>
+            <Button kind="text" label={t("explore.clear")} onPress={() => change(cleared)} />
+            <Button
+                kind="main"
+                label={total === undefined ? t("explore.showBoats") : t("explore.show", { count: total })}
+                onPress={onClose}
+                style={styles.show}
+            />
+        </View>
+    );
+    const { title, body, footer } = {
+        place: {
+            title: t("explore.ask.place"),
+            body: <PlacePicker filters={filters} onChange={pick} nearMe={nearMe} />,
+            footer: null,
+        },
+        date: {
+            title: t("explore.ask.date"),
+            body: <DatePicker filters={filters} onChange={pick} />,
+            footer: <Button label={t("explore.search.any.date")} onPress={() => pick({ date: undefined })} />,
+        },
+        party: {
+            title: t("explore.ask.party"),
+            body: <PartyPicker filters={filters} onChange={change} />,
+            footer: clearOrShow({ partySize: undefined }),
+        },
+        filters: {
+            title: t("explore.filters.title"),
+            body: <BoatPicker filters={filters} onChange={change} />,
+            footer: clearOrShow({ type: undefined, sizeBand: undefined }),
+        },
+        sort: { title: t("explore.sort.title"), body: <SortPicker filters={filters} onChange={pick} />, footer: null },
+    }[open];
+
+    return (
+        <Sheet visible title={title} footer={footer} onDismiss={onClose}>
+            {body}
+        </Sheet>
+    );
+}
+
+const styles = StyleSheet.create({ actions: { flexDirection: "row", gap: space.sm }, show: { flex: 1 } });

@@ -1,0 +1,22 @@
+import { useGetCapabilitiesQuery, useListMarinasQuery, type Marina } from "@boat-rental/api";
+import { selectSaved, useAppSelector } from "@boat-rental/redux";
+import type { QueryState } from "../../components/QueryView";
+
+/** These rarely change, and many parts of a screen ask for them. */
+const ASK_SELDOM = { refetchOnMountOrArgChange: 300 };
+
+/** The server's marinas, or the saved ones until it answers. */
+export function useMarinas(): QueryState<Marina[]> {
+    const { data, error, isFetching, refetch } = useListMarinasQuery(undefined, ASK_SELDOM);
+    const saved = useAppSelector((state) => selectSaved(state).marinas);
+    return { currentData: data?.items ?? saved, error, isFetching, refetch };
+}
+
+export function useServerTraits(): { isDemo: boolean; takesCards: boolean } {
+    useGetCapabilitiesQuery(undefined, ASK_SELDOM);
+    const capabilities = useAppSelector((state) => selectSaved(state).capabilities);
+    return {
+        isDemo: capabilities?.sandbox ?? false,
+        takesCards: capabilities?.paymentMethods.includes("card") ?? false,
+    };
+}
