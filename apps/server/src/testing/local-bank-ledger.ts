@@ -9,6 +9,34 @@ export interface BankAnswer {
     body?: object;
 }
 
+interface Refund {
+    id: string;
+    valor: string;
+    status: string;
+}
+
+interface Transfer {
+    endToEndId: string;
+    valor: string;
+    horario: string;
+    devolucoes?: Refund[];
+}
+
+export interface ChargeOrder {
+    chave: string;
+    calendario: { expiracao: number };
+    valor: { original: string };
+}
+
+interface Charge extends ChargeOrder {
+    txid: string;
+    location: string;
+    status: string;
+    revisao: number;
+    calendario: { criacao: string; expiracao: number };
+    pix?: Transfer[];
+}
+
 export function problem(status: number, name: string, razao?: string): BankAnswer {
     const type = `https://pix.bcb.gov.br/api/v2/error/${name}`;
     return { status, body: { type, title: name, status, ...(razao && { violacoes: [{ razao }] }) } };
@@ -19,7 +47,7 @@ const transferId = (letter: string) => letter + randomBytes(16).toString("hex").
 
 /** A bank's charges, transfers and refunds, kept by the rules of the Central Bank's standard. */
 export class BankLedger {
-    readonly charges = new Map();
+    readonly charges = new Map<string, Charge>();
     /** The ready-made code is optional in the standard. */
     sendsCode = true;
 
@@ -35,7 +63,7 @@ export class BankLedger {
             : problem(404, "CobNaoEncontrado");
     }
 
-    putCharge(txid: string, request): BankAnswer {
+    putCharge(txid: string, request: ChargeOrder): BankAnswer {
         const earlier = this.charges.get(txid);
         const isValid =
             /^[a-z\d]{26,35}$/i.test(txid) &&
@@ -56,7 +84,7 @@ export class BankLedger {
         return { ...this.readCharge(txid), status: 201 };
     }
 
-    patchCharge(txid: string, change): BankAnswer {
+    patchCharge(txid: string, change: object): BankAnswer {
         const charge = this.charges.get(txid);
         if (charge && charge.status !== "ATIVA")
             return problem(400, "CobOperacaoInvalida", "A cobrança não está ATIVA");
@@ -67,8 +95,8 @@ export class BankLedger {
     /** A payer pays the charge in their own bank's app. */
     pay(txid: string) {
         const charge = this.charges.get(txid);
-        const { criacao, expiracao } = charge.calendario;
-        if (charge.status !== "ATIVA" || this.clock.now() >= Date.parse(criacao) + expiracao * 1000) {
+        const endOf = ({ calendario }: Charge) => Date.parse(calendario.criacao) + calendario.expiracao * 1000;
+        if (charge?.status !== "ATIVA" || this.clock.now() >= endOf(charge)) {
             throw new Error("The bank does not take this payment");
         }
         const transfer = { endToEndId: transferId("E"), txid, valor: charge.valor.original, horario: this.timestamp() };
@@ -93,7 +121,7 @@ export class BankLedger {
         return body ? { status: 200, body } : problem(404, "PixDevolucaoNaoEncontrada");
     }
 
-    putRefund(endToEndId: string, id: string, { valor }): BankAnswer {
+    putRefund(endToEndId: string, id: string, { valor }: { valor: string }): BankAnswer {
         const transfer = this.findTransfer(endToEndId);
         if (!transfer) return problem(404, "PixNaoEncontrado");
         const earlier = transfer.devolucoes ?? [];
@@ -113,7 +141,7 @@ export class BankLedger {
 
     /** Ends every refund under way, and answers with the transfers concerned. */
     endRefunds(status: "DEVOLVIDO" | "NAO_REALIZADO") {
-        const isUnderWay = (refund) => refund.status === "EM_PROCESSAMENTO";
+        const isUnderWay = (refund: Refund) => refund.status === "EM_PROCESSAMENTO";
         const concerned = this.transfers().filter((transfer) => transfer.devolucoes?.some(isUnderWay));
         for (const refund of this.refunds().filter(isUnderWay)) refund.status = status;
         return concerned;

@@ -2,12 +2,12 @@ import { randomUUID } from "node:crypto";
 import { setTimeout as sleep } from "node:timers/promises";
 import { createSecureContext } from "node:tls";
 import formBody from "@fastify/formbody";
-import Fastify from "fastify";
+import Fastify, { type FastifyReply, type FastifyRequest } from "fastify";
 import { systemClock, type Clock } from "../domain/clock";
 import { BankClient, type BankAccess } from "../gateways/pix/bank-client";
 import { PixGateway } from "../gateways/pix/pix-gateway";
 import { makeCertificates } from "./certificates";
-import { BankLedger, PIX_KEY, problem, type BankAnswer } from "./local-bank-ledger";
+import { BankLedger, PIX_KEY, problem, type BankAnswer, type ChargeOrder } from "./local-bank-ledger";
 
 const CLIENT = { clientId: "a-bordo", clientSecret: "a-secret-for-the-local-bank" };
 export const TOKEN_SECONDS = 3600;
@@ -25,6 +25,17 @@ export interface BankFault {
     losesAnswer?: boolean;
 }
 
+type Params = Record<"txid" | "e2eid" | "id" | "chave", string>;
+type Body = ChargeOrder & { valor: string; webhookUrl: string; grant_type: string; scope: string };
+
+export interface Exchange {
+    method: string;
+    route: string;
+    params: Partial<Params>;
+    body: Body | undefined;
+    answer: BankAnswer;
+}
+
 /** A bank on loopback that speaks the Central Bank's Pix API over mutual TLS, and misbehaves on request. */
 export async function startLocalBank(clock: Clock = systemClock) {
     const certificates = await makeCertificates();
@@ -36,19 +47,25 @@ export async function startLocalBank(clock: Clock = systemClock) {
     const ledger = new BankLedger(clock);
     const tokens = new Map<string, number>();
     const faults: BankFault[] = [];
-    const traffic: { method: string; route: string; params: object; body: unknown; answer: BankAnswer }[] = [];
+    const traffic: Exchange[] = [];
     const webhook = { url: "" };
     let news: object[] = [];
 
-    function serve(method: string, route: string, handle: (params, body, authorization) => BankAnswer) {
-        async function handler({ params, body, headers }, reply) {
+    function serve(
+        method: string,
+        route: string,
+        handle: (params: Params, body: Body, authorization: string) => BankAnswer
+    ) {
+        async function handler(request: FastifyRequest<{ Params: Params; Body: Body }>, reply: FastifyReply) {
+            const { params, body } = request;
+            const { authorization = "" } = request.headers;
             const fault = faults.find(({ call, times = 1 }) => times > 0 && call.test(`${method} ${route}`));
             if (fault) fault.times = (fault.times ?? 1) - 1;
             await fault?.meanwhile?.();
             if (fault?.delayMs) await sleep(fault.delayMs);
-            const mayCall = route === "/token" || clock.now() < (tokens.get(headers.authorization) ?? 0);
+            const mayCall = route === "/token" || clock.now() < (tokens.get(authorization) ?? 0);
             const answer =
-                fault?.answer ?? (mayCall ? handle(params, body, headers.authorization) : problem(401, "AcessoNegado"));
+                fault?.answer ?? (mayCall ? handle(params, body, authorization) : problem(401, "AcessoNegado"));
             traffic.push({ method, route, params: { ...params }, body, answer: structuredClone(answer) });
             if (fault?.losesAnswer) return reply.hijack().raw.destroy();
             if (answer.status >= 400 && answer.body) reply.type("application/problem+json");
