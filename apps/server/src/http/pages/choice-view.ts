@@ -38,6 +38,8 @@ export interface ChoiceView {
     problem: string | null;
     faultyField: string | undefined;
     isRetry: boolean;
+    /** One line on the ways to pay, for those who do not scroll to the form. */
+    summary: string;
     policy: string;
 }
 
@@ -101,6 +103,11 @@ export function choiceView(
             : setback && t(`pages.setback.${setback === "failed" && last ? last.method : "outdated"}`),
         faultyField: Object.keys(refused?.refusal.body.fields ?? {}).at(-1),
         isRetry: setback === "failed",
+        summary: usable
+            .map((method) =>
+                t(`pages.choice.summary.${method === "card" && most > 1 ? "installments" : method}`, { most })
+            )
+            .join(" · "),
         policy: POLICY,
     };
 }

@@ -4,7 +4,7 @@ import { shareStatus } from "../../application/bookings/standing";
 import type { Context } from "../../application/context";
 import { groupLinkUrl, payLinkUrl } from "../../domain/links";
 import { sendPage, words } from "./html";
-import { isTestMode } from "./link-page";
+import { isTestMode } from "./page-scope";
 import { tripOutcome } from "./receipt-view";
 import { shareName, tripView } from "./trip-view";
 

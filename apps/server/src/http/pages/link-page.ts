@@ -1,5 +1,6 @@
 import type { FastifyReply } from "fastify";
 import type { PaymentRecord } from "../../application/bookings/record";
+import { owedCents } from "../../application/bookings/standing";
 import type { Context } from "../../application/context";
 import { linkStage, paidShareCount, type LinkStage } from "../../application/payments/link-stage";
 import type { PayLink } from "../../application/payments/links";
@@ -7,20 +8,18 @@ import { availableMethods } from "../../application/payments/methods";
 import { attemptUrl, payLinkUrl } from "../../domain/links";
 import { choiceView, wordPayment, type RefusedForm } from "./choice-view";
 import { sendPage, words } from "./html";
+import { isTestMode } from "./page-scope";
 import { linkOutcome, receiptEntries } from "./receipt-view";
 import { shareName, tripView } from "./trip-view";
 
 const { t, money } = words;
 
-export function isTestMode({ gateways }: Context): boolean {
-    return gateways.some((gateway) => !gateway.movesRealMoney);
-}
-
-function wordSubject({ booking, share }: PayLink): string {
+function wordSubject({ booking, share }: PayLink, stage: LinkStage): string {
     if (share) return share.label ? t("pages.subject.share", { name: share.label }) : shareName(share);
     const open = booking.shares.length - paidShareCount(booking);
-    if (booking.shares.length === 0) return t("pages.subject.whole");
-    return open === 0 ? t("pages.subject.rest") : t("pages.subject.openShares", { count: open });
+    return stage.name === "receipt" || open === 0
+        ? t("pages.subject.whole")
+        : t("pages.subject.openShares", { count: open });
 }
 
 /** The page's script reloads it when this changes. */
@@ -41,21 +40,22 @@ export function sendLinkPage(
     const now = context.clock.now();
     const stage = linkStage(link, focus, now);
     const trip = tripView(booking, context.publicUrl, now);
-    const subject = wordSubject(link);
+    const subject = wordSubject(link, stage);
     const path = payLinkUrl("", token);
     const isOrganisers = !share || share.position === 0;
-    const askedCents = share?.amountCents ?? (stage.name === "choose" ? stage.owedCents : null);
+    const amount = money(owedCents(booking, share?.id ?? null, now) || (share?.amountCents ?? booking.totalCents));
 
     const page = {
         trip,
         subject,
+        amount,
         path,
         testMode: isTestMode(context),
         ownTripId: isOrganisers ? booking.id : null,
         entries: receiptEntries(link),
         preview: {
             url: payLinkUrl(context.publicUrl, token),
-            text: askedCents === null ? subject : `${subject}: ${money(askedCents)}`,
+            text: `${subject}: ${amount}`,
         },
         watch: {
             url:
@@ -74,15 +74,20 @@ export function sendLinkPage(
         return sendPage(reply, "receipt", { ...page, title: outcome.title, outcome });
     }
     if (stage.name === "choose") {
-        const title = isOrganisers ? t("pages.choice.ownTitle") : t("pages.invitation", { organiser: trip.organiser });
+        // Someone who has been here before gets the form first, and the trip below it.
+        const isReturning = focus === "choose" || stage.setback !== null;
+        const greeting = isOrganisers ? "pages.choice.ownTitle" : "pages.invitation";
+        const title = t(stage.setback === "failed" ? "pages.choice.failedTitle" : greeting, {
+            organiser: trip.organiser,
+        });
         const choice = choiceView(link, stage, availableMethods(context), refused);
-        return sendPage(reply, "choice", { ...page, title, choice, amount: money(stage.owedCents), isShare: !!share });
+        return sendPage(reply, "choice", { ...page, title, choice, isReturning });
     }
     const { attempt } = stage;
     return sendPage(reply, stage.name, {
         ...page,
         title: t(`pages.${stage.name}.title`),
-        amount: money(attempt.amountCents),
+
         how: wordPayment(attempt),
         attemptPath: attemptUrl("", token, attempt.id),
         pixCode: attempt.pixCode,

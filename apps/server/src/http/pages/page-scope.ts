@@ -1,12 +1,21 @@
 import formBody from "@fastify/formbody";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import { z } from "zod";
+import type { Context } from "../../application/context";
 import type { Refusal } from "../../domain/errors";
 import { refusalFor, replyWithError } from "../error-replies";
 import type { App } from "../router";
 import { sendPage, words } from "./html";
 
+export const PAGE_ROUTE = { config: { access: "public" }, schema: { hide: true },
+// A page is a few kilobytes, for which a trip to the thread pool costs more than compressing it on the spot.
+compress: { threshold: 1024, syncThreshold: 64 * 1024 },
+} as const;
 export const LinkParams = z.object({ token: z.string().regex(/^[\w-]{22}$/) });
+
+export function isTestMode({ gateways }: Context): boolean {
+    return gateways.some((gateway) => !gateway.movesRealMoney);
+}
 
 export function isFormPost(request: FastifyRequest): boolean {
     return request.headers["content-type"]?.startsWith("application/x-www-form-urlencoded") ?? false;
@@ -45,4 +54,5 @@ export async function makePageScope(app: App, publicUrl: string, testMode: boole
             : replyWithError(error, request, reply)
     );
     await app.register(formBody);
+    
 }

@@ -14,9 +14,9 @@ import { refusalFor } from "../error-replies";
 import type { App } from "../router";
 import type { RefusedForm } from "./choice-view";
 import { sendGroupPage } from "./group-page";
-import { PAGE_ROUTE, sendPage, serveAssets } from "./html";
-import { isTestMode, sendLinkPage } from "./link-page";
-import { isFormPost, LinkParams, makePageScope } from "./page-scope";
+import { ASSETS, sendPage } from "./html";
+import { sendLinkPage } from "./link-page";
+import { isFormPost, isTestMode, LinkParams, makePageScope, PAGE_ROUTE } from "./page-scope";
 
 const AttemptParams = LinkParams.extend({ paymentId: Id });
 const LINK_ROUTE = { ...PAGE_ROUTE, schema: { hide: true, params: LinkParams } };
@@ -29,7 +29,15 @@ function found<Thing>(thing: Thing | undefined | null): Thing {
 
 export async function paymentPages(app: App, context: Context): Promise<void> {
     await makePageScope(app, context.publicUrl, isTestMode(context));
-    serveAssets(app);
+
+    for (const { path, type, text } of Object.values(ASSETS)) {
+        app.get(path, PAGE_ROUTE, (_request, reply) =>
+            reply
+                .type(`${type}; charset=utf-8`)
+                .header("cache-control", "public, max-age=31536000, immutable")
+                .send(text)
+        );
+    }
 
     async function loadAttempt(params: z.infer<typeof AttemptParams>): Promise<[PayLink, PaymentRecord]> {
         const link = found(await findPayLink(context, params.token));
@@ -56,9 +64,9 @@ export async function paymentPages(app: App, context: Context): Promise<void> {
     app.post(
         "/pay/:token/attempts",
         {
-            config: { access: "public" },
-            schema: {
-                operationId: "startAttempt",
+            ...PAGE_ROUTE,
+schema: {
+operationId: "startAttempt",
                 summary: "Open or resume a payment attempt",
                 params: LinkParams,
                 body: AttemptRequest,

@@ -1,5 +1,6 @@
+import { hasLapsed } from "@boat-rental/core";
 import type { BookingRecord, PaymentRecord } from "../../application/bookings/record";
-import { coveringPayment } from "../../application/bookings/standing";
+import { countedCents, coveringPayment } from "../../application/bookings/standing";
 import { attemptsOf } from "../../application/payments/link-stage";
 import type { PayLink } from "../../application/payments/links";
 import { wordPayment } from "./choice-view";
@@ -59,6 +60,19 @@ export function linkOutcome(link: PayLink, trip: TripView): Outcome {
     return ownMoney ? { ...outcome, lines: [...outcome.lines, ownMoney] } : outcome;
 }
 
+/** Why money that the booking did not need goes back. */
+function surplusCause(booking: BookingRecord, payment: PaymentRecord): "overlap" | "duplicate" | "late" | "short" {
+    if (payment.countedCents > 0) return "overlap";
+    const wasPaid =
+        payment.shareId === null
+            ? countedCents(booking) === booking.totalCents
+            : coveringPayment(booking, payment.shareId);
+    if (wasPaid) return "duplicate";
+    return booking.status === "pending_payment" && !hasLapsed(booking.holdUntil.getTime(), payment.paidAt ?? 0)
+        ? "short"
+        : "late";
+}
+
 function receiptEntry(booking: BookingRecord, payment: PaymentRecord): ReceiptEntry {
     return {
         amount: money(payment.amountCents),
@@ -69,7 +83,7 @@ function receiptEntry(booking: BookingRecord, payment: PaymentRecord): ReceiptEn
             .filter(({ paymentId }) => paymentId === payment.id)
             .map(({ amountCents, cause, status }) => ({
                 amount: money(amountCents),
-                cause: t(`pages.refund.cause.${cause}`),
+                cause: t(`pages.refund.cause.${cause === "surplus" ? surplusCause(booking, payment) : cause}`),
                 returned: status === "succeeded",
                 status: t(`pages.refund.status.${status}`),
                 detail: t(`pages.refund.detail.${status === "succeeded" ? payment.method : status}`),

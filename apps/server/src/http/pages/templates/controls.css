@@ -143,7 +143,7 @@ button.option > span:first-child {
 }
 .field {
     display: grid;
-    gap: 4px;
+    gap: 6px;
     font-weight: 600;
 }
 .field input,
@@ -187,6 +187,9 @@ details {
     padding: 12px 16px max(12px, env(safe-area-inset-bottom));
     border-top: 1px solid var(--line);
     background: var(--surface);
+}
+.bar p {
+    line-height: 1.2;
 }
 .bar b {
     font-size: 1.25rem;

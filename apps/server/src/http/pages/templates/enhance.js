@@ -1,5 +1,4 @@
 // Conveniences only: every page works without this file.
-const LEAVING_FOR_CARD = "leaving-for-card";
 const main = document.querySelector("main");
 
 for (const element of document.querySelectorAll("#copy, .scripted")) element.hidden = false;
@@ -37,9 +36,29 @@ if (main.dataset.url) {
     document.addEventListener("visibilitychange", catchUp);
 }
 
+// The bar stays in view while the form scrolls away, so it repeats what is chosen there.
+const form = document.getElementById("pay");
+const chosen = document.getElementById("chosen");
+function showChoice() {
+    const checked = [...form.querySelectorAll(":checked")];
+    const input = form.elements.method.value === "pix" ? checked[0] : checked.at(-1);
+    chosen.textContent = input.closest("label").querySelector("b").textContent;
+}
+if (chosen) {
+    showChoice();
+    form.addEventListener("change", showChoice);
+}
+
+// The server never shows a payer's name on a link that others hold, so the tab keeps it for a retry.
+const payerName = form?.elements.payerName;
+if (payerName) payerName.value ||= sessionStorage.getItem("payer-name") ?? "";
+
+form?.addEventListener("submit", () => {
+    if (payerName) sessionStorage.setItem("payer-name", payerName.value);
+    sessionStorage.setItem("just-submitted", "yes");
+});
+
 // Straight after the form, go on to the gateway. Coming back from there must not bounce.
-document.getElementById("pay")?.addEventListener("submit", () => sessionStorage.setItem(LEAVING_FOR_CARD, "yes"));
 const hosted = document.getElementById("hosted");
-const justSubmitted = sessionStorage.getItem(LEAVING_FOR_CARD);
-sessionStorage.removeItem(LEAVING_FOR_CARD);
-if (hosted && justSubmitted) location.replace(hosted.href);
+if (hosted && sessionStorage.getItem("just-submitted")) location.replace(hosted.href);
+sessionStorage.removeItem("just-submitted");

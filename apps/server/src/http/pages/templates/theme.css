@@ -65,13 +65,6 @@ body {
     font-variant-numeric: tabular-nums;
     overflow-wrap: anywhere;
 }
-header {
-    display: flex;
-    align-items: center;
-    justify-content: space-between;
-    gap: 16px;
-    padding: 12px 16px;
-}
 main {
     display: flex;
     flex-direction: column;
@@ -121,7 +114,7 @@ li + li {
 }
 .brand {
     display: flex;
-    flex: none;
+    padding: 12px 16px;
     align-items: center;
     gap: 8px;
     font-size: 1.125rem;
@@ -129,12 +122,9 @@ li + li {
 }
 .test-mode {
     padding: 4px 8px;
-    border-radius: 10px;
     background: var(--sunken);
     font-size: 0.75rem;
-    line-height: 1.2;
-    white-space: pre-line;
-    text-align: right;
+    text-align: center;
 }
 .panel {
     display: grid;

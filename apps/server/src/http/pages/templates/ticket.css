@@ -5,7 +5,7 @@
 .ticket > img {
     display: block;
     width: 100%;
-    aspect-ratio: 9/4;
+    aspect-ratio: 5/2;
     background: var(--shallows);
     object-fit: cover;
     object-position: 50% 62%;
@@ -28,13 +28,18 @@
 .ticket-head b::first-letter {
     text-transform: uppercase;
 }
+@media (max-width: 359px) {
+    .ticket-head {
+        font-size: 0.875rem;
+    }
+}
 .ticket-stub {
     position: relative;
     display: grid;
     gap: 12px;
     padding: 16px;
     border: 1px solid var(--line);
-    border-top: 2px dashed var(--deep);
+    border-top: 2px dashed var(--outline);
     border-radius: 0 0 14px 14px;
     background: var(--surface);
 }
@@ -52,6 +57,10 @@
 .ticket-stub::after {
     right: -11px;
     left: auto;
+}
+.boarding {
+    padding-top: 12px;
+    border-top: 1px solid var(--line);
 }
 .ticket-stub h3 {
     color: var(--quiet);
