@@ -7,9 +7,11 @@ import { refusalFor, replyWithError } from "../error-replies";
 import type { App } from "../router";
 import { sendPage, words } from "./html";
 
-export const PAGE_ROUTE = { config: { access: "public" }, schema: { hide: true },
-// A page is a few kilobytes, for which a trip to the thread pool costs more than compressing it on the spot.
-compress: { threshold: 1024, syncThreshold: 64 * 1024 },
+export const PAGE_ROUTE = {
+    config: { access: "public" },
+    schema: { hide: true },
+    // A page is a few kilobytes, for which a trip to the thread pool costs more than compressing it on the spot.
+    compress: { threshold: 1024, syncThreshold: 64 * 1024 },
 } as const;
 export const LinkParams = z.object({ token: z.string().regex(/^[\w-]{22}$/) });
 
@@ -54,5 +56,4 @@ export async function makePageScope(app: App, publicUrl: string, testMode: boole
             : replyWithError(error, request, reply)
     );
     await app.register(formBody);
-    
 }

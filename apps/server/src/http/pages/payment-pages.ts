@@ -65,8 +65,8 @@ export async function paymentPages(app: App, context: Context): Promise<void> {
         "/pay/:token/attempts",
         {
             ...PAGE_ROUTE,
-schema: {
-operationId: "startAttempt",
+            schema: {
+                operationId: "startAttempt",
                 summary: "Open or resume a payment attempt",
                 params: LinkParams,
                 body: AttemptRequest,
