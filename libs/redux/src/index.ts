@@ -4,5 +4,6 @@ export * from "./lib/fleet";
 export * from "./lib/hooks";
 export * from "./lib/live-updates";
 export * from "./lib/preferences";
+export * from "./lib/saved-trips";
 export * from "./lib/session";
 export * from "./lib/store";

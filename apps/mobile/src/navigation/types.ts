@@ -7,11 +7,11 @@ import type { ExploreParams } from "../screens/explore/routes";
 import type { FleetParams } from "../screens/fleet/routes";
 import type { SignInParams } from "../screens/sign-in/routes";
 import type { TripParams } from "../screens/trips/routes";
-import type { TripTab } from "@boat-rental/core";
+
 
 export type TabParams = {
     Explore: undefined;
-    MyTrips: { tab?: TripTab } | undefined;
+    MyTrips: undefined;
     Profile: undefined;
 };
 

@@ -19,6 +19,7 @@ import { connectivitySlice } from "./connectivity";
 import { exploreReducer } from "./explore";
 import { fleetReducer } from "./fleet";
 import { preferencesSlice } from "./preferences";
+import { savedTripsSlice } from "./saved-trips";
 import { endsSession, sessionSlice } from "./session";
 
 const combined = combineReducers({
@@ -26,7 +27,8 @@ const combined = combineReducers({
     session: sessionSlice.reducer,
     preferences: preferencesSlice.reducer,
     connectivity: connectivitySlice.reducer,
-    explore: exploreReducer,
+    savedTrips: savedTripsSlice.reducer,
+explore: exploreReducer,
     fleet: fleetReducer,
 });
 
@@ -34,8 +36,8 @@ export type RootState = ReturnType<typeof combined>;
 export type AppDispatch = ThunkDispatch<RootState, ApiServices, UnknownAction>;
 export type AppStore = Omit<EnhancedStore<RootState>, "dispatch"> & { dispatch: AppDispatch };
 
-const PERSISTED: (keyof RootState)[] = ["session", "preferences", "explore", "fleet"];
-const PERSONAL: Partial<RootState> = { fleet: undefined };
+const PERSISTED: (keyof RootState)[] = ["session", "preferences", "savedTrips", "explore", "fleet"];
+const PERSONAL: Partial<RootState> = { savedTrips: undefined, fleet: undefined };
 
 /** When a stored slice changes shape, raise the version and add its migration under that number. */
 const STORED_VERSION = 1;

@@ -1,0 +1,73 @@
+import { useCancelBookingMutation, usePreviewCancellationQuery, type Booking, type CancellationPreview } from "@boat-rental/api";
+import { isLive } from "@boat-rental/core";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Button } from "../../../components/Button";
+import { ErrorNotice } from "../../../components/ErrorNotice";
+import { Notice } from "../../../components/Notice";
+import { QueryPlaceholder } from "../../../components/QueryView";
+import { QuietText } from "../../../components/QuietText";
+import { Screen } from "../../../components/Screen";
+import { useErrorText } from "../../../hooks/useErrorText";
+import { useFormat } from "../../../hooks/useFormat";
+import type { RouteProps } from "../../../navigation/types";
+import { TripSummary } from "../parts/BoatSummary";
+import { TripLoader } from "../parts/TripLoader";
+import { useReturnToTrip } from "../useReturnToTrip";
+import { RefundPreview } from "./RefundPreview";
+
+function Cancel({ booking, navigation }: { booking: Booking } & Pick<RouteProps<"Cancel">, "navigation">): ReactElement {
+    const { t } = useTranslation();
+    const { money } = useFormat();
+    const errorText = useErrorText();
+    const { id, cancelRefusal } = booking;
+    const query = usePreviewCancellationQuery({ id }, { skip: cancelRefusal !== null, refetchOnFocus: true });
+    const [cancel, { error, isLoading }] = useCancelBookingMutation();
+    const preview = query.currentData;
+    useReturnToTrip(id, !isLive(booking.status));
+
+    if (cancelRefusal || !preview) {
+        return (
+            <Screen title={t("cancelTrip.title")}>
+                <TripSummary booking={booking} />
+                {cancelRefusal ? <Notice tone="neutral" text={errorText(cancelRefusal)} /> : <QueryPlaceholder query={query} />}
+            </Screen>
+        );
+    }
+
+    const labelOf = ({ refundCents, payers }: CancellationPreview): string => {
+        if (refundCents > 0) return t("cancelTrip.confirm", { amount: money(refundCents) });
+        return t(payers.length > 0 ? "cancelTrip.confirmNoRefund" : "cancelTrip.confirmUnpaid");
+    };
+    // The server cancels only for the amount that is on the screen.
+    const confirm = (): void => void cancel({ id, body: { expectedRefundCents: preview.refundCents } });
+    const footer = (
+        <>
+            <ErrorNotice error={error} onRetry={confirm} />
+            <Button kind="danger" label={labelOf(preview)} loading={isLoading || query.isFetching} onPress={confirm} />
+            <Button kind="text" label={t("cancelTrip.keep")} onPress={() => navigation.popTo("BookingDetail", { bookingId: id })} />
+        </>
+    );
+
+    return (
+        <Screen title={t("cancelTrip.title")} footer={footer}>
+            <TripSummary booking={booking} />
+            <RefundPreview booking={booking} preview={preview} />
+            {preview.percent < 100 && !booking.dateChangeRefusal && (
+                <Notice icon="calendar-sync-outline" text={t("cancelTrip.moveInstead")}>
+                    <Button label={t("changeDate.title")} onPress={() => navigation.replace("ChangeDate", { bookingId: id })} style={{ alignSelf: "flex-start" }} />
+                </Notice>
+            )}
+            <QuietText>{t("cancelTrip.final")}</QuietText>
+        </Screen>
+    );
+}
+
+export function CancelScreen({ route, navigation }: RouteProps<"Cancel">): ReactElement {
+    const { t } = useTranslation();
+    return (
+        <TripLoader bookingId={route.params.bookingId} title={t("cancelTrip.title")}>
+            {(booking) => <Cancel booking={booking} navigation={navigation} />}
+        </TripLoader>
+    );
+}

@@ -1,0 +1,53 @@
+import type { Activity, Booking } from "@boat-rental/api";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Button } from "../../../components/Button";
+import type { IconName } from "../../../components/Icon";
+import { InfoRow } from "../../../components/InfoRow";
+import { Section } from "../../../components/Section";
+import { useFormat } from "../../../hooks/useFormat";
+import { useTripWords } from "../useTripWords";
+
+const SHOWN_AT_FIRST = 5;
+
+const ICONS: Record<Activity["kind"], IconName> = {
+    created: "ticket-outline",
+    links_created: "link-variant",
+    payment: "cash-check",
+    surplus_payment: "cash-plus",
+    confirmed: "check-circle-outline",
+    date_changed: "calendar-sync-outline",
+    cancelled: "close-circle-outline",
+    expired: "timer-off-outline",
+    completed: "flag-checkered",
+    refund_returned: "cash-refund",
+};
+
+export function HistorySection({ booking }: { booking: Booking }): ReactElement {
+    const { t } = useTranslation();
+    const format = useFormat();
+    const { payer } = useTripWords();
+    const [showsAll, setShowsAll] = useState(false);
+    const latestFirst = booking.history.map((entry, position) => ({ ...entry, position })).reverse();
+    const shown = showsAll ? latestFirst : latestFirst.slice(0, SHOWN_AT_FIRST);
+
+    return (
+        <Section title={t("trip.history")}>
+            {shown.map(({ position, kind, at, shareId, amountCents, date }) => (
+                <InfoRow
+                    key={position}
+                    icon={ICONS[kind]}
+                    title={t(`activity.${kind}`, {
+                        name: payer(booking, shareId),
+                        amount: format.money(amountCents ?? 0),
+                        date: date && format.date(date),
+                    })}
+                    detail={format.instant(at)}
+                />
+            ))}
+            {shown.length < latestFirst.length && (
+                <Button kind="text" label={t("trip.allHistory", { entries: latestFirst.length })} onPress={() => setShowsAll(true)} />
+            )}
+        </Section>
+    );
+}

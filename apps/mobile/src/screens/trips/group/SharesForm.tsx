@@ -1,0 +1,114 @@
+import { evenPlan, firstName, MAX_LABEL_LENGTH, MAX_SHARES, maxShares, MIN_SHARES } from "@boat-rental/core";
+import { selectUser, useAppSelector } from "@boat-rental/redux";
+import { yupResolver } from "@hookform/resolvers/yup";
+import type { ReactElement, ReactNode } from "react";
+import { useForm, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { array, number, object, string } from "yup";
+import { Button } from "../../../components/Button";
+import { DiscardGuard } from "../../../components/DiscardGuard";
+import { ErrorNotice } from "../../../components/ErrorNotice";
+import { FormStepper } from "../../../components/form/Stepper";
+import { FormTextField } from "../../../components/form/TextField";
+import { Notice } from "../../../components/Notice";
+import { PriceBar } from "../../../components/PriceBar";
+import { Screen } from "../../../components/Screen";
+import { Section } from "../../../components/Section";
+import { useFormat } from "../../../hooks/useFormat";
+import { useSubmit } from "../../../hooks/useSubmit";
+
+interface SharesFormProps {
+    totalCents: number;
+    partySize: number;
+    deadline: number;
+    /** Names to start from. */
+    labels?: string[];
+    onSplit: (shares: { label: string }[]) => Promise<void>;
+    /** Says which trip this is. */
+    children: ReactNode;
+}
+
+const resolver = yupResolver(
+    object({
+        count: number()
+            .defined()
+            .min(MIN_SHARES, "too_few_shares")
+            .max(MAX_SHARES, "too_many_shares")
+            .test("party", "more_shares_than_people", (count, { options }) => count <= options.context?.partySize),
+        people: array(object({ label: string().trim().defined().max(MAX_LABEL_LENGTH, "too_long") })).defined(),
+    })
+);
+
+export function SharesForm({ totalCents, partySize, deadline, labels = [], onSplit, children }: SharesFormProps): ReactElement {
+    const { t } = useTranslation();
+    const format = useFormat();
+    const organiser = firstName(useAppSelector(selectUser)?.name ?? "").slice(0, MAX_LABEL_LENGTH);
+    const most = maxShares(partySize);
+    const form = useForm({
+        resolver,
+        context: { partySize },
+        mode: "onChange",
+        defaultValues: {
+            count: Math.min(labels.length || most, most),
+            // Every name is kept, so that lowering the count and raising it again loses none.
+            people: Array.from({ length: most }, (_, index) => ({ label: labels[index] ?? (index ? "" : organiser) })),
+        },
+    });
+    const shown = Math.min(most, Math.max(MIN_SHARES, useWatch({ control: form.control, name: "count" })));
+    const { firstCents, eachCents } = evenPlan(totalCents, shown);
+    const { submit, submitting, error } = useSubmit(form, ({ count, people }) => onSplit(people.slice(0, count)));
+
+    const footer = (
+        <>
+            <ErrorNotice error={error} onRetry={submit} />
+            <PriceBar price={format.money(eachCents)} caption={t("groupSetup.perShare", { total: format.money(totalCents) })}>
+                <Button
+                    kind="main"
+                    label={t("groupSetup.create")}
+                    disabled={Boolean(form.formState.errors.count)}
+                    loading={submitting}
+                    onPress={submit}
+                />
+            </PriceBar>
+        </>
+    );
+
+    return (
+        <Screen title={t("groupSetup.title")} footer={footer}>
+            {children}
+            <FormStepper
+                control={form.control}
+                name="count"
+                label={t("groupSetup.count")}
+                hint={t("groupSetup.countHint", { most })}
+                min={MIN_SHARES}
+                max={most}
+            />
+            <Notice
+                icon="timer-sand"
+                title={t("groupSetup.deadlineTitle", { when: format.instant(deadline) })}
+                text={t("groupSetup.deadlineText")}
+            />
+            <Section title={t("groupSetup.names")} hint={t("groupSetup.namesHint")}>
+                {Array.from({ length: shown }, (_, index) => (
+                    <FormTextField
+                        key={index}
+                        control={form.control}
+                        name={`people.${index}.label`}
+                        label={
+                            index === 0
+                                ? t("groupSetup.yours", { amount: format.money(firstCents) })
+                                : t("groupSetup.theirs", { number: index + 1, amount: format.money(eachCents) })
+                        }
+                        autoCapitalize="words"
+                        autoComplete="off"
+                        autoCorrect={false}
+                        enterKeyHint={index + 1 < shown ? "next" : "done"}
+                        onSubmitEditing={() => index + 1 < shown && form.setFocus(`people.${index + 1}.label`)}
+                    />
+                ))}
+            </Section>
+            <DiscardGuard when={form.formState.dirtyFields.people?.some((person) => person?.label) ?? false} />
+        </Screen>
+    );
+}

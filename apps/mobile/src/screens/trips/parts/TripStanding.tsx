@@ -1,0 +1,28 @@
+import type { Booking } from "@boat-rental/api";
+import { dateOf, DAY_MS } from "@boat-rental/core";
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+import { BookingStatusLabel } from "../../../components/BookingStatusLabel";
+import { useServerNow } from "../../../hooks/useServerNow";
+import { space } from "../../../theme";
+
+/** The status, and how long until a confirmed trip. */
+export function TripStanding({ booking, children }: { booking: Booking; children?: ReactNode }): ReactElement {
+    const { t } = useTranslation();
+    const days = (Date.parse(booking.date) - Date.parse(dateOf(useServerNow()))) / DAY_MS;
+    return (
+        <View style={styles.row}>
+            <BookingStatusLabel status={booking.status} />
+            {booking.status === "confirmed" && (
+                <Text variant="titleSmall">{days > 0 ? t("trip.inDays", { count: days }) : t("trip.today")}</Text>
+            )}
+            {children}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "space-between", gap: space.sm },
+});
