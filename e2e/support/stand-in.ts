@@ -4,6 +4,7 @@ import { fileURLToPath } from "node:url";
 import { expect } from "@playwright/test";
 import getPort from "get-port";
 import { apiClient, ok } from "../../apps/server/src/testing/api-client";
+import { pay } from "../../apps/server/src/testing/fixtures";
 
 const COMMAND = fileURLToPath(new URL("../../dist/boat-rental.mjs", import.meta.url));
 
@@ -71,19 +72,8 @@ export class StandIn {
         await this.call("DELETE", "/stand-in/faults");
     }
 
-    /** Opens an attempt on a payment link, and answers its payment's id. */
-    async openAttempt(link: string, method: "pix" | "card" = "pix", payerName?: string): Promise<string> {
-        const attempt = await this.call<{ paymentId: string }>("POST", `${link}/attempts`, {
-            body: { method, payerName },
-        });
-        return attempt.paymentId;
-    }
-
-    async settle(paymentId: string, outcome: "succeeded" | "failed" | "pending" = "succeeded"): Promise<void> {
-        await this.call("POST", `/stand-in/payments/${paymentId}`, { body: { outcome } });
-    }
-
+    /** Pays a link by Pix, without a browser. */
     async pay(link: string): Promise<void> {
-        await this.settle(await this.openAttempt(link));
+        await pay(apiClient(this.url), link);
     }
 }

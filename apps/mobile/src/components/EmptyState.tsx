@@ -2,7 +2,7 @@ import { Image } from "expo-image";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
-import { radius, space } from "../theme";
+import { space } from "../theme";
 import { Icon, type IconName } from "./Icon";
 import { QuietText } from "./QuietText";
 
@@ -19,7 +19,11 @@ interface EmptyStateProps {
 export function EmptyState({ picture, icon = "sail-boat", title, text, children }: EmptyStateProps): ReactElement {
     return (
         <View style={styles.state}>
-            {picture ? <Image source={picture} alt="" style={styles.picture} /> : <Icon name={icon} size={48} />}
+            {picture ? (
+                <Image source={picture} alt="" contentFit="contain" style={styles.picture} />
+            ) : (
+                <Icon name={icon} size={48} />
+            )}
             <Text variant="headlineSmall" style={styles.centred}>
                 {title}
             </Text>
@@ -31,6 +35,6 @@ export function EmptyState({ picture, icon = "sail-boat", title, text, children 
 
 const styles = StyleSheet.create({
     state: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: space.md, padding: space.xl },
-    picture: { width: 240, height: 160, borderRadius: radius.panel, marginBottom: space.sm },
+    picture: { width: 240, height: 200 },
     centred: { textAlign: "center" },
 });

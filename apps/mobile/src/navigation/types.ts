@@ -8,7 +8,6 @@ import type { FleetParams } from "../screens/fleet/routes";
 import type { SignInParams } from "../screens/sign-in/routes";
 import type { TripParams } from "../screens/trips/routes";
 
-
 export type TabParams = {
     Explore: undefined;
     MyTrips: undefined;

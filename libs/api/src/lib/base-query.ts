@@ -1,4 +1,4 @@
-import { SERVER_TIME_HEADER } from "../../../core/src/lib/vocabulary";
+import { SERVER_TIME_HEADER } from "@boat-rental/core";
 import { createAction } from "@reduxjs/toolkit";
 import type { BaseQueryFn } from "@reduxjs/toolkit/query";
 import axios, { type AxiosAdapter, type AxiosInstance, type AxiosResponse } from "axios";

@@ -16,7 +16,9 @@ const isPast = (booking: Booking): boolean => STATUSES_OF_TAB.past.includes(book
 function withFresh(saved: Booking[], fresh: Booking[]): SavedTripsState {
     const freshIds = new Set(fresh.map(({ id }) => id));
     const all = [...fresh, ...saved.filter(({ id }) => !freshIds.has(id))];
-    return { bookings: [...all.filter((booking) => !isPast(booking)), ...all.filter(isPast)].slice(0, MAX_SAVED_TRIPS) };
+    return {
+        bookings: [...all.filter((booking) => !isPast(booking)), ...all.filter(isPast)].slice(0, MAX_SAVED_TRIPS),
+    };
 }
 
 const { getBooking, createBooking, splitBooking, cancelBooking, changeBookingDate, rebook } = generatedApi.endpoints;

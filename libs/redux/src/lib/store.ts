@@ -28,7 +28,7 @@ const combined = combineReducers({
     preferences: preferencesSlice.reducer,
     connectivity: connectivitySlice.reducer,
     savedTrips: savedTripsSlice.reducer,
-explore: exploreReducer,
+    explore: exploreReducer,
     fleet: fleetReducer,
 });
 

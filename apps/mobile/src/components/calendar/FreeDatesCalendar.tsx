@@ -1,4 +1,4 @@
-import { generatedApi } from "@boat-rental/api";
+import { useGetFreeDatesQuery } from "@boat-rental/api";
 import { bookableWindow } from "@boat-rental/core";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -9,15 +9,6 @@ import { ErrorNotice } from "../ErrorNotice";
 import { QuietText } from "../QuietText";
 import type { DayLook } from "./CalendarDay";
 import { datesOfMonth, MonthCalendar, monthOf } from "./MonthCalendar";
-
-const { useCalendarDatesQuery: useListFreeDatesQuery } = generatedApi.injectEndpoints({
-    endpoints: (build) => ({
-        calendarDates: build.query<{ dates: string[] }, { id: string; from: string; to: string }>({
-            query: ({ id, ...params }) => ({ url: `/vessels/${id}/free-dates`, params }),
-            providesTags: ["bookings"],
-        }),
-    }),
-});
 
 interface FreeDatesCalendarProps {
     vesselId: string;
@@ -40,7 +31,7 @@ export function FreeDatesCalendar({
     const { firstDate, lastDate } = bookableWindow(useServerNow());
     const [browsedMonth, setBrowsedMonth] = useState<string | null>(null);
     const month = browsedMonth ?? monthOf(value || openAt || firstDate);
-    const query = useListFreeDatesQuery({ id: vesselId, ...datesOfMonth(month) });
+    const query = useGetFreeDatesQuery({ id: vesselId, ...datesOfMonth(month) });
     const freeDates = query.currentData?.dates.filter((date) => accepts?.(date) ?? true);
 
     const lookOf = (date: string): DayLook => {

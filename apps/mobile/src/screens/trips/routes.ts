@@ -16,7 +16,7 @@ interface TripChoice {
     itineraryId?: string;
     date?: string;
     partySize?: number;
-    /** An earlier booking, whose shares' names are offered again. */
+    /** An earlier group booking, whose shares' names are offered again. */
     namesFrom?: string;
 }
 

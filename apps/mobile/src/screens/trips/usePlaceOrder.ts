@@ -1,4 +1,10 @@
-import { generatedApi, toApiError, useCreateBookingMutation, type Booking, type CreateBookingApiArg } from "@boat-rental/api";
+import {
+    generatedApi,
+    toApiError,
+    useCreateBookingMutation,
+    type Booking,
+    type CreateBookingApiArg,
+} from "@boat-rental/api";
 import { useAppDispatch } from "@boat-rental/redux";
 import { randomUUID } from "expo-crypto";
 import { useState } from "react";

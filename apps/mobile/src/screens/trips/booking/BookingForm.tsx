@@ -1,4 +1,4 @@
-import type { GetVesselApiResponse as Vessel } from "@boat-rental/api";
+import type { Itinerary, Vessel } from "@boat-rental/api";
 import { quote, type PaymentMethod } from "@boat-rental/core";
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useRef, type ReactElement } from "react";
@@ -22,7 +22,7 @@ import { usePlaceOrder } from "../usePlaceOrder";
 import { useTripWords } from "../useTripWords";
 import { OwnHoldNotice } from "./OwnHoldNotice";
 import { PaymentModeSection } from "./PaymentModeSection";
-import { useBookingForm, type Itinerary } from "./useBookingForm";
+import { useBookingForm } from "./useBookingForm";
 import { WhenSection } from "./WhenSection";
 
 interface BookingFormProps {
@@ -84,7 +84,7 @@ export function BookingForm({ vessel, firstItinerary, wish, methods }: BookingFo
 
     return (
         <Screen title={t("booking.title")} footer={footer} scrollRef={scroll}>
-            <BoatSummary photoUrl={vessel.photoUrls[0]} name={vessel.name} lines={[marina.name, marina.city]} />
+            <BoatSummary photoUrl={vessel.coverUrl} name={vessel.name} lines={[marina.name, marina.city]} />
             <Section title={t("booking.itinerary")}>
                 <Choice
                     look="cards"
@@ -92,11 +92,11 @@ export function BookingForm({ vessel, firstItinerary, wish, methods }: BookingFo
                     hideLabel
                     value={itinerary.id}
                     onChange={(id) => form.setValue("itineraryId", id, { shouldValidate: true })}
-                    options={vessel.itineraries.map(({ id, title, totalCents, durationHours }) => ({
+                    options={vessel.itineraries.map(({ id, title, totalCents, durationHours, stops }) => ({
                         value: id,
                         label: title,
                         amount: format.money(totalCents, "short"),
-                        detail: format.hours(durationHours),
+                        detail: [format.hours(durationHours), format.list(stops)].filter(Boolean).join(" · "),
                     }))}
                 />
             </Section>

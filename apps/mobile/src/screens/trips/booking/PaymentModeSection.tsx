@@ -39,7 +39,9 @@ export function PaymentModeSection({ form, plan, occasion, methods }: PaymentMod
     const costs = {
         full: {
             amount: money(totalCents),
-            detail: t("paymentMode.fullDetail", { methods: second ? t("paymentMethod.either", { first, second }) : first }),
+            detail: t("paymentMode.fullDetail", {
+                methods: second ? t("paymentMethod.either", { first, second }) : first,
+            }),
         },
         installments: {
             amount: words.plan(totalCents, plan.installments),

@@ -57,7 +57,11 @@ export function WhenSection({ vesselId, form, plan, children }: WhenSectionProps
                 hint={date && t("booking.timesHint", { end: returnTime(date, startTime, itinerary.durationHours) })}
                 value={startTime}
                 onChange={(time) => form.setValue("startTime", time, { shouldValidate: true })}
-                options={itinerary.startTimes.map((time) => ({ value: time, label: time, disabled: !openTimes.includes(time) }))}
+                options={itinerary.startTimes.map((time) => ({
+                    value: time,
+                    label: time,
+                    disabled: !openTimes.includes(time),
+                }))}
             />
         </Section>
     );

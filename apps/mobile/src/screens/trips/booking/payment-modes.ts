@@ -27,6 +27,10 @@ export function modeRefusals({ startsAt = Infinity, partySize, methods, now }: C
 }
 
 /** The renter's own choice while it is allowed, then the occasion's suggestion, then paying in full. */
-export function modeInForce(chosen: PaymentMode | null, occasion: Occasion | undefined, refusals: ModeRefusals): PaymentMode {
+export function modeInForce(
+    chosen: PaymentMode | null,
+    occasion: Occasion | undefined,
+    refusals: ModeRefusals
+): PaymentMode {
     return [chosen, occasion && SUGGESTED_MODE[occasion]].find((mode) => mode && !refusals[mode]) ?? "full";
 }

@@ -1,4 +1,4 @@
-import type { GetVesselApiResponse as Vessel } from "@boat-rental/api";
+import type { Itinerary, Vessel } from "@boat-rental/api";
 import {
     instantOf,
     isCalendarDate,
@@ -14,8 +14,6 @@ import { mixed, number, object, string } from "yup";
 import { useServerNow } from "../../../hooks/useServerNow";
 import type { TripParams } from "../routes";
 import { modeInForce, modeRefusals, type ModeRefusals } from "./payment-modes";
-
-export type Itinerary = Vessel["itineraries"][number];
 
 /** What the renter has picked. An empty value leaves the choice to the plan. */
 export interface Picks {
@@ -76,7 +74,7 @@ export function useBookingForm(
             date: wish.date && isCalendarDate(wish.date) ? wish.date : "",
             startTime: "",
             partySize: wish.partySize || Math.min(DEFAULT_PARTY, capacity),
-            paymentMode: null,
+            paymentMode: wish.namesFrom ? "group" : null,
             installments: null,
         },
     });
@@ -90,7 +88,8 @@ export function useBookingForm(
         itineraries.find(({ occasions }) => wish.occasion && occasions.includes(wish.occasion)) ??
         firstItinerary;
     const openTimes = openTimesOn(itinerary, date, now);
-    const startTime = openTimes.find((time) => time === picks.startTime) ?? openTimes[0] ?? itinerary.startTimes[0] ?? "";
+    const startTime =
+        openTimes.find((time) => time === picks.startTime) ?? openTimes[0] ?? itinerary.startTimes[0] ?? "";
     const startsAt = date ? instantOf(date, startTime) : undefined;
     const refusals = modeRefusals({ startsAt, partySize, methods, now });
     const paymentMode = modeInForce(picks.paymentMode, wish.occasion, refusals);

@@ -1,4 +1,9 @@
-import { useCancelBookingMutation, usePreviewCancellationQuery, type Booking, type CancellationPreview } from "@boat-rental/api";
+import {
+    useCancelBookingMutation,
+    usePreviewCancellationQuery,
+    type Booking,
+    type CancellationPreview,
+} from "@boat-rental/api";
 import { isLive } from "@boat-rental/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -16,7 +21,10 @@ import { TripLoader } from "../parts/TripLoader";
 import { useReturnToTrip } from "../useReturnToTrip";
 import { RefundPreview } from "./RefundPreview";
 
-function Cancel({ booking, navigation }: { booking: Booking } & Pick<RouteProps<"Cancel">, "navigation">): ReactElement {
+function Cancel({
+    booking,
+    navigation,
+}: { booking: Booking } & Pick<RouteProps<"Cancel">, "navigation">): ReactElement {
     const { t } = useTranslation();
     const { money } = useFormat();
     const errorText = useErrorText();
@@ -30,7 +38,11 @@ function Cancel({ booking, navigation }: { booking: Booking } & Pick<RouteProps<
         return (
             <Screen title={t("cancelTrip.title")}>
                 <TripSummary booking={booking} />
-                {cancelRefusal ? <Notice tone="neutral" text={errorText(cancelRefusal)} /> : <QueryPlaceholder query={query} />}
+                {cancelRefusal ? (
+                    <Notice tone="neutral" text={errorText(cancelRefusal)} />
+                ) : (
+                    <QueryPlaceholder query={query} />
+                )}
             </Screen>
         );
     }
@@ -45,7 +57,11 @@ function Cancel({ booking, navigation }: { booking: Booking } & Pick<RouteProps<
         <>
             <ErrorNotice error={error} onRetry={confirm} />
             <Button kind="danger" label={labelOf(preview)} loading={isLoading || query.isFetching} onPress={confirm} />
-            <Button kind="text" label={t("cancelTrip.keep")} onPress={() => navigation.popTo("BookingDetail", { bookingId: id })} />
+            <Button
+                kind="text"
+                label={t("cancelTrip.keep")}
+                onPress={() => navigation.popTo("BookingDetail", { bookingId: id })}
+            />
         </>
     );
 
@@ -55,7 +71,11 @@ function Cancel({ booking, navigation }: { booking: Booking } & Pick<RouteProps<
             <RefundPreview booking={booking} preview={preview} />
             {preview.percent < 100 && !booking.dateChangeRefusal && (
                 <Notice icon="calendar-sync-outline" text={t("cancelTrip.moveInstead")}>
-                    <Button label={t("changeDate.title")} onPress={() => navigation.replace("ChangeDate", { bookingId: id })} style={{ alignSelf: "flex-start" }} />
+                    <Button
+                        label={t("changeDate.title")}
+                        onPress={() => navigation.replace("ChangeDate", { bookingId: id })}
+                        style={{ alignSelf: "flex-start" }}
+                    />
                 </Notice>
             )}
             <QuietText>{t("cancelTrip.final")}</QuietText>

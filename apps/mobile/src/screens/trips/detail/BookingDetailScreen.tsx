@@ -21,10 +21,10 @@ import { StatusNotice } from "./StatusNotice";
 function BookingDetail({ booking }: { booking: Booking }): ReactElement {
     const { t } = useTranslation();
     const isPending = booking.status === "pending_payment";
- const isAhead = isPending || booking.status === "confirmed";
+    const isAhead = isPending || booking.status === "confirmed";
     const board = booking.shares.length > 0 && <GroupBoard booking={booking} />;
     // A confirmed trip has no next step: the renter only waits for the day.
- const nextStep = isPending ? <PayStep booking={booking} /> : !isAhead && <RebookStep booking={booking} />;
+    const nextStep = isPending ? <PayStep booking={booking} /> : !isAhead && <RebookStep booking={booking} />;
 
     return (
         <Screen title={t("trip.title")} footer={nextStep}>
@@ -37,7 +37,11 @@ function BookingDetail({ booking }: { booking: Booking }): ReactElement {
             <RefundsSection booking={booking} />
             {isAhead && (
                 <Section title={t("trip.meetingPoint")}>
-                    <InfoRow icon="ship-wheel" title={t("trip.skipper", { name: booking.skipperName })} detail={t("trip.skipperDetail")} />
+                    <InfoRow
+                        icon="ship-wheel"
+                        title={t("trip.skipper", { name: booking.skipperName })}
+                        detail={t("trip.skipperDetail")}
+                    />
                     <MarinaMap marina={booking.marina} />
                 </Section>
             )}

@@ -18,7 +18,10 @@ export function ChangesSection({ booking }: { booking: Booking }): ReactElement 
     return (
         <Section title={t("policy.title")}>
             {booking.status === "confirmed" && (
-                <CancellationPolicy startsAt={Date.parse(booking.startsAt)} hideDateChange={dateChangeRefusal !== null} />
+                <CancellationPolicy
+                    startsAt={Date.parse(booking.startsAt)}
+                    hideDateChange={dateChangeRefusal !== null}
+                />
             )}
             <Button
                 icon="calendar-sync-outline"

@@ -44,7 +44,11 @@ export function GroupBoard({ booking }: { booking: Booking }): ReactElement {
             />
             {friends.length > 0 && (
                 <>
-                    <Button icon="link-variant" label={t("board.links")} onPress={() => navigation.navigate("GroupLinks", params)} />
+                    <Button
+                        icon="link-variant"
+                        label={t("board.links")}
+                        onPress={() => navigation.navigate("GroupLinks", params)}
+                    />
                     <Button
                         kind="tonal"
                         label={t("board.payRest", { amount: money(amountLeft(booking)) })}

@@ -46,7 +46,11 @@ export function HistorySection({ booking }: { booking: Booking }): ReactElement 
                 />
             ))}
             {shown.length < latestFirst.length && (
-                <Button kind="text" label={t("trip.allHistory", { entries: latestFirst.length })} onPress={() => setShowsAll(true)} />
+                <Button
+                    kind="text"
+                    label={t("trip.allHistory", { entries: latestFirst.length })}
+                    onPress={() => setShowsAll(true)}
+                />
             )}
         </Section>
     );

@@ -49,7 +49,10 @@ export function RefundsSection({ booking }: { booking: Booking }): ReactElement 
                     <AmountRow
                         key={id}
                         role="listitem"
-                        label={payer(booking, booking.payments.find((payment) => payment.id === paymentId)?.shareId ?? null)}
+                        label={payer(
+                            booking,
+                            booking.payments.find((payment) => payment.id === paymentId)?.shareId ?? null
+                        )}
                         detail={t(`refundCause.${cause}`)}
                         cents={amountCents}
                     >

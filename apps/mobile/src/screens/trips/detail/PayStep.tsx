@@ -43,7 +43,12 @@ export function PayStep({ booking }: { booking: Booking }): ReactElement {
         return (
             <>
                 <Notice text={t("groupSetup.missing")} />
-                <Button kind="main" label={t("groupSetup.create")} disabled={disabled} onPress={() => navigation.navigate("ResumeGroupSetup", { bookingId })} />
+                <Button
+                    kind="main"
+                    label={t("groupSetup.create")}
+                    disabled={disabled}
+                    onPress={() => navigation.navigate("ResumeGroupSetup", { bookingId })}
+                />
             </>
         );
     }
@@ -53,12 +58,23 @@ export function PayStep({ booking }: { booking: Booking }): ReactElement {
         <>
             {owesOwn && (
                 <PriceBar price={money(mine.amountCents)} caption={t("checkout.mine")}>
-                    <Button kind="main" label={t("board.payMine")} disabled={disabled} onPress={() => navigation.navigate("Payment", { bookingId, shareId: mine.id })} />
+                    <Button
+                        kind="main"
+                        label={t("board.payMine")}
+                        disabled={disabled}
+                        onPress={() => navigation.navigate("Payment", { bookingId, shareId: mine.id })}
+                    />
                 </PriceBar>
             )}
             {friendsToPay(booking).length > 0 && (
                 <>
-                    <Button kind={owesOwn ? "tonal" : "main"} icon="bell-outline" label={t("board.remind")} disabled={disabled} onPress={() => setReminding(true)} />
+                    <Button
+                        kind={owesOwn ? "tonal" : "main"}
+                        icon="bell-outline"
+                        label={t("board.remind")}
+                        disabled={disabled}
+                        onPress={() => setReminding(true)}
+                    />
                     {reminding && <LinkSheet message={reminder} onDismiss={() => setReminding(false)} />}
                 </>
             )}

@@ -16,7 +16,8 @@ export function RebookStep({ booking }: { booking: Booking }): ReactElement {
     const [rebook, { error, isLoading }] = useRebookMutation();
     const [newTotal, setNewTotal] = useState<number>();
     const { id, vesselId, itineraryId, partySize } = booking;
-    const openBooking = (): void => navigation.navigate("Booking", { vesselId, itineraryId, partySize, namesFrom: id });
+    const namesFrom = booking.shares.length > 0 ? id : undefined;
+    const openBooking = (): void => navigation.navigate("Booking", { vesselId, itineraryId, partySize, namesFrom });
 
     if (booking.status !== "expired") return <Button kind="tonal" label={t("trip.bookAgain")} onPress={openBooking} />;
 

@@ -21,7 +21,14 @@ export function StatusNotice({ booking }: { booking: Booking }): ReactElement | 
             return <Notice announce tone="paid" icon="party-popper" title={t("trip.confirmedTitle")} text={text} />;
         }
         case "expired":
-            return <Notice announce tone="neutral" title={t("trip.expiredTitle")} text={`${t("trip.expiredText")} ${refund}`} />;
+            return (
+                <Notice
+                    announce
+                    tone="neutral"
+                    title={t("trip.expiredTitle")}
+                    text={`${t("trip.expiredText")} ${refund}`}
+                />
+            );
         case "cancelled": {
             const reason = cancelReason && t("trip.reason", { reason: t(`callOffReason.${cancelReason}`) });
             const title = t(`trip.cancelledBy.${booking.cancelledBy ?? "renter"}`);

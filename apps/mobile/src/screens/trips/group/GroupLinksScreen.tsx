@@ -42,8 +42,20 @@ function GroupLinks({ booking }: { booking: Booking }): ReactElement {
                         {invite.link}
                     </Text>
                     <View style={styles.buttons}>
-                        <Button kind="tonal" icon="content-copy" label={t("groupLinks.copyLink")} onPress={() => copy(invite.link)} style={styles.button} />
-                        <Button kind="tonal" icon="qrcode" label={t("groupLinks.qr")} onPress={() => setShowsQr(true)} style={styles.button} />
+                        <Button
+                            kind="tonal"
+                            icon="content-copy"
+                            label={t("groupLinks.copyLink")}
+                            onPress={() => copy(invite.link)}
+                            style={styles.button}
+                        />
+                        <Button
+                            kind="tonal"
+                            icon="qrcode"
+                            label={t("groupLinks.qr")}
+                            onPress={() => setShowsQr(true)}
+                            style={styles.button}
+                        />
                     </View>
                 </Panel>
             </Section>
@@ -52,8 +64,18 @@ function GroupLinks({ booking }: { booking: Booking }): ReactElement {
                     booking={booking}
                     actionsOf={(one, name) => (
                         <>
-                            <IconButton filled icon="content-copy" label={t("groupLinks.copyOf", { name })} onPress={() => copy(one.linkUrl)} />
-                            <IconButton filled icon="share-variant" label={t("groupLinks.shareOf", { name })} onPress={() => share(personal(one).text)} />
+                            <IconButton
+                                filled
+                                icon="content-copy"
+                                label={t("groupLinks.copyOf", { name })}
+                                onPress={() => copy(one.linkUrl)}
+                            />
+                            <IconButton
+                                filled
+                                icon="share-variant"
+                                label={t("groupLinks.shareOf", { name })}
+                                onPress={() => share(personal(one).text)}
+                            />
                         </>
                     )}
                 />

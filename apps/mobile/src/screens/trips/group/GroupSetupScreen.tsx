@@ -46,7 +46,7 @@ export function GroupSetupScreen({ route }: RouteProps<"GroupSetup">): ReactElem
                 split(await placeOrder({ ...trip, paymentMode: "group", expectedTotalCents: totalCents }), shares)
             }
         >
-            <BoatSummary photoUrl={vessel.photoUrls[0]} name={vessel.name} lines={[title, format.instant(startsAt)]} />
+            <BoatSummary photoUrl={vessel.coverUrl} name={vessel.name} lines={[title, format.instant(startsAt)]} />
         </SharesForm>
     );
 }

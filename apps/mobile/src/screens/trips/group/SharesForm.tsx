@@ -39,14 +39,21 @@ const resolver = yupResolver(
     })
 );
 
-export function SharesForm({ totalCents, partySize, deadline, labels = [], onSplit, children }: SharesFormProps): ReactElement {
+export function SharesForm({
+    totalCents,
+    partySize,
+    deadline,
+    labels = [],
+    onSplit,
+    children,
+}: SharesFormProps): ReactElement {
     const { t } = useTranslation();
     const format = useFormat();
     const organiser = firstName(useAppSelector(selectUser)?.name ?? "").slice(0, MAX_LABEL_LENGTH);
     const most = maxShares(partySize);
     const form = useForm({
         resolver,
-        context: { partySize },
+        context: { partySize } as unknown,
         mode: "onChange",
         defaultValues: {
             count: Math.min(labels.length || most, most),
@@ -61,7 +68,10 @@ export function SharesForm({ totalCents, partySize, deadline, labels = [], onSpl
     const footer = (
         <>
             <ErrorNotice error={error} onRetry={submit} />
-            <PriceBar price={format.money(eachCents)} caption={t("groupSetup.perShare", { total: format.money(totalCents) })}>
+            <PriceBar
+                price={format.money(eachCents)}
+                caption={t("groupSetup.perShare", { total: format.money(totalCents) })}
+            >
                 <Button
                     kind="main"
                     label={t("groupSetup.create")}

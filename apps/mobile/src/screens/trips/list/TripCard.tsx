@@ -22,11 +22,15 @@ export function TripCard({ booking }: { booking: Booking }): ReactElement {
             style={({ pressed }) => [styles.card, pressed && pressedLook]}
         >
             <Ticket booking={booking}>
-                <TripStanding booking={booking}>{isPending && <HoldLabel holdUntil={booking.holdUntil} />}</TripStanding>
+                <TripStanding booking={booking}>
+                    {isPending && <HoldLabel holdUntil={booking.holdUntil} />}
+                </TripStanding>
                 {isPending && booking.shares.length > 0 ? (
                     <ShareProgress booking={booking} />
                 ) : (
-                    <QuietText>{[booking.marina.name, booking.marina.city, money(booking.totalCents)].join(" · ")}</QuietText>
+                    <QuietText>
+                        {[booking.marina.name, booking.marina.city, money(booking.totalCents)].join(" · ")}
+                    </QuietText>
                 )}
             </Ticket>
         </Pressable>

@@ -39,7 +39,11 @@ export function TripList({ tab }: { tab: TripTab }): ReactElement {
                     title={saved.length === 0 ? t("myTrips.empty") : t(`myTrips.none.${tab}`)}
                     text={t("myTrips.emptyText")}
                 >
-                    <Button kind="main" label={t("tabs.explore")} onPress={() => navigation.navigate("Tabs", { screen: "Explore" })} />
+                    <Button
+                        kind="main"
+                        label={t("tabs.explore")}
+                        onPress={() => navigation.navigate("Tabs", { screen: "Explore" })}
+                    />
                 </EmptyState>
             </ScrollView>
         );
@@ -62,7 +66,10 @@ export function TripList({ tab }: { tab: TripTab }): ReactElement {
                 <View style={styles.footer}>
                     {query.isFetchingNextPage && <LoadingState />}
                     {!offline && !query.isFetching && (
-                        <ErrorNotice error={query.error} onRetry={query.isFetchNextPageError ? query.fetchNextPage : query.refetch} />
+                        <ErrorNotice
+                            error={query.error}
+                            onRetry={query.isFetchNextPageError ? query.fetchNextPage : query.refetch}
+                        />
                     )}
                 </View>
             }

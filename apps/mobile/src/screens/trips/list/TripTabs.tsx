@@ -45,6 +45,13 @@ export function TripTabs({ current, pendingCount, onChange }: TripTabsProps): Re
 
 const styles = StyleSheet.create({
     tabs: { flexDirection: "row", paddingHorizontal: space.xs, borderBottomWidth: 1 },
-    tab: { flexGrow: 1, flexShrink: 1, minHeight: 48, justifyContent: "center", padding: space.xs, borderBottomWidth: 3 },
+    tab: {
+        flexGrow: 1,
+        flexShrink: 1,
+        minHeight: 48,
+        justifyContent: "center",
+        padding: space.xs,
+        borderBottomWidth: 3,
+    },
     label: { textAlign: "center" },
 });

@@ -10,7 +10,7 @@ interface AmountRowProps {
     detail?: string;
     cents: number;
     strong?: boolean;
-role?: "listitem";
+    role?: "listitem";
     /** Goes under the label. */
     children?: ReactNode;
 }

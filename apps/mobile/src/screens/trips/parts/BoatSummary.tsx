@@ -8,7 +8,7 @@ import { useFormat } from "../../../hooks/useFormat";
 import { radius, space, useAppTheme } from "../../../theme";
 
 interface BoatSummaryProps {
-    photoUrl: string | null | undefined;
+    photoUrl: string | null;
     name: string;
     lines: string[];
 }

@@ -30,7 +30,10 @@ export function ShareProgress({ booking }: { booking: Booking }): ReactElement {
                 {booking.shares.map(({ id }, index) => (
                     <View
                         key={id}
-                        style={[styles.segment, { backgroundColor: index < count.paid ? colors.paid : colors.outlineVariant }]}
+                        style={[
+                            styles.segment,
+                            { backgroundColor: index < count.paid ? colors.paid : colors.outlineVariant },
+                        ]}
                     />
                 ))}
             </View>

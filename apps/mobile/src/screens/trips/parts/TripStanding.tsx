@@ -24,5 +24,11 @@ export function TripStanding({ booking, children }: { booking: Booking; children
 }
 
 const styles = StyleSheet.create({
-    row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "space-between", gap: space.sm },
+    row: {
+        flexDirection: "row",
+        flexWrap: "wrap",
+        alignItems: "center",
+        justifyContent: "space-between",
+        gap: space.sm,
+    },
 });

@@ -56,8 +56,16 @@ function Checkout({ booking, shareId }: { booking: Booking; shareId: string | un
     const footer = (
         <>
             {cannotOpen && <Notice tone="error" text={t("checkout.cannotOpen")} />}
-            {attempt !== "none" && <Notice announce tone={attempt === "failed" ? "error" : "info"} text={t(`checkout.${attempt}`)} />}
-            <Button kind="main" icon="lock-outline" label={t(ACTIONS[attempt])} disabled={!takesPayments || offline} onPress={open} />
+            {attempt !== "none" && (
+                <Notice announce tone={attempt === "failed" ? "error" : "info"} text={t(`checkout.${attempt}`)} />
+            )}
+            <Button
+                kind="main"
+                icon="lock-outline"
+                label={t(ACTIONS[attempt])}
+                disabled={!takesPayments || offline}
+                onPress={open}
+            />
         </>
     );
     const ownAmount = share ? "checkout.mine" : "checkout.whole";
@@ -74,7 +82,9 @@ function Checkout({ booking, shareId }: { booking: Booking; shareId: string | un
                 </View>
                 {isRest && (
                     <QuietText>
-                        {t("checkout.restCovers", { names: format.list(openShares(booking).map(({ id }) => payer(booking, id))) })}
+                        {t("checkout.restCovers", {
+                            names: format.list(openShares(booking).map(({ id }) => payer(booking, id))),
+                        })}
                     </QuietText>
                 )}
                 <Divider />

@@ -23,14 +23,22 @@ export function WaysToPay({ booking, amountCents }: { booking: Booking; amountCe
     });
     const offers = {
         pix: { title: t("checkout.pix") },
-        card: { title: parts > 1 ? inParts : t("checkout.cardOnce"), detail: words.firstInstallment(amountCents, parts) },
+        card: {
+            title: parts > 1 ? inParts : t("checkout.cardOnce"),
+            detail: words.firstInstallment(amountCents, parts),
+        },
     };
 
     return (
         <>
             {methods.map((method) =>
                 capabilities?.paymentMethods.includes(method) === false ? (
-                    <InfoRow key={method} icon="minus-circle-outline" iconColor={colors.outline} title={t(`paymentMethod.lacking.${method}`)} />
+                    <InfoRow
+                        key={method}
+                        icon="minus-circle-outline"
+                        iconColor={colors.outline}
+                        title={t(`paymentMethod.lacking.${method}`)}
+                    />
                 ) : (
                     <InfoRow key={method} icon={ICONS[method]} {...offers[method]} />
                 )

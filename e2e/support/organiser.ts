@@ -1,0 +1,85 @@
+import type { Locator, Page } from "@playwright/test";
+import { apiClient, ok } from "../../apps/server/src/testing/api-client";
+import { book } from "../../apps/server/src/testing/fixtures";
+import { openApp, register } from "./accounts";
+import { test as withServer } from "./index";
+import type { StandIn } from "./stand-in";
+
+/** A Monday, far from the device's own clock, so that anything read from that clock shows as wrong. */
+export const NOW = "2030-03-04T09:00:00-03:00";
+/** The Saturday of the following week. */
+export const SATURDAY = "2030-03-16";
+
+/** A new account, and what it can do with the demo boat Maré Mansa through the API. */
+async function newOrganiser(server: StandIn, page: Page, name?: string) {
+    const session = await register(server, name);
+    const api = apiClient(server.url, session.token);
+    const { items } = await ok(api.get("/vessels?city=Angra dos Reis"));
+    const vessel = await ok(api.get(`/vessels/${items.find((item) => item.name === "Maré Mansa").id}`));
+    const boatAt = (priceCents: number) => ({
+        vesselId: vessel.id,
+        itineraryId: vessel.itineraries.find((itinerary) => itinerary.priceCents === priceCents).id,
+    });
+    const open = (path?: string) => openApp(page, session, path);
+
+    return {
+        api,
+        session,
+        open,
+        /** Opens Booking for the itinerary that totals R$ 2.200, or at 90909 for the one that totals R$ 1.000. */
+        openBooking(query: Record<string, string> = {}, priceCents = 200_000) {
+            const { vesselId, itineraryId } = boatAt(priceCents);
+            return open(`boats/${vesselId}/book?${new URLSearchParams({ itineraryId, ...query })}`);
+        },
+        book: (date = SATURDAY, overrides = {}) => book(api, boatAt(200_000), date, overrides),
+        async bookGroup(labels = ["Ana", "Bia", "Caio"], date = SATURDAY, boat = boatAt(90_909), overrides = {}) {
+            const { id } = await book(api, boat, date, {
+                paymentMode: "group",
+                partySize: labels.length,
+                ...overrides,
+            });
+            return ok(api.post(`/bookings/${id}/group`, { shares: labels.map((label) => ({ label })) }));
+        },
+        async bookConfirmed(date = SATURDAY) {
+            const booking = await book(api, boatAt(200_000), date);
+            await server.pay(booking.paymentUrl);
+            return booking;
+        },
+        bookings: async () => (await ok(api.get("/bookings"))).items,
+        freeDates: async () => (await ok(api.get(`/vessels/${vessel.id}/free-dates`))).dates,
+    };
+}
+
+type Organiser = Awaited<ReturnType<typeof newOrganiser>>;
+
+export const test = withServer.extend<{ organiser: Organiser; rival: Organiser }>({
+    async organiser({ server, page }, provide) {
+        await server.setClock(NOW);
+        await provide(await newOrganiser(server, page));
+    },
+    async rival({ server, page, organiser: _clockIsSet }, provide) {
+        await provide(await newOrganiser(server, page, "Rui Lima"));
+    },
+});
+
+/** Text on the screen in front: earlier screens stay in the page, hidden. */
+export function shown(page: Page, text: string | RegExp): Locator {
+    return page.getByText(text, { exact: true }).filter({ visible: true });
+}
+
+export function button(page: Page, name: string | RegExp): Locator {
+    return page.getByRole("button", { name, exact: true });
+}
+
+export function shareRow(page: Page, name: string): Locator {
+    return page.getByRole("listitem").filter({ hasText: name });
+}
+
+/** Presses a Copy button, and answers what it copied. */
+export async function copyWith(page: Page, name: string): Promise<string> {
+    await page.bringToFront();
+    await page.evaluate(() => navigator.clipboard.writeText(""));
+    await button(page, name).click();
+    await page.waitForFunction(() => navigator.clipboard.readText());
+    return page.evaluate(() => navigator.clipboard.readText());
+}
