@@ -21,11 +21,12 @@ export type User = z.infer<typeof User>;
 export const SignedIn = z.object({ token: z.string(), user: User }).meta({ id: "SignedIn" });
 export type SignedIn = z.infer<typeof SignedIn>;
 
-export const NewPassword = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
+const NewPassword = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
 
-export const PersonalData = z.object({ name: textLine(MAX_NAME_LENGTH), cpf: Cpf, phone: Mobile });
-
-export const Registration = PersonalData.extend({
+export const Registration = z.object({
+    name: textLine(MAX_NAME_LENGTH),
+    cpf: Cpf,
+    phone: Mobile,
     email: Email,
     password: NewPassword,
     language: z.enum(LANGUAGES).optional(),
@@ -34,3 +35,45 @@ export type Registration = z.infer<typeof Registration>;
 
 export const Credentials = z.object({ email: Email, password: z.string().min(1).max(MAX_PASSWORD_LENGTH) });
 export type Credentials = z.infer<typeof Credentials>;
+
+const Secret = z.string().min(1).max(100);
+
+export const SocialTicket = z.object({
+    secret: Secret.describe("From starting the sign-in. It never leaves the client that did so."),
+    code: Secret.describe("Handed back through the browser."),
+});
+export type SocialTicket = z.infer<typeof SocialTicket>;
+
+/** The sign-in, given again before a change that a borrowed phone must not be able to make. */
+export const Proof = z.object({
+    currentPassword: z.string().max(MAX_PASSWORD_LENGTH).optional(),
+    social: SocialTicket.optional().describe("In place of the password. Started with the purpose `confirm`."),
+});
+export type Proof = z.infer<typeof Proof>;
+
+export const ProfileChange = Registration.pick({ name: true, phone: true, language: true }).partial();
+export type ProfileChange = z.infer<typeof ProfileChange>;
+
+export const EmailChange = Proof.extend({ email: Email });
+export type EmailChange = z.infer<typeof EmailChange>;
+
+export const PasswordChange = Proof.extend({ password: NewPassword });
+export type PasswordChange = z.infer<typeof PasswordChange>;
+
+export const PasswordReset = z.object({ token: Secret, password: NewPassword });
+export type PasswordReset = z.infer<typeof PasswordReset>;
+
+export const DeletionWait = z
+    .object({
+        trips: z.number().describe("The user's own pending or confirmed bookings."),
+        vesselBookings: z.number().describe("Pending or confirmed bookings of the user's vessels."),
+        refunds: z.number().describe("Refunds still owed, on either kind of booking."),
+        payouts: z.number().describe("Payouts due to the user."),
+    })
+    .meta({ id: "DeletionWait" });
+export type DeletionWait = z.infer<typeof DeletionWait>;
+
+export const LeavingUser = z
+    .object({ ...User.shape, deleted: z.boolean().describe("Nothing was waiting, so the data is already gone.") })
+    .meta({ id: "LeavingUser" });
+export type LeavingUser = z.infer<typeof LeavingUser>;

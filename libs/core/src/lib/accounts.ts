@@ -1,1 +1,36 @@
-export const ACCOUNTS_RULES = true;
+export const RECOVERY_LINK_MINUTES = 60;
+/** The longest key that Pix allows. */
+export const MAX_PIX_KEY_LENGTH = 77;
+
+/** The phone app comes back to this address from a social sign-in. */
+export const SOCIAL_RETURN_URL = "abordo://social-return";
+/** In a browser, the provider's window reports back on the BroadcastChannel of this name. */
+export const SOCIAL_RETURN_CHANNEL = "social-return";
+
+function readBankNumber(typed: string, form: RegExp): string | null {
+    const clean = typed
+        .trim()
+        .toUpperCase()
+        .replace(/[\s.]/g, "")
+        .replace(/[\u2010-\u2015]/g, "-");
+    return form.test(clean) ? clean : null;
+}
+
+/** A bank branch, with or without its check digit, which some banks write as a letter. */
+export function readBranch(typed: string): string | null {
+    return readBankNumber(typed, /^\d{1,5}(-?[\dXP])?$/);
+}
+
+export function readAccountNumber(typed: string): string | null {
+    return readBankNumber(typed, /^\d{1,20}-?[\dXP]$/);
+}
+
+/** "529.982.247-25", from its 11 digits. */
+export function formatCpf(cpf: string): string {
+    return cpf.replace(/^(\d{3})(\d{3})(\d{3})/, "$1.$2.$3-");
+}
+
+/** "(11) 98765-4321", from E.164. */
+export function formatMobile(phone: string): string {
+    return phone.replace(/^\+55(\d{2})(\d{5})/, "($1) $2-");
+}

@@ -43,3 +43,14 @@ export async function endSession({ db, live }: Context, { tokenHash }: Caller): 
     await db.deleteFrom("sessions").where("tokenHash", "=", tokenHash).execute();
     live.disconnectSessions([tokenHash]);
 }
+
+/** Ends a user's sessions and their sockets, but for the one to `keep`. */
+export async function endSessions(work: Work, userId: string, keep = ""): Promise<void> {
+    const ended = await work.db
+        .deleteFrom("sessions")
+        .where("userId", "=", userId)
+        .where("tokenHash", "!=", keep)
+        .returning("tokenHash")
+        .execute();
+    work.afterCommit(({ live }) => live.disconnectSessions(ended.map((session) => session.tokenHash)));
+}

@@ -11,10 +11,19 @@ export type VesselMailKind =
     | "review_needed"
     | "review_overdue";
 
-export type Mail = { userId: string } & (
-    | { kind: BookingMailKind; params: { bookingId: string; audience: "renter" | "owner" } }
-    | { kind: VesselMailKind; params: { vesselId: string } }
-);
+export type NoticeKind = "bank_details_changed" | "email_changed";
+
+export type BookingMail = { kind: BookingMailKind; params: { bookingId: string; audience: "renter" | "owner" } };
+export type VesselMail = { kind: VesselMailKind; params: { vesselId: string } };
+
+/** `to` sends a notice to the address that the account had at the time, which a thief may change next. */
+export type AccountMail =
+    | { kind: "password_recovery"; params: Record<string, never> }
+    | { kind: NoticeKind; params: { to: string; at: number } };
+
+export type Mail = { userId: string } & (BookingMail | VesselMail | AccountMail);
+
+export type QueuedMail = Mail & { id: string; tries: number };
 
 export async function queueMail(work: Work, mail: Mail[]): Promise<void> {
     if (mail.length === 0) return;

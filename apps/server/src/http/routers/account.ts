@@ -1,4 +1,123 @@
+import { z } from "zod";
+import { readDeletionWait, requestDeletion } from "../../application/accounts/deletion";
+import {
+    changeBankDetails,
+    changeEmail,
+    changePassword,
+    changeProfile,
+    readBankDetails,
+} from "../../application/accounts/profile";
+import { readUser } from "../../application/accounts/users";
 import type { Context } from "../../application/context";
+import { BankDetails, BankDetailsChange } from "../../domain/bank-details";
+import { DeletionWait, EmailChange, LeavingUser, PasswordChange, ProfileChange, User } from "../../domain/users";
 import type { App } from "../router";
 
-export function accountRoutes(_app: App, _context: Context): void {}
+export function accountRoutes(app: App, context: Context): void {
+    const tags = ["account"];
+    // These check a password, so they must not serve to guess one.
+    const config = { rateLimit: { max: 10, timeWindow: "1 minute" } };
+
+    app.get(
+        "/me",
+        { schema: { operationId: "getMe", summary: "The signed-in user", tags, response: { 200: User } } },
+        ({ caller }) => readUser(context, caller.userId)
+    );
+
+    app.patch(
+        "/me",
+        {
+            schema: {
+                operationId: "changeProfile",
+                summary: "Change name, mobile or language",
+                tags,
+                body: ProfileChange,
+                response: { 200: User },
+            },
+        },
+        ({ caller, body }) => changeProfile(context, caller.userId, body)
+    );
+
+    app.put(
+        "/me/email",
+        {
+            config,
+            schema: {
+                operationId: "changeEmail",
+                summary: "Change the e-mail, and tell the old address",
+                tags,
+                body: EmailChange,
+                response: { 200: User },
+            },
+        },
+        ({ caller, body }) => changeEmail(context, caller.userId, body)
+    );
+
+    app.put(
+        "/me/password",
+        {
+            config,
+            schema: {
+                operationId: "changePassword",
+                summary: "Set the password, and end the other sessions",
+                tags,
+                body: PasswordChange,
+                response: { 200: User },
+            },
+        },
+        ({ caller, body }) => changePassword(context, caller, body)
+    );
+
+    app.get(
+        "/me/bank-details",
+        {
+            schema: {
+                operationId: "getBankDetails",
+                summary: "Where payouts go",
+                tags,
+                response: { 200: z.object({ bankDetails: BankDetails.nullable() }) },
+            },
+        },
+        async ({ caller }) => ({ bankDetails: await readBankDetails(context, caller.userId) })
+    );
+
+    app.put(
+        "/me/bank-details",
+        {
+            config,
+            schema: {
+                operationId: "changeBankDetails",
+                summary: "Change where payouts go, and send a notice",
+                tags,
+                body: BankDetailsChange,
+                response: { 200: BankDetails },
+            },
+        },
+        ({ caller, body }) => changeBankDetails(context, caller.userId, body)
+    );
+
+    app.get(
+        "/me/deletion",
+        {
+            schema: {
+                operationId: "getDeletionWait",
+                summary: "What deleting this account has to wait for",
+                tags: ["bookings"],
+                response: { 200: DeletionWait },
+            },
+        },
+        ({ caller }) => readDeletionWait(context, caller.userId)
+    );
+
+    app.delete(
+        "/me",
+        {
+            schema: {
+                operationId: "deleteMe",
+                summary: "Delete this user's data, at once or when nothing is left to wait for",
+                response: { 200: LeavingUser },
+            },
+        },
+        ({ caller }) => requestDeletion(context, caller.userId)
+    );
+}

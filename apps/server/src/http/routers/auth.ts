@@ -1,8 +1,10 @@
+import { requestRecovery, resetPassword } from "../../application/accounts/recovery";
 import { endSession } from "../../application/accounts/sessions";
-import { logIn, readUser, register } from "../../application/accounts/users";
+import { logIn, register } from "../../application/accounts/users";
 import type { Context } from "../../application/context";
-import { Credentials, Registration, SignedIn, User } from "../../domain/users";
+import { Credentials, PasswordReset, Registration, SignedIn } from "../../domain/users";
 import { Done, DONE, type App } from "../router";
+import { socialSignInRoutes } from "./social-sign-in";
 
 export function authRoutes(app: App, context: Context): void {
     const tags = ["account"];
@@ -47,9 +49,36 @@ export function authRoutes(app: App, context: Context): void {
         }
     );
 
-    app.get(
-        "/me",
-        { schema: { operationId: "getMe", summary: "The signed-in user", tags, response: { 200: User } } },
-        ({ caller }) => readUser(context, caller.userId)
+    app.post(
+        "/auth/recovery",
+        {
+            config: { access: "public", rateLimit: { max: 5, timeWindow: "1 minute" } },
+            schema: {
+                operationId: "requestRecovery",
+                summary: "Mail a link that resets the password, if the e-mail has an account",
+                body: Credentials.pick({ email: true }),
+                response: { 200: Done },
+            },
+        },
+        async ({ body }) => {
+            await requestRecovery(context, body.email);
+            return DONE;
+        }
     );
+
+    app.post(
+        "/auth/reset-password",
+        {
+            config,
+            schema: {
+                operationId: "resetPassword",
+                summary: "Use a recovery link: set the password, end every session and sign in",
+                body: PasswordReset,
+                response: { 200: SignedIn },
+            },
+        },
+        ({ body }) => resetPassword(context, body)
+    );
+
+    socialSignInRoutes(app, context);
 }

@@ -1,0 +1,51 @@
+import { useChangeProfileMutation } from "@boat-rental/api";
+import { formatCpf, formatMobile } from "@boat-rental/core";
+import { selectUser, useAppSelector } from "@boat-rental/redux";
+import { yupResolver } from "@hookform/resolvers/yup";
+import type { ReactElement } from "react";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { object } from "yup";
+import { DiscardGuard } from "../../components/DiscardGuard";
+import { personInputs } from "../../components/form/person-inputs";
+import { personRules } from "../../components/form/person-rules";
+import { FormTextField } from "../../components/form/TextField";
+import { InfoRow } from "../../components/InfoRow";
+import { useSubmit } from "../../hooks/useSubmit";
+import { FormScreen } from "./FormScreen";
+import { useBackToProfile } from "./useBackToProfile";
+
+const FIELDS = ["name", "phone"] as const;
+const resolver = yupResolver(object(personRules).pick(FIELDS));
+
+export function PersonalDataScreen(): ReactElement {
+    const { t } = useTranslation();
+    const { name = "", phone = "", cpf = "" } = useAppSelector(selectUser) ?? {};
+    const backToProfile = useBackToProfile();
+    const [changeProfile] = useChangeProfileMutation();
+    const form = useForm({ resolver, defaultValues: { name, phone: formatMobile(phone) } });
+    const submission = useSubmit(form, async (body) => {
+        await changeProfile({ body }).unwrap();
+        backToProfile(t("profile.personalDataSaved"));
+    });
+
+    return (
+        <FormScreen title={t("profile.personalData")} action={t("profile.save")} submission={submission}>
+            {FIELDS.map((field) => (
+                <FormTextField
+                    key={field}
+                    control={form.control}
+                    name={field}
+                    label={t(`person.${field}`)}
+                    {...personInputs[field]}
+                />
+            ))}
+            <InfoRow
+                icon="card-account-details-outline"
+                title={`${t("person.cpf")} ${formatCpf(cpf)}`}
+                detail={t("profile.cpfFixed")}
+            />
+            <DiscardGuard when={form.formState.isDirty} />
+        </FormScreen>
+    );
+}

@@ -1,0 +1,55 @@
+import { useGetMeQuery, useLogOutMutation } from "@boat-rental/api";
+import { selectUser, signedOut, useAppDispatch, useAppSelector } from "@boat-rental/redux";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Text } from "react-native-paper";
+import { Button } from "../../components/Button";
+import { Notice } from "../../components/Notice";
+import { QuietText } from "../../components/QuietText";
+import { Screen } from "../../components/Screen";
+import type { TabProps } from "../../navigation/types";
+import { LanguageChoice } from "./LanguageChoice";
+import { MenuRow } from "./MenuRow";
+
+const MENU = [
+    { screen: "MyVessels", icon: "sail-boat", title: "profile.myVessels" },
+    { screen: "ReviewQueue", icon: "clipboard-check-outline", title: "profile.reviewQueue", staffOnly: true },
+    { screen: "MoneyDue", icon: "cash-clock", title: "profile.moneyDue", staffOnly: true },
+    { screen: "PersonalData", icon: "account-outline", title: "profile.personalData" },
+    { screen: "ChangeEmail", icon: "email-outline", title: "profile.changeEmail" },
+    { screen: "ChangePassword", icon: "lock-outline", title: "person.password" },
+    { screen: "BankDetails", icon: "bank-outline", title: "bankDetails.title" },
+    { screen: "Terms", icon: "file-document-outline", title: "terms.title" },
+    { screen: "DeleteData", icon: "delete-outline", title: "deletion.title" },
+] as const;
+
+export function ProfileTab({ navigation }: TabProps<"Profile">): ReactElement {
+    const { t } = useTranslation();
+    const dispatch = useAppDispatch();
+    // Keeps `selectUser` in step with every change made from here.
+    useGetMeQuery();
+    const user = useAppSelector(selectUser);
+    const [logOut, { isLoading }] = useLogOutMutation();
+    const menu = MENU.filter((item) => !("staffOnly" in item) || user?.roles.includes("staff"));
+
+    // The device forgets the session even when the server cannot be told.
+    const signOut = (): void => void logOut().then(() => dispatch(signedOut()));
+
+    return (
+        <Screen title={t("tabs.profile")}>
+            <View>
+                <Text variant="titleLarge">{user?.name}</Text>
+                <QuietText>{user?.email}</QuietText>
+            </View>
+            {user?.deletionRequestedAt && <Notice tone="waiting" text={t("deletion.requested")} />}
+            <View>
+                {menu.map(({ screen, icon, title }) => (
+                    <MenuRow key={screen} icon={icon} title={t(title)} onPress={() => navigation.navigate(screen)} />
+                ))}
+            </View>
+            <LanguageChoice />
+            <Button icon="logout" label={t("profile.signOut")} loading={isLoading} onPress={signOut} />
+        </Screen>
+    );
+}

@@ -1,0 +1,113 @@
+import { setImmediate, setTimeout } from "node:timers/promises";
+import { HOUR_MS, MINUTE_MS } from "@boat-rental/core";
+import { sql } from "kysely";
+import pMap from "p-map";
+import { LetterRefused } from "../../gateways/mailer";
+import type { Context } from "../context";
+import { wordLetter, type Recipient } from "./letters";
+import type { QueuedMail } from "./outbox";
+
+const BATCH_SIZE = 20;
+/** Few enough to leave most database connections to requests. */
+const CONCURRENCY = 3;
+/** Longer than a batch can take, so that only a process that died loses its lease. */
+const LEASE_MS = 10 * MINUTE_MS;
+const PATIENCE_MS = 3000;
+/** A badly set up relay also refuses "for good", so even that is tried again. The other limit is about a day. */
+const MAX_TRIES = { permanent: 3, temporary: 30 };
+
+type Leased = QueuedMail & { recipient: Recipient };
+
+async function leaseDueMail({ db, clock }: Context): Promise<Leased[]> {
+    const now = clock.now();
+    const { rows } = await sql<Leased>`
+        update mail_outbox m set tries = tries + 1, send_at = ${new Date(now + LEASE_MS)}
+        from users u
+        where u.id = m.user_id and m.id = any(array(
+            select id from mail_outbox where send_at <= ${new Date(now)}
+            order by send_at limit ${sql.lit(BATCH_SIZE)} for update skip locked))
+        returning m.id, m.user_id, m.kind, m.params, m.tries,
+            json_build_object('name', u.name, 'email', u.email, 'language', u.language, 'roles', u.roles) as recipient`.execute(
+        db
+    );
+    return rows;
+}
+
+/** From 30 seconds after the first try, doubling up to an hour. */
+function nextTry({ clock }: Context, { tries }: Leased): Date {
+    return new Date(clock.now() + Math.min(HOUR_MS, 15_000 * 2 ** tries));
+}
+
+async function remove({ db }: Context, { id }: Leased): Promise<void> {
+    await db.deleteFrom("mailOutbox").where("id", "=", id).execute();
+}
+
+async function retryOrGiveUp(context: Context, mail: Leased, error: unknown): Promise<void> {
+    const permanent = error instanceof LetterRefused && error.permanent;
+    const givesUp = mail.tries >= MAX_TRIES[permanent ? "permanent" : "temporary"];
+    const entry = { err: error, mailId: mail.id, userId: mail.userId, kind: mail.kind };
+    context.log.warn(entry, givesUp ? "gave up on a letter" : "could not send a letter");
+    if (givesUp) return remove(context, mail);
+    await context.db
+        .updateTable("mailOutbox")
+        .set({ sendAt: nextTry(context, mail) })
+        .where("id", "=", mail.id)
+        .execute();
+}
+
+/** Answers false when no mail can be sent, which says nothing about this letter. */
+async function deliver(context: Context, mail: Leased): Promise<boolean> {
+    let worded = false;
+    try {
+        const letter = await wordLetter(context, mail, mail.recipient);
+        worded = true;
+        if (letter) await context.mailer.send(letter);
+    } catch (error) {
+        if (worded && !(error instanceof LetterRefused)) {
+            context.log.warn({ err: error }, "the mail server is unavailable");
+            return false;
+        }
+        await retryOrGiveUp(context, mail, error);
+        return true;
+    }
+    await remove(context, mail);
+    return true;
+}
+
+/** Everything that is due waits, so that an outage costs one try and not one for each letter. */
+async function waitOutOutage(context: Context, unsent: Leased[], until: Date): Promise<void> {
+    await sql`
+        update mail_outbox set send_at = ${until}
+        where id in (
+            select id from mail_outbox
+            where id = any(${unsent.map((mail) => mail.id)}) or send_at <= ${new Date(context.clock.now())}
+            for update skip locked)`.execute(context.db);
+}
+
+async function sendBatch(context: Context): Promise<number> {
+    const batch = await leaseDueMail(context);
+    const unsent: Leased[] = [];
+    async function send(mail: Leased): Promise<void> {
+        // Lets waiting requests in: the embedded database answers without yielding to them.
+        await setImmediate();
+        if (unsent.length > 0 || !(await deliver(context, mail))) unsent.push(mail);
+    }
+    await pMap(batch, send, { concurrency: CONCURRENCY });
+    if (unsent[0]) await waitOutOutage(context, unsent, nextTry(context, unsent[0]));
+    return batch.length - unsent.length;
+}
+
+const sending = new WeakSet<Context>();
+
+/** A batch that is slow goes on by itself, so that a mail server that hangs holds up nobody who waits for the jobs. */
+export async function sendMail(context: Context): Promise<number> {
+    if (sending.has(context)) return 0;
+    sending.add(context);
+    const batch = sendBatch(context)
+        .catch((error: unknown) => {
+            context.log.error({ err: error }, "could not work through the outbox");
+            return 0;
+        })
+        .finally(() => sending.delete(context));
+    return Promise.race([batch, setTimeout(PATIENCE_MS, 0, { ref: false })]);
+}
