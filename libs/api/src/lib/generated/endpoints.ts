@@ -1,5 +1,5 @@
 import { baseApi as api } from "../base-api";
-export const addTagTypes = ["account", "catalogue", "bookings", "fleet", "uploads"] as const;
+export const addTagTypes = ["account", "bookings", "catalogue", "fleet", "uploads"] as const;
 const injectedRtkApi = api
     .enhanceEndpoints({
         addTagTypes,
@@ -34,9 +34,93 @@ const injectedRtkApi = api
                 query: () => ({ url: `/auth/logout`, method: "POST" }),
                 invalidatesTags: [],
             }),
+            requestRecovery: build.mutation<RequestRecoveryApiResponse, RequestRecoveryApiArg>({
+                query: (queryArg) => ({
+                    url: `/auth/recovery`,
+                    method: "POST",
+                    body: queryArg.body,
+                }),
+                invalidatesTags: [],
+            }),
+            resetPassword: build.mutation<ResetPasswordApiResponse, ResetPasswordApiArg>({
+                query: (queryArg) => ({
+                    url: `/auth/reset-password`,
+                    method: "POST",
+                    body: queryArg.body,
+                }),
+                invalidatesTags: [],
+            }),
+            startSocialSignIn: build.mutation<StartSocialSignInApiResponse, StartSocialSignInApiArg>({
+                query: (queryArg) => ({
+                    url: `/auth/social/start`,
+                    method: "POST",
+                    body: queryArg.body,
+                }),
+                invalidatesTags: [],
+            }),
+            finishSocialSignIn: build.mutation<FinishSocialSignInApiResponse, FinishSocialSignInApiArg>({
+                query: (queryArg) => ({
+                    url: `/auth/social/finish`,
+                    method: "POST",
+                    body: queryArg.body,
+                }),
+                invalidatesTags: [],
+            }),
+            registerSocially: build.mutation<RegisterSociallyApiResponse, RegisterSociallyApiArg>({
+                query: (queryArg) => ({
+                    url: `/auth/social/register`,
+                    method: "POST",
+                    body: queryArg.body,
+                }),
+                invalidatesTags: [],
+            }),
             getMe: build.query<GetMeApiResponse, GetMeApiArg>({
                 query: () => ({ url: `/me` }),
                 providesTags: ["account"],
+            }),
+            changeProfile: build.mutation<ChangeProfileApiResponse, ChangeProfileApiArg>({
+                query: (queryArg) => ({
+                    url: `/me`,
+                    method: "PATCH",
+                    body: queryArg.body,
+                }),
+                invalidatesTags: ["account"],
+            }),
+            deleteMe: build.mutation<DeleteMeApiResponse, DeleteMeApiArg>({
+                query: () => ({ url: `/me`, method: "DELETE" }),
+                invalidatesTags: [],
+            }),
+            changeEmail: build.mutation<ChangeEmailApiResponse, ChangeEmailApiArg>({
+                query: (queryArg) => ({
+                    url: `/me/email`,
+                    method: "PUT",
+                    body: queryArg.body,
+                }),
+                invalidatesTags: ["account"],
+            }),
+            changePassword: build.mutation<ChangePasswordApiResponse, ChangePasswordApiArg>({
+                query: (queryArg) => ({
+                    url: `/me/password`,
+                    method: "PUT",
+                    body: queryArg.body,
+                }),
+                invalidatesTags: ["account"],
+            }),
+            getBankDetails: build.query<GetBankDetailsApiResponse, GetBankDetailsApiArg>({
+                query: () => ({ url: `/me/bank-details` }),
+                providesTags: ["account"],
+            }),
+            changeBankDetails: build.mutation<ChangeBankDetailsApiResponse, ChangeBankDetailsApiArg>({
+                query: (queryArg) => ({
+                    url: `/me/bank-details`,
+                    method: "PUT",
+                    body: queryArg.body,
+                }),
+                invalidatesTags: ["account"],
+            }),
+            getDeletionWait: build.query<GetDeletionWaitApiResponse, GetDeletionWaitApiArg>({
+                query: () => ({ url: `/me/deletion` }),
+                providesTags: ["bookings"],
             }),
             listMarinas: build.query<ListMarinasApiResponse, ListMarinasApiArg>({
                 query: () => ({ url: `/marinas` }),
@@ -361,8 +445,116 @@ export type LogInApiArg = {
 };
 export type LogOutApiResponse = /** status 200 Default Response */ Done;
 export type LogOutApiArg = void;
+export type RequestRecoveryApiResponse = /** status 200 Default Response */ Done;
+export type RequestRecoveryApiArg = {
+    body: {
+        email: string;
+    };
+};
+export type ResetPasswordApiResponse = /** status 200 Default Response */ SignedIn;
+export type ResetPasswordApiArg = {
+    body: {
+        token: string;
+        password: string;
+    };
+};
+export type StartSocialSignInApiResponse = /** status 200 Default Response */ SocialStarted;
+export type StartSocialSignInApiArg = {
+    body: {
+        /** Decides how the code is handed back. No client names an address. */
+        client: "phone" | "web";
+        /** `confirm` makes the provider ask for the sign-in anew. */
+        purpose: "sign_in" | "confirm";
+    };
+};
+export type FinishSocialSignInApiResponse = /** status 200 Default Response */ SocialOutcome;
+export type FinishSocialSignInApiArg = {
+    body: {
+        /** From starting the sign-in. It never leaves the client that did so. */
+        secret: string;
+        /** Handed back through the browser. */
+        code: string;
+    };
+};
+export type RegisterSociallyApiResponse = /** status 201 Default Response */ SignedIn;
+export type RegisterSociallyApiArg = {
+    body: {
+        name: string;
+        cpf: string;
+        phone: string;
+        language?: "pt-BR" | "en";
+        social: {
+            /** From starting the sign-in. It never leaves the client that did so. */
+            secret: string;
+            /** Handed back through the browser. */
+            code: string;
+        };
+    };
+};
 export type GetMeApiResponse = /** status 200 Default Response */ User;
 export type GetMeApiArg = void;
+export type ChangeProfileApiResponse = /** status 200 Default Response */ User;
+export type ChangeProfileApiArg = {
+    body: {
+        name?: string;
+        phone?: string;
+        language?: "pt-BR" | "en";
+    };
+};
+export type DeleteMeApiResponse = /** status 200 Default Response */ LeavingUser;
+export type DeleteMeApiArg = void;
+export type ChangeEmailApiResponse = /** status 200 Default Response */ User;
+export type ChangeEmailApiArg = {
+    body: {
+        currentPassword?: string;
+        /** In place of the password. Started with the purpose `confirm`. */
+        social?: {
+            /** From starting the sign-in. It never leaves the client that did so. */
+            secret: string;
+            /** Handed back through the browser. */
+            code: string;
+        };
+        email: string;
+    };
+};
+export type ChangePasswordApiResponse = /** status 200 Default Response */ User;
+export type ChangePasswordApiArg = {
+    body: {
+        currentPassword?: string;
+        /** In place of the password. Started with the purpose `confirm`. */
+        social?: {
+            /** From starting the sign-in. It never leaves the client that did so. */
+            secret: string;
+            /** Handed back through the browser. */
+            code: string;
+        };
+        password: string;
+    };
+};
+export type GetBankDetailsApiResponse = /** status 200 Default Response */ {
+    bankDetails: BankDetails | null;
+};
+export type GetBankDetailsApiArg = void;
+export type ChangeBankDetailsApiResponse = /** status 200 Default Response */ BankDetails;
+export type ChangeBankDetailsApiArg = {
+    body: {
+        currentPassword?: string;
+        /** In place of the password. Started with the purpose `confirm`. */
+        social?: {
+            /** From starting the sign-in. It never leaves the client that did so. */
+            secret: string;
+            /** Handed back through the browser. */
+            code: string;
+        };
+        holderName: string;
+        bankName: string;
+        branch: string;
+        accountNumber: string;
+        pixKey?: string | null;
+    };
+};
+export type GetDeletionWaitApiResponse = /** status 200 Default Response */ DeletionWait;
+export type GetDeletionWaitApiArg = void;
 export type ListMarinasApiResponse = /** status 200 Default Response */ {
     items: Marina[];
 };
@@ -677,6 +869,50 @@ export type User = {
 export type SignedIn = {
     token: string;
     user: User;
+};
+export type SocialStarted = {
+    url: string;
+    secret: string;
+};
+export type SocialOutcome = {
+    signedIn: SignedIn | null;
+    /** Someone without an account, who registers with the same ticket. */
+    newcomer: {
+        name: string;
+        email: string;
+    } | null;
+};
+export type LeavingUser = {
+    id: string;
+    name: string;
+    email: string;
+    phone: string;
+    cpf: string;
+    roles: ("renter" | "owner" | "staff")[];
+    language: "pt-BR" | "en";
+    hasPassword: boolean;
+    /** ISO 8601 instant */
+    createdAt: string;
+    deletionRequestedAt: string | null;
+    /** Nothing was waiting, so the data is already gone. */
+    deleted: boolean;
+};
+export type BankDetails = {
+    holderName: string;
+    bankName: string;
+    branch: string;
+    accountNumber: string;
+    pixKey: string | null;
+};
+export type DeletionWait = {
+    /** The user's own pending or confirmed bookings. */
+    trips: number;
+    /** Pending or confirmed bookings of the user's vessels. */
+    vesselBookings: number;
+    /** Refunds still owed, on either kind of booking. */
+    refunds: number;
+    /** Payouts due to the user. */
+    payouts: number;
 };
 export type Marina = {
     id: string;
@@ -1065,13 +1301,6 @@ export type Payout = {
     paidAt: string | null;
     reference: string | null;
 };
-export type BankDetails = {
-    holderName: string;
-    bankName: string;
-    branch: string;
-    accountNumber: string;
-    pixKey: string | null;
-};
 export type DuePayout = {
     vesselName: string;
     /** The trip's. */
@@ -1101,8 +1330,22 @@ export const {
     useRegisterMutation,
     useLogInMutation,
     useLogOutMutation,
+    useRequestRecoveryMutation,
+    useResetPasswordMutation,
+    useStartSocialSignInMutation,
+    useFinishSocialSignInMutation,
+    useRegisterSociallyMutation,
     useGetMeQuery,
     useLazyGetMeQuery,
+    useChangeProfileMutation,
+    useDeleteMeMutation,
+    useChangeEmailMutation,
+    useChangePasswordMutation,
+    useGetBankDetailsQuery,
+    useLazyGetBankDetailsQuery,
+    useChangeBankDetailsMutation,
+    useGetDeletionWaitQuery,
+    useLazyGetDeletionWaitQuery,
     useListMarinasQuery,
     useLazyListMarinasQuery,
     useListMarinaPinsQuery,
