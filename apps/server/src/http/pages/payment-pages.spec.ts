@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { gunzipSync } from "node:zlib";
+import QRCode from "qrcode";
 import { afterAll, describe, expect, it, vi } from "vitest";
 import { ok } from "../../testing/api-client";
 import { openAttempt, pay, settle } from "../../testing/fixtures";
@@ -12,6 +13,9 @@ const { read, submit } = browserOf(server);
 afterAll(server.close);
 
 const htmlOf = (url: string) => ok(visitor.get(url));
+const download = async (url: string) =>
+    (await server.app.inject({ url, headers: { "accept-encoding": "gzip, br" } })).rawPayload;
+const qrCodeOf = (text: string) => QRCode.toBuffer(text, { scale: 16 });
 const offered = (html: string, name: string) =>
     [...html.matchAll(new RegExp(`name="${name}" value="(\\w+)"( checked| disabled)?`, "g"))].map(
         ([, value, flag = ""]) => value + flag
@@ -75,6 +79,12 @@ describe("an unpaid link", () => {
         expect(textOf(html)).toContain("Indisponível: este site ainda não recebe cartões");
     });
 
+    it("has a QR picture of itself, as the group link has", async () => {
+        const { shares, groupUrl } = await (await newOuting(server)).asGroup();
+        for (const url of [shares[1].linkUrl, groupUrl])
+            expect(await download(`${url}/qr.png`)).toEqual(await qrCodeOf(url));
+    });
+
     it("asks the organiser for the rest, and leads only the organiser back to the app", async () => {
         const { id, shares, paymentUrl } = await (await newOuting(server, 90_909)).asGroup();
         await pay(visitor, shares[1].linkUrl);
@@ -97,7 +107,7 @@ describe("an attempt", () => {
         const code = /SANDBOX-PIX[\w-]+/.exec(await read(json.body.url))[0];
         expect(await read(linkUrl)).toContain(code);
         expect(offered(await htmlOf(`${linkUrl}?trocar`), "method")).toEqual(["pix checked", "card"]);
-        expect((await visitor.get(`${json.body.url}/qr`)).headers.get("content-type")).toBe("image/png");
+        expect(await download(`${json.body.url}/qr.png`)).toEqual(await qrCodeOf(code));
     });
 
     it("shows pending, then a failure with Retry on the same choice", async () => {
@@ -198,8 +208,6 @@ describe("every page", () => {
     });
 
     it("takes at most 14 KB compressed, with its style and script", async () => {
-        const download = async (url: string) =>
-            (await server.app.inject({ url, headers: { "accept-encoding": "gzip, br" } })).rawPayload;
         for (const url of (await busyGroup(["Ana", ...Array.from({ length: 7 }, () => randomUUID())])).urls) {
             const page = await download(url);
             const assets = String(gunzipSync(page)).match(/\/pages\/\w+\.(css|js)/g);
@@ -214,6 +222,7 @@ describe("every page", () => {
         for (const url of [
             `/pay/${unknown}`,
             `/group/${unknown}`,
+            `/pay/${unknown}/qr.png`,
             `/sandbox/checkout/${unknown}`,
             first.slice(0, -3),
             `${first}/more`,

@@ -9,7 +9,7 @@ import { findGroup, findPayLink, type PayLink } from "../../application/payments
 import { AttemptRequest } from "../../domain/booking-requests";
 import { notFound } from "../../domain/errors";
 import { Id } from "../../domain/fields";
-import { attemptUrl, payLinkUrl } from "../../domain/links";
+import { attemptUrl, groupLinkUrl, payLinkUrl } from "../../domain/links";
 import { refusalFor } from "../error-replies";
 import type { App } from "../router";
 import type { RefusedForm } from "./choice-view";
@@ -18,6 +18,8 @@ import { ASSETS, sendPage } from "./html";
 import { sendLinkPage } from "./link-page";
 import { isFormPost, isTestMode, LinkParams, makePageScope, PAGE_ROUTE } from "./page-scope";
 
+const QR_MODULE_PIXELS = 16;
+
 const AttemptParams = LinkParams.extend({ paymentId: Id });
 const LINK_ROUTE = { ...PAGE_ROUTE, schema: { hide: true, params: LinkParams } };
 const ATTEMPT_ROUTE = { ...PAGE_ROUTE, schema: { hide: true, params: AttemptParams } };
@@ -25,6 +27,10 @@ const ATTEMPT_ROUTE = { ...PAGE_ROUTE, schema: { hide: true, params: AttemptPara
 function found<Thing>(thing: Thing | undefined | null): Thing {
     if (!thing) throw notFound("page");
     return thing;
+}
+
+async function sendQrCode(reply: FastifyReply, text: string): Promise<FastifyReply> {
+    return reply.type("image/png").send(await QRCode.toBuffer(text, { scale: QR_MODULE_PIXELS }));
 }
 
 export async function paymentPages(app: App, context: Context): Promise<void> {
@@ -101,14 +107,24 @@ export async function paymentPages(app: App, context: Context): Promise<void> {
         return sendPage(reply, "pix-status", { status, attemptPath: attemptUrl("", link.token, attempt.id) });
     });
 
-    app.get("/pay/:token/attempts/:paymentId/qr", ATTEMPT_ROUTE, async ({ params }, reply) => {
+    app.get("/pay/:token/attempts/:paymentId/qr.png", ATTEMPT_ROUTE, async ({ params }, reply) => {
         const [, { pixCode }] = await loadAttempt(params);
-        return reply.type("image/png").send(await QRCode.toBuffer(found(pixCode), { scale: 8 }));
+        return sendQrCode(reply, found(pixCode));
     });
 
     app.get("/group/:token", LINK_ROUTE, async ({ params: { token } }, reply) =>
         sendGroupPage(reply, context, found(await findGroup(context, token)), token)
     );
+
+    // The app shows and shares these, for a friend to scan.
+    app.get("/pay/:token/qr.png", LINK_ROUTE, async ({ params: { token } }, reply) => {
+        found(await findPayLink(context, token));
+        return sendQrCode(reply, payLinkUrl(context.publicUrl, token));
+    });
+    app.get("/group/:token/qr.png", LINK_ROUTE, async ({ params: { token } }, reply) => {
+        found(await findGroup(context, token));
+        return sendQrCode(reply, groupLinkUrl(context.publicUrl, token));
+    });
 
     for (const path of ["/pay/*", "/group/*"]) app.get(path, PAGE_ROUTE, () => found(null));
 }
