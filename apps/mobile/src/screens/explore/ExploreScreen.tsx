@@ -45,8 +45,8 @@ export function ExploreScreen(): ReactElement {
             {showsList ? (
                 <VesselResults filters={filters} search={search}>
                     <View style={{ gap: space.lg }}>
-                        <OccasionEntries counts={search.results?.occasionCounts} />
-                        <OccasionQuestion onAsk={setSheet} />
+                        <OccasionEntries counts={search.occasionCounts} />
+                        {!search.isBare && <OccasionQuestion onAsk={setSheet} />}
                         <SearchTools nearMe={nearMe} onOpen={setSheet} />
                     </View>
                 </VesselResults>

@@ -9,8 +9,6 @@ export interface Offer {
     itinerary: ItineraryOutline;
     occasion?: Occasion;
     partySize?: number;
-    /** Installments need cards, which a server may not take. */
-    takesCards: boolean;
 }
 
 export interface PriceWords {
@@ -18,13 +16,13 @@ export interface PriceWords {
     terms: string;
 }
 
-/** The other way to read the total that the occasion stresses: per person, or per installment. */
-export function stressedPrice(offer: Offer, t: TFunction, format: Format): PriceWords | null {
+/** The other way to read the total that the occasion stresses: per person, or per installment where cards are taken. */
+export function stressedPrice(offer: Offer & { takesCards: boolean }, t: TFunction, format: Format): PriceWords | null {
     const { vessel, itinerary, occasion, partySize, takesCards } = offer;
-    const people = partySize ?? vessel.capacity;
+    const people = Math.min(partySize ?? vessel.capacity, vessel.capacity);
     if (occasion === "celebration" && people > 1) {
         return {
-            amount: format.money(pricePerPersonCents(itinerary.totalCents, vessel.capacity, partySize), "short"),
+            amount: format.money(pricePerPersonCents(itinerary.totalCents, people), "short"),
             terms: t("vessel.price.perPerson", { count: people }),
         };
     }
@@ -45,7 +43,7 @@ function leadingFact({ vessel, itinerary, occasion, partySize }: Offer, t: TFunc
         const count = itinerary.stops.length;
         return count > 0 ? t("vessel.fit.stops", { hours, count }) : t("vessel.fit.noStops", { hours });
     }
-    return partySize && partySize > 1
+    return partySize && partySize > 1 && partySize <= vessel.capacity
         ? t("vessel.fit.party", { count: partySize })
         : t("vessel.fit.capacity", { count: vessel.capacity });
 }

@@ -32,17 +32,19 @@ export function Unanswered({ error, onRetry }: { error: unknown; onRetry: () => 
     const describe = (filters: SearchFilters): string => {
         const { occasion, type, sizeBand, sort } = filters;
         const { place, date, party } = answersOf(filters);
-        return [
-            occasion && t(`occasion.${occasion}`),
-            place ?? t("explore.search.any.place"),
-            date,
-            party,
-            type && t(`vesselType.${type}`),
-            sizeBand && t(`explore.sizeName.${sizeBand}`),
-            sort && t(`explore.sort.${sort}`),
-        ]
-            .filter(Boolean)
-            .join(" · ");
+        return (
+            [
+                occasion && t(`occasion.${occasion}`),
+                place,
+                date,
+                party,
+                type && t(`vesselType.${type}`),
+                sizeBand && t(`explore.sizeName.${sizeBand}`),
+                sort && t(`explore.sort.${sort}`),
+            ]
+                .filter(Boolean)
+                .join(" · ") || t("explore.search.any.place")
+        );
     };
     const usable = searches.filter(({ filters, answer }) => answer.total && (filters.date ?? firstDate) >= firstDate);
 

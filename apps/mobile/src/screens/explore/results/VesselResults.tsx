@@ -29,7 +29,7 @@ const NO_ANCHORING = { disabled: true };
 
 export function VesselResults({ filters, search, children }: VesselResultsProps): ReactElement {
     const { t } = useTranslation();
-    const { results, error, isFetching, refetch } = search;
+    const { results, error, isBare, isFetching, refetch } = search;
     const { occasion, date, partySize, sort } = filters;
     const { takesCards } = useServerTraits();
     const isOffline = useAppSelector(selectIsOffline);
@@ -42,6 +42,12 @@ export function VesselResults({ filters, search, children }: VesselResultsProps)
         if (shownKey.current !== key) list.current?.scrollToOffset({ offset: 0, animated: false });
         shownKey.current = key;
     }, [key]);
+
+    // On a short screen, what to do about an empty list would lie below the posters, out of sight.
+    const headerHeight = useRef(0);
+    const showWayOut = (): void => {
+        if (isBare) list.current?.scrollToOffset({ offset: headerHeight.current, animated: false });
+    };
 
     const renderTile = useCallback(
         ({ item }: { item: VesselCard }) => (
@@ -68,12 +74,16 @@ export function VesselResults({ filters, search, children }: VesselResultsProps)
             renderItem={renderTile}
             maintainVisibleContentPosition={NO_ANCHORING}
             drawDistance={700}
+            onContentSizeChange={showWayOut}
             onEndReached={search.loadMore}
             onEndReachedThreshold={3}
             refreshing={refreshing}
             onRefresh={refresh}
             ListHeaderComponent={
-                <View style={styles.header}>
+                <View
+                    style={styles.header}
+                    onLayout={({ nativeEvent }) => (headerHeight.current = nativeEvent.layout.height)}
+                >
                     {children}
                     {total > 0 && (
                         <View style={styles.summary}>

@@ -1,6 +1,6 @@
 import type { VesselCard } from "@boat-rental/api";
 import type { Occasion } from "@boat-rental/core";
-import { useNavigation } from "@react-navigation/native";
+import { useLinkProps } from "@react-navigation/native";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, View } from "react-native";
@@ -8,6 +8,7 @@ import { Text } from "react-native-paper";
 import { Icon } from "../../../components/Icon";
 import { QuietText } from "../../../components/QuietText";
 import { useFormat } from "../../../hooks/useFormat";
+import type { RootParams } from "../../../navigation/types";
 import { pressedLook, radius, space, tabular, useAppTheme } from "../../../theme";
 import { EXPERIENCES } from "../occasions";
 import { PictureTag } from "../PictureTag";
@@ -28,8 +29,9 @@ export const VesselTile = memo(function VesselTile(props: VesselTileProps): Reac
     const { t } = useTranslation();
     const { colors } = useAppTheme();
     const format = useFormat();
-    const navigation = useNavigation();
+
     const { itinerary, marina } = vessel;
+    const isLeisure = occasion === "leisure";
     const isLuxury = occasion === "luxury";
 
     const offer = { vessel, itinerary, occasion, partySize, takesCards };
@@ -39,7 +41,8 @@ export const VesselTile = memo(function VesselTile(props: VesselTileProps): Reac
     const totalLine = stressed && t("vessel.price.total", { total });
     const reason = occasion && reasonToFit({ ...offer, occasion }, t, format);
     const place = `${marina.city}, ${marina.state}`;
-    const outing = `${itinerary.title} · ${format.hours(itinerary.durationHours).replaceAll(" ", "\u00a0")}`;
+    const hours = format.hours(itinerary.durationHours).replaceAll(" ", "\u00a0");
+    const outing = isLeisure ? itinerary.title : `${itinerary.title} · ${hours}`;
     const facts = [
         vessel.type !== "other" && t(`vesselType.${vessel.type}`),
         t("vessel.feet", { length: format.decimal(vessel.lengthFt) }),
@@ -48,22 +51,18 @@ export const VesselTile = memo(function VesselTile(props: VesselTileProps): Reac
         .filter(Boolean)
         .join(" · ");
 
-    const open = (): void =>
-        navigation.navigate("VesselDetail", {
-            vesselId: vessel.id,
-            itineraryId: itinerary.id,
-            date,
-            partySize,
-            occasion,
-        });
+    const link = useLinkProps<RootParams>({
+        screen: "VesselDetail",
+        params: { vesselId: vessel.id, itineraryId: itinerary.id, date, partySize, occasion },
+    });
 
     return (
         <Pressable
-            role="link"
+            {...link}
             aria-label={[vessel.name, place, facts, outing, reason, `${price.amount} ${price.terms}`, totalLine]
                 .filter(Boolean)
                 .join(". ")}
-            onPress={open}
+
             style={({ pressed }) => [styles.tile, pressed && pressedLook]}
         >
             <View style={!isLuxury && styles.inset}>
@@ -85,7 +84,7 @@ export const VesselTile = memo(function VesselTile(props: VesselTileProps): Reac
                     <QuietText>{facts}</QuietText>
                 </View>
                 <Text variant="bodyMedium">{outing}</Text>
-                {occasion === "leisure" && itinerary.stops.length > 0 && (
+                {isLeisure && itinerary.stops.length > 0 && (
                     <QuietText numberOfLines={2}>{itinerary.stops.join(" › ")}</QuietText>
                 )}
                 {occasion && (

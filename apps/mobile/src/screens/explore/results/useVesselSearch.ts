@@ -1,7 +1,9 @@
+import type { OccasionCounts } from "@boat-rental/api";
 import {
     findSaved,
     joinPages,
     searchKey,
+    selectIsOffline,
     selectSaved,
     useAppSelector,
     useVesselPagesInfiniteQuery,
@@ -13,6 +15,9 @@ import { useEffect, useMemo, useState } from "react";
 export interface VesselSearch {
     /** The server's answer to these filters or, until it comes, its saved answer to the same ones. */
     results?: SearchResults;
+    occasionCounts?: OccasionCounts;
+    /** There is no boat to show, and none is on its way. */
+    isBare: boolean;
     /** Set once a request has failed and no other is under way. */
     error?: unknown;
     isFetching: boolean;
@@ -20,12 +25,18 @@ export interface VesselSearch {
     refetch: () => Promise<unknown>;
 }
 
+const countsKey = (filters: SearchFilters): string => searchKey({ ...filters, occasion: undefined, sort: undefined });
+
 export function useVesselSearch(filters: SearchFilters): VesselSearch {
     const query = useVesselPagesInfiniteQuery(filters);
-    const { currentData, error, isFetching, hasNextPage, fetchNextPage } = query;
+    const { currentData, isFetching, hasNextPage, fetchNextPage } = query;
     const live = useMemo(() => currentData && joinPages(currentData.pages), [currentData]);
-    const saved = useAppSelector((state) => (live ? undefined : findSaved(selectSaved(state).searches, filters)));
-    const results = live ?? saved;
+    const searches = useAppSelector((state) => selectSaved(state).searches);
+    const isOffline = useAppSelector(selectIsOffline);
+    const results = live ?? findSaved(searches, filters);
+    const error = query.isError && !isFetching ? query.error : undefined;
+    // The counts do not depend on the occasion or the order, so they stay up while either changes.
+    const counted = results ?? searches.find((saved) => countsKey(saved.filters) === countsKey(filters))?.answer;
 
     // The list reports its end only once, perhaps during a refetch: the wish is kept until it can be met.
     const listEnd = `${searchKey(filters)}:${results?.items.length}`;
@@ -37,7 +48,9 @@ export function useVesselSearch(filters: SearchFilters): VesselSearch {
 
     return {
         results,
-        error: query.isError && !isFetching ? error : undefined,
+        occasionCounts: counted?.occasionCounts,
+        isBare: results ? results.items.length === 0 : isOffline || error !== undefined,
+        error,
         isFetching,
         loadMore: () => setReachedEnd(listEnd),
         refetch: query.isFetchNextPageError ? fetchNextPage : query.refetch,

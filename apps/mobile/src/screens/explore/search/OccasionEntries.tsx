@@ -6,19 +6,19 @@ import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Text } from "react-native-paper";
 import { Icon } from "../../../components/Icon";
-import { pressedLook, radius, space, useAppTheme } from "../../../theme";
+import { MAX_COLUMN_WIDTH, pressedLook, radius, space, useAppTheme } from "../../../theme";
 import { EXPERIENCES } from "../occasions";
 import { useFilters } from "../useFilters";
 
-/** Below this width, "Comemorações" needs smaller letters to fit its third of the screen. */
-const NARROW_WINDOW = 360;
+/** On a narrow phone, "Comemorações" needs more than its third of the row. */
+const LONG_NAME_WIDTH = 108;
 
 /** Three posters. Pressing the chosen one again goes back to all boats. */
 export function OccasionEntries({ counts }: { counts?: OccasionCounts }): ReactElement {
     const { t } = useTranslation();
     const { colors } = useAppTheme();
     const [filters, change] = useFilters();
-    const fontSize = useWindowDimensions().width < NARROW_WINDOW ? 14 : 16;
+    const posterHeight = Math.min(useWindowDimensions().width, MAX_COLUMN_WIDTH) * 0.29;
 
     return (
         <View role="group" aria-label={t("explore.occasions")} style={styles.row}>
@@ -36,17 +36,18 @@ export function OccasionEntries({ counts }: { counts?: OccasionCounts }): ReactE
                         onPress={() => change({ occasion: chosen ? undefined : occasion, sort: undefined })}
                         style={({ pressed }) => [
                             styles.entry,
+                            occasion === "celebration" && { minWidth: LONG_NAME_WIDTH },
                             { backgroundColor: chosen ? colors.primary : colors.surface },
                             pressed && pressedLook,
                         ]}
                     >
-                        <Image source={EXPERIENCES[occasion].poster} alt="" style={styles.poster} />
+                        <Image source={EXPERIENCES[occasion].poster} alt="" style={{ height: posterHeight }} />
                         <View style={styles.words}>
                             <Text
                                 variant="titleLarge"
                                 numberOfLines={1}
                                 adjustsFontSizeToFit
-                                style={{ color: ink, fontSize, lineHeight: 20 }}
+                                style={{ color: ink, fontSize: 16, lineHeight: 20 }}
                             >
                                 {name}
                             </Text>
@@ -77,7 +78,7 @@ export function OccasionEntries({ counts }: { counts?: OccasionCounts }): ReactE
 const styles = StyleSheet.create({
     row: { flexDirection: "row", gap: space.sm, paddingHorizontal: space.lg },
     entry: { flex: 1, borderRadius: radius.panel, overflow: "hidden" },
-    poster: { width: "100%", aspectRatio: 1 },
+
     words: { alignItems: "center", paddingTop: 6, paddingBottom: space.sm, paddingHorizontal: 2 },
     frame: { position: "absolute", inset: 0, borderWidth: 1, borderRadius: radius.panel },
     mark: { position: "absolute", top: 0, end: 0, padding: 6, borderBottomStartRadius: radius.control },

@@ -1,6 +1,6 @@
 import { Fragment, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { Button } from "../../../components/Button";
 import { TextField } from "../../../components/form/TextField";
 import { Notice } from "../../../components/Notice";
@@ -18,34 +18,41 @@ export function PlacePicker({ filters, onChange, nearMe }: PickerProps & { nearM
     const marinas = useMarinas();
     const [typed, setTyped] = useState("");
     // The sheet keeps its height as the list narrows, so that the field stays under the finger.
-    const minHeight = useWindowDimensions().height * 0.75;
+    const minHeight = useWindowDimensions().height;
 
-    const rowsOf = ({ name, state, marinas }: City): ReactElement => (
-        <Fragment key={name}>
-            <PlaceRow
-                icon="map-marker-outline"
-                title={`${name}, ${state}`}
-                selected={filters.city === name}
-                onPress={() => onChange({ city: name })}
-            />
-            {marinas.map((marina) => (
+    const rowsOf = ({ name, state, marinas }: City): ReactElement => {
+        // A city's only marina is the same choice as the city, so it gets a row of its own only when asked for.
+        const listsMarinas = marinas.length > 1 || typed !== "" || marinas[0]?.id === filters.marinaId;
+        return (
+            <Fragment key={name}>
                 <PlaceRow
-                    key={marina.id}
-                    icon="anchor"
-                    title={marina.name}
-                    nested
-                    selected={filters.marinaId === marina.id}
-                    onPress={() => onChange({ marinaId: marina.id })}
+                    icon="map-marker-outline"
+                    title={`${name}, ${state}`}
+                    detail={listsMarinas ? undefined : marinas[0]?.name}
+                    selected={filters.city === name}
+                    onPress={() => onChange({ city: name })}
                 />
-            ))}
-        </Fragment>
-    );
+                {listsMarinas &&
+                    marinas.map(({ id, name }) => (
+                        <PlaceRow
+                            key={id}
+                            icon="anchor"
+                            title={name}
+                            nested
+                            selected={filters.marinaId === id}
+                            onPress={() => onChange({ marinaId: id })}
+                        />
+                    ))}
+            </Fragment>
+        );
+    };
 
     return (
-        <View style={[styles.picker, { minHeight }]}>
+        <View style={{ gap: space.md, minHeight }}>
             {nearMe.problem && <Notice announce icon="crosshairs-off" text={t(`explore.place.${nearMe.problem}`)} />}
             <TextField
                 label={t("explore.place.search")}
+                placeholder={t("explore.place.example")}
                 value={typed}
                 onChangeText={setTyped}
                 autoCorrect={false}
@@ -85,5 +92,3 @@ export function PlacePicker({ filters, onChange, nearMe }: PickerProps & { nearM
         </View>
     );
 }
-
-const styles = StyleSheet.create({ picker: { gap: space.md } });

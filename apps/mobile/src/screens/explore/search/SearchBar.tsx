@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
         borderWidth: 1,
         borderRadius: radius.panel,
     },
-    part: { flexGrow: 1, minHeight: 44, justifyContent: "center", paddingStart: space.md, paddingEnd: space.sm },
+    part: { flexGrow: 1, minHeight: 44, justifyContent: "center", paddingStart: space.md, paddingEnd: space.xs },
     place: { flexGrow: 2, flexShrink: 1 },
     ruled: { borderStartWidth: 1 },
 });

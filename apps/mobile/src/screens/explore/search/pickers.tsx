@@ -76,13 +76,8 @@ export function BoatPicker({ filters, onChange }: PickerProps): ReactElement {
             />
             <Choice
                 label={t("explore.filters.size")}
-                options={[
-                    any,
-                    ...SIZE_BANDS.map((value) => ({
-                        value,
-                        label: `${t(`explore.sizeName.${value}`)}, ${t(`explore.sizeRange.${value}`)}`,
-                    })),
-                ]}
+                hint={t("explore.filters.sizeHint")}
+                options={[any, ...SIZE_BANDS.map((value) => ({ value, label: t(`explore.sizeName.${value}`) }))]}
                 value={filters.sizeBand ?? ANY}
                 onChange={(size) => onChange({ sizeBand: size === ANY ? undefined : size })}
             />

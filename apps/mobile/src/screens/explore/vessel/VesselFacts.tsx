@@ -1,5 +1,5 @@
 import type { Vessel } from "@boat-rental/api";
-import type { ReactElement } from "react";
+import type { PropsWithChildren, ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
@@ -9,7 +9,7 @@ import { QuietText } from "../../../components/QuietText";
 import { useFormat } from "../../../hooks/useFormat";
 import { space, useAppTheme } from "../../../theme";
 
-export function VesselFacts({ vessel }: { vessel: Vessel }): ReactElement {
+export function VesselFacts({ vessel, children }: PropsWithChildren<{ vessel: Vessel }>): ReactElement {
     const { t } = useTranslation();
     const { colors } = useAppTheme();
     const format = useFormat();
@@ -33,6 +33,7 @@ export function VesselFacts({ vessel }: { vessel: Vessel }): ReactElement {
                     </View>
                 ))}
             </Panel>
+            {children}
             <InfoRow icon="map-marker-outline" title={`${marina.city}, ${marina.state}`} detail={marina.name} />
             <InfoRow
                 icon="ship-wheel"

@@ -6,7 +6,6 @@ import { FreeDatesCalendar } from "../../../components/calendar/FreeDatesCalenda
 import { CancellationPolicy } from "../../../components/CancellationPolicy";
 import { IconButton } from "../../../components/IconButton";
 import { MarinaMap } from "../../../components/map/MarinaMap";
-import { Notice } from "../../../components/Notice";
 import { Screen } from "../../../components/Screen";
 import { Section } from "../../../components/Section";
 import { API_URL } from "../../../config";
@@ -19,6 +18,7 @@ import { Amenities } from "./Amenities";
 import { BookBar } from "./BookBar";
 import { Gallery } from "./Gallery";
 import { Itineraries } from "./Itineraries";
+import { PlanFit } from "./PlanFit";
 import { useTripPlan } from "./useTripPlan";
 import { VesselFacts } from "./VesselFacts";
 
@@ -53,7 +53,9 @@ export function VesselPage({ vessel, params, navigation }: VesselPageProps): Rea
         >
             <Gallery vessel={vessel} />
             <View style={styles.sections}>
-                <VesselFacts vessel={vessel} />
+                <VesselFacts vessel={vessel}>
+                    <PlanFit vessel={vessel} plan={plan} />
+                </VesselFacts>
                 {itinerary && (
                     <Itineraries
                         vessel={vessel}
@@ -64,13 +66,6 @@ export function VesselPage({ vessel, params, navigation }: VesselPageProps): Rea
                 )}
                 <Amenities amenities={vessel.amenities} occasion={occasion} />
                 <Section title={t("vessel.dates")} hint={date ? format.date(date, "long") : t("vessel.datesHint")}>
-                    {refusedDate && (
-                        <Notice
-                            tone="waiting"
-                            announce
-                            text={t("vessel.dateTaken", { date: format.date(refusedDate) })}
-                        />
-                    )}
                     <FreeDatesCalendar
                         vesselId={vessel.id}
                         value={date}

@@ -10,6 +10,8 @@ export interface TripPlan {
     occasion?: Occasion;
     partySize?: number;
     date?: string;
+    /** The server has said that the date is free. */
+    isDateFree: boolean;
     /** A date that was asked for and cannot be booked. */
     refusedDate?: string;
     /** The itinerary's first start on that date that can still be booked. */
@@ -42,6 +44,7 @@ export function useTripPlan(vessel: Vessel, params: ExploreParams["VesselDetail"
         occasion,
         partySize: Number.isInteger(partySize) && partySize > 0 ? partySize : undefined,
         date: isRefused ? undefined : asked,
+        isDateFree: free !== undefined && !isRefused,
         refusedDate: isRefused ? asked : undefined,
         firstStartOn,
     };
