@@ -57,7 +57,9 @@ async function buildServer(): Promise<void> {
 }
 
 function buildWebApp(): void {
-    const env = { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", CI: "1" };
+    console.log("This takes a minute or two the first time.");
+    // The web build calls the server that it came from, whatever address is set for the phone builds.
+    const env = { ...process.env, EXPO_PUBLIC_API_URL: "", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", CI: "1" };
     execSync("npx expo export --platform web --output-dir dist/web", {
         cwd: "apps/mobile",
         env,

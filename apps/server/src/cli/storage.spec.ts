@@ -1,0 +1,18 @@
+import { pino } from "pino";
+import { expect, test } from "vitest";
+import { openInMemory } from "../database/embedded";
+import { readPurpose } from "../database/purpose";
+import { prepareDatabase } from "./storage";
+
+const PURPOSES = ["demo", "sandbox", "real"] as const;
+
+test.each(PURPOSES)("a database first used for %s refuses every other purpose", async (purpose) => {
+    const { db, close } = await openInMemory(pino({ level: "silent" }));
+    await prepareDatabase(db, purpose);
+    for (const other of PURPOSES.filter((candidate) => candidate !== purpose)) {
+        await expect(prepareDatabase(db, other)).rejects.toThrow(/^This database holds .* Use another database/);
+    }
+    await prepareDatabase(db, purpose);
+    expect(await readPurpose(db)).toBe(purpose);
+    await close();
+});
