@@ -26,11 +26,11 @@ export class JobRunner {
     }
 
     /** Resolves once nothing is due, including what the jobs made due for each other. */
-    async runUntilIdle(): Promise<void> {
+    async runUntilIdle(jobs: readonly Job[] = this.jobs): Promise<void> {
         let picked: number;
         do {
             picked = 0;
-            for (const job of this.jobs) {
+            for (const job of jobs) {
                 // A turn under way may have looked before the latest change.
                 picked += (await this.running.get(job)) ?? 0;
                 picked += await this.turnOf(job);

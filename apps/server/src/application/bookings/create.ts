@@ -16,15 +16,13 @@ import { newLinkToken } from "../../domain/tokens";
 import type { Context } from "../context";
 import { requireInstallments, requireModeOnOffer } from "../payments/methods";
 import type { Work } from "../transaction";
-import { announce } from "./announce";
 import { inDateTransaction, requireBookableStart, requireNoHolder, type DateHolder } from "./dates";
-import { lockAccount, lockVessel } from "./locks";
+import { lockAccountAndVessel } from "./locks";
 import { presentBooking } from "./present";
 import { loadBooking, withId, type BookingRecord } from "./record";
 
-/** All that decides whether an order can be taken. The itinerary's fields are null when it is not on offer. */
+/** All that decides whether an order can be taken. The itinerary is null when it is not on offer. */
 interface Offer extends DateHolder {
-    ownerId: string;
     marinaId: string;
     status: VesselStatus;
     capacity: number;
@@ -43,7 +41,7 @@ async function readOffer(
     idempotencyKey: string | null
 ): Promise<Offer> {
     const { rows } = await sql<Offer>`
-        select v.owner_id, v.marina_id, v.status, v.capacity,
+        select v.marina_id, v.status, v.capacity,
             t.date is not null as date_is_taken, t.booking_id, t.hold_until,
             (select to_json(i) from (
                 select title, price_cents, duration_hours, start_times from itineraries
@@ -124,8 +122,7 @@ export async function placeOrder(
     order: BookingOrder,
     idempotencyKey: string | null
 ): Promise<BookingRecord> {
-    await lockAccount(work, renterId);
-    await lockVessel(work, order.vesselId);
+    await lockAccountAndVessel(work, renterId, order.vesselId);
     const offer = await readOffer(work, renterId, order, idempotencyKey);
     if (offer.earlierBookingId)
         return requireSameOrder(await loadBooking(work.db, withId(offer.earlierBookingId)), order);
@@ -166,9 +163,6 @@ export async function placeOrder(
         })
         .returning("id")
         .executeTakeFirstOrThrow();
-    await announce(work, [
-        { booking: { id, status: "pending_payment", renterId, ownerId: offer.ownerId }, kind: "created" },
-    ]);
     return loadBooking(work.db, withId(id));
 }
 

@@ -6,16 +6,22 @@ import type { Work } from "../transaction";
 const ACCOUNT_LOCKS = 1;
 const VESSEL_LOCKS = 2;
 
-async function advisoryLock(work: Work, family: number, id: string): Promise<void> {
-    await sql`select pg_advisory_xact_lock(${family}, hashtext(${id}))`.execute(work.db);
+async function advisoryLocks(work: Work, ...locks: [family: number, id: string][]): Promise<void> {
+    // A select list is evaluated from left to right.
+    const calls = locks.map(([family, id]) => sql`pg_advisory_xact_lock(${family}, hashtext(${id}))`);
+    await sql`select ${sql.join(calls)}`.execute(work.db);
 }
 
 /** Guards an account's limit of holds, its idempotency keys and its deletion. */
 export function lockAccount(work: Work, userId: string): Promise<void> {
-    return advisoryLock(work, ACCOUNT_LOCKS, userId);
+    return advisoryLocks(work, [ACCOUNT_LOCKS, userId]);
 }
 
 /** Guards who gets a vessel's dates, and the status, capacity and prices that a new booking relies on. */
 export function lockVessel(work: Work, vesselId: string): Promise<void> {
-    return advisoryLock(work, VESSEL_LOCKS, vesselId);
+    return advisoryLocks(work, [VESSEL_LOCKS, vesselId]);
+}
+
+export function lockAccountAndVessel(work: Work, userId: string, vesselId: string): Promise<void> {
+    return advisoryLocks(work, [ACCOUNT_LOCKS, userId], [VESSEL_LOCKS, vesselId]);
 }

@@ -2,7 +2,7 @@ import { firstName, HOUR_MS } from "@boat-rental/core";
 import type { Booking, Share } from "../../domain/bookings";
 import { groupLinkUrl, payLinkUrl, photoUrl } from "../../domain/links";
 import type { Context } from "../context";
-import type { BookingRecord, ShareRecord } from "./record";
+import type { ActivityRecord, BookingRecord, ShareRecord } from "./record";
 import { countedCents, coveringPayment, shareStatus, whyNotCancellable, whyNotMovable } from "./standing";
 
 function presentShare(publicUrl: string, booking: BookingRecord, share: ShareRecord): Share {
@@ -23,6 +23,13 @@ function presentShare(publicUrl: string, booking: BookingRecord, share: ShareRec
 export function presentBooking({ publicUrl, clock }: Context, booking: BookingRecord): Booking {
     const now = clock.now();
     const holdUntil = booking.holdUntil.toISOString();
+    const created: ActivityRecord = {
+        kind: "created",
+        at: booking.createdAt.getTime(),
+        shareId: null,
+        amountCents: null,
+        date: null,
+    };
     return {
         ...booking,
         photoUrl: booking.coverPhotoId && photoUrl(publicUrl, booking.coverPhotoId, "card"),
@@ -39,6 +46,6 @@ export function presentBooking({ publicUrl, clock }: Context, booking: BookingRe
         cancelRefusal: whyNotCancellable(booking, "renter", now),
         dateChangeRefusal: whyNotMovable(booking, now),
         shares: booking.shares.map((share) => presentShare(publicUrl, booking, share)),
-        history: booking.history.map((entry) => ({ ...entry, at: new Date(entry.at).toISOString() })),
+        history: [created, ...booking.history].map((entry) => ({ ...entry, at: new Date(entry.at).toISOString() })),
     };
 }

@@ -165,7 +165,7 @@ create table payouts (
 create index payouts_by_owner on payouts (owner_id, due_at, booking_id);
 create index payouts_due on payouts (due_at, booking_id) where status = 'due';
 
--- A booking's history. It holds no names, so deleting a person leaves nothing to scrub here.
+-- A booking's history since its creation. It holds no names, so deleting a person leaves nothing to scrub here.
 create table booking_activity (
     booking_id uuid not null references bookings,
     id bigint generated always as identity,
