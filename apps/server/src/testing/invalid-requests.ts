@@ -60,7 +60,9 @@ function validValue(name: string, rawSchema, known: object) {
     const schema = resolved(rawSchema);
     if (name in known) return known[name];
     if (schema.type === "object") {
-        const fields = Object.entries(schema.properties ?? {}).filter(([field]) => schema.required?.includes(field));
+        const fields = Object.entries(schema.properties ?? {}).filter(
+            ([field]) => schema.required?.includes(field) || field === "currentPassword"
+        );
         return Object.fromEntries(fields.map(([field, part]) => [field, validValue(field, part, known)]));
     }
     if (schema.type === "array")
