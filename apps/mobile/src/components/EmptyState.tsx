@@ -20,7 +20,7 @@ export function EmptyState({ picture, icon = "sail-boat", title, text, children 
     return (
         <View style={styles.state}>
             {picture ? (
-                <Image source={picture} alt="" contentFit="contain" style={styles.picture} />
+                <Image source={picture} accessibilityLabel="" contentFit="contain" style={styles.picture} />
             ) : (
                 <Icon name={icon} size={48} />
             )}

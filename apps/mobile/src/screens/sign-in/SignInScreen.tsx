@@ -37,7 +37,7 @@ export function SignInScreen({ navigation }: RouteProps<"SignIn">): ReactElement
 
     return (
         <Screen title={t("signIn.title")} headerless layout="edge">
-            <Image source={welcome} alt="" style={styles.picture} />
+            <Image source={welcome} accessibilityLabel="" style={styles.picture} />
             <View style={[styles.band, { backgroundColor: colors.band }]}>
                 <Text role="heading" variant="headlineLarge" style={{ color: colors.onBand }}>
                     A Bordo

@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 import { Text } from "react-native-paper";
 import { Button } from "../../../components/Button";
 import { FreeDatesCalendar } from "../../../components/calendar/FreeDatesCalendar";
+import { openTimesOn } from "../../../components/calendar/open-times";
 import { Choice } from "../../../components/form/Choice";
 import { FieldMessage } from "../../../components/form/FieldMessage";
 import { useField } from "../../../components/form/useField";
@@ -14,7 +15,7 @@ import { useFormat } from "../../../hooks/useFormat";
 import { useServerNow } from "../../../hooks/useServerNow";
 import { radius, space } from "../../../theme";
 import { returnTime } from "../progress";
-import { openTimesOn, type Picks, type Plan } from "./useBookingForm";
+import type { Picks, Plan } from "./useBookingForm";
 
 interface WhenSectionProps {
     vesselId: string;

@@ -1,16 +1,10 @@
 import type { Itinerary, Vessel } from "@boat-rental/api";
-import {
-    instantOf,
-    isCalendarDate,
-    maxInstallments,
-    startRefusal,
-    type PaymentMethod,
-    type PaymentMode,
-} from "@boat-rental/core";
+import { instantOf, isCalendarDate, maxInstallments, type PaymentMethod, type PaymentMode } from "@boat-rental/core";
 import { yupResolver } from "@hookform/resolvers/yup";
 import { useEffect } from "react";
 import { useForm, useWatch, type UseFormReturn } from "react-hook-form";
 import { mixed, number, object, string } from "yup";
+import { openTimesOn } from "../../../components/calendar/open-times";
 import { useServerNow } from "../../../hooks/useServerNow";
 import type { TripParams } from "../routes";
 import { modeInForce, modeRefusals, type ModeRefusals } from "./payment-modes";
@@ -37,10 +31,6 @@ export interface Plan {
     paymentMode: PaymentMode;
     refusals: ModeRefusals;
     installments: number;
-}
-
-export function openTimesOn(itinerary: Itinerary, date: string, now: number): string[] {
-    return itinerary.startTimes.filter((time) => !date || !startRefusal(instantOf(date, time), now));
 }
 
 const schema = object({
@@ -79,7 +69,7 @@ export function useBookingForm(
         },
     });
     // A party carried over from Explore may already be too large.
-    useEffect(() => void form.trigger("partySize"), [form, capacity]);
+    useEffect(() => void form.trigger("partySize"), [form]);
 
     const picks = useWatch({ control: form.control }) as Picks;
     const { date, partySize } = picks;

@@ -30,7 +30,7 @@ export function GroupBoard({ booking }: { booking: Booking }): ReactElement {
             <ShareProgress booking={booking} />
             <ShareList
                 booking={booking}
-                actionsOf={(share, name) =>
+                renderActions={(share, name) =>
                     friends.includes(share) && (
                         <Button
                             kind="text"

@@ -62,7 +62,7 @@ function GroupLinks({ booking }: { booking: Booking }): ReactElement {
             <Section title={t("groupLinks.individual")}>
                 <ShareList
                     booking={booking}
-                    actionsOf={(one, name) => (
+                    renderActions={(one, name) => (
                         <>
                             <IconButton
                                 filled

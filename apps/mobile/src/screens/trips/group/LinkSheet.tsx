@@ -43,7 +43,12 @@ export function LinkSheet({ message, onDismiss }: { message: LinkMessage; onDism
                 {message.text}
             </Text>
             <View style={styles.qr}>
-                <Image source={qrUrl} alt={t("groupLinks.qrAlt")} cachePolicy="memory" style={styles.picture} />
+                <Image
+                    source={qrUrl}
+                    accessibilityLabel={t("groupLinks.qrAlt")}
+                    cachePolicy="memory"
+                    style={styles.picture}
+                />
                 <Button
                     kind="text"
                     icon="qrcode"

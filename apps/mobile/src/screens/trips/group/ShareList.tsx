@@ -29,10 +29,10 @@ function stateOf({ payments }: Booking, { id, status, coveredByOrganiser }: Shar
 interface ShareListProps {
     booking: Booking;
     /** The buttons of a share that is still open. */
-    actionsOf: (share: Share, name: string) => ReactNode;
+    renderActions: (share: Share, name: string) => ReactNode;
 }
 
-export function ShareList({ booking, actionsOf }: ShareListProps): ReactElement {
+export function ShareList({ booking, renderActions }: ShareListProps): ReactElement {
     const { t } = useTranslation();
     const { colors } = useAppTheme();
     const { money } = useFormat();
@@ -52,7 +52,7 @@ export function ShareList({ booking, actionsOf }: ShareListProps): ReactElement 
                                 <StatusLabel tone={TONES[state]} label={t(`shareStatus.${state}`)} />
                             </View>
                         </View>
-                        {share.status === "open" && actionsOf(share, name)}
+                        {share.status === "open" && renderActions(share, name)}
                     </View>
                 );
             })}

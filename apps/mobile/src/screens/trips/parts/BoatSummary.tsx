@@ -18,7 +18,11 @@ export function BoatSummary({ photoUrl, name, lines }: BoatSummaryProps): ReactE
     const { colors } = useAppTheme();
     return (
         <View style={styles.row}>
-            <Image source={photoUrl} alt="" style={[styles.picture, { backgroundColor: colors.surfaceVariant }]} />
+            <Image
+                source={photoUrl}
+                accessibilityLabel=""
+                style={[styles.picture, { backgroundColor: colors.surfaceVariant }]}
+            />
             <View style={styles.words}>
                 <Text variant="titleLarge">{name}</Text>
                 <QuietText>{lines.join("\n")}</QuietText>

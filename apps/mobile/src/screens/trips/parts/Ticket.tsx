@@ -50,7 +50,9 @@ export function Ticket({ booking, children }: { booking: Booking; children: Reac
                             {booking.itineraryTitle}
                         </Text>
                     </View>
-                    {booking.photoUrl ? <Image source={booking.photoUrl} alt="" style={styles.picture} /> : null}
+                    {booking.photoUrl ? (
+                        <Image source={booking.photoUrl} accessibilityLabel="" style={styles.picture} />
+                    ) : null}
                 </View>
                 <View style={styles.facts}>
                     {facts.map(([label, value]) => (
