@@ -1,0 +1,63 @@
+import { screen, userEvent } from "@testing-library/react-native";
+import { openAuthSessionAsync } from "expo-web-browser";
+import { Refusal, renderScreen, USER } from "../../testing/render";
+import { SignInScreen } from "../sign-in/SignInScreen";
+import { DeleteDataScreen } from "./DeleteDataScreen";
+import { ProfileTab } from "./ProfileTab";
+
+jest.mock("expo-web-browser", () => ({ openAuthSessionAsync: jest.fn() }));
+
+const press = (name) => userEvent.press(screen.getByRole("button", { name }));
+
+test.each([
+    [["renter", "owner"], 0],
+    [["renter", "staff"], 2],
+])("the profile of %j has %i staff entries", async (roles, count) => {
+    await renderScreen(ProfileTab, { user: { ...USER, roles } });
+    expect(screen.queryAllByRole("button", { name: /Review queue|Money due/ })).toHaveLength(count);
+});
+
+test("signing out works while the server does not", async () => {
+    const { store } = await renderScreen(ProfileTab, { replies: { "POST /auth/logout": new Refusal(500, {}) } });
+    await press("Sign out");
+    expect(store.getState().session.token).toBeNull();
+});
+
+test("deletion lists what it waits for, and sends nothing before it is confirmed", async () => {
+    const { requests, store } = await renderScreen(DeleteDataScreen, {
+        replies: {
+            "GET /me/deletion": { trips: 2, vesselBookings: 0, refunds: 0, payouts: 1 },
+            "DELETE /me": { ...USER, deleted: false },
+        },
+    });
+    expect(screen.getByText("2 pending or confirmed bookings of yours")).toBeOnTheScreen();
+    expect(screen.getByText("1 payout due to you")).toBeOnTheScreen();
+
+    await press("Delete my data");
+    expect(requests.map(({ route }) => route)).not.toContain("DELETE /me");
+    await press("Delete for good");
+    expect(await screen.findByText(/You asked for your data to be deleted/)).toBeOnTheScreen();
+    expect(store.getState().session.token).toBe("token");
+});
+
+test("without a provider there is no social button", async () => {
+    await renderScreen(SignInScreen, { user: null, replies: { "GET /capabilities": { socialSignIn: null } } });
+    expect(screen.queryByRole("button", { name: /Continue with/ })).toBeNull();
+});
+
+test("on a phone, the code handed back is sent with the secret that stayed in the app", async () => {
+    openAuthSessionAsync.mockResolvedValue({ type: "success", url: "abordo://social-return?code=handed-back" });
+    const { requests, store } = await renderScreen(SignInScreen, {
+        user: null,
+        replies: {
+            "GET /capabilities": { socialSignIn: "Farol" },
+            "POST /auth/social/start": { url: "https://id.example.com/auth", secret: "kept" },
+            "POST /auth/social/finish": { signedIn: { token: "fresh", user: USER }, newcomer: null },
+        },
+    });
+    await press("Continue with Farol");
+
+    expect(openAuthSessionAsync).toHaveBeenCalledWith("https://id.example.com/auth", "abordo://social-return");
+    expect(requests.at(-1).body).toEqual({ secret: "kept", code: "handed-back" });
+    expect(store.getState().session.token).toBe("fresh");
+});

@@ -1,0 +1,86 @@
+import { HOUR_MS } from "@boat-rental/core";
+import { expect, test, vi } from "vitest";
+import { apiClient, ok, PASSWORD } from "../../testing/api-client";
+import { setUpBookingScene } from "../../testing/booking-scene";
+import { listenTo } from "../../testing/live-events";
+import { searchDatabase } from "../../testing/search-database";
+
+const NEW_PASSWORD = "uma-senha-nova";
+const scene = setUpBookingScene();
+const ask = (email = scene.renter.user.email) => scene.server.visitor.post("/auth/recovery", { email });
+const reset = (token) => scene.server.visitor.post("/auth/reset-password", { token, password: NEW_PASSWORD });
+const logIn = (password) => scene.server.visitor.post("/auth/login", { email: scene.renter.user.email, password });
+const DEAD = { status: 409, body: { code: "recovery_link_dead" } };
+
+async function mailedTokens() {
+    await scene.server.jobs.runUntilIdle();
+    return scene.server.letters
+        .filter((letter) => letter.to === scene.renter.user.email)
+        .flatMap((letter) => /\/app\/reset-password\?token=(\S+)/.exec(letter.text)?.[1] ?? []);
+}
+
+async function askForToken() {
+    await ok(ask());
+    return (await mailedTokens()).at(-1);
+}
+
+test("a link sets the password, signs in, and ends every earlier session and its socket", async () => {
+    const { server, renter } = scene;
+    const { socket } = await listenTo(server.url, renter.token);
+    const { token } = await ok(reset(await askForToken()));
+
+    expect(await ok(apiClient(server.url, token).get("/me"))).toEqual(renter.user);
+    expect((await renter.get("/me")).status).toBe(401);
+    await expect.poll(() => socket.connected).toBe(false);
+    expect([(await logIn(PASSWORD)).status, (await logIn(NEW_PASSWORD)).status]).toEqual([401, 200]);
+});
+
+test("a link works once, even when used many times at once, and takes the others with it", async () => {
+    const [first, second] = [await askForToken(), await askForToken()];
+    const answers = await Promise.all(Array.from({ length: 6 }, () => reset(first)));
+    expect(answers.map(({ status }) => status).sort()).toEqual([200, 409, 409, 409, 409, 409]);
+    expect(await reset(second)).toMatchObject(DEAD);
+});
+
+test("a link lasts an hour from when its letter leaves", async () => {
+    vi.spyOn(scene.server.context.mailer, "send").mockRejectedValueOnce(new Error("The mail server is down."));
+    expect(await askForToken()).toBeUndefined();
+    await scene.wait(2 * HOUR_MS);
+    const [late] = await mailedTokens();
+    await scene.wait(HOUR_MS - 1);
+    await ok(reset(late));
+
+    const lapsed = await askForToken();
+    await scene.wait(HOUR_MS);
+    expect(await reset(lapsed)).toMatchObject(DEAD);
+});
+
+test("the token is nowhere in the database, even while its letter is leaving", async () => {
+    let found;
+    vi.spyOn(scene.server.context.mailer, "send").mockImplementationOnce(async ({ text }) => {
+        found = await searchDatabase(scene.server.db, [/token=(\S+)/.exec(text)[1], "password_recovery"]);
+    });
+    await askForToken();
+    await expect.poll(() => found, { timeout: 30_000 }).toEqual(["mail_outbox.kind: password_recovery"]);
+});
+
+test("an unknown e-mail gets the same answer and no letter", async () => {
+    const [known, unknown] = [await ask(), await ask("nobody@example.com")];
+    expect([unknown.status, unknown.body]).toEqual([known.status, known.body]);
+    expect(await mailedTokens()).toHaveLength(1);
+    expect(scene.server.letters.map(({ to }) => to)).not.toContain("nobody@example.com");
+});
+
+test("a mailbox gets at most three links an hour", async () => {
+    for (let asked = 0; asked < 5; asked++) await askForToken();
+    expect(await mailedTokens()).toHaveLength(3);
+    await scene.wait(HOUR_MS);
+    await askForToken();
+    expect(await mailedTokens()).toHaveLength(4);
+});
+
+test("a link sent to an address that the account has left is dead", async () => {
+    const token = await askForToken();
+    await ok(scene.renter.send("PUT", "/me/email", { email: "moved@example.com", currentPassword: PASSWORD }));
+    expect(await reset(token)).toMatchObject(DEAD);
+});
