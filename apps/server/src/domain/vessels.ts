@@ -36,6 +36,7 @@ const VesselFacts = z.object({
 
 export const Vessel = VesselFacts.extend({
     photoUrls: z.array(z.string()).describe("In full size, cover first."),
+    previewUrls: z.array(z.string()).describe("The same photos, in card size."),
     skipperName: z.string().describe("First name only."),
     marina: Marina,
     itineraries: z.array(Itinerary),

@@ -21,12 +21,11 @@ export function pricePerPersonCents(totalCents: number, capacity: number, partyS
     return evenPlan(totalCents, partySize ?? capacity).eachCents;
 }
 
-/** What an order looks at: a vessel, at the total of its matching itinerary. */
+/** What an order looks at, besides the total of the vessel's matching itinerary. */
 export interface Rankable {
     amenities: readonly Amenity[];
     capacity: number;
     lengthFt: number;
-    totalCents: number;
 }
 
 /** Lower comes first. The second number breaks ties of the first. */
@@ -37,14 +36,14 @@ function equipment(occasion: Occasion, { amenities }: Rankable): number {
 }
 
 export const SEARCH_ORDERS = {
-    price: (offer) => [offer.totalCents, -offer.capacity],
-    capacity: (offer) => [-offer.capacity, offer.totalCents],
-    dayOut: (offer) => [equipment("celebration", offer) + equipment("leisure", offer), offer.totalCents],
-    fullBoatParty: (offer) => [equipment("celebration", offer), pricePerPersonCents(offer.totalCents, offer.capacity)],
+    price: (vessel, total) => [total, -vessel.capacity],
+    capacity: (vessel, total) => [-vessel.capacity, total],
+    dayOut: (vessel, total) => [equipment("celebration", vessel) + equipment("leisure", vessel), total],
+    fullBoatParty: (vessel, total) => [equipment("celebration", vessel), pricePerPersonCents(total, vessel.capacity)],
     // One party divides every total alike, so its price per person orders as the total does.
-    knownParty: (offer) => [equipment("celebration", offer), offer.totalCents],
-    luxury: (offer) => [equipment("luxury", offer), -offer.lengthFt],
-} satisfies Record<string, (offer: Rankable) => Rank>;
+    knownParty: (vessel, total) => [equipment("celebration", vessel), total],
+    luxury: (vessel, _total) => [equipment("luxury", vessel), -vessel.lengthFt],
+} satisfies Record<string, (vessel: Rankable, totalCents: number) => Rank>;
 export type SearchOrder = keyof typeof SEARCH_ORDERS;
 
 export function searchOrderOf(sort: SearchSort, occasion?: Occasion, partySize?: number): SearchOrder {

@@ -4,10 +4,17 @@ import type { CatalogueChangesTable } from "../../database/tables/search";
 
 /** How far a reader has got. */
 export interface Bookmark {
-    /** The transactions that it has seen, as PostgreSQL writes a snapshot. */
+    /** The transactions that it has seen. */
     snapshot: string;
     /** A restored or promoted server may use transaction numbers again. */
-    serverStart: string;
+    started: string;
+}
+
+export interface DateChange {
+    vesselId: string;
+    date: string;
+    /** From this instant on, the date is free. */
+    takenUntil: number;
 }
 
 export interface Changes {
@@ -16,34 +23,30 @@ export interface Changes {
     everything: boolean;
     /** Vessels and marinas. */
     subjectIds: string[];
-    dates: string[];
+    dates: DateChange[];
 }
 
-// Transactions commit out of order, so "since" means those that had not begun, or were still running, at the bookmark.
-// The upper bound skips numbers that a restored dump brought from another server.
+interface Row extends Bookmark {
+    changes: { source: CatalogueChangesTable["source"]; id: string; part: string; until: string | null }[] | null;
+}
+
 const CHANGES_SINCE = `
-    select pg_current_snapshot()::text as snapshot, pg_postmaster_start_time()::text as started, (
-        select json_agg(array[source, case source when 'date' then part else subject_id::text end])
-        from catalogue_changes
-        where (written_by >= $1 and written_by < pg_snapshot_xmax(pg_current_snapshot())) or written_by = any($2)
-    ) as changes`;
-
-interface Row {
-    snapshot: string;
-    started: string;
-    changes: [source: CatalogueChangesTable["source"], key: string][] | null;
-}
+    select pg_current_snapshot() as snapshot, pg_postmaster_start_time()::text as started,
+        catalogue_changes_since($1) as changes`;
 
 export async function readChanges(db: Database, since: Bookmark | null): Promise<Changes> {
-    const [, firstUnbegun = null, running = ""] = since?.snapshot.split(":") ?? [];
-    const { rows } = await db.executeQuery<Row>(CompiledQuery.raw(CHANGES_SINCE, [firstUnbegun, `{${running}}`]));
-    const [{ snapshot, started, changes }] = rows as [Row];
-    const keysOf = (wanted: CatalogueChangesTable["source"]): string[] =>
-        changes ? [...new Set(changes.filter(([source]) => source === wanted).map(([, key]) => key))] : [];
-    return {
-        bookmark: { snapshot, serverStart: started },
-        everything: since?.serverStart !== started || keysOf("everything").length > 0,
-        subjectIds: keysOf("listing"),
-        dates: keysOf("date"),
-    };
+    const { rows } = await db.executeQuery<Row>(CompiledQuery.raw(CHANGES_SINCE, [since?.snapshot ?? null]));
+    const [{ changes, ...bookmark }] = rows as [Row];
+    const found: Changes = { bookmark, everything: since?.started !== bookmark.started, subjectIds: [], dates: [] };
+    for (const { source, id, part, until } of changes ?? []) {
+        if (source === "everything") found.everything = true;
+        else if (source === "listing") found.subjectIds.push(id);
+        else
+            found.dates.push({
+                vesselId: id,
+                date: part,
+                takenUntil: until === "infinity" ? Infinity : new Date(until ?? 0).getTime(),
+            });
+    }
+    return found;
 }

@@ -1,6 +1,6 @@
 import { crc32 } from "node:zlib";
 import { invalid } from "../../domain/errors";
-import type { Place } from "./shelf";
+import type { Place } from "./ranking";
 
 /** `list` names the order. The checksum covers it, so a cursor that is damaged or from another order is caught. */
 export function writeCursor({ rank, id }: Place, list: string): string {

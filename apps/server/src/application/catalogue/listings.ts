@@ -1,61 +1,76 @@
-import { firstName, quote, sizeBandOf } from "@boat-rental/core";
-import { sql } from "kysely";
-import { jsonArrayFrom } from "kysely/helpers/postgres";
+import { firstName, quote, sizeBandOf, type Occasion } from "@boat-rental/core";
+import { sql, type Selectable } from "kysely";
+import type { VesselsTable } from "../../database/tables/catalogue";
 import { photoUrl } from "../../domain/links";
-import type { Vessel } from "../../domain/vessels";
+import type { Marina } from "../../domain/marinas";
+import type { Itinerary, Vessel, VesselCard } from "../../domain/vessels";
 import type { Context } from "../context";
+import { startsWithin, type Hours } from "./start-times";
 
-/** An approved vessel, as the public sees it. */
-export interface Listing extends Vessel {
+type Facts = Pick<
+    Selectable<VesselsTable>,
+    "id" | "name" | "type" | "lengthFt" | "capacity" | "amenities" | "photoIds" | "skipperName"
+>;
+
+/** An approved vessel. It is replaced whole, never changed. */
+export interface Listing extends Facts {
     cityKey: string;
+    marina: Marina;
+    /** The active ones, in the owner's order. */
+    itineraries: Itinerary[];
+}
+
+/** A vessel at the price of one itinerary. */
+export interface Offer {
+    listing: Listing;
+    itinerary: Itinerary;
 }
 
 /** All listings, or those whose vessel or marina is among `subjectIds`. */
-export async function readListings({ db, publicUrl }: Context, subjectIds?: string[]): Promise<Listing[]> {
-    const rows = await db
-        .selectFrom("vessels as v")
-        .innerJoin("marinas as m", "m.id", "v.marinaId")
-        .select(["v.id", "v.name", "type", "lengthFt", "capacity", "amenities", "photoIds", "skipperName", "cityKey"])
-        .select(["marinaId", "m.name as marinaName", "address", "city", "state", "lat", "lng"])
-        .select((query) => [
-            jsonArrayFrom(
-                query
-                    .selectFrom("itineraries as i")
-                    .select(["i.id", "title", "description", "stops", "durationHours", "priceCents"])
-                    .select(["startTimes", "occasions"])
-                    .whereRef("vesselId", "=", "v.id")
-                    .where("active", "=", true)
-                    .orderBy("position")
-                    .orderBy("i.id")
-            ).as("itineraries"),
-        ])
-        .where("status", "=", "approved")
-        .$if(subjectIds !== undefined, (query) =>
-            query.where(sql<boolean>`(v.id = any(${subjectIds}) or v.marina_id = any(${subjectIds}))`)
-        )
-        .execute();
+export async function readListings({ db }: Context, subjectIds?: string[]): Promise<Listing[]> {
+    const among = subjectIds ? sql`and (v.id = any(${subjectIds}) or v.marina_id = any(${subjectIds}))` : sql``;
+    // Renaming every key of a whole catalogue would take the plugin longer than the query takes.
+    const { rows } = await sql<Listing>`
+        select v.id, v.name, type, length_ft as "lengthFt", capacity, to_json(amenities) as amenities,
+            to_json(photo_ids) as "photoIds", skipper_name as "skipperName", city_key as "cityKey",
+            json_build_object('id', m.id, 'name', m.name, 'address', address, 'city', city, 'state', state,
+                'lat', lat, 'lng', lng) as marina,
+            (select coalesce(json_agg(json_build_object('id', id, 'title', title, 'description', description,
+                'stops', stops, 'durationHours', duration_hours, 'priceCents', price_cents, 'startTimes', start_times,
+                'occasions', occasions) order by position, id), '[]')
+            from itineraries where vessel_id = v.id and active) as itineraries
+        from vessels v join marinas m on m.id = v.marina_id
+        where status = 'approved' ${among}`.execute(db.withoutPlugins());
+    for (const itinerary of rows.flatMap((row) => row.itineraries)) {
+        itinerary.totalCents = quote(itinerary.priceCents).totalCents;
+    }
+    return rows;
+}
 
-    return rows.map((row) => ({
-        id: row.id,
-        name: row.name,
-        type: row.type,
-        lengthFt: row.lengthFt,
-        sizeBand: sizeBandOf(row.lengthFt),
-        capacity: row.capacity,
-        amenities: row.amenities,
-        coverUrl: row.photoIds[0] ? photoUrl(publicUrl, row.photoIds[0], "card") : null,
-        photoUrls: row.photoIds.map((id) => photoUrl(publicUrl, id, "full")),
-        skipperName: firstName(row.skipperName),
-        cityKey: row.cityKey,
-        marina: {
-            id: row.marinaId,
-            name: row.marinaName,
-            address: row.address,
-            city: row.city,
-            state: row.state,
-            lat: row.lat,
-            lng: row.lng,
-        },
-        itineraries: row.itineraries.map((trip) => ({ ...trip, totalCents: quote(trip.priceCents).totalCents })),
-    }));
+/** The cheapest itinerary for the occasion that starts within the hours. A tie goes to the owner's first. */
+export function bestItinerary(listing: Listing, occasion: Occasion | undefined, hours: Hours): Itinerary | undefined {
+    let best: Itinerary | undefined;
+    for (const itinerary of listing.itineraries) {
+        const suits =
+            (!occasion || itinerary.occasions.includes(occasion)) && startsWithin(itinerary.startTimes, hours);
+        if (suits && itinerary.totalCents < (best?.totalCents ?? Infinity)) best = itinerary;
+    }
+    return best;
+}
+
+export function presentVessel(publicUrl: string, listing: Listing): Vessel {
+    const previewUrls = listing.photoIds.map((id) => photoUrl(publicUrl, id, "card"));
+    return {
+        ...listing,
+        sizeBand: sizeBandOf(listing.lengthFt),
+        skipperName: firstName(listing.skipperName),
+        coverUrl: previewUrls[0] ?? null,
+        previewUrls,
+        photoUrls: listing.photoIds.map((id) => photoUrl(publicUrl, id, "full")),
+    };
+}
+
+export function presentCard(publicUrl: string, { listing, itinerary }: Offer): VesselCard {
+    const vessel = presentVessel(publicUrl, listing);
+    return { ...vessel, coverFullUrl: vessel.photoUrls[0] ?? null, fromTotalCents: itinerary.totalCents, itinerary };
 }

@@ -1,27 +1,35 @@
-import { hasLapsed } from "@boat-rental/core";
+import { sizeBandOf, type Occasion, type SearchOrder } from "@boat-rental/core";
+import type { TypedFastBitSet } from "typedfastbitset";
 import type { VesselFilters } from "../../domain/vessel-queries";
-import type { Listing } from "./listings";
 import type { CatalogueMirror } from "./mirror";
-import { Shelf } from "./shelf";
-import { StartWindow, WHOLE_DAY } from "./start-times";
+import type { Place, RankedOffer } from "./ranking";
+import { NO_HOURS, StartWindow, WHOLE_DAY } from "./start-times";
 
+/** The vessels that pass every filter but the occasion. */
 export interface Selection {
-    shelf: Shelf;
-    admits(listing: Listing): boolean;
+    count(occasion: Occasion | undefined): number;
+    take(occasion: Occasion | undefined, order: SearchOrder, limit: number, after?: Place): RankedOffer[];
 }
 
-export async function select(mirror: CatalogueMirror, filters: VesselFilters): Promise<Selection> {
-    const { city, marinaId, date, partySize = 1, type, sizeBand } = filters;
-    const now = mirror.context.clock.now();
+export async function select({ index, taken, context }: CatalogueMirror, filters: VesselFilters): Promise<Selection> {
+    const { city, marinaId, date, partySize, type, sizeBand } = filters;
+    const now = context.clock.now();
     const hours = date ? StartWindow.at(now).hoursOn(date) : WHOLE_DAY;
-    const taken = date && hours ? await mirror.takenOn(date) : null;
+    const takenVessels = date && hours !== NO_HOURS ? await taken.on(date) : undefined;
+
+    const vessels: TypedFastBitSet = index.offering(undefined, hours).clone();
+    const facets = [
+        city !== undefined && index.facet(`city ${city}`, (listing) => listing.cityKey === city),
+        marinaId && index.facet(`marina ${marinaId}`, (listing) => listing.marina.id === marinaId),
+        partySize && index.facet(`party ${partySize}`, (listing) => listing.capacity >= partySize),
+        type && index.facet(`type ${type}`, (listing) => listing.type === type),
+        sizeBand && index.facet(`size ${sizeBand}`, (listing) => sizeBandOf(listing.lengthFt) === sizeBand),
+    ];
+    for (const facet of facets) if (facet) vessels.intersection(facet);
+    takenVessels?.removeFrom(vessels, now);
+
     return {
-        shelf: hours ? mirror.shelf(city, hours) : new Shelf([], WHOLE_DAY),
-        admits: (listing) =>
-            listing.capacity >= partySize &&
-            (!type || listing.type === type) &&
-            (!sizeBand || listing.sizeBand === sizeBand) &&
-            (!marinaId || listing.marina.id === marinaId) &&
-            hasLapsed(taken?.get(listing.id) ?? 0, now),
+        count: (occasion) => vessels.intersection_size(index.offering(occasion, hours)),
+        take: (occasion, order, limit, after) => index.ranking(occasion, hours, order).take(vessels, limit, after),
     };
 }

@@ -1,14 +1,16 @@
-import { bookableWindow, dateOf, MINUTE_MS, timeOf } from "@boat-rental/core";
+import { addDays, bookableWindow, dateOf, MINUTE_MS, timeOf } from "@boat-rental/core";
 
 /** Clock times, both included. */
 export type Hours = readonly [from: string, to: string];
 export const WHOLE_DAY: Hours = ["00:00", "23:59"];
+export const NO_HOURS: Hours = ["23:59", "00:00"];
 
 /** The bookable window in the terms of an itinerary: dates and whole minutes. */
 export class StartWindow {
     private static latest: StartWindow | undefined;
     readonly firstDate: string;
     readonly lastDate: string;
+    readonly dates: string[] = [];
     private readonly firstTime: string;
     private readonly lastTime: string;
 
@@ -26,11 +28,18 @@ export class StartWindow {
         this.firstTime = timeOf(firstStart);
         this.lastDate = lastDate;
         this.lastTime = timeOf(latestStart);
+        for (let date = this.firstDate; date <= lastDate; date = addDays(date, 1)) this.dates.push(date);
     }
 
-    /** When a trip on that date may start, or null if none may. */
-    hoursOn(date: string): Hours | null {
-        if (date < this.firstDate || date > this.lastDate) return null;
+    /** The bookable date nearest to this one. */
+    clamp(date: string): string {
+        if (date < this.firstDate) return this.firstDate;
+        return date > this.lastDate ? this.lastDate : date;
+    }
+
+    /** When a trip on that date may start. */
+    hoursOn(date: string): Hours {
+        if (date < this.firstDate || date > this.lastDate) return NO_HOURS;
         if (date === this.firstDate) return [this.firstTime, WHOLE_DAY[1]];
         return date === this.lastDate ? [WHOLE_DAY[0], this.lastTime] : WHOLE_DAY;
     }

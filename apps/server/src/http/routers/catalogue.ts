@@ -11,6 +11,7 @@ import { Marina } from "../../domain/marinas";
 import { FreeDatesQuery, VesselFilters, VesselSearch } from "../../domain/vessel-queries";
 import { FreeDates, MarinaPin, SearchPage, Vessel } from "../../domain/vessels";
 import type { App } from "../router";
+import { searchPageWriter } from "../search-page";
 
 export function catalogueRoutes(app: App, context: Context): void {
     const config = { access: "public" } as const;
@@ -18,6 +19,8 @@ export function catalogueRoutes(app: App, context: Context): void {
     // What is free changes with every booking that the caller makes, moves or cancels.
     const datedTags = ["catalogue", "bookings"];
     const mirror = new CatalogueMirror(context);
+    const writePage = searchPageWriter(context.publicUrl);
+    app.addHook("onListen", () => mirror.catchUp());
 
     app.get(
         "/marinas",
@@ -52,6 +55,8 @@ export function catalogueRoutes(app: App, context: Context): void {
         "/vessels",
         {
             config,
+            // Cards repeat so much that the quickest level does nearly as well, in less time than a trip to the thread pool.
+            compress: { syncThreshold: 64 * 1024, zlibOptions: { level: 1 } },
             schema: {
                 operationId: "searchVessels",
                 summary: "Search the approved vessels",
@@ -60,7 +65,9 @@ export function catalogueRoutes(app: App, context: Context): void {
                 response: { 200: SearchPage },
             },
         },
-        ({ query }) => searchVessels(mirror, query)
+        // The schema describes these bytes, which Fastify sends as they are.
+        async ({ query }, reply) =>
+            reply.type("application/json; charset=utf-8").send(writePage(await searchVessels(mirror, query)) as never)
     );
 
     app.get(
@@ -91,7 +98,7 @@ export function catalogueRoutes(app: App, context: Context): void {
                 response: { 200: FreeDates },
             },
         },
-        async ({ params, query }) => ({ dates: await listFreeDates(mirror, params.id, query) })
+        async ({ params, query }) => ({ dates: await listFreeDates(context, params.id, query) })
     );
 
     app.get(

@@ -1,0 +1,16 @@
+import { expect, test } from "vitest";
+import { amenitiesFor, pricePerPersonCents } from "./search";
+
+test("an occasion picks its own amenities, in the order that a card names them", () => {
+    const aboard = ["toilet", "cooler", "snorkel", "sound", "air_conditioning"] as const;
+
+    expect(amenitiesFor("celebration", aboard)).toEqual(["sound", "toilet"]);
+    expect(amenitiesFor("leisure", aboard)).toEqual(["snorkel"]);
+    expect(amenitiesFor("luxury", aboard)).toEqual(["air_conditioning"]);
+});
+
+test("the price per person is a friend's share: of the party, or else of a full boat", () => {
+    expect(pricePerPersonCents(100_000, 8, 3)).toBe(33_333);
+    expect(pricePerPersonCents(100_000, 8)).toBe(12_500);
+    expect(pricePerPersonCents(100_000, 8, 1)).toBe(100_000);
+});
