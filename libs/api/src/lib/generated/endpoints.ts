@@ -1135,6 +1135,8 @@ export type Vessel = {
     coverUrl: string | null;
     /** In full size, cover first. */
     photoUrls: string[];
+    /** The same photos, in card size. */
+    previewUrls: string[];
     /** First name only. */
     skipperName: string;
     marina: Marina;
