@@ -17,17 +17,20 @@ export const Payout = OfTrip.extend({
 }).meta({ id: "Payout" });
 export type Payout = z.infer<typeof Payout>;
 
-export const DuePayout = OfTrip.extend({
+const DuePayout = OfTrip.extend({
+    kind: z.literal("payout"),
     id: Payout.shape.id,
     ownerName: z.string(),
     ownerCpf: z.string().nullable(),
     bankDetails: BankDetails.nullable(),
-}).meta({ id: "DuePayout" });
-export type DuePayout = z.infer<typeof DuePayout>;
+});
 
-export const DueRefund = OfTrip.extend({
+const DueRefund = OfTrip.extend({
+    kind: z.literal("refund"),
     id: z.string(),
     method: z.enum(PAYMENT_METHODS),
     paymentReference: z.string().describe("The gateway's. The money goes back to the account that it came from."),
-}).meta({ id: "DueRefund" });
-export type DueRefund = z.infer<typeof DueRefund>;
+});
+
+export const MoneyDue = z.discriminatedUnion("kind", [DuePayout, DueRefund]).meta({ id: "MoneyDue" });
+export type MoneyDue = z.infer<typeof MoneyDue>;

@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 import { HOUR_MS } from "./calendar";
 import {
-    changesReviewedFacts,
+    savingAsksForReview,
     isReviewOverdue,
     readCoordinates,
     readDurationHours,
@@ -39,10 +39,13 @@ test.each([
 });
 
 test("a luxury tag needs a review on each itinerary that gains it", () => {
-    const facts = (...itineraries) => ({ capacity: 8, skipperLicense: "A", documentIds: {}, itineraries });
+    const documentIds = { registration: "r", insurance: "i", owner_id: "o" };
+    const documents = Object.entries(documentIds).map(([kind, id]) => ({ kind, id }));
     const luxury = { id: "1", occasions: ["luxury"] };
-    expect(changesReviewedFacts(facts(luxury), facts(luxury, { occasions: ["leisure"] }))).toBe(false);
-    expect(changesReviewedFacts(facts(luxury), facts(luxury, { occasions: ["luxury"] }))).toBe(true);
+    const vessel = { status: "approved", capacity: 8, skipperLicense: "A", documents, itineraries: [luxury] };
+    const adding = (occasion) => ({ ...vessel, documentIds, itineraries: [luxury, { occasions: [occasion] }] });
+    expect(savingAsksForReview(vessel, adding("leisure"))).toBe(false);
+    expect(savingAsksForReview(vessel, adding("luxury"))).toBe(true);
 });
 
 test("a review is overdue past 20 hours", () => {

@@ -1,6 +1,6 @@
 import { HOUR_MS, isClockTime } from "./calendar";
 import { MAX_PRICE_CENTS, MIN_PRICE_CENTS } from "./pricing";
-import { readDecimal, readPrice } from "./typed-input";
+import { readDecimal, readPrice, tidyText } from "./typed-input";
 import { DOCUMENT_KINDS, type DocumentKind, type Occasion, type VesselStatus } from "./vocabulary";
 
 export const MAX_PHOTOS = 15;
@@ -67,27 +67,31 @@ export function readCoordinates(typed: string): { lat: number; lng: number } | n
 }
 
 /** What staff vouch for when they approve a vessel. */
-export interface ReviewedFacts {
+interface ReviewedFacts {
     capacity: number;
     skipperLicense: string;
-    documentIds: Partial<Record<DocumentKind, string>>;
     itineraries: readonly { id?: string | null; occasions: readonly Occasion[] }[];
 }
 
-export function changesReviewedFacts(before: ReviewedFacts, after: ReviewedFacts): boolean {
-    const wasLuxury = (id?: string | null): boolean =>
-        before.itineraries.some((old) => old.id === id && old.occasions.includes("luxury"));
-    return (
-        before.capacity !== after.capacity ||
-        before.skipperLicense !== after.skipperLicense ||
-        DOCUMENT_KINDS.some((kind) => before.documentIds[kind] !== after.documentIds[kind]) ||
-        after.itineraries.some(({ id, occasions }) => occasions.includes("luxury") && !wasLuxury(id))
-    );
-}
+export function savingAsksForReview(
+    vessel: ReviewedFacts & { status: VesselStatus; documents: readonly { kind: DocumentKind; id: string }[] },
+    form: ReviewedFacts & { documentIds: Record<DocumentKind, string>; newMarina?: unknown }
+): boolean {
+    // A vessel that is waiting keeps its place in the queue.
+    if (vessel.status === "pending_review") return false;
+    if (vessel.status === "draft" || vessel.status === "rejected") return true;
 
-/** Saving a vessel in one of these statuses sends it to review, whatever changed. */
-export function savingResubmits(status: VesselStatus): boolean {
-    return status === "draft" || status === "rejected";
+    const keepsDocument = (kind: DocumentKind): boolean =>
+        vessel.documents.some((old) => old.kind === kind && old.id === form.documentIds[kind]);
+    const wasLuxury = (id?: string | null): boolean =>
+        vessel.itineraries.some((old) => old.id === id && old.occasions.includes("luxury"));
+    return (
+        Boolean(form.newMarina) ||
+        form.capacity !== vessel.capacity ||
+        tidyText(form.skipperLicense) !== vessel.skipperLicense ||
+        !DOCUMENT_KINDS.every(keepsDocument) ||
+        form.itineraries.some(({ id, occasions }) => occasions.includes("luxury") && !wasLuxury(id))
+    );
 }
 
 export type StaffDecision = "approve" | "reject" | "suspend" | "reinstate";

@@ -50,7 +50,8 @@ describe("a paid trip", () => {
         await pay(renter, booking.paymentUrl);
     });
     const bookings = (person, when) => everyPage(person, `/vessels/${boat.vesselId}/bookings?when=${when}`);
-    const due = async (kind, id) => (await everyPage(staff, `/staff/${kind}`)).find((item) => item.id === id);
+    const due = async (kind, id) =>
+        (await everyPage(staff, "/staff/money-due")).find((item) => item.kind === kind && item.id === id);
 
     test("shows to the owner without its payment links or the renter's details", async () => {
         expect(await bookings(owner, "upcoming")).toEqual([
@@ -83,7 +84,7 @@ describe("a paid trip", () => {
             .values({ ...bankDetails, userId: owner.user.id })
             .execute();
         await setClock(server.visitor, START + 3 * DAY_MS);
-        expect(await due("payouts", booking.id)).toMatchObject({
+        expect(await due("payout", booking.id)).toMatchObject({
             amountCents: 200_000,
             ownerCpf: owner.user.cpf,
             bankDetails,
@@ -94,7 +95,7 @@ describe("a paid trip", () => {
         const markPaid = () => staff.post(`/staff/payouts/${booking.id}/paid`, { reference: "E123" });
         await ok(markPaid());
         expect((await markPaid()).status).toBe(409);
-        expect(await due("payouts", booking.id)).toBeUndefined();
+        expect(await due("payout", booking.id)).toBeUndefined();
         expect(await everyPage(owner, "/me/payouts")).toMatchObject([
             { status: "paid", reference: "E123", date: "2027-03-03" },
         ]);
@@ -113,13 +114,13 @@ describe("a paid trip", () => {
         await server.jobs.runUntilIdle();
 
         const { refunds, payments } = await ok(renter.get(`/bookings/${trip.id}`));
-        expect(await due("refunds", refunds[0].id)).toMatchObject({
+        expect(await due("refund", refunds[0].id)).toMatchObject({
             amountCents: 220_000,
             method: "pix",
             paymentReference: payments[0].providerRef,
         });
         await ok(staff.post(`/staff/refunds/${refunds[0].id}/paid`, { reference: "D456" }));
-        expect(await due("refunds", refunds[0].id)).toBeUndefined();
+        expect(await due("refund", refunds[0].id)).toBeUndefined();
         expect((await ok(renter.get(`/bookings/${trip.id}`))).refunds).toMatchObject([{ status: "succeeded" }]);
     });
 });

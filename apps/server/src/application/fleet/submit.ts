@@ -1,4 +1,4 @@
-import { changesReviewedFacts, savingResubmits } from "@boat-rental/core";
+import { savingAsksForReview } from "@boat-rental/core";
 import { sql } from "kysely";
 import { conflict, notFound } from "../../domain/errors";
 import type { VesselFile } from "../../domain/fleet";
@@ -11,7 +11,7 @@ import { attachFiles } from "./attachments";
 import { saveItineraries } from "./itineraries";
 import { chooseMarina, dropUnlistedMarina } from "./marina-choice";
 import { requestReview } from "./review-requests";
-import { loadLockedVessel, readVesselFile, type VesselRecord } from "./vessel-file";
+import { loadLockedVessel, readVesselFile } from "./vessel-file";
 
 /** With the limits on uploads, this bounds what one account can store. */
 export const MAX_VESSELS_PER_OWNER = 100;
@@ -61,16 +61,6 @@ async function requireRoomForBookedParties({ db }: Work, vesselId: string, capac
     throw conflict(code, `A party of ${largest.partySize} is booked on this boat.`, { fields: { capacity: code } });
 }
 
-function needsReview(vessel: VesselRecord, form: VesselForm): boolean {
-    if (vessel.status === "pending_review") return false;
-    const documentIds = Object.fromEntries(vessel.documents.map(({ kind, id }) => [kind, id]));
-    return (
-        savingResubmits(vessel.status) ||
-        Boolean(form.newMarina) ||
-        changesReviewedFacts({ ...vessel, documentIds }, form)
-    );
-}
-
 async function changeVessel(work: Work, ownerId: string, vesselId: string, form: VesselForm): Promise<void> {
     const vessel = await loadLockedVessel(work, vesselId);
     if (vessel.ownerId !== ownerId) throw notFound("vessel");
@@ -93,7 +83,7 @@ async function changeVessel(work: Work, ownerId: string, vesselId: string, form:
         .values({ vesselId, revision })
         .onConflict((taken) => taken.column("vesselId").doUpdateSet({ revision }))
         .execute();
-    if (needsReview(vessel, form)) await requestReview(work, vesselId, ownerId);
+    if (savingAsksForReview(vessel, form)) await requestReview(work, vesselId, ownerId);
 }
 
 /** A repeated key saves the form to the vessel that the key made, so what was mended before a Retry is kept. */

@@ -1,10 +1,10 @@
 import type { Context } from "../../application/context";
-import { listDuePayouts, listDueRefunds, listOwnPayouts } from "../../application/fleet/money-lists";
+import { listMoneyDue, listOwnPayouts } from "../../application/fleet/money-lists";
 import { markPayoutPaid } from "../../application/payments/payouts";
 import { markRefundPaidByHand } from "../../application/payments/refunds";
 import { IdParams } from "../../domain/fields";
 import { PageQuery, PaidRequest } from "../../domain/fleet-requests";
-import { DuePayout, DueRefund, Payout } from "../../domain/money-due";
+import { MoneyDue, Payout } from "../../domain/money-due";
 import { pageShape } from "../../domain/paging";
 import { Done, DONE, type App } from "../router";
 
@@ -27,31 +27,17 @@ export function moneyDueRoutes(app: App, context: Context): void {
     );
 
     app.get(
-        "/staff/payouts",
+        "/staff/money-due",
         {
             config,
             schema: {
                 ...ofAList,
-                operationId: "listDuePayouts",
-                summary: "The payouts that are due, oldest first",
-                response: { 200: pageShape(DuePayout) },
+                operationId: "listMoneyDue",
+                summary: "The payouts and by-hand refunds that are due, oldest first",
+                response: { 200: pageShape(MoneyDue) },
             },
         },
-        ({ query }) => listDuePayouts(context, query.cursor)
-    );
-
-    app.get(
-        "/staff/refunds",
-        {
-            config,
-            schema: {
-                ...ofAList,
-                operationId: "listDueRefunds",
-                summary: "The refunds to be made by hand, oldest first",
-                response: { 200: pageShape(DueRefund) },
-            },
-        },
-        ({ query }) => listDueRefunds(context, query.cursor)
+        ({ query }) => listMoneyDue(context, query.cursor)
     );
 
     app.post(

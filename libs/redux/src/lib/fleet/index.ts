@@ -1,3 +1,2 @@
-import { createSlice } from "@reduxjs/toolkit";
-
-export const fleetReducer = createSlice({ name: "fleet", initialState: {}, reducers: {} }).reducer;
+export * from "./drafts";
+export * from "./endpoints";

@@ -1,0 +1,17 @@
+import { File, Paths } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+
+/** What a FormData takes for a file on the device, or null when the file is gone. */
+export async function formPartOf(uri: string): Promise<Blob | null> {
+    // React Native reads the file by its address while it sends.
+    const part = { uri, name: "file", type: "application/octet-stream" };
+    return new File(uri).exists ? (part as unknown as Blob) : null;
+}
+
+/** Hands a file to the app that the user picks. It replaces the last of that name, so few copies linger. */
+export async function openOutside(bytes: ArrayBuffer, name: string, mimeType: string): Promise<void> {
+    const file = new File(Paths.cache, name);
+    file.create({ overwrite: true });
+    file.write(new Uint8Array(bytes));
+    await shareAsync(file.uri, { mimeType });
+}

@@ -1,0 +1,19 @@
+import { StyleSheet } from "react-native";
+import { space } from "../../theme";
+
+export const layout = StyleSheet.create({
+    fill: { flex: 1 },
+    stack: { gap: space.lg },
+    lines: { gap: space.xs },
+    row: { flexDirection: "row", alignItems: "center", gap: space.md },
+    /** Its children share a line, and wrap when they do not fit. */
+    spread: {
+        flexDirection: "row",
+        flexWrap: "wrap",
+        alignItems: "center",
+        justifyContent: "space-between",
+        gap: space.sm,
+    },
+    grow: { flexGrow: 1 },
+    gutter: { gap: space.lg, paddingHorizontal: space.lg, paddingBottom: space.lg },
+});

@@ -1,0 +1,78 @@
+import {
+    generatedApi,
+    type ApiRequest,
+    type FleetVessel,
+    type ListVesselBookingsApiArg,
+    type LookUpVesselsApiArg,
+    type MoneyDue,
+    type Payout,
+    type Upload,
+    type VesselBooking,
+} from "@boat-rental/api";
+
+// What the generator cannot write: endless lists, and files.
+
+interface Page<Item> {
+    items: Item[];
+    nextCursor: string | null;
+}
+
+/** Enough for 15 MB over a weak mobile connection. */
+const TRANSFER_TIMEOUT_MS = 180_000;
+
+const infiniteQueryOptions = {
+    initialPageParam: "",
+    getNextPageParam: (page: Page<unknown>): string | null => page.nextCursor,
+};
+
+function pageRequest(url: string, cursor: string, params?: object): ApiRequest {
+    return { url, params: { ...params, cursor: cursor || undefined } };
+}
+
+export const fleetApi = generatedApi.injectEndpoints({
+    endpoints: (build) => ({
+        myVesselPages: build.infiniteQuery<Page<FleetVessel>, void, string>({
+            infiniteQueryOptions,
+            query: ({ pageParam }) => pageRequest("/me/vessels", pageParam),
+            providesTags: ["fleet"],
+        }),
+        staffVesselPages: build.infiniteQuery<Page<FleetVessel>, LookUpVesselsApiArg, string>({
+            infiniteQueryOptions,
+            query: ({ queryArg, pageParam }) =>
+                queryArg.status === "pending_review"
+                    ? pageRequest("/staff/review-queue", pageParam)
+                    : pageRequest("/staff/vessels", pageParam, queryArg),
+            providesTags: ["fleet"],
+        }),
+        vesselBookingPages: build.infiniteQuery<Page<VesselBooking>, ListVesselBookingsApiArg, string>({
+            infiniteQueryOptions,
+            query: ({ queryArg: { id, when }, pageParam }) =>
+                pageRequest(`/vessels/${id}/bookings`, pageParam, { when }),
+            providesTags: ["bookings"],
+        }),
+        myPayoutPages: build.infiniteQuery<Page<Payout>, void, string>({
+            infiniteQueryOptions,
+            query: ({ pageParam }) => pageRequest("/me/payouts", pageParam),
+            providesTags: ["bookings"],
+        }),
+        moneyDuePages: build.infiniteQuery<Page<MoneyDue>, void, string>({
+            infiniteQueryOptions,
+            query: ({ pageParam }) => pageRequest("/staff/money-due", pageParam),
+            providesTags: ["bookings"],
+        }),
+        sendFile: build.mutation<Upload, { kind: "photos" | "documents"; body: FormData }>({
+            query: ({ kind, body }) => ({
+                url: `/uploads/${kind}`,
+                method: "POST",
+                body,
+                // Outside a browser, axios would announce a URL-encoded form.
+                headers: { "Content-Type": "multipart/form-data" },
+                timeoutMs: TRANSFER_TIMEOUT_MS,
+            }),
+        }),
+        // A mutation, so that no cache keeps someone's papers.
+        downloadDocument: build.mutation<ArrayBuffer, string>({
+            query: (id) => ({ url: `/documents/${id}`, responseType: "arraybuffer", timeoutMs: TRANSFER_TIMEOUT_MS }),
+        }),
+    }),
+});
