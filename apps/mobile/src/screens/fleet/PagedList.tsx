@@ -13,7 +13,8 @@ interface PagedQuery<Item> extends QueryState<{ pages: { items: Item[] }[] }> {
 }
 
 interface PagedListProps<Item> {
-    query: PagedQuery<Item>;
+    // The hooks' result types are too wide a union to infer the item from.
+    query: PagedQuery<NoInfer<Item>>;
     /** Scrolls with the list. */
     header?: ReactElement | null;
     empty: ReactElement | null;

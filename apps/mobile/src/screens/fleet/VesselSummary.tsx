@@ -38,7 +38,7 @@ export function Thumbnail({ uri }: { uri?: string | null }): ReactElement {
     return (
         <View style={[styles.thumbnail, { backgroundColor: colors.surfaceVariant }]}>
             {uri ? (
-                <Image source={{ uri }} recyclingKey={uri} alt="" style={StyleSheet.absoluteFill} />
+                <Image source={{ uri }} recyclingKey={uri} accessibilityLabel="" style={StyleSheet.absoluteFill} />
             ) : (
                 <Icon name="sail-boat" size={28} />
             )}

@@ -30,6 +30,6 @@ export async function lockStayingOwner(work: Work, ownerId: string): Promise<voi
         .where("id", "=", ownerId)
         .executeTakeFirstOrThrow();
     if (deletionRequestedAt) {
-        throw conflict("deletion_pending", "An account that is being deleted cannot add or change a vessel.");
+        throw conflict("owner_leaving", "An account that is being deleted cannot add or change a vessel.");
     }
 }

@@ -96,7 +96,7 @@ describe("submitting a vessel", () => {
             .set({ deletionRequestedAt: new Date() })
             .where("id", "=", owner.user.id)
             .execute();
-        expect(await owner.post("/vessels", form)).toMatchObject({ status: 409, body: { code: "deletion_pending" } });
+        expect(await owner.post("/vessels", form)).toMatchObject({ status: 409, body: { code: "owner_leaving" } });
     });
 });
 

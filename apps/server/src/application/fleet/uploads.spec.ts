@@ -38,6 +38,7 @@ describe("a file is judged by its content", () => {
         ["a PDF's header alone", "documents", async () => Buffer.from("%PDF-1.7\n"), 422, "file_damaged"],
         ["101 megapixels", "photos", () => picture(10_100, 10_000).jpeg().toBuffer(), 422, "too_many_pixels"],
         ["one byte over 15 MB", "documents", async () => Buffer.alloc(MAX_FILE_BYTES + 1), 413, "file_too_large"],
+        ["20 MB", "photos", async () => Buffer.alloc(20 * 1024 * 1024), 413, "file_too_large"],
     ])("%s is refused among %s", async (_what, kind, make, status, code) => {
         expect(await upload(owner, kind, await make(), "boat.jpg")).toMatchObject({ status, body: { code } });
     });

@@ -1,8 +1,9 @@
 import multipart from "@fastify/multipart";
 import { MAX_FILE_BYTES } from "@boat-rental/core";
+import type { FastifyRequest } from "fastify";
 import type { Context } from "../../application/context";
 import { readDocument, storeUpload } from "../../application/fleet/uploads";
-import { Refusal } from "../../domain/errors";
+import { invalid, Refusal } from "../../domain/errors";
 import { IdParams } from "../../domain/fields";
 import { Upload } from "../../domain/fleet";
 import { FileUpload } from "../../domain/fleet-requests";
@@ -13,23 +14,35 @@ const UPLOADS = [
     { kind: "document", operationId: "uploadDocument", summary: "Store a PDF or a picture of up to 15 MB" },
 ] as const;
 
+const MAX_ENVELOPE_BYTES = 16 * 1024;
+
+function refuseAsTooLarge(): never {
+    throw new Refusal(413, invalid("file", "file_too_large", "A file may be at most 15 MB.").body);
+}
+
+function refuseAsCutShort(): never {
+    throw invalid("file", "upload_interrupted", "The upload is cut short or malformed.");
+}
+
+async function readFile(request: FastifyRequest): Promise<void> {
+    if (!request.isMultipart()) return;
+    if (Number(request.headers["content-length"]) > MAX_FILE_BYTES + MAX_ENVELOPE_BYTES) refuseAsTooLarge();
+    const part = await request.file({ throwFileSizeLimit: false }).catch(refuseAsCutShort);
+    request.body = { file: await part?.toBuffer().catch(refuseAsCutShort) };
+    // The library's own error misses a file that ends within the chunk that crosses the limit.
+    if (part?.file.truncated) refuseAsTooLarge();
+}
+
 export async function uploadRoutes(app: App, context: Context): Promise<void> {
     const tags = ["uploads"];
-    await app.register(multipart, {
-        attachFieldsToBody: "keyValues",
-        limits: { files: 1, fields: 4, fieldSize: 1024, fileSize: MAX_FILE_BYTES },
-    });
-    app.setErrorHandler((error) => {
-        if (!(error instanceof app.multipartErrors.RequestFileTooLargeError)) throw error;
-        const code = "file_too_large";
-        throw new Refusal(413, { code, message: "A file may be at most 15 MB.", fields: { file: code } });
-    });
+    await app.register(multipart, { limits: { files: 1, fields: 4, fieldSize: 1024, fileSize: MAX_FILE_BYTES } });
 
     for (const { kind, ...naming } of UPLOADS) {
         app.post(
             `/uploads/${kind}s`,
             {
                 config: { rateLimit: { max: 60, timeWindow: "1 minute" } },
+                preValidation: readFile,
                 schema: {
                     ...naming,
                     tags,

@@ -80,7 +80,9 @@ export function VesselBookingsScreen({ route, navigation }: RouteProps<"VesselBo
                         header={header}
                         empty={<EmptyState icon="calendar-blank-outline" title={t(`vesselBookings.none.${when}`)} />}
                     >
-                        {(booking) => <BookingRow booking={booking} onCallOff={() => setCallingOff(booking)} />}
+                        {(booking: VesselBooking) => (
+                            <BookingRow booking={booking} onCallOff={() => setCallingOff(booking)} />
+                        )}
                     </PagedList>
                 )}
             </QueryView>

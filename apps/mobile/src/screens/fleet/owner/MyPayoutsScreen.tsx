@@ -1,3 +1,4 @@
+import type { Payout } from "@boat-rental/api";
 import type { PayoutStatus } from "@boat-rental/core";
 import { fleetApi } from "@boat-rental/redux";
 import type { ReactElement } from "react";
@@ -37,7 +38,7 @@ export function MyPayoutsScreen({ navigation }: RouteProps<"MyPayouts">): ReactE
                 query={query}
                 empty={<EmptyState icon="cash" title={t("payouts.empty")} text={t("payouts.emptyText")} />}
             >
-                {({ status, paidAt, reference, ...owed }) => (
+                {({ status, paidAt, reference, ...owed }: Payout) => (
                     <Panel>
                         <TripAmount owed={owed}>
                             <StatusLabel tone={TONES[status]} label={t(`payouts.status.${status}`)} />

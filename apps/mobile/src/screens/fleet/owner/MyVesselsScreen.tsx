@@ -86,7 +86,7 @@ export function MyVesselsScreen({ navigation }: RouteProps<"MyVessels">): ReactE
                 header={draftPanel}
                 empty={draftPanel ? null : <EmptyState title={t("myVessels.empty")} text={t("myVessels.emptyText")} />}
             >
-                {(vessel) => <OwnVessel vessel={vessel} />}
+                {(vessel: FleetVessel) => <OwnVessel vessel={vessel} />}
             </PagedList>
         </Screen>
     );

@@ -46,7 +46,7 @@ export function MoneyDueScreen(): ReactElement {
     return (
         <Screen title={t("moneyDue.title")} layout="fixed">
             <PagedList query={query} empty={<EmptyState icon="cash-check" title={t("moneyDue.empty")} />}>
-                {(owed) => (
+                {(owed: MoneyDue) => (
                     <Panel>
                         <TripAmount owed={owed}>
                             <StatusLabel

@@ -1,3 +1,4 @@
+import type { FleetVessel } from "@boat-rental/api";
 import { MAX_TITLE_LENGTH } from "@boat-rental/core";
 import { fleetApi } from "@boat-rental/redux";
 import { useState, type ReactElement } from "react";
@@ -51,7 +52,7 @@ export function ReviewQueueScreen({ navigation }: RouteProps<"ReviewQueue">): Re
                 header={filters}
                 empty={<EmptyState title={t(isQueue ? "review.empty" : "review.noMatch")} />}
             >
-                {(vessel) => (
+                {(vessel: FleetVessel) => (
                     <Pressable
                         role="button"
                         onPress={() => navigation.navigate("VesselReview", { vesselId: vessel.id })}

@@ -28,7 +28,13 @@ function Document({ document }: { document: VesselFile["documents"][number] }): 
                 <OpenDocumentButton kind={kind} upload={document} />
             </InfoRow>
             {!isPdf && (
-                <Image source={source} alt={name} cachePolicy="none" contentFit="contain" style={styles.document} />
+                <Image
+                    source={source}
+                    accessibilityLabel={name}
+                    cachePolicy="none"
+                    contentFit="contain"
+                    style={styles.document}
+                />
             )}
         </View>
     );
@@ -92,7 +98,13 @@ export function VesselFileView({ vessel }: { vessel: VesselFile }): ReactElement
                 hint={vessel.photos.length > 0 ? undefined : t("review.noPhotos")}
             >
                 {vessel.photos.map(({ id, url }) => (
-                    <Image key={id} source={{ uri: url }} alt={vessel.name} contentFit="contain" style={styles.photo} />
+                    <Image
+                        key={id}
+                        source={{ uri: url }}
+                        accessibilityLabel={vessel.name}
+                        contentFit="contain"
+                        style={styles.photo}
+                    />
                 ))}
             </Section>
         </>
