@@ -375,18 +375,9 @@ const injectedRtkApi = api
                 }),
                 providesTags: ["bookings"],
             }),
-            listDuePayouts: build.query<ListDuePayoutsApiResponse, ListDuePayoutsApiArg>({
+            listMoneyDue: build.query<ListMoneyDueApiResponse, ListMoneyDueApiArg>({
                 query: (queryArg) => ({
-                    url: `/staff/payouts`,
-                    params: {
-                        cursor: queryArg.cursor,
-                    },
-                }),
-                providesTags: ["bookings"],
-            }),
-            listDueRefunds: build.query<ListDueRefundsApiResponse, ListDueRefundsApiArg>({
-                query: (queryArg) => ({
-                    url: `/staff/refunds`,
+                    url: `/staff/money-due`,
                     params: {
                         cursor: queryArg.cursor,
                     },
@@ -790,18 +781,11 @@ export type ListMyPayoutsApiResponse = /** status 200 Default Response */ {
 export type ListMyPayoutsApiArg = {
     cursor?: string;
 };
-export type ListDuePayoutsApiResponse = /** status 200 Default Response */ {
-    items: DuePayout[];
+export type ListMoneyDueApiResponse = /** status 200 Default Response */ {
+    items: MoneyDue[];
     nextCursor: string | null;
 };
-export type ListDuePayoutsApiArg = {
-    cursor?: string;
-};
-export type ListDueRefundsApiResponse = /** status 200 Default Response */ {
-    items: DueRefund[];
-    nextCursor: string | null;
-};
-export type ListDueRefundsApiArg = {
+export type ListMoneyDueApiArg = {
     cursor?: string;
 };
 export type MarkPayoutPaidApiResponse = /** status 200 Default Response */ Done;
@@ -1303,27 +1287,30 @@ export type Payout = {
     paidAt: string | null;
     reference: string | null;
 };
-export type DuePayout = {
-    vesselName: string;
-    /** The trip's. */
-    date: string;
-    amountCents: number;
-    /** The booking's, since each has one payout. */
-    id: string;
-    ownerName: string;
-    ownerCpf: string | null;
-    bankDetails: BankDetails | null;
-};
-export type DueRefund = {
-    vesselName: string;
-    /** The trip's. */
-    date: string;
-    amountCents: number;
-    id: string;
-    method: "pix" | "card";
-    /** The gateway's. The money goes back to the account that it came from. */
-    paymentReference: string;
-};
+export type MoneyDue =
+    | {
+          vesselName: string;
+          /** The trip's. */
+          date: string;
+          amountCents: number;
+          kind: "payout";
+          /** The booking's, since each has one payout. */
+          id: string;
+          ownerName: string;
+          ownerCpf: string | null;
+          bankDetails: BankDetails | null;
+      }
+    | {
+          vesselName: string;
+          /** The trip's. */
+          date: string;
+          amountCents: number;
+          kind: "refund";
+          id: string;
+          method: "pix" | "card";
+          /** The gateway's. The money goes back to the account that it came from. */
+          paymentReference: string;
+      };
 export const {
     useCheckHealthQuery,
     useLazyCheckHealthQuery,
@@ -1395,10 +1382,8 @@ export const {
     useReinstateVesselMutation,
     useListMyPayoutsQuery,
     useLazyListMyPayoutsQuery,
-    useListDuePayoutsQuery,
-    useLazyListDuePayoutsQuery,
-    useListDueRefundsQuery,
-    useLazyListDueRefundsQuery,
+    useListMoneyDueQuery,
+    useLazyListMoneyDueQuery,
     useMarkPayoutPaidMutation,
     useMarkRefundPaidMutation,
     useStartAttemptMutation,
