@@ -1,9 +1,12 @@
 import { addDays } from "@boat-rental/core";
+import { expect } from "vitest";
 import { book, bookAsGroup, setClock } from "./fixtures";
 import { START, type TestServer } from "./test-server";
 
 /** What a reader sees of a page, on one line. */
 export function textOf(html: string) {
+    // Templates are not type-checked, so every page that a test reads is checked for a missing message or value.
+    expect(html).not.toMatch(/\b(pages|sandbox|common)\.\w|\b(undefined|null|NaN)\b/);
     return html
         .slice(html.indexOf("<body"))
         .replace(/<[^>]*>/g, " ")

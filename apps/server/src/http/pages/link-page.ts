@@ -2,7 +2,7 @@ import type { FastifyReply } from "fastify";
 import type { PaymentRecord } from "../../application/bookings/record";
 import { owedCents } from "../../application/bookings/standing";
 import type { Context } from "../../application/context";
-import { linkStage, paidShareCount, type LinkStage } from "../../application/payments/link-stage";
+import { attemptsOf, linkStage, paidShareCount, type LinkStage } from "../../application/payments/link-stage";
 import type { PayLink } from "../../application/payments/links";
 import { availableMethods } from "../../application/payments/methods";
 import { attemptUrl, payLinkUrl } from "../../domain/links";
@@ -23,10 +23,12 @@ function wordSubject({ booking, share }: PayLink, stage: LinkStage): string {
 }
 
 /** The page's script reloads it when this changes. */
-function fingerprint({ booking }: PayLink, stage: LinkStage, state: string): string {
+function fingerprint(link: PayLink, stage: LinkStage, state: string): string {
     if (stage.name === "choose") return `choose ${stage.owedCents}`;
     if (stage.name !== "receipt") return `${stage.name} ${stage.attempt.id}`;
-    return [state, booking.date, ...booking.refunds.map((refund) => refund.status)].join(" ");
+    const attempts = attemptsOf(link);
+    const refunds = link.booking.refunds.filter(({ paymentId }) => attempts.some(({ id }) => id === paymentId));
+    return [state, link.booking.date, ...[...attempts, ...refunds].map(({ status }) => status)].join(" ");
 }
 
 export function sendLinkPage(

@@ -11,7 +11,7 @@ export const PAGE_ROUTE = {
     config: { access: "public" },
     schema: { hide: true },
     // A page is a few kilobytes, for which a trip to the thread pool costs more than compressing it on the spot.
-    compress: { threshold: 1024, syncThreshold: 64 * 1024 },
+    compress: { threshold: 1024, syncThreshold: 64 * 1024, zlibOptions: { level: 2 } },
 } as const;
 export const LinkParams = z.object({ token: z.string().regex(/^[\w-]{22}$/) });
 

@@ -19,6 +19,8 @@ import { sendLinkPage } from "./link-page";
 import { isFormPost, isTestMode, LinkParams, makePageScope, PAGE_ROUTE } from "./page-scope";
 
 const QR_MODULE_PIXELS = 16;
+/** A link that was copied with the punctuation after it. */
+const LINK_IN_A_SENTENCE = /^(\/(?:pay|group)\/[\w-]{22})(?:[/.,;:!)*]|%20)+$/;
 
 const AttemptParams = LinkParams.extend({ paymentId: Id });
 const LINK_ROUTE = { ...PAGE_ROUTE, schema: { hide: true, params: LinkParams } };
@@ -44,6 +46,11 @@ export async function paymentPages(app: App, context: Context): Promise<void> {
                 .send(text)
         );
     }
+
+    app.addHook("onRequest", (request, reply, done) => {
+        const link = LINK_IN_A_SENTENCE.exec(request.url)?.[1];
+        return link ? void reply.redirect(link) : done();
+    });
 
     async function loadAttempt(params: z.infer<typeof AttemptParams>): Promise<[PayLink, PaymentRecord]> {
         const link = found(await findPayLink(context, params.token));
