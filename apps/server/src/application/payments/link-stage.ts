@@ -6,6 +6,9 @@ import type { PayLink } from "./links";
 /** `closing` is a hold whose deadline has passed, and that the sweep has not confirmed or expired yet. */
 export type TripState = Exclude<BookingStatus, "pending_payment"> | "collecting" | "closing";
 
+/** The attempt to show: this one, the latest to `resume`, or none, for a payer who wants to `choose` again. */
+export type Focus = PaymentRecord | "resume" | "choose";
+
 /** What the holder of a link does next. */
 export type LinkStage =
     | { name: "choose"; owedCents: number; last: PaymentRecord | undefined; setback: "failed" | "outdated" | null }
@@ -26,11 +29,8 @@ export function attemptsOf({ booking, share }: PayLink): PaymentRecord[] {
     return booking.payments.filter((payment) => payment.shareId === (share?.id ?? null));
 }
 
-/**
- * Follows `focus`: one attempt, the one to `resume`, or none, for a payer who wants to `choose` again.
- * An attempt is offered only while it would count, so that nobody is led to pay twice.
- */
-export function linkStage(link: PayLink, focus: PaymentRecord | "resume" | "choose", now: number): LinkStage {
+/** An attempt is offered only while it would count, so that nobody is led to pay twice. */
+export function linkStage(link: PayLink, focus: Focus, now: number): LinkStage {
     const owed = owedCents(link.booking, link.share?.id ?? null, now);
     if (owed === 0) return { name: "receipt" };
 

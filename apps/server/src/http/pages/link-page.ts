@@ -1,8 +1,13 @@
 import type { FastifyReply } from "fastify";
-import type { PaymentRecord } from "../../application/bookings/record";
 import { owedCents } from "../../application/bookings/standing";
 import type { Context } from "../../application/context";
-import { attemptsOf, linkStage, paidShareCount, type LinkStage } from "../../application/payments/link-stage";
+import {
+    attemptsOf,
+    linkStage,
+    paidShareCount,
+    type Focus,
+    type LinkStage,
+} from "../../application/payments/link-stage";
 import type { PayLink } from "../../application/payments/links";
 import { availableMethods } from "../../application/payments/methods";
 import { attemptUrl, payLinkUrl } from "../../domain/links";
@@ -22,6 +27,11 @@ function wordSubject({ booking, share }: PayLink, stage: LinkStage): string {
         : t("pages.subject.openShares", { count: open });
 }
 
+function pathShowing(token: string, focus: Focus): string {
+    if (typeof focus === "object") return attemptUrl("", token, focus.id);
+    return payLinkUrl("", token) + (focus === "choose" ? "?trocar" : "");
+}
+
 /** The page's script reloads it when this changes. */
 function fingerprint(link: PayLink, stage: LinkStage, state: string): string {
     if (stage.name === "choose") return `choose ${stage.owedCents}`;
@@ -35,7 +45,7 @@ export function sendLinkPage(
     reply: FastifyReply,
     context: Context,
     link: PayLink,
-    focus: PaymentRecord | "resume" | "choose",
+    focus: Focus,
     refused?: RefusedForm
 ): FastifyReply {
     const { booking, share, token } = link;
@@ -60,12 +70,7 @@ export function sendLinkPage(
             text: `${subject}: ${amount}`,
         },
         watch: {
-            url:
-                typeof focus === "object"
-                    ? attemptUrl("", token, focus.id)
-                    : focus === "choose"
-                      ? `${path}?trocar`
-                      : path,
+            url: pathShowing(token, focus),
             state: fingerprint(link, stage, trip.state),
             seconds: "attempt" in stage ? 3 : 15,
         },
@@ -89,7 +94,6 @@ export function sendLinkPage(
     return sendPage(reply, stage.name, {
         ...page,
         title: t(`pages.${stage.name}.title`),
-
         how: wordPayment(attempt),
         attemptPath: attemptUrl("", token, attempt.id),
         pixCode: attempt.pixCode,

@@ -13,6 +13,10 @@ export const PAGE_ROUTE = {
     // A page is a few kilobytes, for which a trip to the thread pool costs more than compressing it on the spot.
     compress: { threshold: 1024, syncThreshold: 64 * 1024, zlibOptions: { level: 2 } },
 } as const;
+export const FORM_ROUTE = {
+    ...PAGE_ROUTE,
+    config: { access: "public", rateLimit: { max: 30, timeWindow: "1 minute" } },
+} as const;
 export const LinkParams = z.object({ token: z.string().regex(/^[\w-]{22}$/) });
 
 export function isTestMode({ gateways }: Context): boolean {

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { gunzipSync } from "node:zlib";
 import QRCode from "qrcode";
-import { afterAll, describe, expect, it, vi } from "vitest";
+import { afterAll, describe, expect, it, onTestFinished, vi } from "vitest";
 import { ok } from "../../testing/api-client";
 import { openAttempt, pay, settle } from "../../testing/fixtures";
 import { browserOf, newOuting, textOf } from "../../testing/pages";
@@ -162,6 +162,16 @@ describe("an attempt", () => {
 
         const json = await visitor.post(`${linkUrl}/attempts`, { method: "pix", payerName });
         expect([form.status, json.status, json.body.fields]).toEqual([422, 422, { payerName: "too_long" }]);
+    });
+
+    it("is limited to 30 a minute from one address, with a page that says to wait", async () => {
+        const limited = await startTestServer({ guards: { rateLimits: true } });
+        onTestFinished(limited.close);
+        const { paymentUrl } = await (await newOuting(limited)).alone();
+        const post = () => browserOf(limited).submit(`${paymentUrl}/attempts`, { method: "pix" });
+        for (let count = 0; count < 30; count++) expect((await post()).status).toBe(303);
+        const { status, body } = await post();
+        expect([status, textOf(body)]).toEqual([429, expect.stringContaining("Espere um minuto")]);
     });
 
     it("answers a stale form with the receipt", async () => {

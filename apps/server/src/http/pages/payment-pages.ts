@@ -16,7 +16,7 @@ import type { RefusedForm } from "./choice-view";
 import { sendGroupPage } from "./group-page";
 import { ASSETS, sendPage } from "./html";
 import { sendLinkPage } from "./link-page";
-import { isFormPost, isTestMode, LinkParams, makePageScope, PAGE_ROUTE } from "./page-scope";
+import { FORM_ROUTE, isFormPost, isTestMode, LinkParams, makePageScope, PAGE_ROUTE } from "./page-scope";
 
 const QR_MODULE_PIXELS = 16;
 /** A link that was copied with the punctuation after it. */
@@ -77,7 +77,7 @@ export async function paymentPages(app: App, context: Context): Promise<void> {
     app.post(
         "/pay/:token/attempts",
         {
-            ...PAGE_ROUTE,
+            ...FORM_ROUTE,
             schema: {
                 operationId: "startAttempt",
                 summary: "Open or resume a payment attempt",
