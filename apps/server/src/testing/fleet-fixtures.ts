@@ -12,10 +12,14 @@ export async function pdfSaying(text: string) {
     return Buffer.from(await pdf.save());
 }
 
-export function upload(owner: ApiClient, kind: "photos" | "documents", bytes: Buffer, name = "file") {
+export function fileForm(bytes: Buffer, name = "file") {
     const form = new FormData();
     form.append("file", new Blob([new Uint8Array(bytes)]), name);
-    return owner.post(`/uploads/${kind}`, form);
+    return form;
+}
+
+export function upload(owner: ApiClient, kind: "photos" | "documents", bytes: Buffer, name?: string) {
+    return owner.post(`/uploads/${kind}`, fileForm(bytes, name));
 }
 
 export async function uploadPicture(owner: ApiClient, kind: "photos" | "documents"): Promise<string> {
