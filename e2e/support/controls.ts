@@ -1,7 +1,8 @@
 import type { Locator, Page } from "@playwright/test";
+import { button } from "./organiser";
 
 export function press(page: Page, name: string): Promise<void> {
-    return page.getByRole("button", { name, exact: true }).click();
+    return button(page, name).click();
 }
 
 export function field(page: Page, name: string): Locator {

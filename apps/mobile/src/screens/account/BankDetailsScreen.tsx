@@ -31,8 +31,8 @@ const numbers: TextInputProps = { keyboardType: "numbers-and-punctuation", autoC
 const INPUTS: [keyof BankDetails, TextInputProps][] = [
     ["holderName", personInputs.name],
     ["bankName", { autoCapitalize: "words" }],
-    ["branch", { ...numbers, placeholder: "1234" }],
-    ["accountNumber", { ...numbers, placeholder: "12345-6" }],
+    ["branch", numbers],
+    ["accountNumber", numbers],
     ["pixKey", { autoCapitalize: "none", autoCorrect: false }],
 ];
 

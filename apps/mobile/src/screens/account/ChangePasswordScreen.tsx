@@ -5,8 +5,8 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { object } from "yup";
 import { personRules } from "../../components/form/person-rules";
-import { FormTextField } from "../../components/form/TextField";
 import { GuardedForm, proofRules } from "./GuardedForm";
+import { NewPasswordField } from "./person-fields";
 
 const resolver = yupResolver(object({ password: personRules.password, ...proofRules }));
 
@@ -22,14 +22,7 @@ export function ChangePasswordScreen(): ReactElement {
             save={(body) => changePassword({ body }).unwrap()}
             savedMessage={t("profile.passwordSaved")}
         >
-            <FormTextField
-                control={form.control}
-                name="password"
-                label={t("profile.newPassword")}
-                hint={t("person.passwordHint")}
-                password
-                autoComplete="new-password"
-            />
+            <NewPasswordField control={form.control} />
         </GuardedForm>
     );
 }

@@ -5,17 +5,17 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Text } from "react-native-paper";
 import { object } from "yup";
-import { personInputs } from "../../components/form/person-inputs";
+import { Button } from "../../components/Button";
 import { personRules } from "../../components/form/person-rules";
-import { FormTextField } from "../../components/form/TextField";
 import { Notice } from "../../components/Notice";
 import { useSubmit } from "../../hooks/useSubmit";
 import type { RouteProps } from "../../navigation/types";
 import { FormScreen } from "./FormScreen";
+import { PersonField } from "./person-fields";
 
 const resolver = yupResolver(object({ email: personRules.email }));
 
-export function PasswordRecoveryScreen({ route }: RouteProps<"PasswordRecovery">): ReactElement {
+export function PasswordRecoveryScreen({ route, navigation }: RouteProps<"PasswordRecovery">): ReactElement {
     const { t } = useTranslation();
     const [requestRecovery, { isSuccess, originalArgs }] = useRequestRecoveryMutation();
     const form = useForm({ resolver, defaultValues: { email: route.params?.email ?? "" } });
@@ -28,16 +28,12 @@ export function PasswordRecoveryScreen({ route }: RouteProps<"PasswordRecovery">
             submission={submission}
         >
             <Text variant="bodyLarge">{t("recovery.intro")}</Text>
-            <FormTextField
-                control={form.control}
-                name="email"
-                label={t("person.email")}
-                {...personInputs.email}
-                enterKeyHint="send"
-                onSubmitEditing={submission.submit}
-            />
+            <PersonField control={form.control} name="email" onSubmitEditing={submission.submit} />
             {isSuccess && (
                 <Notice tone="paid" text={t("recovery.sent", { email: originalArgs?.body.email.trim() })} announce />
+            )}
+            {!navigation.canGoBack() && (
+                <Button kind="text" label={t("recovery.backToSignIn")} onPress={() => navigation.replace("SignIn")} />
             )}
         </FormScreen>
     );

@@ -7,13 +7,12 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { object } from "yup";
 import { DiscardGuard } from "../../components/DiscardGuard";
-import { personInputs } from "../../components/form/person-inputs";
 import { personRules } from "../../components/form/person-rules";
-import { FormTextField } from "../../components/form/TextField";
 import { InfoRow } from "../../components/InfoRow";
 import { useSubmit } from "../../hooks/useSubmit";
 import { FormScreen } from "./FormScreen";
 import { useBackToProfile } from "./useBackToProfile";
+import { PersonField } from "./person-fields";
 
 const FIELDS = ["name", "phone"] as const;
 const resolver = yupResolver(object(personRules).pick(FIELDS));
@@ -32,13 +31,7 @@ export function PersonalDataScreen(): ReactElement {
     return (
         <FormScreen title={t("profile.personalData")} action={t("profile.save")} submission={submission}>
             {FIELDS.map((field) => (
-                <FormTextField
-                    key={field}
-                    control={form.control}
-                    name={field}
-                    label={t(`person.${field}`)}
-                    {...personInputs[field]}
-                />
+                <PersonField key={field} control={form.control} name={field} />
             ))}
             <InfoRow
                 icon="card-account-details-outline"

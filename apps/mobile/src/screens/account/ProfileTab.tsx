@@ -13,9 +13,9 @@ import { LanguageChoice } from "./LanguageChoice";
 import { MenuRow } from "./MenuRow";
 
 const MENU = [
-    { screen: "MyVessels", icon: "sail-boat", title: "profile.myVessels" },
-    { screen: "ReviewQueue", icon: "clipboard-check-outline", title: "profile.reviewQueue", staffOnly: true },
-    { screen: "MoneyDue", icon: "cash-clock", title: "profile.moneyDue", staffOnly: true },
+    { screen: "MyVessels", icon: "sail-boat", title: "myVessels.title" },
+    { screen: "ReviewQueue", icon: "clipboard-check-outline", title: "review.title", staffOnly: true },
+    { screen: "MoneyDue", icon: "cash-clock", title: "moneyDue.title", staffOnly: true },
     { screen: "PersonalData", icon: "account-outline", title: "profile.personalData" },
     { screen: "ChangeEmail", icon: "email-outline", title: "profile.changeEmail" },
     { screen: "ChangePassword", icon: "lock-outline", title: "person.password" },

@@ -9,12 +9,12 @@ import { object } from "yup";
 import { Button } from "../../components/Button";
 import { EmptyState } from "../../components/EmptyState";
 import { personRules } from "../../components/form/person-rules";
-import { FormTextField } from "../../components/form/TextField";
 import { Screen } from "../../components/Screen";
 import { useNotify } from "../../components/SnackbarHost";
 import { useSubmit } from "../../hooks/useSubmit";
 import type { RouteProps } from "../../navigation/types";
 import { FormScreen } from "./FormScreen";
+import { NewPasswordField } from "./person-fields";
 
 const resolver = yupResolver(object({ password: personRules.password }));
 
@@ -57,16 +57,7 @@ export function ResetPasswordScreen({ route, navigation }: RouteProps<"ResetPass
     }
     return (
         <FormScreen title={t("recovery.title")} action={t("recovery.saveAndEnter")} submission={submission}>
-            <FormTextField
-                control={form.control}
-                name="password"
-                label={t("profile.newPassword")}
-                hint={t("person.passwordHint")}
-                password
-                autoComplete="new-password"
-                enterKeyHint="go"
-                onSubmitEditing={submission.submit}
-            />
+            <NewPasswordField control={form.control} onSubmitEditing={submission.submit} />
         </FormScreen>
     );
 }

@@ -4,6 +4,7 @@ import { apiClient, ok, PASSWORD } from "../../testing/api-client";
 import { setUpBookingScene } from "../../testing/booking-scene";
 import { listenTo } from "../../testing/live-events";
 import { searchDatabase } from "../../testing/search-database";
+import { startTestServer } from "../../testing/test-server";
 
 const NEW_PASSWORD = "uma-senha-nova";
 const scene = setUpBookingScene();
@@ -77,6 +78,15 @@ test("a mailbox gets at most three links an hour", async () => {
     await scene.wait(HOUR_MS);
     await askForToken();
     expect(await mailedTokens()).toHaveLength(4);
+});
+
+test("one caller may ask five times a minute", async ({ onTestFinished }) => {
+    const { visitor, close } = await startTestServer({ guards: { rateLimits: true } });
+    onTestFinished(close);
+    const statuses = [];
+    for (const name of "abcdef")
+        statuses.push((await visitor.post("/auth/recovery", { email: `${name}@example.com` })).status);
+    expect(statuses).toEqual([200, 200, 200, 200, 200, 429]);
 });
 
 test("a link sent to an address that the account has left is dead", async () => {

@@ -1,6 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@boat-rental/core";
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
 import { accountGatewaysFrom } from "../../cli/account-gateways";
+import { smtpMailer } from "../../gateways/mail/smtp-mailer";
 import { ok } from "../../testing/api-client";
 import { setUpBookingScene, TRIP_DATE } from "../../testing/booking-scene";
 import { book, pay } from "../../testing/fixtures";
@@ -128,4 +129,12 @@ test("a vessel's name cannot add a header or a recipient", async () => {
     expect(headers.has("bcc")).toBe(false);
     expect(headers.get("content-type").value).toBe("text/plain");
     expect(smtp.recipientsTried).toHaveLength(2);
+});
+
+test("where TLS is required, a server without it gets nothing, and the letter is kept", async () => {
+    send.mockImplementation(smtpMailer({ url: smtp.env.SMTP_URL, from: smtp.env.MAIL_FROM, requireTls: true }).send);
+    await queueNotices(["private@example.com"]);
+    await scene.wait(0);
+    expect(smtp.recipientsTried).toEqual([]);
+    expect(await outbox()).toHaveLength(1);
 });

@@ -6,12 +6,11 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { object } from "yup";
 import { ConfirmDialog } from "../../../components/ConfirmDialog";
-import { personInputs } from "../../../components/form/person-inputs";
 import { personRules } from "../../../components/form/person-rules";
-import { FormTextField } from "../../../components/form/TextField";
 import { useFormat } from "../../../hooks/useFormat";
 import { useSubmit } from "../../../hooks/useSubmit";
 import type { SocialTicket } from "./provider-types";
+import { PersonField } from "../person-fields";
 
 export interface Newcomer {
     name: string;
@@ -47,13 +46,7 @@ export function NewcomerDialog({ newcomer }: { newcomer: Newcomer }): ReactEleme
             onDismiss={() => setDismissed(newcomer)}
         >
             {FIELDS.map((name) => (
-                <FormTextField
-                    key={name}
-                    control={form.control}
-                    name={name}
-                    label={t(`person.${name}`)}
-                    {...personInputs[name]}
-                />
+                <PersonField key={name} control={form.control} name={name} />
             ))}
         </ConfirmDialog>
     );

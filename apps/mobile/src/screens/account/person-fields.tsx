@@ -1,0 +1,34 @@
+import type { ReactElement } from "react";
+import type { Control, FieldPath, FieldValues } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { personInputs } from "../../components/form/person-inputs";
+import { FormTextField } from "../../components/form/TextField";
+
+interface PersonFieldProps<Values extends FieldValues> {
+    control: Control<Values, unknown, Values>;
+    name: FieldPath<Values> & keyof typeof personInputs;
+    onSubmitEditing?: () => void;
+}
+
+/** A personal field with its usual label, keypad and autofill. */
+export function PersonField<Values extends FieldValues>(props: PersonFieldProps<Values>): ReactElement {
+    const { t } = useTranslation();
+    const name: keyof typeof personInputs = props.name;
+    return <FormTextField {...props} label={t(`person.${name}`)} {...personInputs[name]} />;
+}
+
+export function NewPasswordField<Values extends { password: string }>(
+    props: Omit<PersonFieldProps<Values>, "name">
+): ReactElement {
+    const { t } = useTranslation();
+    const words = { label: t("profile.newPassword"), hint: t("person.passwordHint") };
+    return (
+        <FormTextField
+            {...props}
+            {...words}
+            name={"password" as FieldPath<Values>}
+            password
+            autoComplete="new-password"
+        />
+    );
+}
