@@ -4,6 +4,8 @@ import { afterAll, beforeAll, expect, onTestFinished, test } from "vitest";
 import { ok } from "../../testing/api-client";
 import { addVessel } from "../../testing/fixtures";
 import { startTestServer, type TestServer } from "../../testing/test-server";
+import { CatalogueMirror } from "./mirror";
+import { select } from "./selection";
 
 const DATE = "2027-03-20";
 
@@ -81,4 +83,23 @@ test("a check that fails is made up for by the next", async () => {
     await writer.query("alter table marinas_away rename to marinas");
 
     expect(await freeIds("falha")).toEqual([]);
+});
+
+test("a caller does not share a check that began before its write", async () => {
+    const [id, writer, obstacle] = [await add("atraso"), await outsider(), await outsider()];
+    const mirror = new CatalogueMirror(server.context);
+    const countFree = async () => (await select(mirror, { city: "atraso", date: DATE })).count(undefined);
+    await mirror.catchUp();
+    expect(await countFree()).toBe(1);
+
+    // The first check learns of the new name, and is held up while it reads the vessel.
+    await writer.query("update vessels set name = 'Novo' where id = $1", [id]);
+    await obstacle.query("begin; lock table marinas");
+    const underWay = mirror.catchUp();
+    const waiters = "select from pg_stat_activity where datname = current_database() and wait_event = 'relation'";
+    await expect.poll(async () => (await writer.query(waiters)).rowCount, { timeout: 30_000 }).toBeGreaterThan(0);
+    await block(writer, id);
+    await Promise.all([underWay, mirror.catchUp(), obstacle.query("rollback")]);
+
+    expect(await countFree()).toBe(0);
 });

@@ -17,6 +17,9 @@ interface Facet {
 
 /** The listings, each under a small number. Facets and rankings are built on first use, and patched from then on. */
 export class ListingIndex {
+    /** By vessel number, a number that stands for its marina. */
+    readonly marinas: number[] = [];
+    private readonly marinaNumbers = new Map<string, number>();
     private readonly numbers = new Map<string, number>();
     private readonly listings: (Listing | undefined)[] = [];
     private readonly facets = new LRUCache<string, Facet>({ max: MAX_FACETS });
@@ -28,6 +31,7 @@ export class ListingIndex {
         let number = this.numbers.get(vesselId);
         if (number === undefined) {
             number = this.listings.push(undefined) - 1;
+            this.marinas.push(-1);
             this.numbers.set(vesselId, number);
         }
         return number;
@@ -89,11 +93,18 @@ export class ListingIndex {
 
     private put(number: number, listing: Listing | undefined): void {
         this.listings[number] = listing;
+        if (listing) this.marinas[number] = this.marinaNumberOf(listing.marina.id);
         for (const ranking of this.rankings.values()) ranking.update(number, listing);
         for (const { test, members } of this.facets.values()) {
             if (listing && test(listing)) members.add(number);
             else members.remove(number);
         }
+    }
+
+    private marinaNumberOf(marinaId: string): number {
+        const number = this.marinaNumbers.get(marinaId) ?? this.marinaNumbers.size;
+        this.marinaNumbers.set(marinaId, number);
+        return number;
     }
 
     /** Today's hours move every minute, but what they admit changes only as a start time passes. */

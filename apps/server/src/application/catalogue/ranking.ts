@@ -10,6 +10,11 @@ export interface Place {
 
 export interface RankedOffer extends Offer, Place {}
 
+export interface Tally {
+    first: Offer;
+    count: number;
+}
+
 function comparePlaces(a: Place, b: Place): number {
     return a.rank[0] - b.rank[0] || a.rank[1] - b.rank[1] || (a.id < b.id ? -1 : Number(a.id > b.id));
 }
@@ -46,6 +51,18 @@ export class Ranking {
             if (wanted.has(number)) taken.push(this.offerAt(number));
         }
         return taken;
+    }
+
+    /** The wanted vessels, gathered by `groups[number]`, in the order of each group's first offer. */
+    tally(wanted: TypedFastBitSet, groups: readonly number[]): Tally[] {
+        const tallies = new Map<number | undefined, Tally>();
+        for (const number of this.numbers) {
+            if (!wanted.has(number)) continue;
+            const tally = tallies.get(groups[number]);
+            if (tally) tally.count += 1;
+            else tallies.set(groups[number], { first: this.offerAt(number), count: 1 });
+        }
+        return [...tallies.values()];
     }
 
     private offerAt(number: number): RankedOffer {

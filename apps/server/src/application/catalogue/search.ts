@@ -36,15 +36,12 @@ export async function searchVessels(mirror: CatalogueMirror, search: VesselSearc
     return result;
 }
 
-/** Cheapest first. */
 export async function pinMarinas(mirror: CatalogueMirror, filters: VesselFilters): Promise<MarinaPin[]> {
     await mirror.catchUp();
-    const { take } = await select(mirror, filters);
-    const pins = new Map<string, MarinaPin>();
-    for (const { listing, itinerary } of take(filters.occasion, "price", Infinity)) {
-        const pin = pins.get(listing.marina.id);
-        if (pin) pin.count += 1;
-        else pins.set(listing.marina.id, { marina: listing.marina, count: 1, fromTotalCents: itinerary.totalCents });
-    }
-    return [...pins.values()];
+    const { byMarina } = await select(mirror, filters);
+    return byMarina(filters.occasion).map(({ first, count }) => ({
+        marina: first.listing.marina,
+        count,
+        fromTotalCents: first.itinerary.totalCents,
+    }));
 }
