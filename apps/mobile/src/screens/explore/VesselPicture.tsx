@@ -25,7 +25,8 @@ export function VesselPicture({ url, previewUrl, label = "", style }: VesselPict
                     recyclingKey={url}
                     placeholder={previewUrl}
                     placeholderContentFit="cover"
-                    alt={label}
+                    accessible={label !== ""}
+                    accessibilityLabel={label}
                     style={StyleSheet.absoluteFill}
                 />
             ) : null}

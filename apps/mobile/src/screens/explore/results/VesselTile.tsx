@@ -39,8 +39,6 @@ export const VesselTile = memo(function VesselTile(props: VesselTileProps): Reac
     const stressed = stressedPrice(offer, t, format);
     const price = stressed ?? { amount: total, terms: t("vessel.price.withFee") };
     const totalLine = stressed && t("vessel.price.total", { total });
-    const reason = occasion && reasonToFit({ ...offer, occasion }, t, format);
-    const place = `${marina.city}, ${marina.state}`;
     const hours = format.hours(itinerary.durationHours).replaceAll(" ", "\u00a0");
     const outing = isLeisure ? itinerary.title : `${itinerary.title} · ${hours}`;
     const facts = [
@@ -57,23 +55,11 @@ export const VesselTile = memo(function VesselTile(props: VesselTileProps): Reac
     });
 
     return (
-        <Pressable
-            {...link}
-            aria-label={[vessel.name, place, facts, outing, reason, `${price.amount} ${price.terms}`, totalLine]
-                .filter(Boolean)
-                .join(". ")}
-
-            style={({ pressed }) => [styles.tile, pressed && pressedLook]}
-        >
+        <Pressable {...link} style={({ pressed }) => [styles.tile, pressed && pressedLook]}>
             <View style={!isLuxury && styles.inset}>
                 <VesselPicture
                     url={isLuxury ? vessel.coverFullUrl : vessel.coverUrl}
                     style={isLuxury ? styles.grand : styles.rounded}
-                />
-                <PictureTag
-                    icon="map-marker"
-                    text={place}
-                    style={{ top: space.md, start: isLuxury ? space.lg : space.md }}
                 />
             </View>
             <View style={[styles.inset, styles.words]}>
@@ -91,7 +77,7 @@ export const VesselTile = memo(function VesselTile(props: VesselTileProps): Reac
                     <View style={styles.reason}>
                         <Icon name={EXPERIENCES[occasion].icon} color={colors.primary} size={18} />
                         <Text variant="titleSmall" style={[styles.name, { color: colors.primary }]}>
-                            {reason}
+                            {reasonToFit({ ...offer, occasion }, t, format)}
                         </Text>
                     </View>
                 )}
@@ -105,6 +91,12 @@ export const VesselTile = memo(function VesselTile(props: VesselTileProps): Reac
                     {totalLine && <QuietText>{totalLine}</QuietText>}
                 </View>
             </View>
+            {/* Last, so that a screen reader starts with the boat's name. */}
+            <PictureTag
+                icon="map-marker"
+                text={`${marina.city}, ${marina.state}`}
+                style={{ top: space.md, start: isLuxury ? space.lg : space.lg + space.md }}
+            />
         </Pressable>
     );
 });

@@ -41,7 +41,11 @@ export function OccasionEntries({ counts }: { counts?: OccasionCounts }): ReactE
                             pressed && pressedLook,
                         ]}
                     >
-                        <Image source={EXPERIENCES[occasion].poster} alt="" style={{ height: posterHeight }} />
+                        <Image
+                            source={EXPERIENCES[occasion].poster}
+                            accessibilityLabel=""
+                            style={{ height: posterHeight }}
+                        />
                         <View style={styles.words}>
                             <Text
                                 variant="titleLarge"

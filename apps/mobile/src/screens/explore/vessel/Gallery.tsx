@@ -13,11 +13,11 @@ export function Gallery({ vessel }: { vessel: Vessel }): ReactElement {
     const width = Math.min(useWindowDimensions().width, MAX_COLUMN_WIDTH);
     const pager = useRef<ScrollView>(null);
     const [shown, setShown] = useState(0);
-    const { name, photoUrls, coverUrl } = vessel;
+    const { name, photoUrls, previewUrls } = vessel;
     const total = photoUrls.length;
     const labelOf = (index: number): string => t("vessel.photo", { name, position: index + 1, total });
 
-    if (total < 2) return <VesselPicture url={photoUrls[0]} previewUrl={coverUrl} label={name} />;
+    if (total < 2) return <VesselPicture url={photoUrls[0]} previewUrl={previewUrls[0]} label={name} />;
     return (
         <View>
             <View>
@@ -33,8 +33,9 @@ export function Gallery({ vessel }: { vessel: Vessel }): ReactElement {
                     {photoUrls.map((url, index) => (
                         <VesselPicture
                             key={url}
-                            url={url}
-                            previewUrl={index === 0 ? coverUrl : undefined}
+                            // Full sizes load only around the picture in view.
+                            url={Math.abs(index - shown) <= 1 ? url : previewUrls[index]}
+                            previewUrl={previewUrls[index]}
                             label={labelOf(index)}
                             style={{ width }}
                         />
@@ -43,7 +44,7 @@ export function Gallery({ vessel }: { vessel: Vessel }): ReactElement {
                 <PictureTag icon="image-outline" text={`${shown + 1} / ${total}`} style={styles.counter} />
             </View>
             <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.strip}>
-                {photoUrls.map((url, index) => (
+                {previewUrls.map((url, index) => (
                     <Pressable
                         key={url}
                         role="button"

@@ -1,6 +1,7 @@
 import { useGetFreeDatesQuery, type Itinerary, type Vessel } from "@boat-rental/api";
-import { instantOf, isCalendarDate, OCCASIONS, startRefusal, type Occasion } from "@boat-rental/core";
+import { instantOf, isCalendarDate, OCCASIONS, type Occasion } from "@boat-rental/core";
 import { skipToken } from "@reduxjs/toolkit/query";
+import { openTimesOn } from "../../../components/calendar/open-times";
 import { useServerNow } from "../../../hooks/useServerNow";
 import type { ExploreParams } from "../routes";
 
@@ -28,11 +29,10 @@ export function useTripPlan(vessel: Vessel, params: ExploreParams["VesselDetail"
     );
     const itinerary = vessel.itineraries.find(({ id }) => id === params.itineraryId) ?? cheapest;
 
-    const firstStartOn: TripPlan["firstStartOn"] = (date) =>
-        [...(itinerary?.startTimes ?? [])]
-            .sort()
-            .map((time) => instantOf(date, time))
-            .find((startsAt) => !startRefusal(startsAt, now));
+    const firstStartOn: TripPlan["firstStartOn"] = (date) => {
+        const time = itinerary && openTimesOn(itinerary, date, now)[0];
+        return time ? instantOf(date, time) : undefined;
+    };
 
     const asked = params.date && isCalendarDate(params.date) ? params.date : undefined;
     const free = useGetFreeDatesQuery(asked ? { id: vessel.id, from: asked, to: asked } : skipToken).currentData;

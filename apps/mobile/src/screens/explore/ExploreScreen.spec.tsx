@@ -1,0 +1,105 @@
+import { networkChanged } from "@boat-rental/redux";
+import { act, screen } from "@testing-library/react-native";
+import { getCurrentPositionAsync, requestForegroundPermissionsAsync } from "expo-location";
+import { CATALOGUE_REPLIES, searchPage } from "../../testing/catalogue";
+import { Refusal, renderScreen } from "../../testing/render";
+import { press, settle } from "../../testing/touch";
+import { ExploreScreen } from "./ExploreScreen";
+
+jest.mock("expo-location", () => ({
+    Accuracy: {},
+    requestForegroundPermissionsAsync: jest.fn(),
+    getCurrentPositionAsync: jest.fn(),
+}));
+
+async function openExplore(replies = {}, language = "en") {
+    const { store, requests } = await renderScreen(ExploreScreen, {
+        replies: { ...CATALOGUE_REPLIES, ...replies },
+        language,
+    });
+    return { store, lastSearch: () => requests.findLast(({ route }) => route === "GET /vessels").params };
+}
+
+test("each occasion shows its count, and a celebration is priced for a full boat until the party is known", async () => {
+    const { lastSearch } = await openExplore();
+    expect(screen.getByRole("checkbox", { name: "Leisure, 1 boat" })).not.toBeChecked();
+    await press("checkbox", "Celebrations, 5 boats");
+    expect(screen.getByText("R$183.33 each, for 12")).toBeOnTheScreen();
+
+    await press("button", "10");
+    await press("button", "Sat, Mar 13");
+    expect(lastSearch()).toEqual({ occasion: "celebration", partySize: 10, date: "2027-03-13" });
+    expect(screen.getByText("R$220 each, for 10")).toBeOnTheScreen();
+    expect(screen.getByText("Fits all 10, with sound system and grill")).toBeOnTheScreen();
+
+    await press("link", /Brisa/);
+    await settle();
+    expect(screen.getByText("Available on Sat, Mar 13")).toBeOnTheScreen();
+});
+
+test("luxury reads in Portuguese, with its installments", async () => {
+    await openExplore({}, "pt-BR");
+    await press("checkbox", /^Luxo/);
+    expect(screen.getByText("32,5 pés, com suíte")).toBeOnTheScreen();
+    expect(screen.getByText("12 × R$ 183,33 sem juros")).toBeOnTheScreen();
+});
+
+test("a real server without cards promises no installments and is not called a demo", async () => {
+    await openExplore({ "GET /capabilities": { paymentMethods: ["pix"], sandbox: false } });
+    await press("checkbox", /^Luxury/);
+    expect(screen.getByText("R$2,200 fee included")).toBeOnTheScreen();
+    expect(screen.queryByText(/12 ×|demo/)).toBeNull();
+});
+
+test("while a search is slow or has failed, the boats of the one before are not shown", async () => {
+    let answer = async () => searchPage();
+    await openExplore({ "GET /vessels": () => answer() });
+    answer = () => new Promise((resolve) => setTimeout(resolve, 5000, new Refusal(500, { code: "server_error" })));
+    await press("checkbox", /^Leisure/);
+    expect(screen.getByLabelText("Loading")).toBeOnTheScreen();
+    expect(screen.queryByText("Brisa")).toBeNull();
+
+    await settle(5000);
+    expect(screen.queryByText("Brisa")).toBeNull();
+    answer = async () => searchPage(["Calmaria"]);
+    await press("button", "Retry");
+    expect(screen.getByText("Calmaria")).toBeOnTheScreen();
+});
+
+test("offline, the results stay under the banner", async () => {
+    const { store } = await openExplore();
+    act(() => void store.dispatch(networkChanged({ online: false })));
+    expect(screen.getByText("You're offline. Showing what was saved.")).toBeOnTheScreen();
+    expect(screen.getByText("Brisa")).toBeOnTheScreen();
+});
+
+test("without a key no map is mounted, and a marina replaces the chosen city", async () => {
+    const { lastSearch } = await openExplore();
+    await press("button", /^Where/);
+    await press("radio", /Búzios, RJ/);
+    await press("button", "Marinas");
+    expect(screen.UNSAFE_root.findAll(({ props }) => props.initialRegion)).toEqual([]);
+    await press("button", /Travessa do Cais, 2/);
+    expect(lastSearch()).toEqual({ marinaId: "porto-veleiro" });
+});
+
+test("Near me picks the nearest marina's city, and sends no position to the server", async () => {
+    requestForegroundPermissionsAsync.mockResolvedValue({ granted: true });
+    getCurrentPositionAsync.mockResolvedValue({ coords: { latitude: -22.88, longitude: -42.02 } });
+    const { lastSearch } = await openExplore();
+    await press("button", "Near me");
+    expect(lastSearch()).toEqual({ city: "Búzios" });
+});
+
+test.each([
+    ["is denied", false, "Location is off for this app. Pick a city instead."],
+    ["never answers", true, "We couldn't find where you are. Pick a city instead."],
+])("when location %s, the city picker appears", async (_case, granted, message) => {
+    requestForegroundPermissionsAsync.mockResolvedValue({ granted });
+    getCurrentPositionAsync.mockReturnValue(new Promise(() => {}));
+    await openExplore();
+    await press("button", "Near me");
+    await settle(15_000);
+    expect(screen.getByText(message)).toBeOnTheScreen();
+    expect(screen.getByRole("radio", { name: /Angra dos Reis, RJ/ })).toBeOnTheScreen();
+});
