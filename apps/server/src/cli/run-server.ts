@@ -7,7 +7,19 @@ export interface Address {
 }
 
 const STOP_WITHIN_MS = 25_000;
-const CLOSE_IDLE_EVERY_MS = 100;
+const CHECK_EVERY_MS = 100;
+const FIRST_PARENT = process.ppid;
+
+function toldToStop(): Promise<unknown> {
+    return new Promise((resolve) => {
+        // The handlers stay, since one Ctrl-C can arrive twice: from the terminal, and again from npm.
+        for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, resolve);
+        // npm and npx run the command through a shell, which a signal ends without being passed on.
+        if (process.env["npm_lifecycle_script"]?.includes("boat-rental")) {
+            setInterval(() => process.ppid !== FIRST_PARENT && resolve(null), CHECK_EVERY_MS);
+        }
+    });
+}
 
 async function stop({ app, context, close }: Assembly): Promise<never> {
     context.log.info("stopping");
@@ -16,7 +28,7 @@ async function stop({ app, context, close }: Assembly): Promise<never> {
         process.exit(1);
     }, STOP_WITHIN_MS);
     // A kept-alive connection would otherwise stay open long after its last answer.
-    setInterval(() => app.server.closeIdleConnections(), CLOSE_IDLE_EVERY_MS);
+    setInterval(() => app.server.closeIdleConnections(), CHECK_EVERY_MS);
     await close();
     context.log.info("stopped");
     process.exit(0);
@@ -30,7 +42,5 @@ export async function runServer(server: Assembly, { host, port }: Address): Prom
         throw new OperatorError(`Port ${port} is in use. Stop the program that has it, or choose another PORT.`);
     });
     server.jobs.start();
-    // One Ctrl-C can arrive twice: from the terminal, and again from npm.
-    let stopping: Promise<never> | undefined;
-    for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => void (stopping ??= stop(server)));
+    void toldToStop().then(() => stop(server));
 }

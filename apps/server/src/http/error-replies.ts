@@ -16,13 +16,22 @@ function fieldCode(issue: z.core.$ZodIssue): string {
     }
 }
 
+const EXPECTED_FORMS = new Map([
+    ["invalid_date", "expected a date that exists, as YYYY-MM-DD"],
+    ["invalid_time", "expected a time as HH:mm"],
+]);
+
+function describe({ code, message }: z.core.$ZodIssue): string {
+    return code === "custom" ? (EXPECTED_FORMS.get(message) ?? message.replaceAll("_", " ")) : message;
+}
+
 export function invalidInput({ issues }: z.ZodError): Refusal {
     const named = issues.map((issue) => ({ field: issue.path.join(".") || "body", issue }));
     return new Refusal(422, {
         code: "invalid_input",
         message: named
             .slice(0, 5)
-            .map(({ field, issue }) => `${field}: ${issue.message.replaceAll("_", " ")}`)
+            .map(({ field, issue }) => `${field}: ${describe(issue)}`)
             .join("; "),
         // Reversed, so that a field's first issue is the one that stays.
         fields: Object.fromEntries(named.map(({ field, issue }) => [field, fieldCode(issue)]).reverse()),

@@ -28,7 +28,7 @@ export interface BankFault {
 type Params = Record<"txid" | "e2eid" | "id" | "chave", string>;
 type Body = ChargeOrder & { valor: string; webhookUrl: string; grant_type: string; scope: string };
 
-export interface Exchange {
+interface Exchange {
     method: string;
     route: string;
     params: Partial<Params>;

@@ -46,6 +46,13 @@ describe("bodies", () => {
         expect(answer.json().message).toMatch(message);
     });
 
+    test("a date written another way is refused with the form that is expected", async () => {
+        expect((await server.visitor.get("/vessels?date=20/03/2027")).body).toMatchObject({
+            message: expect.stringContaining("YYYY-MM-DD"),
+            fields: { date: "invalid_date" },
+        });
+    });
+
     test("half an emoji and NUL are mended, and whole emoji kept", async () => {
         const { user } = await server.signUp({ name: "Ana\0Sol 😀 \ud83d" });
         expect(user.name).toBe("Ana Sol 😀 \ufffd");

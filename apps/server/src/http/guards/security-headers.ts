@@ -28,7 +28,6 @@ export function addSecurityHeaders(app: App, publicUrl: string): void {
         crossOriginOpenerPolicy: false,
         originAgentCluster: isHttps,
         strictTransportSecurity: false,
-        xFrameOptions: { action: "deny" },
     });
 
     app.addHook("onSend", (request, reply, _payload, done) => {

@@ -1,6 +1,6 @@
 import { invalid } from "../../domain/errors";
 
-export const MAX_NESTING = 10;
+const MAX_NESTING = 10;
 
 /** PostgreSQL stores neither NUL nor half of a surrogate pair, which a length limit can leave of an emoji. */
 function storableText(text: string): string {
