@@ -1,4 +1,5 @@
-import { isCalendarDate, isClockTime, readCpf, readEmail, readMobile, tidyText } from "@boat-rental/core";
+import { isCalendarDate, isClockTime, readCpf, readEmail, tidyText } from "@boat-rental/core";
+import { readMobile } from "@boat-rental/core/mobile-number";
 import { z } from "zod";
 
 // Request fields that several routes share. The message of a custom issue is the code that `fields` reports.

@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
-import { cityKey, readCpf, readDecimal, readEmail, readMobile, readPrice, tidyText } from "./typed-input";
+import { readMobile } from "./mobile-number";
+import { cityKey, readCpf, readDecimal, readEmail, readPrice, tidyText } from "./typed-input";
 
 test.each([
     ["529.982.247-25", "52998224725"],

@@ -1,5 +1,4 @@
 import { isValidCpf } from "@brazilian-utils/brazilian-utils/is-valid-cpf";
-import { parsePhoneNumberFromString } from "libphonenumber-js/mobile";
 
 // Each reader returns the clean form of what a person typed, or null when it cannot be read safely.
 
@@ -11,13 +10,6 @@ export const MAX_LABEL_LENGTH = 40;
 export function readCpf(typed: string): string | null {
     const digits = typed.replace(/\D/g, "");
     return digits.length === 11 && isValidCpf(digits) ? digits : null;
-}
-
-/** A Brazilian mobile number, as E.164. */
-export function readMobile(typed: string): string | null {
-    const phone = parsePhoneNumberFromString(typed, "BR");
-    const hasNinthDigit = phone?.nationalNumber.length === 11;
-    return phone?.country === "BR" && hasNinthDigit && phone.isValid() ? phone.number : null;
 }
 
 export function readEmail(typed: string): string | null {

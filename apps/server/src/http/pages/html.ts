@@ -4,6 +4,7 @@ import { join } from "node:path";
 import { fileURLToPath } from "node:url";
 import { Eta } from "eta";
 import type { FastifyReply } from "fastify";
+import { transform } from "sucrase";
 import { WORDING } from "../../application/wording";
 
 /** The pages speak Portuguese to everyone. */
@@ -12,17 +13,20 @@ export const words = WORDING["pt-BR"];
 const FOLDER = fileURLToPath(new URL("templates", import.meta.url));
 const read = (file: string): string => readFileSync(join(FOLDER, file), "utf8");
 
-function loadAsset(type: string, extension: string, names: string[]): { path: string; type: string; text: string } {
-    const text = names.map((name) => read(`${name}.${extension}`)).join("");
+function asset(type: string, extension: string, text: string): { path: string; type: string; text: string } {
     const hash = createHash("sha256").update(text).digest("hex").slice(0, 10);
     return { path: `/pages/${hash}.${extension}`, type, text };
 }
 
 /** Files of their own, so that a browser keeps them and each page has only its words to compress. */
 export const ASSETS = {
-    style: loadAsset("text/css", "css", ["icons", "theme", "ticket", "controls"]),
-    script: loadAsset("text/javascript", "js", ["enhance"]),
-    emblem: loadAsset("image/svg+xml", "svg", ["emblem"]),
+    style: asset("text/css", "css", ["icons.css", "theme.css", "ticket.css", "controls.css"].map(read).join("")),
+    script: asset(
+        "text/javascript",
+        "js",
+        transform(read("enhance.ts"), { transforms: ["typescript"], disableESTransforms: true }).code
+    ),
+    emblem: asset("image/svg+xml", "svg", read("emblem.svg")),
 };
 
 const eta = new Eta({ rmWhitespace: true, functionHeader: "const { t } = it;" });
