@@ -1,12 +1,5 @@
+import { lazyScreens } from "../../navigation/lazy-screens";
 import type { Routes } from "../../navigation/types";
-import { BankDetailsScreen } from "./BankDetailsScreen";
-import { ChangeEmailScreen } from "./ChangeEmailScreen";
-import { ChangePasswordScreen } from "./ChangePasswordScreen";
-import { DeleteDataScreen } from "./DeleteDataScreen";
-import { PasswordRecoveryScreen } from "./PasswordRecoveryScreen";
-import { PersonalDataScreen } from "./PersonalDataScreen";
-import { ResetPasswordScreen } from "./ResetPasswordScreen";
-import { TermsScreen } from "./TermsScreen";
 
 export { ProfileTab } from "./ProfileTab";
 
@@ -24,18 +17,20 @@ export type AccountParams = SignedOutAccountParams & {
     DeleteData: undefined;
 };
 
+const screen = lazyScreens(() => import("./screens"));
+
 export const signedOutAccountRoutes: Routes<SignedOutAccountParams> = {
-    PasswordRecovery: { component: PasswordRecoveryScreen, path: "password-recovery" },
-    ResetPassword: { component: ResetPasswordScreen, path: "reset-password" },
+    PasswordRecovery: { component: screen("PasswordRecoveryScreen"), path: "password-recovery" },
+    ResetPassword: { component: screen("ResetPasswordScreen"), path: "reset-password" },
 };
 
 export const accountRoutes: Routes<AccountParams> = {
     // A recovery link may be opened on a device that is still signed in.
     ...signedOutAccountRoutes,
-    PersonalData: { component: PersonalDataScreen, path: "profile/personal-data" },
-    ChangeEmail: { component: ChangeEmailScreen, path: "profile/email" },
-    ChangePassword: { component: ChangePasswordScreen, path: "profile/password" },
-    BankDetails: { component: BankDetailsScreen, path: "profile/bank-details" },
-    Terms: { component: TermsScreen, path: "terms" },
-    DeleteData: { component: DeleteDataScreen, path: "profile/delete" },
+    PersonalData: { component: screen("PersonalDataScreen"), path: "profile/personal-data" },
+    ChangeEmail: { component: screen("ChangeEmailScreen"), path: "profile/email" },
+    ChangePassword: { component: screen("ChangePasswordScreen"), path: "profile/password" },
+    BankDetails: { component: screen("BankDetailsScreen"), path: "profile/bank-details" },
+    Terms: { component: screen("TermsScreen"), path: "terms" },
+    DeleteData: { component: screen("DeleteDataScreen"), path: "profile/delete" },
 };
