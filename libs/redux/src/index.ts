@@ -5,5 +5,6 @@ export * from "./lib/hooks";
 export * from "./lib/live-updates";
 export * from "./lib/preferences";
 export * from "./lib/saved-trips";
+export * from "./lib/server-clock";
 export * from "./lib/session";
 export * from "./lib/store";

@@ -40,7 +40,10 @@ export function Button(props: ButtonProps): ReactElement {
             style={({ pressed }) => [
                 styles.button,
                 (kind === "main" || kind === "danger") && styles.tall,
-                kind === "outlined" && { borderWidth: 1, borderColor: colors.outline },
+                kind === "outlined" && {
+                    borderWidth: 1,
+                    borderColor: disabled ? colors.outlineVariant : colors.outline,
+                },
                 { backgroundColor: disabled && looks.fill ? colors.surfaceVariant : looks.fill },
                 pressed && pressedLook,
                 props.style,

@@ -4,6 +4,7 @@ import { createAppStore, signedIn } from "@boat-rental/redux";
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { act, render } from "@testing-library/react-native";
+import { View } from "react-native";
 import { Provider } from "react-redux";
 import { AppFrame } from "../components/AppFrame";
 import { i18n } from "../i18n";
@@ -59,6 +60,7 @@ export async function renderScreen(Component, { params = undefined, replies = {}
                 <NavigationContainer>
                     <Stack.Navigator screenOptions={{ headerShown: false }}>
                         <Stack.Screen name="UnderTest" component={Component} initialParams={params} />
+                        <Stack.Screen name="Tabs" component={View} />
                         {Object.entries(user ? signedInRoutes : signedOutRoutes).map(([name, { component }]) => (
                             <Stack.Screen key={name} name={name} component={component} />
                         ))}

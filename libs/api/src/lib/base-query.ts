@@ -68,7 +68,8 @@ export const axiosBaseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async 
             signal: api.signal,
         });
     } catch (error) {
-        if (!axios.isAxiosError(error) || axios.isCancel(error)) throw error;
+        if (!axios.isAxiosError(error)) throw error;
+        if (api.signal.aborted) return { error: { status: null, code: "unexpected" } };
         if (error.code === "ETIMEDOUT") return { error: { status: null, code: "timeout" } };
         api.dispatch(serverLost());
         return { error: { status: null, code: "unreachable" } };

@@ -1,6 +1,7 @@
 import { baseApi, generatedApi } from "@boat-rental/api";
 import { LIVE_EVENTS } from "@boat-rental/core";
 import { io } from "socket.io-client";
+import { selectIsOffline } from "./connectivity";
 import { selectToken } from "./session";
 import type { AppStore } from "./store";
 
@@ -42,7 +43,7 @@ export function startLiveUpdates(store: AppStore, url: string): () => void {
 
     const follow = (): void => {
         const state = store.getState();
-        const online = state.connectivity.deviceOnline && state.connectivity.serverReachable;
+        const online = !selectIsOffline(state);
         const cameBack = online && !wasOnline;
         wasOnline = online;
 

@@ -20,6 +20,7 @@ import { exploreReducer } from "./explore";
 import { fleetReducer } from "./fleet";
 import { preferencesSlice } from "./preferences";
 import { savedTripsSlice } from "./saved-trips";
+import { serverClockSlice } from "./server-clock";
 import { endsSession, sessionSlice } from "./session";
 
 const combined = combineReducers({
@@ -27,6 +28,7 @@ const combined = combineReducers({
     session: sessionSlice.reducer,
     preferences: preferencesSlice.reducer,
     connectivity: connectivitySlice.reducer,
+    serverClock: serverClockSlice.reducer,
     savedTrips: savedTripsSlice.reducer,
     explore: exploreReducer,
     fleet: fleetReducer,
@@ -36,7 +38,7 @@ export type RootState = ReturnType<typeof combined>;
 export type AppDispatch = ThunkDispatch<RootState, ApiServices, UnknownAction>;
 export type AppStore = Omit<EnhancedStore<RootState>, "dispatch"> & { dispatch: AppDispatch };
 
-const PERSISTED: (keyof RootState)[] = ["session", "preferences", "savedTrips", "explore", "fleet"];
+const PERSISTED: (keyof RootState)[] = ["session", "preferences", "serverClock", "savedTrips", "explore", "fleet"];
 const PERSONAL: Partial<RootState> = { savedTrips: undefined, fleet: undefined };
 
 /** When a stored slice changes shape, raise the version and add its migration under that number. */

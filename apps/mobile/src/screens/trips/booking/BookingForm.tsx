@@ -7,7 +7,6 @@ import { View, type ScrollView } from "react-native";
 import { Button } from "../../../components/Button";
 import { CancellationPolicy } from "../../../components/CancellationPolicy";
 import { ErrorNotice } from "../../../components/ErrorNotice";
-import { Choice } from "../../../components/form/Choice";
 import { FormStepper } from "../../../components/form/Stepper";
 import { PriceBar } from "../../../components/PriceBar";
 import { Screen } from "../../../components/Screen";
@@ -20,6 +19,7 @@ import type { TripParams } from "../routes";
 import { useOpenNewTrip } from "../useOpenNewTrip";
 import { usePlaceOrder } from "../usePlaceOrder";
 import { useTripWords } from "../useTripWords";
+import { ItinerarySection } from "./ItinerarySection";
 import { OwnHoldNotice } from "./OwnHoldNotice";
 import { PaymentModeSection } from "./PaymentModeSection";
 import { useBookingForm } from "./useBookingForm";
@@ -65,11 +65,9 @@ export function BookingForm({ vessel, firstItinerary, wish, methods }: BookingFo
             <ErrorNotice error={error ?? refusal?.message} onRetry={error ? submit : undefined} />
             <PriceBar
                 price={format.money(itinerary.totalCents)}
-                caption={
-                    paymentMode === "installments"
-                        ? words.plan(itinerary.totalCents, plan.installments)
-                        : t("booking.feeIncluded")
-                }
+                caption={t(`booking.caption.${paymentMode}`, {
+                    plan: words.plan(itinerary.totalCents, plan.installments),
+                })}
             >
                 <Button
                     kind="main"
@@ -85,21 +83,7 @@ export function BookingForm({ vessel, firstItinerary, wish, methods }: BookingFo
     return (
         <Screen title={t("booking.title")} footer={footer} scrollRef={scroll}>
             <BoatSummary photoUrl={vessel.coverUrl} name={vessel.name} lines={[marina.name, marina.city]} />
-            <Section title={t("booking.itinerary")}>
-                <Choice
-                    look="cards"
-                    label={t("booking.itinerary")}
-                    hideLabel
-                    value={itinerary.id}
-                    onChange={(id) => form.setValue("itineraryId", id, { shouldValidate: true })}
-                    options={vessel.itineraries.map(({ id, title, totalCents, durationHours, stops }) => ({
-                        value: id,
-                        label: title,
-                        amount: format.money(totalCents, "short"),
-                        detail: [format.hours(durationHours), format.list(stops)].filter(Boolean).join(" · "),
-                    }))}
-                />
-            </Section>
+            <ItinerarySection itineraries={vessel.itineraries} form={form} plan={plan} />
             <View onLayout={({ nativeEvent }) => (dateTop.current = nativeEvent.layout.y)}>
                 <WhenSection vesselId={vessel.id} form={form} plan={plan}>
                     {!submitting && <OwnHoldNotice vesselId={vessel.id} />}

@@ -1,20 +1,16 @@
 import { useState, type ReactElement, type ReactNode } from "react";
 import type { UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
-import { Text } from "react-native-paper";
-import { Button } from "../../../components/Button";
 import { FreeDatesCalendar } from "../../../components/calendar/FreeDatesCalendar";
 import { openTimesOn } from "../../../components/calendar/open-times";
 import { Choice } from "../../../components/form/Choice";
 import { FieldMessage } from "../../../components/form/FieldMessage";
 import { useField } from "../../../components/form/useField";
-import { Panel } from "../../../components/Panel";
 import { Section } from "../../../components/Section";
 import { useFormat } from "../../../hooks/useFormat";
 import { useServerNow } from "../../../hooks/useServerNow";
-import { radius, space } from "../../../theme";
 import { returnTime } from "../progress";
+import { FoldedPick } from "./FoldedPick";
 import type { Picks, Plan } from "./useBookingForm";
 
 interface WhenSectionProps {
@@ -46,12 +42,11 @@ export function WhenSection({ vesselId, form, plan, children }: WhenSectionProps
                     accepts={(day) => openTimesOn(itinerary, day, now).length > 0}
                 />
             ) : (
-                <Panel style={styles.folded}>
-                    <Text variant="titleMedium" style={styles.date}>
-                        {format.date(date, "long")}
-                    </Text>
-                    <Button kind="text" label={t("booking.otherDate")} onPress={() => setUnfolded(true)} />
-                </Panel>
+                <FoldedPick
+                    what={t("booking.date")}
+                    title={format.date(date, "long")}
+                    onChange={() => setUnfolded(true)}
+                />
             )}
             <Choice
                 label={t("booking.startTime")}
@@ -67,15 +62,3 @@ export function WhenSection({ vesselId, form, plan, children }: WhenSectionProps
         </Section>
     );
 }
-
-const styles = StyleSheet.create({
-    folded: {
-        flexDirection: "row",
-        alignItems: "center",
-        gap: 0,
-        paddingVertical: space.sm,
-        paddingEnd: 0,
-        borderRadius: radius.control,
-    },
-    date: { flex: 1 },
-});

@@ -34,7 +34,7 @@ function BookingDetail({ booking }: { booking: Booking }): ReactElement {
                 <StatusNotice booking={booking} />
             </Ticket>
             {isPending && board}
-            <RefundsSection booking={booking} />
+
             {isAhead && (
                 <Section title={t("trip.meetingPoint")}>
                     <InfoRow
@@ -45,6 +45,7 @@ function BookingDetail({ booking }: { booking: Booking }): ReactElement {
                     <MarinaMap marina={booking.marina} />
                 </Section>
             )}
+            <RefundsSection booking={booking} />
             {!isPending && board}
             <PriceSection booking={booking} />
             {isAhead && <ChangesSection booking={booking} />}

@@ -17,7 +17,7 @@ export function StatusNotice({ booking }: { booking: Booking }): ReactElement | 
         case "pending_payment":
             return <HoldCountdown holdUntil={booking.holdUntil} />;
         case "confirmed": {
-            const text = t("trip.confirmedText", { skipper: booking.skipperName, marina: booking.marina.name });
+            const text = t("trip.confirmedText", { skipper: booking.skipperName });
             return <Notice announce tone="paid" icon="party-popper" title={t("trip.confirmedTitle")} text={text} />;
         }
         case "expired":

@@ -22,9 +22,7 @@ export function TripCard({ booking }: { booking: Booking }): ReactElement {
             style={({ pressed }) => [styles.card, pressed && pressedLook]}
         >
             <Ticket booking={booking}>
-                <TripStanding booking={booking}>
-                    {isPending && <HoldLabel holdUntil={booking.holdUntil} />}
-                </TripStanding>
+                {isPending ? <HoldLabel holdUntil={booking.holdUntil} /> : <TripStanding booking={booking} />}
                 {isPending && booking.shares.length > 0 ? (
                     <ShareProgress booking={booking} />
                 ) : (

@@ -43,6 +43,7 @@ export function TripList({ tab }: { tab: TripTab }): ReactElement {
                         kind="main"
                         label={t("tabs.explore")}
                         onPress={() => navigation.navigate("Tabs", { screen: "Explore" })}
+                        style={styles.explore}
                     />
                 </EmptyState>
             </ScrollView>
@@ -77,4 +78,4 @@ export function TripList({ tab }: { tab: TripTab }): ReactElement {
     );
 }
 
-const styles = StyleSheet.create({ empty: { flexGrow: 1 }, footer: { padding: space.lg } });
+const styles = StyleSheet.create({ empty: { flexGrow: 1 }, explore: { minWidth: 200 }, footer: { padding: space.lg } });

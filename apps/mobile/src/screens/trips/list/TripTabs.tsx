@@ -25,6 +25,7 @@ export function TripTabs({ current, pendingCount, onChange }: TripTabsProps): Re
                     onPress={() => onChange(tab)}
                     style={({ pressed }) => [
                         styles.tab,
+                        tab === "upcoming" && styles.oneWord,
                         { borderColor: tab === current ? colors.primary : "transparent" },
                         pressed && pressedLook,
                     ]}
@@ -44,14 +45,15 @@ export function TripTabs({ current, pendingCount, onChange }: TripTabsProps): Re
 }
 
 const styles = StyleSheet.create({
-    tabs: { flexDirection: "row", paddingHorizontal: space.xs, borderBottomWidth: 1 },
+    tabs: { flexDirection: "row", borderBottomWidth: 1 },
     tab: {
         flexGrow: 1,
         flexShrink: 1,
         minHeight: 48,
         justifyContent: "center",
-        padding: space.xs,
+        paddingHorizontal: space.sm,
         borderBottomWidth: 3,
     },
+    oneWord: { flexShrink: 0 },
     label: { textAlign: "center" },
 });

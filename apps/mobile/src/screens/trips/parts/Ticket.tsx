@@ -14,12 +14,13 @@ const DASHES = Array.from({ length: 28 }, (_, index) => index);
 /** Drawn as dashes, because iOS cannot dash one side of a border. */
 function TearLine(): ReactElement {
     const { colors } = useAppTheme();
-    const notch = [styles.notch, { backgroundColor: colors.background }];
+    const hole = { backgroundColor: colors.background };
+    const notch = [styles.notch, hole];
     return (
         <View style={styles.tear}>
             <View style={notch} />
             {DASHES.map((dash) => (
-                <View key={dash} style={[styles.dash, { backgroundColor: colors.surface }]} />
+                <View key={dash} style={[styles.dash, hole]} />
             ))}
             <View style={notch} />
         </View>

@@ -1,6 +1,6 @@
 import type { Booking } from "@boat-rental/api";
 import { dateOf, DAY_MS } from "@boat-rental/core";
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
@@ -9,7 +9,7 @@ import { useServerNow } from "../../../hooks/useServerNow";
 import { space } from "../../../theme";
 
 /** The status, and how long until a confirmed trip. */
-export function TripStanding({ booking, children }: { booking: Booking; children?: ReactNode }): ReactElement {
+export function TripStanding({ booking }: { booking: Booking }): ReactElement {
     const { t } = useTranslation();
     const days = (Date.parse(booking.date) - Date.parse(dateOf(useServerNow()))) / DAY_MS;
     return (
@@ -18,7 +18,6 @@ export function TripStanding({ booking, children }: { booking: Booking; children
             {booking.status === "confirmed" && (
                 <Text variant="titleSmall">{days > 0 ? t("trip.inDays", { count: days }) : t("trip.today")}</Text>
             )}
-            {children}
         </View>
     );
 }

@@ -2,7 +2,7 @@ import type { Booking } from "@boat-rental/api";
 import { selectIsOffline, useAppSelector } from "@boat-rental/redux";
 import { useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Linking, View } from "react-native";
 import { Divider, Text } from "react-native-paper";
 import { Button } from "../../../components/Button";
 import { Notice } from "../../../components/Notice";
@@ -48,6 +48,11 @@ function Checkout({ booking, shareId }: { booking: Booking; shareId: string | un
     useEffect(() => {
         if (settled) closePaymentPage();
     }, [settled]);
+    // The page's link back to the app arrives while the page is still in front.
+    useEffect(() => {
+        const links = Linking.addEventListener("url", closePaymentPage);
+        return () => links.remove();
+    }, []);
 
     const open = (): void => {
         setCannotOpen(false);

@@ -1,0 +1,106 @@
+import { screen, userEvent } from "@testing-library/react-native";
+import { Refusal, renderScreen } from "../../../testing/render";
+import { aBoat, aBooking } from "../../../testing/trips";
+import { BookingScreen } from "./BookingScreen";
+
+function openBooking(params = {}, replies = {}) {
+    return renderScreen(BookingScreen, {
+        params: { vesselId: "boat", date: "2027-03-13", partySize: 4, ...params },
+        replies: {
+            "GET /vessels/boat": aBoat(),
+            "GET /capabilities": { paymentMethods: ["pix", "card"] },
+            "POST /bookings": aBooking(),
+            "GET /bookings/trip": aBooking(),
+            ...replies,
+        },
+    });
+}
+
+const radio = (name) => screen.getByRole("radio", { name });
+const book = () => userEvent.press(screen.getByRole("button", { name: "Book" }));
+const orders = (requests) => requests.filter(({ route }) => route === "POST /bookings");
+
+test.each([
+    ["celebration", /^Group split/],
+    ["leisure", /^Full/],
+    ["luxury", /^Installments/],
+])("%s suggests its own way to pay", async (occasion, mode) => {
+    await openBooking({ occasion });
+    expect(radio(mode)).toBeChecked();
+    expect(radio(mode)).toHaveTextContent(/Suggested for/);
+});
+
+test("each mode shows its cost before it is chosen", async () => {
+    await openBooking();
+    expect(radio(/^Full/)).toHaveTextContent(/R\$2,200\.00/);
+    expect(radio(/^Installments/)).toHaveTextContent(/12 × R\$183\.33/);
+    expect(radio(/^Group split/)).toHaveTextContent(/R\$550\.00 each/);
+});
+
+test.each([
+    [13_635, 2],
+    [13_636, 3],
+])("a price of %i cents, whose total is R$149.99 or R$150.00, offers %i installments", async (priceCents, most) => {
+    await openBooking({ occasion: "luxury" }, { "GET /vessels/boat": aBoat(priceCents) });
+    expect(screen.getAllByRole("radio", { name: /^\d+×$/ })).toHaveLength(most);
+});
+
+test("a server without cards shows installments as unavailable, with the reason", async () => {
+    await openBooking({ occasion: "luxury" }, { "GET /capabilities": { paymentMethods: ["pix"] } });
+    expect(radio(/^Installments/)).toBeDisabled();
+    expect(radio(/^Installments/)).toHaveTextContent(/takes no cards/);
+    expect(radio(/^Full/)).toBeChecked();
+});
+
+test("a party carried over that is too large is refused at once", async () => {
+    await openBooking({ partySize: 12 });
+    expect(screen.getByText("That is more people than this boat takes.")).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "Book" })).toBeDisabled();
+});
+
+test("a start time less than two hours away cannot be chosen", async () => {
+    const { requests } = await openBooking({ date: "2027-03-01" });
+    expect(radio("09:00")).toBeDisabled();
+    await book();
+    expect(orders(requests)[0].body).toMatchObject({ startTime: "14:00" });
+});
+
+test("without a date, Book asks for one and sends nothing", async () => {
+    const { requests } = await openBooking({ date: "2027-02-30" });
+    await book();
+    expect(await screen.findByText("Pick a date.")).toBeOnTheScreen();
+    expect(orders(requests)).toEqual([]);
+});
+
+test("a changed price is shown, and is booked only on a second tap", async () => {
+    let boat = aBoat();
+    const { requests } = await openBooking(
+        {},
+        {
+            "GET /vessels/boat": () => boat,
+            "POST /bookings": ({ body }) => {
+                boat = aBoat(300_000);
+                if (body.expectedTotalCents === 330_000) return aBooking();
+                return new Refusal(409, { code: "price_changed", amountCents: 330_000 });
+            },
+        }
+    );
+    await book();
+    expect(await screen.findByText(/the total is now R\$3,300\.00/)).toBeOnTheScreen();
+    await book();
+    expect(await screen.findByRole("button", { name: "Pay now" })).toBeOnTheScreen();
+    expect(orders(requests).map(({ body }) => body.expectedTotalCents)).toEqual([220_000, 330_000]);
+});
+
+test("Retry repeats the idempotency key, and another order gets another", async () => {
+    const { requests } = await openBooking({}, { "POST /bookings": new Refusal(500, { code: "server_error" }) });
+    await book();
+    await userEvent.press(await screen.findByRole("button", { name: "Retry" }));
+    await userEvent.press(radio("14:00"));
+    await book();
+
+    const [first, retried, other] = orders(requests).map(({ headers }) => headers["idempotency-key"]);
+    expect(retried).toBe(first);
+    expect(other).toEqual(expect.not.stringMatching(first));
+    expect(other).toBeDefined();
+});

@@ -1,0 +1,73 @@
+import { screen, userEvent } from "@testing-library/react-native";
+import { shareAsync } from "expo-sharing";
+import { Linking, Platform, Share } from "react-native";
+import { Refusal, renderScreen } from "../../../testing/render";
+import { aBooking, aGroupBooking } from "../../../testing/trips";
+import { BookingDetailScreen } from "./BookingDetailScreen";
+
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
+jest.mock("expo-file-system", () => ({
+    Paths: { cache: "cache" },
+    File: Object.assign(jest.fn(), { downloadFileAsync: async (url) => ({ uri: `copy of ${url}` }) }),
+}));
+
+function openTrip(booking, replies = {}, language = "en") {
+    return renderScreen(BookingDetailScreen, {
+        params: { bookingId: "trip" },
+        replies: { "GET /bookings/trip": booking, ...replies },
+        language,
+    });
+}
+
+const press = async (name) => userEvent.press(await screen.findByRole("button", { name }));
+
+test("the reminder goes to the share sheet, naming only the friends who have not paid", async () => {
+    const share = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" });
+    await openTrip(aGroupBooking(["Bia"]), {}, "pt-BR");
+    expect(screen.getByText("1 de 3 pagaram")).toBeOnTheScreen();
+    await press("Lembrar quem falta");
+    await press("Compartilhar");
+
+    const [{ message }] = share.mock.lastCall;
+    expect(message).toMatch(/Ainda falta pagar: Caio\. São R\$\s333,33 por pessoa, até seg, 1 mar, 09:30/);
+    expect(message).toMatch(/\nhttps:\/\/example\.com\/group\/all$/);
+});
+
+test("a link's QR picture is shared as a local file", async () => {
+    await openTrip(aGroupBooking());
+    await press("Resend link: Caio");
+    await press("Share the QR picture");
+    expect(shareAsync).toHaveBeenCalledWith("copy of https://example.com/pay/Caio/qr.png", expect.anything());
+});
+
+test("Directions hands the marina to the phone's maps app", async () => {
+    const openURL = jest.spyOn(Linking, "openURL").mockResolvedValue(true);
+    await openTrip(aBooking({ status: "confirmed" }));
+    await press("Directions");
+    const scheme = Platform.OS === "ios" ? "https://maps.apple.com/" : "geo:";
+    expect(openURL).toHaveBeenCalledWith(expect.stringMatching(`^${scheme}.*-22.993,-44.246$`));
+});
+
+test("a change of date that is not allowed says why, and what to do", async () => {
+    await openTrip(aBooking({ status: "confirmed", dateChangeRefusal: "date_change_too_late" }));
+    expect(screen.getByRole("button", { name: "Change date" })).toBeDisabled();
+    expect(screen.getByText(/more than 72 hours ahead\. For another date, cancel and book again/)).toBeOnTheScreen();
+});
+
+test("a trip called off by its owner gives the reason and the refund", async () => {
+    const calledOff = { status: "cancelled", cancelledBy: "owner", cancelReason: "weather", refundCents: 100_000 };
+    await openTrip(aBooking(calledOff));
+    expect(screen.getByText("The owner cancelled this trip")).toBeOnTheScreen();
+    expect(screen.getByText("Reason: Bad weather. R$1,000.00 goes back to whoever paid.")).toBeOnTheScreen();
+});
+
+test("rebooking at a new price asks first", async () => {
+    const rebook = ({ body }) =>
+        body.expectedTotalCents === 120_000
+            ? aBooking({ id: "again" })
+            : new Refusal(409, { code: "price_changed", amountCents: 120_000 });
+    await openTrip(aBooking({ status: "expired" }), { "POST /bookings/trip/rebook": rebook });
+    await press("Rebook");
+    await press("Rebook for R$1,200.00");
+    expect(await screen.findByRole("button", { name: "Pay now" })).toBeOnTheScreen();
+});
