@@ -1,11 +1,5 @@
+import { lazyScreens } from "../../navigation/lazy-screens";
 import type { Routes } from "../../navigation/types";
-import { VesselBookingsScreen } from "./bookings/VesselBookingsScreen";
-import { MyPayoutsScreen } from "./owner/MyPayoutsScreen";
-import { MyVesselsScreen } from "./owner/MyVesselsScreen";
-import { MoneyDueScreen } from "./staff/MoneyDueScreen";
-import { ReviewQueueScreen } from "./staff/ReviewQueueScreen";
-import { VesselReviewScreen } from "./staff/VesselReviewScreen";
-import { VesselWizardScreen } from "./wizard/VesselWizardScreen";
 
 export type FleetParams = {
     MyVessels: undefined;
@@ -18,12 +12,14 @@ export type FleetParams = {
     MoneyDue: undefined;
 };
 
+const screen = lazyScreens(() => import("./screens"));
+
 export const fleetRoutes: Routes<FleetParams> = {
-    MyVessels: { component: MyVesselsScreen, path: "my-vessels" },
-    VesselWizard: { component: VesselWizardScreen, path: "my-vessels/form" },
-    VesselBookings: { component: VesselBookingsScreen, path: "vessel-bookings/:vesselId" },
-    MyPayouts: { component: MyPayoutsScreen, path: "my-payouts" },
-    ReviewQueue: { component: ReviewQueueScreen, path: "review-queue" },
-    VesselReview: { component: VesselReviewScreen, path: "review-queue/:vesselId" },
-    MoneyDue: { component: MoneyDueScreen, path: "money-due" },
+    MyVessels: { component: screen("MyVesselsScreen"), path: "my-vessels" },
+    VesselWizard: { component: screen("VesselWizardScreen"), path: "my-vessels/form" },
+    VesselBookings: { component: screen("VesselBookingsScreen"), path: "vessel-bookings/:vesselId" },
+    MyPayouts: { component: screen("MyPayoutsScreen"), path: "my-payouts" },
+    ReviewQueue: { component: screen("ReviewQueueScreen"), path: "review-queue" },
+    VesselReview: { component: screen("VesselReviewScreen"), path: "review-queue/:vesselId" },
+    MoneyDue: { component: screen("MoneyDueScreen"), path: "money-due" },
 };

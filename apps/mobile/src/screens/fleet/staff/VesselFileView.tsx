@@ -90,7 +90,12 @@ export function VesselFileView({ vessel }: { vessel: VesselFile }): ReactElement
                     />
                 ))}
             </Section>
-            <Section title={t("wizard.marina.title")} hint={marina.listed ? undefined : t("review.newMarina", marina)}>
+            <Section
+                title={t("wizard.marina.title")}
+                hint={
+                    marina.listed ? undefined : t("review.newMarina", { coordinates: `${marina.lat}, ${marina.lng}` })
+                }
+            >
                 <MarinaMap marina={marina} />
             </Section>
             <Section
