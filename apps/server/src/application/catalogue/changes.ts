@@ -6,8 +6,8 @@ import type { CatalogueChangesTable } from "../../database/tables/search";
 export interface Bookmark {
     /** The transactions that it has seen. */
     snapshot: string;
-    /** A restored or promoted server may use transaction numbers again. */
-    started: string;
+    /** Changes when the server restarts or the tables are restored, either of which may undo history. */
+    origin: string;
 }
 
 export interface DateChange {
@@ -31,22 +31,22 @@ interface Row extends Bookmark {
 }
 
 const CHANGES_SINCE = `
-    select pg_current_snapshot() as snapshot, pg_postmaster_start_time()::text as started,
-        catalogue_changes_since($1) as changes`;
+    select pg_current_snapshot() as snapshot, catalogue_changes_since($1) as changes,
+        concat(pg_postmaster_start_time(), ' ', 'catalogue_changes'::regclass::oid) as origin`;
+
+function readDeadline(until: string | null): number {
+    if (until === null) return 0;
+    return until === "infinity" ? Infinity : Date.parse(until);
+}
 
 export async function readChanges(db: Database, since: Bookmark | null): Promise<Changes> {
     const { rows } = await db.executeQuery<Row>(CompiledQuery.raw(CHANGES_SINCE, [since?.snapshot ?? null]));
     const [{ changes, ...bookmark }] = rows as [Row];
-    const found: Changes = { bookmark, everything: since?.started !== bookmark.started, subjectIds: [], dates: [] };
+    const found: Changes = { bookmark, everything: since?.origin !== bookmark.origin, subjectIds: [], dates: [] };
     for (const { source, id, part, until } of changes ?? []) {
         if (source === "everything") found.everything = true;
         else if (source === "listing") found.subjectIds.push(id);
-        else
-            found.dates.push({
-                vesselId: id,
-                date: part,
-                takenUntil: until === "infinity" ? Infinity : new Date(until ?? 0).getTime(),
-            });
+        else found.dates.push({ vesselId: id, date: part, takenUntil: readDeadline(until) });
     }
     return found;
 }

@@ -103,3 +103,18 @@ test("a caller does not share a check that began before its write", async () => 
 
     expect(await countFree()).toBe(0);
 });
+
+test("tables that are restored under a running server are read again", async () => {
+    const [id, writer] = [await add("copia"), await outsider()];
+    expect(await freeIds("copia")).toEqual([id]);
+
+    // A restore makes the tables anew, and fills them before their triggers exist.
+    await block(writer, id);
+    await writer.query(`
+        create table restored (like catalogue_changes including all);
+        drop table catalogue_changes;
+        alter table restored rename to catalogue_changes;
+        alter table catalogue_changes rename constraint restored_pkey to catalogue_changes_pkey`);
+
+    expect(await freeIds("copia")).toEqual([]);
+});
