@@ -5,7 +5,7 @@ import type { Context } from "../application/context";
 import { JobRunner } from "../application/job-runner";
 import { JOBS } from "../application/jobs";
 import { dropLapsedCounters } from "../application/operations/rate-counters";
-import { createPool, type Storage } from "../database/connection";
+import { createServerPool, type Storage } from "../database/connection";
 import { addControlRoutes } from "../demo/control-routes";
 import { StoppableClock } from "../demo/stoppable-clock";
 import { systemClock } from "../domain/clock";
@@ -14,6 +14,7 @@ import { sandboxCheckoutPage } from "../gateways/sandbox/checkout-page";
 import { SandboxGateway } from "../gateways/sandbox/sandbox-gateway";
 import { addRoutes, createApp } from "../http/app";
 import type { GuardSettings } from "../http/guards";
+import { limitSocketRequests } from "../http/guards/rate-limits";
 import { attachSockets, createSocketServer, liveUpdatesOver } from "../http/realtime";
 import type { App } from "../http/router";
 import { serveWebApp } from "../http/web-app";
@@ -59,7 +60,7 @@ export async function assemble({
 
     const io = createSocketServer();
     // Its own pool, since listening holds a connection for good.
-    const relay = storage.serverUrl ? createPool({ connectionString: storage.serverUrl, max: 2 }, log) : null;
+    const relay = storage.serverUrl ? createServerPool(storage.serverUrl, 2, log) : null;
     if (relay)
         io.adapter(
             createAdapter(relay, { errorHandler: (error) => log.warn({ err: error }, "could not relay an event") })
@@ -85,6 +86,7 @@ export async function assemble({
     await addRoutes(app, context);
     await serveWebApp(app, WEB_BUILD);
     attachSockets(app, io, context);
+    if (guards.rateLimits) limitSocketRequests(io.engine, context, guards.trustedProxies);
 
     async function close(): Promise<void> {
         await jobs.stop();

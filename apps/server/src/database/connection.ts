@@ -14,6 +14,7 @@ export interface Storage {
 
 const POOL_SIZE = 10;
 const CONNECT_TIMEOUT_MS = 10_000;
+const ANSWER_TIMEOUT_MS = 30_000;
 const MAX_PREPARED_STATEMENTS = 1000;
 const MAX_PREPARED_PARAMETERS = 40;
 
@@ -46,20 +47,38 @@ export function createPool(config: pg.PoolConfig, log: Logger): pg.Pool {
     return pool;
 }
 
-export function databaseOver(pool: pg.Pool): Database {
+export function databaseOver(pool: pg.Pool, answerTimeoutMs?: number): Database {
     pool.on("connect", (client) => {
         const run = client.query.bind(client);
-        Object.assign(client, {
-            query: (text: string, values: unknown[]) => run({ text, values, name: statementName(text, values.length) }),
-        });
+        async function query(text: string, values: unknown[]): Promise<pg.QueryResult> {
+            // Revisions have no parameters, and may take as long as they need.
+            const limit = values.length > 0 && { query_timeout: answerTimeoutMs };
+            try {
+                return await run({ text, values, name: statementName(text, values.length), ...limit });
+            } catch (error) {
+                // pg would put the silent connection back in the pool, where the next query would wait behind this one.
+                if (error instanceof Error && error.message === "Query read timeout") void client.end();
+                throw error;
+            }
+        }
+        Object.assign(client, { query });
     });
     return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }), plugins: [new CamelCasePlugin()] });
 }
 
-export function openPostgres(url: string, log: Logger): Storage {
-    const db = databaseOver(
-        createPool({ connectionString: url, max: POOL_SIZE, connectionTimeoutMillis: CONNECT_TIMEOUT_MS }, log)
-    );
+export function createServerPool(url: string, size: number, log: Logger): pg.Pool {
+    const patience = {
+        connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+        keepAlive: true,
+        keepAliveInitialDelayMillis: CONNECT_TIMEOUT_MS,
+        // Frees the locks of a process that froze or lost its network.
+        idle_in_transaction_session_timeout: ANSWER_TIMEOUT_MS,
+    };
+    return createPool({ connectionString: url, max: size, ...patience }, log);
+}
+
+export function openPostgres(url: string, log: Logger, answerTimeoutMs = ANSWER_TIMEOUT_MS): Storage {
+    const db = databaseOver(createServerPool(url, POOL_SIZE, log), answerTimeoutMs);
     return { db, serverUrl: url, close: () => db.destroy() };
 }
 

@@ -1,4 +1,6 @@
+import type { IncomingMessage } from "node:http";
 import { MINUTE_MS } from "@boat-rental/core";
+import proxyAddr from "@fastify/proxy-addr";
 import rateLimit, {
     normalizeIP,
     type FastifyRateLimitStore,
@@ -6,6 +8,7 @@ import rateLimit, {
 } from "@fastify/rate-limit";
 import type { FastifyReply, FastifyRequest, RouteOptions } from "fastify";
 import { LRUCache } from "lru-cache";
+import type { Server } from "socket.io";
 import type { Context } from "../../application/context";
 import { countHit, resetCounter } from "../../application/operations/rate-counters";
 import { Refusal } from "../../domain/errors";
@@ -27,18 +30,37 @@ function refuseFor(waitMs: number, reply: FastifyReply): Refusal {
     return tooFast(waitMs);
 }
 
-/** Covers every request, even to no route or with no session, so it stays in this process's memory. */
-function limitEveryRequest(app: App, { clock }: Context): void {
+/** Counts a request against the general limit, in this process's memory. Answers how long its sender must wait. */
+function generalCounter({ clock }: Context): (ip: string | undefined) => number {
     const windows = new LRUCache<string, { hits: number; resetsAt: number }>({ max: MAX_TRACKED_ADDRESSES });
-    app.addHook("onRequest", (request, reply, done) => {
-        const address = normalizeIP(request.ip ?? "");
+    return (ip) => {
+        const address = normalizeIP(ip ?? "");
         const now = clock.now();
         let window = windows.get(address);
         if (!window || window.resetsAt <= now) {
             window = { hits: 0, resetsAt: now + GENERAL_LIMIT.windowMs };
             windows.set(address, window);
         }
-        done(++window.hits > GENERAL_LIMIT.max ? refuseFor(window.resetsAt - now, reply) : undefined);
+        return ++window.hits > GENERAL_LIMIT.max ? window.resetsAt - now : 0;
+    };
+}
+
+/** Covers every request, even to no route or with no session. */
+function limitEveryRequest(app: App, context: Context): void {
+    const count = generalCounter(context);
+    app.addHook("onRequest", (request, reply, done) => {
+        const waitMs = count(request.ip);
+        done(waitMs > 0 ? refuseFor(waitMs, reply) : undefined);
+    });
+}
+
+/** Socket.IO takes its requests before Fastify sees them. */
+export function limitSocketRequests(engine: Server["engine"], context: Context, trustedProxies: string[] = []): void {
+    const count = generalCounter(context);
+    const isProxy = proxyAddr.compile(trustedProxies);
+    engine.use((request: IncomingMessage, _response: unknown, next: (refusal?: Error) => void) => {
+        const waitMs = count(proxyAddr(request, isProxy));
+        next(waitMs > 0 ? tooFast(waitMs) : undefined);
     });
 }
 

@@ -1,0 +1,21 @@
+import { MINUTE_MS } from "@boat-rental/core";
+import { expect, onTestFinished, test } from "vitest";
+import { listenTo } from "../../testing/live-events";
+import { START, startTestServer } from "../../testing/test-server";
+import { GENERAL_LIMIT } from "./rate-limits";
+
+test("an address that floods the socket server is refused until the minute is over", async () => {
+    const server = await startTestServer({ guards: { rateLimits: true } });
+    onTestFinished(() => server.close());
+    const { token } = await server.signUp();
+    const knock = () => server.visitor.get("/socket.io/?EIO=4&transport=polling");
+
+    for (let sent = 1; sent < GENERAL_LIMIT.max; sent++) await knock();
+    expect((await knock()).status).toBe(200);
+    await expect(listenTo(server.url, token)).rejects.toThrow("websocket error");
+
+    server.context.clock.stopAt(START + MINUTE_MS);
+    const { socket } = await listenTo(server.url, token);
+    expect(socket.connected).toBe(true);
+    socket.close();
+});
