@@ -5,6 +5,12 @@ import { button, shown, test } from "./support/organiser";
 const BANNER = "You're offline. Showing what was saved.";
 const isApp = (url) => url.pathname.startsWith("/app");
 
+const loseServer = (page) =>
+    page.route(
+        (url) => !isApp(url),
+        (route) => route.abort()
+    );
+
 /** Searches Angra and opens one boat, then waits until the device has stored both. */
 async function browse(page, organiser) {
     await organiser.open();
@@ -51,10 +57,7 @@ test("with the server unreachable, saved results show only for their own filters
     organiser,
 }) => {
     await browse(page, organiser);
-    await page.route(
-        (url) => !isApp(url),
-        (route) => route.abort()
-    );
+    await loseServer(page);
     await page.reload();
     await expectSavedCatalogue(page);
 
@@ -64,6 +67,11 @@ test("with the server unreachable, saved results show only for their own filters
     await expectAccessible(page);
     await button(page, "Angra dos Reis").click();
     await expect(boat(page, "Maré Mansa")).toBeVisible();
+
+    await page.unrouteAll();
+    await expect(shown(page, BANNER)).toBeHidden();
+    await expect(boat(page, "Maré Mansa").locator("img")).not.toHaveJSProperty("naturalWidth", 0);
+    await loseServer(page);
 
     await occasion(page, "Luxury").click();
     await expect(shown(page, "This search needs a connection")).toBeVisible();

@@ -12,6 +12,9 @@ jest.mock("expo-location", () => ({
     getCurrentPositionAsync: jest.fn(),
 }));
 
+const failSlowly = () =>
+    new Promise((resolve) => setTimeout(resolve, 5000, new Refusal(500, { code: "server_error" })));
+
 async function openExplore(replies = {}, language = "en") {
     const { store, requests } = await renderScreen(ExploreScreen, {
         replies: { ...CATALOGUE_REPLIES, ...replies },
@@ -54,7 +57,7 @@ test("a real server without cards promises no installments and is not called a d
 test("while a search is slow or has failed, the boats of the one before are not shown", async () => {
     let answer = async () => searchPage();
     await openExplore({ "GET /vessels": () => answer() });
-    answer = () => new Promise((resolve) => setTimeout(resolve, 5000, new Refusal(500, { code: "server_error" })));
+    answer = failSlowly;
     await press("checkbox", /^Leisure/);
     expect(screen.getByLabelText("Loading")).toBeOnTheScreen();
     expect(screen.queryByText("Brisa")).toBeNull();
@@ -64,6 +67,21 @@ test("while a search is slow or has failed, the boats of the one before are not 
     answer = async () => searchPage(["Calmaria"]);
     await press("button", "Retry");
     expect(screen.getByText("Calmaria")).toBeOnTheScreen();
+});
+
+test("a search made before shows at once with a spinner, and with the reason when it cannot be refreshed", async () => {
+    let answer = async () => searchPage();
+    await openExplore({ "GET /vessels": () => answer() });
+    await press("checkbox", /^Leisure/);
+    await settle();
+    answer = failSlowly;
+    await press("checkbox", /^Leisure/);
+    expect(screen.getByText("Brisa")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Loading")).toBeOnTheScreen();
+
+    await settle(5000);
+    expect(screen.getByText("Brisa")).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "Retry" })).toBeOnTheScreen();
 });
 
 test("offline, the results stay under the banner", async () => {

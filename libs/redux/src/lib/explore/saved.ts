@@ -5,7 +5,7 @@ import type { RootState } from "../store";
 import { searchKey, type SearchFilters } from "./filters";
 import { joinPages, vesselPagesApi, type SearchResults } from "./vessel-pages";
 
-/** Together about 400 KB. Android cannot read back a stored value above 2 MB. */
+/** Together about half a megabyte when full. Android cannot read back a stored value above 2 MB. */
 export const SAVED_LIMITS = { searches: 8, vesselsPerSearch: 40, pinSets: 2, vessels: 20, marinas: 300 } as const;
 
 export interface SavedAnswer<Answer> {

@@ -3,13 +3,14 @@ import { findSaved, selectIsOffline, selectSaved, useAppSelector, type SearchFil
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { ErrorNotice } from "../../../components/ErrorNotice";
+
 import type { MapPin } from "../../../components/map/map-types";
 import { HAS_MAP, PinMap } from "../../../components/map/PinMap";
 import { QueryPlaceholder } from "../../../components/QueryView";
 import { useFormat } from "../../../hooks/useFormat";
 import { space } from "../../../theme";
 import { DemoNote } from "../DemoNote";
+import { StaleNotice } from "../StaleNotice";
 import { useMarinas } from "../useCatalogue";
 import { MarinaRow } from "./MarinaRow";
 import { NoMatches } from "./NoMatches";
@@ -56,7 +57,7 @@ export function MarinaResults({ filters, onPick, children }: MarinaResultsProps)
             )}
             <ScrollView style={styles.list} contentContainerStyle={styles.rows}>
                 {!places && <QueryPlaceholder query={query} />}
-                {places && !isOffline && <ErrorNotice error={query.error} onRetry={query.refetch} />}
+                {places && <StaleNotice error={query.error} onRetry={query.refetch} />}
                 {places?.length === 0 && <NoMatches />}
                 {places?.map((place) => (
                     <MarinaRow

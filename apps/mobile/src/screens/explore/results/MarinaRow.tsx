@@ -27,8 +27,8 @@ export function MarinaRow({ marina, count, fromTotalCents, selected, onPress }: 
             <Panel style={[styles.row, selected && { borderColor: colors.primary }]}>
                 <View style={styles.words}>
                     <Text variant="titleLarge">{marina.name}</Text>
-                    <Text variant="bodyMedium">{`${marina.city}, ${marina.state}`}</Text>
                     <QuietText>{marina.address}</QuietText>
+                    <Text variant="bodyMedium">{`${marina.city}, ${marina.state}`}</Text>
                     {count !== undefined && fromTotalCents !== undefined && (
                         <Text variant="titleSmall" style={[styles.offer, { color: colors.primary }]}>
                             {t("explore.boatsFrom", { count, price: format.money(fromTotalCents, "short") })}

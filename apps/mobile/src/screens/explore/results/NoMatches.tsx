@@ -23,7 +23,8 @@ export function NoMatches({ date, nearestFreeDates = [] }: NoMatchesProps): Reac
 
     return (
         <EmptyState
-            picture={emptySearch}
+            picture={offersDates ? undefined : emptySearch}
+            icon="calendar-search"
             title={t("explore.empty.title")}
             text={offersDates ? t("explore.empty.nearDates", { date: format.date(date) }) : t("explore.empty.text")}
         >

@@ -4,14 +4,15 @@ import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
-import { ErrorNotice } from "../../../components/ErrorNotice";
+
 import { LoadingState } from "../../../components/QueryView";
 import { QuietText } from "../../../components/QuietText";
 import { space } from "../../../theme";
 import { DemoNote } from "../DemoNote";
+import { StaleNotice } from "../StaleNotice";
 import { useServerTraits } from "../useCatalogue";
 import { NoMatches } from "./NoMatches";
+import { ResultsHeading } from "./ResultsHeading";
 import { Unanswered } from "./Unanswered";
 import type { VesselSearch } from "./useVesselSearch";
 import { VesselTile } from "./VesselTile";
@@ -30,7 +31,7 @@ const NO_ANCHORING = { disabled: true };
 export function VesselResults({ filters, search, children }: VesselResultsProps): ReactElement {
     const { t } = useTranslation();
     const { results, error, isBare, isFetching, refetch } = search;
-    const { occasion, date, partySize, sort } = filters;
+    const { occasion, date, partySize } = filters;
     const { takesCards } = useServerTraits();
     const isOffline = useAppSelector(selectIsOffline);
     const [refreshing, setRefreshing] = useState(false);
@@ -62,8 +63,7 @@ export function VesselResults({ filters, search, children }: VesselResultsProps)
 
     const total = results?.total ?? 0;
     const hasMore = results !== undefined && results.items.length < total;
-    // Offline, the banner already says why the list is not fresh.
-    const failure = isOffline ? null : <ErrorNotice error={error} onRetry={refetch} />;
+    const failure = <StaleNotice error={error} onRetry={refetch} />;
 
     return (
         <FlashList
@@ -87,14 +87,7 @@ export function VesselResults({ filters, search, children }: VesselResultsProps)
                     {children}
                     {total > 0 && (
                         <View style={styles.summary}>
-                            <View>
-                                <Text role="heading" aria-level={2} aria-live="polite" variant="headlineSmall">
-                                    {t(date ? "explore.freeBoats" : "explore.boats", { count: total })}
-                                </Text>
-                                <QuietText>
-                                    {occasion && !sort ? t(`explore.order.${occasion}`) : t("explore.included")}
-                                </QuietText>
-                            </View>
+                            <ResultsHeading filters={filters} total={total} isChecking={search.isChecking} />
                             {failure}
                         </View>
                     )}

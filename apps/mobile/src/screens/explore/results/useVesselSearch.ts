@@ -16,6 +16,8 @@ export interface VesselSearch {
     /** The server's answer to these filters or, until it comes, its saved answer to the same ones. */
     results?: SearchResults;
     occasionCounts?: OccasionCounts;
+    /** Saved results are showing while the server is asked for fresh ones. */
+    isChecking: boolean;
     /** There is no boat to show, and none is on its way. */
     isBare: boolean;
     /** Set once a request has failed and no other is under way. */
@@ -28,15 +30,16 @@ export interface VesselSearch {
 const countsKey = (filters: SearchFilters): string => searchKey({ ...filters, occasion: undefined, sort: undefined });
 
 export function useVesselSearch(filters: SearchFilters): VesselSearch {
-    const query = useVesselPagesInfiniteQuery(filters);
+    const query = useVesselPagesInfiniteQuery(filters, { refetchOnFocus: true });
     const { currentData, isFetching, hasNextPage, fetchNextPage } = query;
     const live = useMemo(() => currentData && joinPages(currentData.pages), [currentData]);
     const searches = useAppSelector((state) => selectSaved(state).searches);
     const isOffline = useAppSelector(selectIsOffline);
-    const results = live ?? findSaved(searches, filters);
+    const saved = findSaved(searches, filters);
+    const results = live ?? (saved?.total ? saved : undefined);
     const error = query.isError && !isFetching ? query.error : undefined;
     // The counts do not depend on the occasion or the order, so they stay up while either changes.
-    const counted = results ?? searches.find((saved) => countsKey(saved.filters) === countsKey(filters))?.answer;
+    const counted = results ?? searches.find((other) => countsKey(other.filters) === countsKey(filters))?.answer;
 
     // The list reports its end only once, perhaps during a refetch: the wish is kept until it can be met.
     const listEnd = `${searchKey(filters)}:${results?.items.length}`;
@@ -49,6 +52,7 @@ export function useVesselSearch(filters: SearchFilters): VesselSearch {
     return {
         results,
         occasionCounts: counted?.occasionCounts,
+        isChecking: !live && isFetching && !isOffline,
         isBare: results ? results.items.length === 0 : isOffline || error !== undefined,
         error,
         isFetching,

@@ -34,7 +34,7 @@ export function Gallery({ vessel }: { vessel: Vessel }): ReactElement {
                         <VesselPicture
                             key={url}
                             // Full sizes load only around the picture in view.
-                            url={Math.abs(index - shown) <= 1 ? url : previewUrls[index]}
+                            url={Math.abs(index - shown) <= 1 ? url : undefined}
                             previewUrl={previewUrls[index]}
                             label={labelOf(index)}
                             style={{ width }}

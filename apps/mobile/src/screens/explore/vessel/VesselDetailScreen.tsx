@@ -7,6 +7,7 @@ import { EmptyState } from "../../../components/EmptyState";
 import { QueryPlaceholder } from "../../../components/QueryView";
 import { Screen } from "../../../components/Screen";
 import type { RouteProps } from "../../../navigation/types";
+import { StaleNotice } from "../StaleNotice";
 import { VesselPage } from "./VesselPage";
 
 /** Unlisted since, or named by a damaged link. */
@@ -20,7 +21,13 @@ export function VesselDetailScreen({ route, navigation }: RouteProps<"VesselDeta
     const vessel = query.currentData ?? saved;
     const isGone = query.isError && GONE_STATUSES.includes(toApiError(query.error).status);
 
-    if (vessel && !isGone) return <VesselPage vessel={vessel} params={route.params} navigation={navigation} />;
+    if (vessel && !isGone) {
+        return (
+            <VesselPage vessel={vessel} params={route.params} navigation={navigation}>
+                <StaleNotice error={query.error} onRetry={query.refetch} />
+            </VesselPage>
+        );
+    }
     return (
         <Screen title={t("vessel.title")}>
             {isGone ? (

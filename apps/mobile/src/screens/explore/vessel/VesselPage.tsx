@@ -1,5 +1,5 @@
 import type { Vessel } from "@boat-rental/api";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { FreeDatesCalendar } from "../../../components/calendar/FreeDatesCalendar";
@@ -26,10 +26,12 @@ interface VesselPageProps {
     vessel: Vessel;
     params: RouteProps<"VesselDetail">["route"]["params"];
     navigation: RouteProps<"VesselDetail">["navigation"];
+    /** Goes right under the gallery. */
+    children: ReactNode;
 }
 
 /** The choices live in the route's params, so a reload or a copied address keeps them. */
-export function VesselPage({ vessel, params, navigation }: VesselPageProps): ReactElement {
+export function VesselPage({ vessel, params, navigation, children }: VesselPageProps): ReactElement {
     const { t } = useTranslation();
     const format = useFormat();
     const { share } = useShare();
@@ -53,6 +55,7 @@ export function VesselPage({ vessel, params, navigation }: VesselPageProps): Rea
         >
             <Gallery vessel={vessel} />
             <View style={styles.sections}>
+                {children}
                 <VesselFacts vessel={vessel}>
                     <PlanFit vessel={vessel} plan={plan} />
                 </VesselFacts>
