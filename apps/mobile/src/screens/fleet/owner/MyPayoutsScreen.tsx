@@ -44,7 +44,9 @@ export function MyPayoutsScreen({ navigation }: RouteProps<"MyPayouts">): ReactE
                             <StatusLabel tone={TONES[status]} label={t(`payouts.status.${status}`)} />
                         </TripAmount>
                         {paidAt && (
-                            <Text selectable>{t("payouts.paidAt", { when: format.instant(paidAt), reference })}</Text>
+                            <Text selectable variant="bodyMedium">
+                                {t("payouts.paidAt", { when: format.instant(paidAt), reference })}
+                            </Text>
                         )}
                     </Panel>
                 )}

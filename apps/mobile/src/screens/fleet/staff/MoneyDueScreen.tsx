@@ -18,7 +18,11 @@ import { TextDialog } from "./TextDialog";
 function Recipient({ owed }: { owed: MoneyDue }): ReactElement {
     const { t } = useTranslation();
     if (owed.kind === "refund") {
-        return <Text selectable>{t(`moneyDue.returnTo.${owed.method}`, { reference: owed.paymentReference })}</Text>;
+        return (
+            <Text selectable variant="bodyMedium">
+                {t(`moneyDue.returnTo.${owed.method}`, { reference: owed.paymentReference })}
+            </Text>
+        );
     }
 
     const { ownerName, ownerCpf, bankDetails } = owed;
@@ -29,7 +33,9 @@ function Recipient({ owed }: { owed: MoneyDue }): ReactElement {
     ];
     return (
         <>
-            <Text selectable>{lines.filter(Boolean).join("\n")}</Text>
+            <Text selectable variant="bodyMedium">
+                {lines.filter(Boolean).join("\n")}
+            </Text>
             {!bankDetails && <Notice tone="waiting" text={t("moneyDue.noBankDetails")} />}
         </>
     );

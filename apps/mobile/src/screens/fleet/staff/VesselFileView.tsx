@@ -117,6 +117,6 @@ export function VesselFileView({ vessel }: { vessel: VesselFile }): ReactElement
 }
 
 const styles = StyleSheet.create({
-    document: { aspectRatio: 1 },
+    document: { aspectRatio: 4 / 3 },
     photo: { aspectRatio: 3 / 2, borderRadius: radius.panel },
 });

@@ -36,19 +36,18 @@ export function FilePicker({ draftId, slot, room }: FilePickerProps): ReactEleme
     };
 
     const sources = [
-        ...(slot === "photo" ? [] : [{ name: "file", icon: "file-outline", pick: chooseDocument } as const]),
-        { name: "gallery", icon: "image-outline", pick: () => choosePictures(room) },
-        { name: "camera", icon: "camera-outline", pick: takePicture },
+        ...(slot === "photo" ? [] : [{ name: "file", pick: chooseDocument } as const]),
+        { name: "gallery", pick: () => choosePictures(room) },
+        { name: "camera", pick: takePicture },
     ] as const;
 
     return (
         <>
             <View style={layout.spread}>
-                {sources.map(({ name, icon, pick }) => (
+                {sources.map(({ name, pick }) => (
                     <Button
                         key={name}
                         kind="tonal"
-                        icon={icon}
                         label={t(`wizard.files.${name}`)}
                         onPress={() => add(pick)}
                         style={layout.grow}
