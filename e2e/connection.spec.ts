@@ -14,7 +14,7 @@ test("a call that times out at 15 s offers Retry, which makes no second booking"
     await expect(button(page, "Book")).toHaveAttribute("aria-busy", "true");
     await expect(shown(page, "The server took too long to answer.")).toBeVisible({ timeout: 25_000 });
 
-    await expect(shown(page, "You already hold this boat for Sat, Mar 16, pending payment.")).toBeVisible();
+    await expect.poll(organiser.bookings).toHaveLength(1);
     await button(page, "Retry").click();
     await expect(button(page, "Pay now")).toBeVisible();
     expect(await organiser.bookings()).toHaveLength(1);
@@ -27,7 +27,15 @@ test("a double tap on Book makes one booking", async ({ page, organiser }) => {
     expect(await organiser.bookings()).toHaveLength(1);
 });
 
-test("a group setup cut off before its links keeps the names, and finishes on Retry", async ({
+test("Booking points to the renter's own unpaid hold of the boat", async ({ page, organiser }) => {
+    await organiser.book();
+    await organiser.openBooking({ date: SATURDAY });
+    await expect(shown(page, "You already hold this boat for Sat, Mar 16, pending payment.")).toBeVisible();
+    await button(page, "Open booking").click();
+    await expect(button(page, "Pay now")).toBeVisible();
+});
+
+test("Group setup keeps its names through going back, a reload and a failed call", async ({
     page,
     server,
     organiser,
@@ -36,7 +44,8 @@ test("a group setup cut off before its links keeps the names, and finishes on Re
     await button(page, "Book").click();
     await page.getByRole("textbox", { name: /^Share 2/ }).fill("Bia");
     await button(page, "Back").click();
-    await button(page, "Keep editing").click();
+    await button(page, "Book").click();
+    await page.reload();
 
     await server.addFault({ method: "POST", path: "/bookings/:id/group", status: 500 });
     await button(page, "Create links").click();

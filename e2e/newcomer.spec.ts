@@ -21,6 +21,8 @@ test("a newcomer signs up, picks a boat, splits it three ways and watches it tur
     };
     for (const [name, text] of Object.entries(typed)) await page.getByRole("textbox", { name, exact: true }).fill(text);
     await expectAccessible(page);
+    await button(page, "Back").click();
+    await button(page, "Keep editing").click();
     await button(page, "Create account").click();
 
     await button(page, /^Where/).click();

@@ -22,9 +22,13 @@ writeGlyphsInUse();
 
 const config = getDefaultConfig(__dirname);
 
-config.resolver.resolveRequest = (context, name, platform) =>
-    platform === "web" && !context.dev && name.endsWith(ALL_GLYPHS)
-        ? { type: "sourceFile", filePath: GLYPHS_IN_USE }
-        : context.resolveRequest(context, name, platform);
+config.resolver.resolveRequest = (context, name, platform) => {
+    if (platform === "web" && !context.dev) {
+        if (name.endsWith(ALL_GLYPHS)) return { type: "sourceFile", filePath: GLYPHS_IN_USE };
+        // Its compiled form requires the whole of react-native-web; its source imports only what it uses.
+        if (name === "@shopify/flash-list") return context.resolveRequest(context, `${name}/src`, platform);
+    }
+    return context.resolveRequest(context, name, platform);
+};
 
 module.exports = config;

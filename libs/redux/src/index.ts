@@ -7,4 +7,5 @@ export * from "./lib/preferences";
 export * from "./lib/saved-trips";
 export * from "./lib/server-clock";
 export * from "./lib/session";
+export * from "./lib/share-names";
 export * from "./lib/store";

@@ -22,6 +22,7 @@ import { preferencesSlice } from "./preferences";
 import { savedTripsSlice } from "./saved-trips";
 import { serverClockSlice } from "./server-clock";
 import { endsSession, sessionSlice } from "./session";
+import { shareNamesSlice } from "./share-names";
 
 const combined = combineReducers({
     api: baseApi.reducer,
@@ -30,6 +31,7 @@ const combined = combineReducers({
     connectivity: connectivitySlice.reducer,
     serverClock: serverClockSlice.reducer,
     savedTrips: savedTripsSlice.reducer,
+    shareNames: shareNamesSlice.reducer,
     explore: exploreReducer,
     fleet: fleetReducer,
 });
@@ -38,8 +40,16 @@ export type RootState = ReturnType<typeof combined>;
 export type AppDispatch = ThunkDispatch<RootState, ApiServices, UnknownAction>;
 export type AppStore = Omit<EnhancedStore<RootState>, "dispatch"> & { dispatch: AppDispatch };
 
-const PERSISTED: (keyof RootState)[] = ["session", "preferences", "serverClock", "savedTrips", "explore", "fleet"];
-const PERSONAL: Partial<RootState> = { savedTrips: undefined, fleet: undefined };
+const PERSISTED: (keyof RootState)[] = [
+    "session",
+    "preferences",
+    "serverClock",
+    "savedTrips",
+    "shareNames",
+    "explore",
+    "fleet",
+];
+const PERSONAL: Partial<RootState> = { savedTrips: undefined, shareNames: undefined, fleet: undefined };
 
 /** When a stored slice changes shape, raise the version and add its migration under that number. */
 const STORED_VERSION = 1;

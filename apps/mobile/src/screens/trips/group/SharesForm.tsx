@@ -1,12 +1,8 @@
-import { evenPlan, firstName, MAX_LABEL_LENGTH, MAX_SHARES, maxShares, MIN_SHARES } from "@boat-rental/core";
-import { selectUser, useAppSelector } from "@boat-rental/redux";
-import { yupResolver } from "@hookform/resolvers/yup";
+import { evenPlan, MAX_LABEL_LENGTH, maxShares, MIN_SHARES } from "@boat-rental/core";
 import type { ReactElement, ReactNode } from "react";
-import { useForm, useWatch } from "react-hook-form";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { array, number, object, string } from "yup";
 import { Button } from "../../../components/Button";
-import { DiscardGuard } from "../../../components/DiscardGuard";
 import { ErrorNotice } from "../../../components/ErrorNotice";
 import { FormStepper } from "../../../components/form/Stepper";
 import { FormTextField } from "../../../components/form/TextField";
@@ -16,6 +12,7 @@ import { Screen } from "../../../components/Screen";
 import { Section } from "../../../components/Section";
 import { useFormat } from "../../../hooks/useFormat";
 import { useSubmit } from "../../../hooks/useSubmit";
+import { useSharesForm } from "./useSharesForm";
 
 interface SharesFormProps {
     totalCents: number;
@@ -28,39 +25,18 @@ interface SharesFormProps {
     children: ReactNode;
 }
 
-const resolver = yupResolver(
-    object({
-        count: number()
-            .defined()
-            .min(MIN_SHARES, "too_few_shares")
-            .max(MAX_SHARES, "too_many_shares")
-            .test("party", "more_shares_than_people", (count, { options }) => count <= options.context?.partySize),
-        people: array(object({ label: string().trim().defined().max(MAX_LABEL_LENGTH, "too_long") })).defined(),
-    })
-);
-
 export function SharesForm({
     totalCents,
     partySize,
     deadline,
-    labels = [],
+    labels,
     onSplit,
     children,
 }: SharesFormProps): ReactElement {
     const { t } = useTranslation();
     const format = useFormat();
-    const organiser = firstName(useAppSelector(selectUser)?.name ?? "").slice(0, MAX_LABEL_LENGTH);
     const most = maxShares(partySize);
-    const form = useForm({
-        resolver,
-        context: { partySize } as unknown,
-        mode: "onChange",
-        defaultValues: {
-            count: Math.min(labels.length || most, most),
-            // Every name is kept, so that lowering the count and raising it again loses none.
-            people: Array.from({ length: most }, (_, index) => ({ label: labels[index] ?? (index ? "" : organiser) })),
-        },
-    });
+    const form = useSharesForm(partySize, labels);
     const shown = Math.min(most, Math.max(MIN_SHARES, useWatch({ control: form.control, name: "count" })));
     const { firstCents, eachCents } = evenPlan(totalCents, shown);
     const { submit, submitting, error } = useSubmit(form, ({ count, people }) => onSplit(people.slice(0, count)));
@@ -110,6 +86,7 @@ export function SharesForm({
                                 ? t("groupSetup.yours", { amount: format.money(firstCents) })
                                 : t("groupSetup.theirs", { number: index + 1, amount: format.money(eachCents) })
                         }
+                        maxLength={MAX_LABEL_LENGTH}
                         autoCapitalize="words"
                         autoComplete="off"
                         autoCorrect={false}
@@ -118,7 +95,6 @@ export function SharesForm({
                     />
                 ))}
             </Section>
-            <DiscardGuard when={form.formState.dirtyFields.people?.some((person) => person?.label) ?? false} />
         </Screen>
     );
 }
