@@ -140,3 +140,17 @@ for (const timezoneId of ["America/Manaus", "Europe/Lisbon", "Asia/Tokyo"]) {
         });
     });
 }
+
+test.describe("in the dark, on a narrow phone, in Portuguese", () => {
+    test.use({ colorScheme: "dark", locale: "pt-BR", viewport: { width: 320, height: 640 } });
+
+    test("a group booking is accessible from Booking to its board", async ({ page, organiser }) => {
+        await organiser.openBooking({ date: SATURDAY, occasion: "celebration" });
+        for (const action of ["Reservar", "Criar links", "Acompanhar pagamentos", "Pagar minha parte"]) {
+            await expect(button(page, action)).toBeInViewport({ ratio: 1 });
+            await expectAccessible(page);
+            await button(page, action).click();
+        }
+        await expect(shown(page, "R$ 1.100,00")).toBeVisible();
+    });
+});

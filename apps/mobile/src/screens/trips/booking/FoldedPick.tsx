@@ -40,5 +40,5 @@ const styles = StyleSheet.create({
         paddingEnd: 0,
         borderRadius: radius.control,
     },
-    words: { flex: 1 },
+    words: { flex: 1, paddingVertical: space.xs },
 });

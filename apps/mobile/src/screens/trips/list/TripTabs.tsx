@@ -54,6 +54,6 @@ const styles = StyleSheet.create({
         paddingHorizontal: space.sm,
         borderBottomWidth: 3,
     },
-    oneWord: { flexShrink: 0 },
+    oneWord: { flexShrink: 0, minWidth: "28%" },
     label: { textAlign: "center" },
 });
