@@ -10,17 +10,29 @@ import { lockUser, presentUser, updateUser, type UserRecord } from "./users";
 
 const BATCH_SIZE = 20;
 
-/** What `users u` is waiting for. A payout is the owner's alone, so it never keeps a renter. */
-const WAIT: RawBuilder<unknown> = sql`lateral (select
-    (select count(*) from bookings where renter_id = u.id and status in ('pending_payment', 'confirmed')) as trips,
-    (select count(*) from vessels v join bookings b on b.vessel_id = v.id
-        where v.owner_id = u.id and b.status in ('pending_payment', 'confirmed')) as vessel_bookings,
-    (select count(*) from refunds r join bookings b on b.id = r.booking_id join vessels v on v.id = b.vessel_id
-        where (r.retry_at is not null or r.status = 'manual') and u.id in (b.renter_id, v.owner_id)) as refunds,
-    (select count(*) from payouts where owner_id = u.id and status = 'due') as payouts) wait`;
+const IS_OPEN = sql`b.status in ('pending_payment', 'confirmed')`;
+const HOSTED = sql`bookings b where vessel_id = any(array(select id from vessels where owner_id = u.id))`;
+
+/**
+ * The rows that `users u` is waiting for, each found from the account, so that others' backlog costs nothing.
+ * A payout is the owner's alone, so it never keeps a renter.
+ */
+const WAITS: Record<keyof DeletionWait, RawBuilder<unknown>> = {
+    trips: sql`bookings b where renter_id = u.id and ${IS_OPEN}`,
+    payouts: sql`payouts where owner_id = u.id and status = 'due'`,
+    vesselBookings: sql`${HOSTED} and ${IS_OPEN}`,
+    refunds: sql`refunds where status <> 'succeeded' and booking_id = any(array(
+        select id from bookings where renter_id = u.id union all select id from ${HOSTED}))`,
+};
+
+const COUNTS = sql.join(Object.entries(WAITS).map(([name, rows]) => sql`(select count(*) from ${rows}) as ${sql.id(name)}`));
+/** It stops at the first row found, since the job asks this of everyone who waits, at every turn. */
+const WAITS_FOR_NOTHING = sql`coalesce(${sql.join(
+    Object.values(WAITS).map((rows) => sql`(select false from ${rows} limit 1)`)
+)}, true)`;
 
 export async function readDeletionWait({ db }: { db: Database }, userId: string): Promise<DeletionWait> {
-    const { rows } = await sql<DeletionWait>`select wait.* from users u, ${WAIT} where u.id = ${userId}`.execute(db);
+    const { rows } = await sql<DeletionWait>`select ${COUNTS} from users u where u.id = ${userId}`.execute(db);
     if (!rows[0]) throw new Error(`There is no user ${userId}.`);
     return rows[0];
 }
@@ -63,9 +75,8 @@ export function requestDeletion(context: Context, userId: string): Promise<Leavi
 
 export async function finishDeletions(context: Context): Promise<number> {
     const { rows: ready } = await sql<{ id: string }>`
-        select u.id from users u, ${WAIT}
-        where u.deletion_requested_at is not null and u.anonymised_at is null
-            and trips + vessel_bookings + refunds + payouts = 0
+        select u.id from users u
+        where u.deletion_requested_at is not null and u.anonymised_at is null and ${WAITS_FOR_NOTHING}
         order by u.deletion_requested_at limit ${sql.lit(BATCH_SIZE)}`.execute(context.db);
 
     let erased = 0;

@@ -19,7 +19,7 @@ import type { Work } from "../transaction";
 import { inDateTransaction, requireBookableStart, requireNoHolder, type DateHolder } from "./dates";
 import { lockAccountAndVessel } from "./locks";
 import { presentBooking } from "./present";
-import { loadBooking, withId, type BookingRecord } from "./record";
+import { IS_UNPAID, loadBooking, withId, type BookingRecord } from "./record";
 
 /** All that decides whether an order can be taken. The itinerary is null when it is not on offer. */
 interface Offer extends DateHolder {
@@ -47,8 +47,8 @@ async function readOffer(
                 select title, price_cents, duration_hours, start_times from itineraries
                 where id = ${order.itineraryId} and vessel_id = v.id and active) i) as itinerary,
             (select id from bookings where renter_id = u.id and idempotency_key = ${idempotencyKey}) as earlier_booking_id,
-            (select count(*) from bookings
-                where renter_id = u.id and status = 'pending_payment' and hold_until > ${new Date(work.now())}) as unpaid_holds,
+            (select count(*) from bookings b
+                where renter_id = u.id and ${IS_UNPAID} and hold_until > ${new Date(work.now())}) as unpaid_holds,
             exists (select from bookings
                 where renter_id = u.id and status = 'expired' and vessel_id = v.id and date = ${order.date}
                 and payment_mode = 'group' and refund_cents = 0) as let_group_hold_lapse,

@@ -5,7 +5,7 @@ import { askAboutAttempts } from "../payments/polling";
 import { oweRefunds } from "../payments/refunds";
 import { inTransaction } from "../transaction";
 import { announce } from "./announce";
-import { lockBookings } from "./record";
+import { IS_UNPAID, lockBookings } from "./record";
 import { countedCents } from "./standing";
 
 const BATCH_SIZE = 100;
@@ -24,7 +24,7 @@ export async function settleLapsedHolds(context: Context, bookingIds: string[], 
     );
 
     await inTransaction(context, async (work) => {
-        const lapsed = sql`b.id = any(${bookingIds}) and b.status = 'pending_payment' and b.hold_until <= ${new Date(work.now())}`;
+        const lapsed = sql`b.id = any(${bookingIds}) and ${IS_UNPAID} and b.hold_until <= ${new Date(work.now())}`;
         const bookings = await lockBookings(work, lapsed, busy);
         const status = statusAfter("pending_payment", "lapse");
         await work.db

@@ -68,6 +68,12 @@ const SELECT_RECORDS = sql.raw(`
     join marinas m on m.id = b.marina_id
     join users u on u.id = b.renter_id`);
 
+/**
+ * For a query that has a narrower key. The subquery hides the value from the planner: statistics taken at a quiet
+ * hour make the index of all unpaid bookings look empty, and it would then read that whole index at every call.
+ */
+export const IS_UNPAID: BookingFilter = sql`b.status = (select 'pending_payment')`;
+
 export function withId(bookingId: string): BookingFilter {
     return sql`b.id = ${bookingId}`;
 }

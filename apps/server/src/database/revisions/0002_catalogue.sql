@@ -14,6 +14,9 @@ create table marinas (
     created_by uuid references users
 );
 
+create index marinas_by_city on marinas (city_key, name);
+create index marinas_by_creator on marinas (created_by) where created_by is not null;
+
 create table photos (
     id uuid primary key default gen_random_uuid(),
     owner_id uuid not null references users,
@@ -45,6 +48,7 @@ create table vessels (
 );
 
 create index vessels_by_owner on vessels (owner_id, created_at, id);
+create index vessels_by_marina on vessels (marina_id);
 
 create table itineraries (
     id uuid primary key default gen_random_uuid(),

@@ -36,6 +36,8 @@ create unique index bookings_by_idempotency_key on bookings (renter_id, idempote
     where idempotency_key is not null;
 create index bookings_by_renter on bookings (renter_id, status, starts_at, id);
 create index bookings_by_vessel on bookings (vessel_id, starts_at, id);
+-- Deleting a marina checks this key.
+create index bookings_by_marina on bookings (marina_id);
 create index bookings_to_expire on bookings (hold_until) where status = 'pending_payment';
 create index bookings_to_complete on bookings (ends_at) where status = 'confirmed';
 
