@@ -25,7 +25,9 @@ const WAITS: Record<keyof DeletionWait, RawBuilder<unknown>> = {
         select id from bookings where renter_id = u.id union all select id from ${HOSTED}))`,
 };
 
-const COUNTS = sql.join(Object.entries(WAITS).map(([name, rows]) => sql`(select count(*) from ${rows}) as ${sql.id(name)}`));
+const COUNTS = sql.join(
+    Object.entries(WAITS).map(([name, rows]) => sql`(select count(*) from ${rows}) as ${sql.id(name)}`)
+);
 /** It stops at the first row found, since the job asks this of everyone who waits, at every turn. */
 const WAITS_FOR_NOTHING = sql`coalesce(${sql.join(
     Object.values(WAITS).map((rows) => sql`(select false from ${rows} limit 1)`)

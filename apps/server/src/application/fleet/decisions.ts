@@ -5,7 +5,7 @@ import type { VesselFile } from "../../domain/fleet";
 import type { DecisionRequest } from "../../domain/fleet-requests";
 import type { Caller } from "../accounts/sessions";
 import { cancelLockedBooking } from "../bookings/cancel";
-import { lockBookings } from "../bookings/record";
+import { IS_UNPAID, lockBookings } from "../bookings/record";
 import type { Context } from "../context";
 import { queueMail } from "../mail/outbox";
 import { inTransaction, type Work } from "../transaction";
@@ -20,7 +20,7 @@ const MAIL_KINDS = {
 } as const;
 
 async function cancelUnpaidBookings(work: Work, vesselId: string): Promise<void> {
-    for (const booking of await lockBookings(work, sql`b.vessel_id = ${vesselId} and b.status = 'pending_payment'`)) {
+    for (const booking of await lockBookings(work, sql`b.vessel_id = ${vesselId} and ${IS_UNPAID}`)) {
         await cancelLockedBooking(work, booking, { by: "staff", reason: "vessel_suspended" });
     }
 }

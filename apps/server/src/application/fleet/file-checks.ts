@@ -28,7 +28,8 @@ function refuseAsDamaged(): never {
 
 /** Parsing can take long, so it runs in a thread that can be ended. */
 async function cleanPdf(bytes: Buffer): Promise<CleanFile> {
-    const library = createRequire(import.meta.url).resolve("pdf-lib");
+    // Each thread loads the library anew, which takes a quarter of the time from its single-file build.
+    const library = createRequire(import.meta.url).resolve("pdf-lib/dist/pdf-lib.min.js");
     const worker = new Worker(PDF_CHECK, { eval: true, execArgv: [], workerData: { library, bytes } });
     const [opens] = await once(worker, "message", { signal: AbortSignal.timeout(PDF_TIME_LIMIT_MS) })
         .catch(refuseAsDamaged)
