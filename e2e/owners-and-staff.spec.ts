@@ -7,7 +7,11 @@ import { boat, pickCity } from "./support/explore";
 import { button, SATURDAY, shown, test } from "./support/organiser";
 import { group } from "./support/wizard";
 
-test("a vessel that staff approve is listed when a renter searches its city", async ({ page, server, organiser }) => {
+test("check 3: a vessel that staff approve is listed when a renter searches its city", async ({
+    page,
+    server,
+    organiser,
+}) => {
     const owner = apiClient(server.url, (await register(server, "Otto Dono")).token);
     const form = await vesselForm(owner);
     const insurance = await pdfSaying("Apólice 42");

@@ -6,7 +6,7 @@ import { boat, pickCity } from "./support/explore";
 import { button, shown } from "./support/organiser";
 import { completeVessel, goOnTo, group, pdfFile, photoFile, pick, pickDocument, startVessel } from "./support/wizard";
 
-test("a vessel submitted with all three documents shows as pending review and is absent from Explore", async ({
+test("check 2: a vessel submitted with all three documents shows as pending review and is absent from Explore", async ({
     page,
     server,
 }) => {

@@ -1,19 +1,13 @@
 // Builds dist/: the server as one file, and the app's web build. A part whose sources did not change is skipped.
 import { execSync } from "node:child_process";
 import { createHash } from "node:crypto";
-import { cpSync, existsSync, mkdirSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from "node:fs";
+import { cpSync, existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { join, resolve } from "node:path";
 import { brotliCompressSync, constants, gzipSync } from "node:zlib";
+import { filesUnder, NOT_SOURCE } from "./source-files";
+import { writeIconsInUse } from "./web-icons";
 
 const STAMPS = "node_modules/.cache/boat-rental";
-const NOT_SOURCE = /^(node_modules|dist|\.expo|testing)$|\.spec\.tsx?$/;
-
-function filesUnder(path: string, skip?: RegExp): string[] {
-    if (!statSync(path).isDirectory()) return [path];
-    return readdirSync(path)
-        .filter((name) => !skip?.test(name))
-        .flatMap((name) => filesUnder(join(path, name), skip));
-}
 
 async function buildIfChanged(
     name: string,
@@ -22,7 +16,7 @@ async function buildIfChanged(
     build: () => Promise<void> | void
 ): Promise<void> {
     const hash = createHash("sha256");
-    for (const file of [...sources, "libs", "pnpm-lock.yaml", "tools/build.ts"].flatMap((path) =>
+    for (const file of [...sources, "libs", "pnpm-lock.yaml", "tools/build.ts", "tools/web-icons.ts"].flatMap((path) =>
         filesUnder(path, NOT_SOURCE)
     )) {
         hash.update(file).update(readFileSync(file));
@@ -56,10 +50,17 @@ async function buildServer(): Promise<void> {
     }
 }
 
-function buildWebApp(): void {
+async function buildWebApp(): Promise<void> {
     console.log("This takes a minute or two the first time.");
     // The web build calls the server that it came from, whatever address is set for the phone builds.
-    const env = { ...process.env, EXPO_PUBLIC_API_URL: "", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", CI: "1" };
+    const env = {
+        ...process.env,
+        WEB_ICONS: await writeIconsInUse(),
+        EXPO_PUBLIC_API_URL: "",
+        EXPO_OFFLINE: "1",
+        EXPO_NO_TELEMETRY: "1",
+        CI: "1",
+    };
     execSync("npx expo export --platform web --output-dir dist/web", {
         cwd: "apps/mobile",
         env,

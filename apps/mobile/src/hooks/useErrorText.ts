@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useFormat } from "./useFormat";
 
 /** The translation sections that hold error codes, one for each area. */
-const SECTIONS = ["errors", "tripErrors", "exploreErrors", "fleetErrors", "accountErrors"];
+const SECTIONS = ["errors", "tripErrors", "fleetErrors", "accountErrors"];
 
 /** Words for a failed call or a field's error code. A text may quote the error's `{{amount}}`. */
 export function useErrorText(): (error: unknown) => string {

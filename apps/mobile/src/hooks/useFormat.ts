@@ -1,10 +1,8 @@
-import { DAY_MS, dateOf, dateParts, formatMoney, HOUR_MS, MINUTE_MS, timeOf, type Language } from "@boat-rental/core";
+import { DAY_MS, formatMoney, HOUR_MS, MINUTE_MS, type Language } from "@boat-rental/core";
+import { formatDate, formatInstant, type DateStyle } from "@boat-rental/translations";
 import type { TFunction } from "i18next";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
-
-/** "13 mar", "sáb, 13 mar", "sáb, 13 mar 2027", "sábado, 13 de março de 2027", "março de 2027". */
-export type DateStyle = "short" | "weekday" | "medium" | "long" | "month";
 
 export interface Format {
     language: Language;
@@ -25,24 +23,11 @@ export interface Format {
 const twoDigits = (value: number): string => String(value).padStart(2, "0");
 
 function createFormat(t: TFunction, language: Language): Format {
-    const months = t("dates.months", { returnObjects: true });
-    const weekdays = t("dates.weekdays", { returnObjects: true });
-
-    const date: Format["date"] = (calendarDate, style = "weekday") => {
-        const parts = dateParts(calendarDate);
-        const month = months[parts.month - 1] ?? "";
-        const weekday = weekdays[parts.weekday] ?? "";
-        return t(`dates.${style}`, { ...parts, month, weekday, mon: month.slice(0, 3), wkd: weekday.slice(0, 3) });
-    };
-
     return {
         language,
-        date,
+        date: (date, style) => formatDate(date, language, style),
         money: (cents, style) => formatMoney(cents, language, style),
-        instant(instant) {
-            const ms = new Date(instant).getTime();
-            return `${date(dateOf(ms))}, ${timeOf(ms)}`;
-        },
+        instant: (instant) => formatInstant(new Date(instant).getTime(), language),
         hours(hours) {
             const minutes = Math.round((hours % 1) * 60);
             return t(minutes ? "dates.hoursMinutes" : "dates.hours", { hours: Math.floor(hours), minutes });

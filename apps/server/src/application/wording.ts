@@ -1,5 +1,12 @@
-import { dateOf, dateParts, formatMoney, HOUR_MS, MINUTE_MS, timeOf, type Language } from "@boat-rental/core";
-import { catalogues, type Messages } from "@boat-rental/translations";
+import { formatMoney, HOUR_MS, MINUTE_MS, type Language } from "@boat-rental/core";
+import {
+    catalogues,
+    fillBlanks,
+    formatDate,
+    formatInstant,
+    type DateStyle,
+    type Messages,
+} from "@boat-rental/translations";
 import { createInstance } from "i18next";
 
 type KeysOf<Tree> = {
@@ -17,9 +24,7 @@ export interface Wording {
     /** A `count` among the values picks the plural form. */
     t(key: MessageKey, values?: Record<string, string | number>): string;
     money(cents: number): string;
-    /** A `YYYY-MM-DD` date as "sáb, 13 mar" or "sábado, 13 de março de 2027". */
-    date(date: string, style?: "weekday" | "long"): string;
-    /** "sáb, 13 mar, 09:00". */
+    date(date: string, style?: DateStyle): string;
     instant(instant: number): string;
     /** "25 min", "6 h" or "4 h 30 min". */
     span(ms: number): string;
@@ -28,7 +33,6 @@ export interface Wording {
 function createWording(language: Language): Wording {
     const i18n = createInstance({ lng: language, resources: catalogues, initAsync: false });
     void i18n.init();
-    const { months, weekdays } = catalogues[language].translation.dates;
 
     // An i18next call costs more than the rest of a payment page, so each message is looked up once.
     const messages = new Map<string, string>();
@@ -40,21 +44,14 @@ function createWording(language: Language): Wording {
             message = i18n.t(key, { skipInterpolation: true, ...(count !== undefined && { count: Number(count) }) });
             messages.set(form, message);
         }
-        return values ? message.replace(/{{(\w+)}}/g, (blank, name: string) => String(values[name] ?? blank)) : message;
-    };
-
-    const date: Wording["date"] = (calendarDate, style = "weekday") => {
-        const parts = dateParts(calendarDate);
-        const month = months[parts.month - 1] ?? "";
-        const weekday = weekdays[parts.weekday] ?? "";
-        return t(`dates.${style}`, { ...parts, month, weekday, mon: month.slice(0, 3), wkd: weekday.slice(0, 3) });
+        return values ? fillBlanks(message, values) : message;
     };
 
     return {
         t,
-        date,
+        date: (date, style) => formatDate(date, language, style),
         money: (cents) => formatMoney(cents, language),
-        instant: (instant) => `${date(dateOf(instant))}, ${timeOf(instant)}`,
+        instant: (instant) => formatInstant(instant, language),
         span(ms) {
             const hours = Math.floor(ms / HOUR_MS);
             const minutes = Math.floor((ms % HOUR_MS) / MINUTE_MS);

@@ -1,4 +1,5 @@
 import { percentOf, splitEvenly } from "./money";
+import { PAYMENT_METHODS, type PaymentMethod, type PaymentMode } from "./vocabulary";
 
 export const SERVICE_FEE_PERCENT = 10;
 export const MIN_PRICE_CENTS = 10_00;
@@ -18,6 +19,10 @@ export interface Quote {
 export function quote(priceCents: number): Quote {
     const feeCents = percentOf(priceCents, SERVICE_FEE_PERCENT);
     return { priceCents, feeCents, totalCents: priceCents + feeCents };
+}
+
+export function methodsOfMode(mode: PaymentMode): readonly PaymentMethod[] {
+    return mode === "installments" ? ["card"] : PAYMENT_METHODS;
 }
 
 export function maxInstallments(amountCents: number): number {

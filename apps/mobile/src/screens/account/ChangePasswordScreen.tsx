@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { object } from "yup";
 import { personRules } from "../../components/form/person-rules";
 import { GuardedForm, proofRules } from "./GuardedForm";
-import { NewPasswordField } from "./person-fields";
+import { NewPasswordField } from "../../components/form/person-fields";
 
 const resolver = yupResolver(object({ password: personRules.password, ...proofRules }));
 

@@ -9,7 +9,7 @@ import { FormTextField } from "../../components/form/TextField";
 import { Notice } from "../../components/Notice";
 import { Section } from "../../components/Section";
 import { useSubmit } from "../../hooks/useSubmit";
-import { FormScreen } from "./FormScreen";
+import { FormScreen } from "../../components/form/FormScreen";
 import type { SocialTicket } from "./social/provider-types";
 import { SocialButton } from "./social/SocialButton";
 import { useBackToProfile } from "./useBackToProfile";

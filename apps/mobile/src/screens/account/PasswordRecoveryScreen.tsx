@@ -10,8 +10,8 @@ import { personRules } from "../../components/form/person-rules";
 import { Notice } from "../../components/Notice";
 import { useSubmit } from "../../hooks/useSubmit";
 import type { RouteProps } from "../../navigation/types";
-import { FormScreen } from "./FormScreen";
-import { PersonField } from "./person-fields";
+import { FormScreen } from "../../components/form/FormScreen";
+import { PersonField } from "../../components/form/person-fields";
 
 const resolver = yupResolver(object({ email: personRules.email }));
 

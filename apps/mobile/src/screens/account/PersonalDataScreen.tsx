@@ -10,9 +10,9 @@ import { DiscardGuard } from "../../components/DiscardGuard";
 import { personRules } from "../../components/form/person-rules";
 import { InfoRow } from "../../components/InfoRow";
 import { useSubmit } from "../../hooks/useSubmit";
-import { FormScreen } from "./FormScreen";
+import { FormScreen } from "../../components/form/FormScreen";
 import { useBackToProfile } from "./useBackToProfile";
-import { PersonField } from "./person-fields";
+import { PersonField } from "../../components/form/person-fields";
 
 const FIELDS = ["name", "phone"] as const;
 const resolver = yupResolver(object(personRules).pick(FIELDS));

@@ -13,8 +13,8 @@ import { Screen } from "../../components/Screen";
 import { useNotify } from "../../components/SnackbarHost";
 import { useSubmit } from "../../hooks/useSubmit";
 import type { RouteProps } from "../../navigation/types";
-import { FormScreen } from "./FormScreen";
-import { NewPasswordField } from "./person-fields";
+import { FormScreen } from "../../components/form/FormScreen";
+import { NewPasswordField } from "../../components/form/person-fields";
 
 const resolver = yupResolver(object({ password: personRules.password }));
 

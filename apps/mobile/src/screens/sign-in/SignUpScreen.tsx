@@ -5,13 +5,11 @@ import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { object } from "yup";
-import { Button } from "../../components/Button";
 import { DiscardGuard } from "../../components/DiscardGuard";
-import { ErrorNotice } from "../../components/ErrorNotice";
-import { personInputs } from "../../components/form/person-inputs";
+import { FormScreen } from "../../components/form/FormScreen";
+import { PersonField } from "../../components/form/person-fields";
 import { personRules } from "../../components/form/person-rules";
 import { FormTextField } from "../../components/form/TextField";
-import { Screen } from "../../components/Screen";
 import { useFormat } from "../../hooks/useFormat";
 import { useSubmit } from "../../hooks/useSubmit";
 
@@ -29,26 +27,18 @@ export function SignUpScreen(): ReactElement {
         mode: "onTouched",
         defaultValues: { name: "", cpf: "", phone: "", email: "", password: "" },
     });
-    const { submit, submitting, error } = useSubmit(form, async (values) => {
+    const submission = useSubmit(form, async (values) => {
         dispatch(signedIn(await register({ body: { ...values, language } }).unwrap()));
     });
 
-    const footer = (
-        <>
-            <ErrorNotice error={error} onRetry={submit} />
-            <Button kind="main" label={t("signIn.createAccount")} loading={submitting} onPress={submit} />
-        </>
-    );
     return (
-        <Screen title={t("signIn.createAccount")} footer={footer}>
+        <FormScreen title={t("signIn.createAccount")} action={t("signIn.createAccount")} submission={submission}>
             {FIELDS.map((name) => (
-                <FormTextField
+                <PersonField
                     key={name}
                     control={form.control}
                     name={name}
-                    label={t(`person.${name}`)}
                     hint={name === "cpf" ? t("signIn.cpfHint") : undefined}
-                    {...personInputs[name]}
                     enterKeyHint="next"
                     onSubmitEditing={() => form.setFocus(NEXT_FIELD[name])}
                 />
@@ -61,9 +51,9 @@ export function SignUpScreen(): ReactElement {
                 password
                 autoComplete="new-password"
                 enterKeyHint="go"
-                onSubmitEditing={submit}
+                onSubmitEditing={submission.submit}
             />
             <DiscardGuard when={form.formState.isDirty} />
-        </Screen>
+        </FormScreen>
     );
 }

@@ -1,4 +1,4 @@
-import { HOUR_MS } from "@boat-rental/core";
+import { HOUR_MS, methodsOfMode } from "@boat-rental/core";
 import type { AttemptRequest } from "../../domain/booking-requests";
 import { conflict, invalid, Refusal } from "../../domain/errors";
 import { attemptUrl } from "../../domain/links";
@@ -8,7 +8,7 @@ import { owedCents } from "../bookings/standing";
 import type { Context } from "../context";
 import { inTransaction, type Work } from "../transaction";
 import { payLinkOf, withPayToken, type PayLink } from "./links";
-import { gatewayFor, methodsOfMode, requireInstallments } from "./methods";
+import { gatewayFor, requireInstallments } from "./methods";
 import { FIRST_CHECK_MS } from "./polling";
 
 const MAX_ATTEMPTS_PER_HOUR = 30;

@@ -1,4 +1,10 @@
-import { maxInstallments, PAYMENT_METHODS, type PaymentMethod, type PaymentMode } from "@boat-rental/core";
+import {
+    maxInstallments,
+    methodsOfMode,
+    PAYMENT_METHODS,
+    type PaymentMethod,
+    type PaymentMode,
+} from "@boat-rental/core";
 import { invalid } from "../../domain/errors";
 import type { PaymentGateway } from "../../gateways/payment-gateway";
 import type { Context } from "../context";
@@ -20,10 +26,6 @@ export function gatewayNamed({ gateways }: Context, name: string): PaymentGatewa
     const gateway = gateways.find((candidate) => candidate.name === name);
     if (!gateway) throw new Error(`The gateway "${name}" is not configured`);
     return gateway;
-}
-
-export function methodsOfMode(mode: PaymentMode): readonly PaymentMethod[] {
-    return mode === "installments" ? ["card"] : PAYMENT_METHODS;
 }
 
 /** A date is held only for a booking that could be paid. */

@@ -4,13 +4,13 @@ import {
     HALF_REFUND_HOURS,
     installmentPlans,
     MAX_NAME_LENGTH,
+    methodsOfMode,
     PAYMENT_METHODS,
     type EvenPlan,
     type PaymentMethod,
 } from "@boat-rental/core";
 import type { LinkStage } from "../../application/payments/link-stage";
 import type { PayLink } from "../../application/payments/links";
-import { methodsOfMode } from "../../application/payments/methods";
 import type { Refusal } from "../../domain/errors";
 import { words } from "./html";
 

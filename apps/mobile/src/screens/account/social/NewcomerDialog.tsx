@@ -10,7 +10,7 @@ import { personRules } from "../../../components/form/person-rules";
 import { useFormat } from "../../../hooks/useFormat";
 import { useSubmit } from "../../../hooks/useSubmit";
 import type { SocialTicket } from "./provider-types";
-import { PersonField } from "../person-fields";
+import { PersonField } from "../../../components/form/person-fields";
 
 export interface Newcomer {
     name: string;

@@ -1,5 +1,5 @@
 import { useGetCapabilitiesQuery, type Booking } from "@boat-rental/api";
-import { maxInstallments, PAYMENT_METHODS, type PaymentMethod } from "@boat-rental/core";
+import { maxInstallments, methodsOfMode } from "@boat-rental/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { InfoRow } from "../../../components/InfoRow";
@@ -17,7 +17,6 @@ export function WaysToPay({ booking, amountCents }: { booking: Booking; amountCe
     const capabilities = useGetCapabilitiesQuery().data;
     const { paymentMode } = booking;
     const parts = paymentMode === "group" ? maxInstallments(amountCents) : booking.installments;
-    const methods: readonly PaymentMethod[] = paymentMode === "installments" ? ["card"] : PAYMENT_METHODS;
     const inParts = t(paymentMode === "group" ? "checkout.cardUpTo" : "checkout.cardPlan", {
         plan: words.plan(amountCents, parts),
     });
@@ -31,7 +30,7 @@ export function WaysToPay({ booking, amountCents }: { booking: Booking; amountCe
 
     return (
         <>
-            {methods.map((method) =>
+            {methodsOfMode(paymentMode).map((method) =>
                 capabilities?.paymentMethods.includes(method) === false ? (
                     <InfoRow
                         key={method}

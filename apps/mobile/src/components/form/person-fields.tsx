@@ -1,12 +1,14 @@
 import type { ReactElement } from "react";
 import type { Control, FieldPath, FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { personInputs } from "../../components/form/person-inputs";
-import { FormTextField } from "../../components/form/TextField";
+import { personInputs } from "./person-inputs";
+import { FormTextField } from "./TextField";
 
 interface PersonFieldProps<Values extends FieldValues> {
     control: Control<Values, unknown, Values>;
     name: FieldPath<Values> & keyof typeof personInputs;
+    hint?: string;
+    enterKeyHint?: "next";
     onSubmitEditing?: () => void;
 }
 

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
-import { Button } from "../../components/Button";
-import { ErrorNotice } from "../../components/ErrorNotice";
-import { Screen } from "../../components/Screen";
+import { Button } from "../Button";
+import { ErrorNotice } from "../ErrorNotice";
+import { Screen } from "../Screen";
 import type { Submission } from "../../hooks/useSubmit";
 
 interface FormScreenProps {
