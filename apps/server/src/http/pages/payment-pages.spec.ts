@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { gunzipSync } from "node:zlib";
 import QRCode from "qrcode";
+import sharp from "sharp";
 import { afterAll, describe, expect, it, onTestFinished, vi } from "vitest";
 import { ok } from "../../testing/api-client";
 import { openAttempt, pay, settle } from "../../testing/fixtures";
@@ -15,7 +16,9 @@ afterAll(server.close);
 const htmlOf = (url: string) => ok(visitor.get(url));
 const download = async (url: string) =>
     (await server.app.inject({ url, headers: { "accept-encoding": "gzip, br" } })).rawPayload;
-const qrCodeOf = (text: string) => QRCode.toBuffer(text, { scale: 16 });
+const pixelsOf = (png: Buffer) => sharp(png).removeAlpha().greyscale().raw().toBuffer();
+const showsQrCodeOf = async (url: string, text: string) =>
+    (await pixelsOf(await download(url))).equals(await pixelsOf(await QRCode.toBuffer(text, { scale: 16 })));
 const offered = (html: string, name: string) =>
     [...html.matchAll(new RegExp(`name="${name}" value="(\\w+)"( checked| disabled)?`, "g"))].map(
         ([, value, flag = ""]) => value + flag
@@ -81,8 +84,7 @@ describe("an unpaid link", () => {
 
     it("has a QR picture of itself, as the group link has", async () => {
         const { shares, groupUrl } = await (await newOuting(server)).asGroup();
-        for (const url of [shares[1].linkUrl, groupUrl])
-            expect(await download(`${url}/qr.png`)).toEqual(await qrCodeOf(url));
+        for (const url of [shares[1].linkUrl, groupUrl]) expect(await showsQrCodeOf(`${url}/qr.png`, url)).toBe(true);
     });
 
     it("asks the organiser for the rest, and leads only the organiser back to the app", async () => {
@@ -107,7 +109,7 @@ describe("an attempt", () => {
         const code = /SANDBOX-PIX[\w-]+/.exec(await read(json.body.url))[0];
         expect(await read(linkUrl)).toContain(code);
         expect(offered(await htmlOf(`${linkUrl}?trocar`), "method")).toEqual(["pix checked", "card"]);
-        expect(await download(`${json.body.url}/qr.png`)).toEqual(await qrCodeOf(code));
+        expect(await showsQrCodeOf(`${json.body.url}/qr.png`, code)).toBe(true);
     });
 
     it("shows pending, then a failure with Retry on the same choice", async () => {

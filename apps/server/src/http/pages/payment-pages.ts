@@ -1,5 +1,4 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
-import QRCode from "qrcode";
 import { z } from "zod";
 import type { PaymentRecord } from "../../application/bookings/record";
 import type { Context } from "../../application/context";
@@ -17,8 +16,8 @@ import { sendGroupPage } from "./group-page";
 import { ASSETS, sendPage } from "./html";
 import { sendLinkPage } from "./link-page";
 import { FORM_ROUTE, isFormPost, isTestMode, LinkParams, makePageScope, PAGE_ROUTE } from "./page-scope";
+import { sendQrCode } from "./qr-code";
 
-const QR_MODULE_PIXELS = 16;
 /** A link that was copied with the punctuation after it. */
 const LINK_IN_A_SENTENCE = /^(\/(?:pay|group)\/[\w-]{22})(?:[/.,;:!)*]|%20)+$/;
 
@@ -29,10 +28,6 @@ const ATTEMPT_ROUTE = { ...PAGE_ROUTE, schema: { hide: true, params: AttemptPara
 function found<Thing>(thing: Thing | undefined | null): Thing {
     if (!thing) throw notFound("page");
     return thing;
-}
-
-async function sendQrCode(reply: FastifyReply, text: string): Promise<FastifyReply> {
-    return reply.type("image/png").send(await QRCode.toBuffer(text, { scale: QR_MODULE_PIXELS }));
 }
 
 export async function paymentPages(app: App, context: Context): Promise<void> {
