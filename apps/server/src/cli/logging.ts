@@ -1,4 +1,3 @@
-import pg from "pg";
 import { pino, type DestinationStream, type Logger } from "pino";
 
 const MAX_CAUSES = 3;
@@ -15,7 +14,7 @@ function withoutPrivateText(message: string): string {
 
 function messageOf(error: Error): string {
     // Class 22 is a value that PostgreSQL could not take, which it then quotes.
-    const quotesValue = error instanceof pg.DatabaseError && error.code?.startsWith("22");
+    const quotesValue = "code" in error && /^22\w{3}$/.test(String(error.code));
     return withoutPrivateText(quotesValue ? error.message.replace(/".*"/s, "[value]") : error.message);
 }
 

@@ -114,7 +114,11 @@ test("a group booking is confirmed and then refunded through the bank, across tw
 
 test("there is no test money: no card, demo account or control route, and no mode that would add them", async () => {
     const visitor = apiClient(first.url);
-    expect(await ok(visitor.get("/capabilities"))).toMatchObject({ paymentMethods: ["pix"], sandbox: false });
+    expect(await ok(visitor.get("/capabilities"))).toMatchObject({
+        paymentMethods: ["pix"],
+        sandbox: false,
+        demoAccounts: [],
+    });
     expect(
         (await visitor.post("/auth/login", { email: "staff@example.com", password: "passeio-de-barco" })).status
     ).toBe(401);

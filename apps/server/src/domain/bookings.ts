@@ -20,6 +20,7 @@ import { Marina } from "./marinas";
 export const Share = z
     .object({
         id: z.string(),
+        bookingId: z.string(),
         label: z.string().describe("Empty when none was given. The first share is the organiser's."),
         amountCents: z.number(),
         linkUrl: z.string(),
@@ -34,6 +35,7 @@ export type Share = z.infer<typeof Share>;
 export const Payment = z
     .object({
         id: z.string(),
+        bookingId: z.string(),
         shareId: z.string().nullable(),
         providerRef: z.string().nullable(),
         payerName: z.string().nullable(),

@@ -4,6 +4,7 @@ import {
     CALL_OFF_REASONS,
     DOCUMENT_KINDS,
     OCCASIONS,
+    SIZE_BANDS,
     VESSEL_STATUSES,
     VESSEL_TYPES,
 } from "@boat-rental/core";
@@ -32,6 +33,10 @@ export type FleetVessel = z.infer<typeof FleetVessel>;
 /** A vessel as its owner and staff see it. */
 export const VesselFile = FleetVessel.omit({ city: true, photoUrl: true })
     .extend({
+        ownerId: z.string(),
+        marinaId: z.string(),
+        sizeBand: z.enum(SIZE_BANDS),
+        photoUrls: z.array(z.string()),
         revision: z.number(),
         reviewedAt: Instant.nullable(),
         owner: z.object({

@@ -77,3 +77,6 @@ export const LeavingUser = z
     .object({ ...User.shape, deleted: z.boolean().describe("Nothing was waiting, so the data is already gone.") })
     .meta({ id: "LeavingUser" });
 export type LeavingUser = z.infer<typeof LeavingUser>;
+
+export const DemoAccount = z.object({ role: z.enum(ROLES), email: z.string(), password: z.string() });
+export type DemoAccount = z.infer<typeof DemoAccount>;

@@ -38,6 +38,7 @@ export const Vessel = VesselFacts.extend({
     photoUrls: z.array(z.string()).describe("In full size, cover first."),
     previewUrls: z.array(z.string()).describe("The same photos, in card size."),
     skipperName: z.string().describe("First name only."),
+    marinaId: z.string(),
     marina: Marina,
     itineraries: z.array(Itinerary),
 }).meta({ id: "Vessel" });

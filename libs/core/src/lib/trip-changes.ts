@@ -50,6 +50,7 @@ export const DATE_CHANGE_REFUSALS = [
     "not_confirmed",
     "date_change_used",
     "date_change_too_late",
+    "date_change_not_offered",
     "date_change_price_differs",
 ] as const;
 export type DateChangeRefusal = (typeof DATE_CHANGE_REFUSALS)[number];
@@ -57,12 +58,14 @@ export type DateChangeRefusal = (typeof DATE_CHANGE_REFUSALS)[number];
 interface MovableTrip extends Trip {
     wasMoved: boolean;
     bookedPriceCents: number;
-    currentPriceCents: number;
+    /** Null once the itinerary or its vessel is off sale. A vessel that only awaits a new review still counts. */
+    currentPriceCents: number | null;
 }
 
 export function dateChangeRefusal(trip: MovableTrip, now: number): DateChangeRefusal | null {
     if (!canTake(trip.status, "move")) return trip.status === "pending_payment" ? "not_confirmed" : "booking_closed";
     if (trip.wasMoved) return "date_change_used";
     if (now >= policyDeadlines(trip.startsAt).dateChangeBefore) return "date_change_too_late";
+    if (trip.currentPriceCents === null) return "date_change_not_offered";
     return trip.currentPriceCents === trip.bookedPriceCents ? null : "date_change_price_differs";
 }

@@ -189,6 +189,18 @@ describe("changing the date", () => {
         expect(await move(booking, "2027-03-23")).toMatchObject({ status: 409, body: { code: "date_change_used" } });
     });
 
+    test.each([
+        ["vessels", { status: "suspended" }, 409],
+        ["vessels", { status: "draft" }, 409],
+        ["itineraries", { active: false }, 409],
+        ["vessels", { status: "pending_review" }, 200],
+    ])("with %s set to %o answers %i", async (table, change, status) => {
+        const booking = await paidTrip();
+        const id = table === "vessels" ? scene.boat.vesselId : scene.boat.itineraryId;
+        await scene.server.db.updateTable(table).set(change).where("id", "=", id).execute();
+        expect((await move(booking, "2027-04-01")).status).toBe(status);
+    });
+
     test("is refused unpaid, at another price, or 72 hours ahead", async () => {
         const unpaid = await book(scene.renter, scene.boat, "2027-03-25");
         expect((await move(unpaid, "2027-04-01")).body.code).toBe("not_confirmed");

@@ -14,6 +14,7 @@ const REFUSALS: Record<DateChangeRefusal, string> = {
     not_confirmed: "Only a confirmed booking can change its date.",
     date_change_used: "The free change of date was already used. Cancel and book again.",
     date_change_too_late: `The date can be changed until ${DATE_CHANGE_HOURS} hours before the trip.`,
+    date_change_not_offered: "This boat or itinerary is no longer on offer, so the trip keeps its date.",
     date_change_price_differs: "The itinerary's price has changed. Cancel and book again.",
 };
 

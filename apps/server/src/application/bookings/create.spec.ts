@@ -133,6 +133,12 @@ describe("a group booking", () => {
         });
         expect(again.id).not.toBe(old.id);
         expect((await ok(scene.renter.post(`/bookings/${old.id}/rebook`))).id).toBe(again.id);
+
+        await pay(scene.server.visitor, again.shares[0].linkUrl);
+        await setClock(scene.server.visitor, again.groupDeadline);
+        const third = await ok(scene.renter.post(`/bookings/${old.id}/rebook`));
+        expect(third.status).toBe("pending_payment");
+        expect((await ok(scene.renter.post(`/bookings/${again.id}/rebook`))).id).toBe(third.id);
     });
 
     test("gets no second free hold of a date after one lapsed with nothing paid", async () => {

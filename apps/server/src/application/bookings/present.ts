@@ -9,6 +9,7 @@ function presentShare(publicUrl: string, booking: BookingRecord, share: ShareRec
     const payment = coveringPayment(booking, share.id);
     return {
         id: share.id,
+        bookingId: booking.id,
         label: share.label,
         amountCents: share.amountCents,
         linkUrl: payLinkUrl(publicUrl, share.token),
@@ -17,6 +18,12 @@ function presentShare(publicUrl: string, booking: BookingRecord, share: ShareRec
         paidAt: payment?.paidAt ? new Date(payment.paidAt).toISOString() : null,
         coveredByOrganiser: payment?.shareId === null,
     };
+}
+
+/** The renter may change the count on the payment page. */
+function installmentsOf({ paymentMode, payments, installments }: BookingRecord): number {
+    const paid = paymentMode === "installments" && payments.find((payment) => payment.countedCents > 0);
+    return paid ? paid.installments : installments;
 }
 
 /** The booking as its renter sees it. The route's schema drops the record's other fields. */
@@ -37,6 +44,7 @@ export function presentBooking({ publicUrl, clock }: Context, booking: BookingRe
         startsAt: booking.startsAt.toISOString(),
         durationHours: (booking.endsAt.getTime() - booking.startsAt.getTime()) / HOUR_MS,
         paidCents: countedCents(booking),
+        installments: installmentsOf(booking),
         holdUntil,
         groupDeadline: booking.paymentMode === "group" ? holdUntil : null,
         createdAt: booking.createdAt.toISOString(),
@@ -46,6 +54,7 @@ export function presentBooking({ publicUrl, clock }: Context, booking: BookingRe
         cancelRefusal: whyNotCancellable(booking, "renter", now),
         dateChangeRefusal: whyNotMovable(booking, now),
         shares: booking.shares.map((share) => presentShare(publicUrl, booking, share)),
+        payments: booking.payments.map((payment) => ({ ...payment, bookingId: booking.id })),
         history: [created, ...booking.history].map((entry) => ({ ...entry, at: new Date(entry.at).toISOString() })),
     };
 }

@@ -1,3 +1,4 @@
+import { isLive } from "@boat-rental/core";
 import type { Booking } from "../../domain/bookings";
 import { conflict } from "../../domain/errors";
 import type { Context } from "../context";
@@ -22,7 +23,9 @@ export async function rebook(
     const order = { ...expired, expectedTotalCents: expectedTotalCents ?? expired.totalCents };
     const labels = expired.shares.map((share) => share.label);
     const booking = await inDateTransaction(context, async (work) => {
-        const placed = await placeOrder(work, renterId, order, `rebook:${expired.id}`);
+        let placed = expired;
+        // An earlier rebooking may have ended too, and is then rebooked in its turn.
+        while (!isLive(placed.status)) placed = await placeOrder(work, renterId, order, `rebook:${placed.id}`);
         return labels.length > 0 ? addShares(work, placed, labels) : placed;
     });
     return presentBooking(context, booking);

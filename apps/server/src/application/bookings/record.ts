@@ -31,7 +31,7 @@ export interface BookingRecord extends Selectable<BookingsTable> {
     vesselType: VesselType;
     coverPhotoId: string | null;
     skipperName: string;
-    currentPriceCents: number;
+    currentPriceCents: number | null;
     marina: Marina;
     shares: ShareRecord[];
     payments: PaymentRecord[];
@@ -50,7 +50,8 @@ const children = (table: string, columns: string, order: string): string =>
 
 const SELECT_RECORDS = sql.raw(`
     select b.*, v.owner_id, u.name as renter_name, v.name as vessel_name, v.type as vessel_type,
-        v.photo_ids[1] as cover_photo_id, v.skipper_name, i.price_cents as current_price_cents,
+        v.photo_ids[1] as cover_photo_id, v.skipper_name,
+        case when i.active and v.status in ('approved', 'pending_review') then i.price_cents end as current_price_cents,
         json_build_object('id', m.id, 'name', m.name, 'address', m.address, 'city', m.city, 'state', m.state,
             'lat', m.lat, 'lng', m.lng) as marina,
         ${children("shares", "id, position, label, amount_cents, token", "position")} as shares,

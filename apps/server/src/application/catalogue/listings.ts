@@ -62,6 +62,7 @@ export function presentVessel(publicUrl: string, listing: Listing): Vessel {
     const previewUrls = listing.photoIds.map((id) => photoUrl(publicUrl, id, "card"));
     return {
         ...listing,
+        marinaId: listing.marina.id,
         sizeBand: sizeBandOf(listing.lengthFt),
         skipperName: firstName(listing.skipperName),
         coverUrl: previewUrls[0] ?? null,

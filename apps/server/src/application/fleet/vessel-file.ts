@@ -1,9 +1,10 @@
-import type { DocumentKind } from "@boat-rental/core";
+import { sizeBandOf, type DocumentKind } from "@boat-rental/core";
 import { sql, type Selectable } from "kysely";
 import type { Database } from "../../database/connection";
 import type { VesselsTable } from "../../database/tables/catalogue";
 import { notFound } from "../../domain/errors";
 import type { Upload, VesselFile } from "../../domain/fleet";
+import { photoUrl } from "../../domain/links";
 import type { Caller } from "../accounts/sessions";
 import { lockVessel } from "../bookings/locks";
 import type { Context } from "../context";
@@ -44,6 +45,8 @@ export async function readVesselFile({ db, publicUrl }: Context, caller: Caller,
     if (!isOwnerOrStaff(caller, vessel.ownerId)) throw notFound("vessel");
     return {
         ...vessel,
+        sizeBand: sizeBandOf(vessel.lengthFt),
+        photoUrls: vessel.photoIds.map((photoId) => photoUrl(publicUrl, photoId, "full")),
         submittedAt: vessel.submittedAt?.toISOString() ?? null,
         reviewedAt: vessel.reviewedAt?.toISOString() ?? null,
         photos: vessel.photoIds.map((photoId) => presentPhoto(publicUrl, photoId)),

@@ -44,7 +44,11 @@ async function recordAttempt(work: Work, link: PayLink, request: AttemptRequest,
             payment.installments === installments &&
             payment.amountCents === amountCents
     );
-    if (open) return open;
+    const payerName = request.payerName || null;
+    if (open) {
+        if (payerName) await work.db.updateTable("payments").set({ payerName }).where("id", "=", open.id).execute();
+        return open;
+    }
     if (earlier.filter((payment) => payment.createdAt > now - HOUR_MS).length >= MAX_ATTEMPTS_PER_HOUR) {
         throw new Refusal(429, {
             code: "too_many_attempts",
@@ -61,7 +65,7 @@ async function recordAttempt(work: Work, link: PayLink, request: AttemptRequest,
             method,
             installments,
             amountCents,
-            payerName: request.payerName || null,
+            payerName,
             status: "pending",
             createdAt: new Date(now),
             checkAt: new Date(now + FIRST_CHECK_MS),

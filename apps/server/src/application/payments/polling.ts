@@ -38,14 +38,14 @@ export async function askAboutAttempts(
 
 /**
  * Repairs lost callbacks. An open attempt is checked after a tenth of its age, between 5 seconds and 5 minutes.
- * Money can still land on a failed one, so that is checked at doubling intervals for a week.
+ * Money can still land on a failed one, so that is checked at ever doubling intervals.
  */
 export async function pollPayments(context: Context): Promise<number> {
     const now = sql`${new Date(context.clock.now())}::timestamptz`;
     const { rows: due } = await sql<Attempt & { shareId: string | null }>`
         update payments set check_at = case
             when failed_at is null then ${now} + least(greatest((${now} - created_at) / 10, '5 seconds'), '5 minutes')
-            when ${now} - failed_at < '7 days' then ${now} + greatest(${now} - failed_at, '1 minute')
+            else ${now} + greatest(${now} - failed_at, '1 minute')
         end
         where id = any(array(
             select id from payments where check_at <= ${now}

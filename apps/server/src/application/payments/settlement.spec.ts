@@ -36,6 +36,17 @@ describe("attempts", () => {
         });
     });
 
+    test("the booking shows the name and the installments that were last chosen", async () => {
+        const booking = await book(scene.renter, scene.boat, TRIP_DATE, {
+            paymentMode: "installments",
+            installments: 12,
+        });
+        await attempt(booking.paymentUrl, { method: "card", installments: 6 });
+        const { body } = await attempt(booking.paymentUrl, { method: "card", installments: 6, payerName: "Ana" });
+        await settle(scene.renter, body.paymentId);
+        expect(await scene.reload(booking)).toMatchObject({ installments: 6, payments: [{ payerName: "Ana" }] });
+    });
+
     test("each mode takes only its own methods", async () => {
         const full = await book(scene.renter, scene.boat, TRIP_DATE);
         expect((await attempt(full.paymentUrl, { method: "card", installments: 2 })).body.code).toBe(
@@ -240,6 +251,15 @@ describe("unreliable callbacks", () => {
         await scene.wait(DAY_MS);
         await settle(scene.renter, pix, "succeeded", 0);
         await scene.wait(5 * MINUTE_MS);
+        expect((await scene.reload(booking)).payments).toMatchObject([{ status: "refunded" }]);
+    });
+
+    test("so is money that lands more than a week later", async () => {
+        const booking = await book(scene.renter, scene.boat, TRIP_DATE);
+        const pix = await openAttempt(scene.renter, booking.paymentUrl);
+        for (const days of [1, 8]) await scene.wait(days * DAY_MS);
+        await settle(scene.renter, pix, "succeeded", 0);
+        await scene.wait(8 * DAY_MS);
         expect((await scene.reload(booking)).payments).toMatchObject([{ status: "refunded" }]);
     });
 

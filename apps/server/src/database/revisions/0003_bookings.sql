@@ -109,7 +109,7 @@ create table payments (
     created_at timestamptz not null,
     paid_at timestamptz,
     failed_at timestamptz,
-    -- When to ask the gateway next. Null once there is nothing more to learn.
+    -- When to ask the gateway next. Null once it is paid.
     check_at timestamptz,
     check ((paid_at is not null) = (status in ('succeeded', 'refunded'))),
     check (counted_cents = 0 or paid_at is not null)
