@@ -2,7 +2,7 @@ import type { Occasion } from "@boat-rental/core";
 import type { Routes } from "../../navigation/types";
 import { VesselDetailScreen } from "./vessel/VesselDetailScreen";
 
-export { ExploreScreen as ExploreTab } from "./ExploreScreen";
+export { ExploreTab } from "./ExploreTab";
 
 export type ExploreParams = {
     VesselDetail: { vesselId: string; itineraryId?: string; date?: string; partySize?: number; occasion?: Occasion };

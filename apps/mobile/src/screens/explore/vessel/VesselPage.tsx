@@ -1,5 +1,5 @@
 import type { Vessel } from "@boat-rental/api";
-import type { ReactElement, ReactNode } from "react";
+import { useDeferredValue, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { FreeDatesCalendar } from "../../../components/calendar/FreeDatesCalendar";
@@ -38,6 +38,8 @@ export function VesselPage({ vessel, params, navigation, children }: VesselPageP
     const plan = useTripPlan(vessel, params);
     const { itinerary, occasion, partySize, date, refusedDate, firstStartOn } = plan;
     const startsAt = date ? firstStartOn(date) : undefined;
+    // What lies below the first screenful is drawn right after it, so that the tap is answered sooner.
+    const drawsAll = useDeferredValue(true, false);
 
     const shareVessel = (): void => {
         const url = `${API_URL}/app/boats/${vessel.id}`;
@@ -67,26 +69,33 @@ export function VesselPage({ vessel, params, navigation, children }: VesselPageP
                         onChoose={(itineraryId) => navigation.setParams({ itineraryId })}
                     />
                 )}
-                <Amenities amenities={vessel.amenities} occasion={occasion} />
-                <Section title={t("vessel.dates")} hint={date ? format.date(date, "long") : t("vessel.datesHint")}>
-                    <FreeDatesCalendar
-                        vesselId={vessel.id}
-                        value={date}
-                        onChange={(chosen) => navigation.setParams({ date: chosen })}
-                        accepts={(free) => firstStartOn(free) !== undefined}
-                        openAt={refusedDate}
-                    />
-                </Section>
-                <Section title={t("vessel.marina")}>
-                    <MarinaMap marina={vessel.marina} />
-                </Section>
-                <Section
-                    title={t("policy.title")}
-                    hint={startsAt ? t("vessel.policyFor", { when: format.instant(startsAt) }) : undefined}
-                >
-                    <CancellationPolicy startsAt={startsAt} />
-                </Section>
-                <DemoNote />
+                {drawsAll && (
+                    <>
+                        <Amenities amenities={vessel.amenities} occasion={occasion} />
+                        <Section
+                            title={t("vessel.dates")}
+                            hint={date ? format.date(date, "long") : t("vessel.datesHint")}
+                        >
+                            <FreeDatesCalendar
+                                vesselId={vessel.id}
+                                value={date}
+                                onChange={(chosen) => navigation.setParams({ date: chosen })}
+                                accepts={(free) => firstStartOn(free) !== undefined}
+                                openAt={refusedDate}
+                            />
+                        </Section>
+                        <Section title={t("vessel.marina")}>
+                            <MarinaMap marina={vessel.marina} />
+                        </Section>
+                        <Section
+                            title={t("policy.title")}
+                            hint={startsAt ? t("vessel.policyFor", { when: format.instant(startsAt) }) : undefined}
+                        >
+                            <CancellationPolicy startsAt={startsAt} />
+                        </Section>
+                        <DemoNote />
+                    </>
+                )}
             </View>
         </Screen>
     );
