@@ -40,6 +40,7 @@ test("check 5: R$1,000 in 3 shares is R$333.34, R$333.33 and R$333.33, with 3 li
     await organiser.openBooking({ date: SATURDAY, partySize: "6" }, 90_909);
     await page.getByRole("radio", { name: /^Group split/ }).click();
     await button(page, "Book").click();
+    await expect(shown(page, /^This trip is for 6 people\. For more shares, go back/)).toBeVisible();
     await page.getByRole("textbox", { name: "Number of shares" }).fill("7");
     await expect(shown(page, "There cannot be more shares than people on the trip.")).toBeVisible();
     await page.getByRole("textbox", { name: "Number of shares" }).fill("3");

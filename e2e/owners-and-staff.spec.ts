@@ -98,6 +98,7 @@ test("staff mark a payout as paid, and the owner sees its reference", async ({ p
     await server.setClock("2030-03-17T09:00:00-03:00");
     await openApp(page, await logIn(server, "staff"), "money-due");
     await expect(shown(page, "R$2,000.00")).toBeVisible();
+    await expect(page.getByText("CPF 900.000.002-56")).toBeVisible();
     await expectAccessible(page);
     await button(page, "Mark as paid").click();
     await field(page, "Transfer reference").fill("E123");

@@ -4,7 +4,7 @@ import { field } from "./controls";
 import { expect } from "./index";
 import { button } from "./organiser";
 
-export const DOCUMENTS = ["Vessel registration (TIE)", "Insurance", "Owner ID"];
+const DOCUMENTS = ["Vessel registration (TIE)", "Insurance", "Owner ID"];
 
 export async function photoFile(name: string, width = 600, height = 400) {
     return { name, mimeType: "image/jpeg", buffer: await picture(width, height).jpeg().toBuffer() };

@@ -8,6 +8,7 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider } from "react-redux";
 import { PersistGate } from "redux-persist/integration/react";
 import { AppFrame } from "./components/AppFrame";
+import { letSpacePressToggles } from "./components/space-key";
 import { API_URL } from "./config";
 import { deviceLanguage, i18n } from "./i18n";
 import { Navigation } from "./navigation/Navigation";
@@ -22,6 +23,7 @@ function RestoredApp(): ReactElement {
         void i18n.changeLanguage(language);
         if (Platform.OS === "web") document.documentElement.lang = language;
     }, [language]);
+    useEffect(() => (Platform.OS === "web" ? letSpacePressToggles() : undefined), []);
     useEffect(() => forwardDeviceSignals(store.dispatch), []);
     useEffect(() => startLiveUpdates(store, API_URL), []);
 

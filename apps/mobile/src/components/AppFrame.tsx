@@ -2,20 +2,13 @@ import type { PropsWithChildren, ReactElement } from "react";
 import { StyleSheet, useColorScheme, View } from "react-native";
 import { PaperProvider } from "react-native-paper";
 import { darkTheme, lightTheme, MAX_COLUMN_WIDTH } from "../theme";
-import { Icon, type IconName } from "./Icon";
 import { SnackbarHost } from "./SnackbarHost";
-
-const paperSettings = {
-    icon: ({ name, size, color }: { name: string; size: number; color?: string }): ReactElement => (
-        <Icon name={name as IconName} size={size} color={color} />
-    ),
-};
 
 /** The theme, the snackbar, and one centred column however wide the window is. */
 export function AppFrame({ children }: PropsWithChildren): ReactElement {
     const theme = useColorScheme() === "dark" ? darkTheme : lightTheme;
     return (
-        <PaperProvider theme={theme} settings={paperSettings}>
+        <PaperProvider theme={theme}>
             <View style={[styles.window, { backgroundColor: theme.colors.surfaceVariant }]}>
                 <View style={styles.column}>
                     <SnackbarHost>{children}</SnackbarHost>

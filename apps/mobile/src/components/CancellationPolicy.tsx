@@ -17,9 +17,9 @@ interface CancellationPolicyProps {
 }
 
 const ICONS = {
-    full: "circle-slice-8",
-    half: "circle-slice-4",
-    none: "circle-outline",
+    full: "cash-check",
+    half: "cash-minus",
+    none: "cash-remove",
     change: "calendar-sync-outline",
 } satisfies Record<string, IconName>;
 

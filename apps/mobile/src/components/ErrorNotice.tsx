@@ -1,4 +1,4 @@
-import { toApiError } from "@boat-rental/api";
+import { mayPass } from "@boat-rental/api";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useErrorText } from "../hooks/useErrorText";
@@ -17,18 +17,9 @@ export function ErrorNotice({ error, onRetry }: ErrorNoticeProps): ReactElement 
     const errorText = useErrorText();
     if (!error) return null;
 
-    const { status } = toApiError(error);
-    const mayPass = status === null || status >= 500 || status === 429;
     return (
         <Notice tone="error" text={errorText(error)}>
-            {onRetry && mayPass && (
-                <Button
-                    label={t("common.retry")}
-                    icon="refresh"
-                    onPress={onRetry}
-                    style={{ alignSelf: "flex-start" }}
-                />
-            )}
+            {onRetry && mayPass(error) && <Button label={t("common.retry")} icon="refresh" onPress={onRetry} />}
         </Notice>
     );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { Text } from "react-native-paper";
+import { useAnnouncement } from "../hooks/useAnnouncement";
 import { radius, space, useTone, type Tone } from "../theme";
 import { Icon, type IconName } from "./Icon";
 
@@ -28,6 +29,7 @@ export const TONE_ICONS: Record<Tone, IconName> = {
 export function Notice({ tone = "info", icon, title, text, announce, style, children }: NoticeProps): ReactElement {
     const { ink, tint } = useTone(tone);
     const isAlert = announce || tone === "error";
+    useAnnouncement(isAlert ? text : undefined);
     return (
         <View
             role={isAlert ? "alert" : undefined}
@@ -44,7 +46,7 @@ export function Notice({ tone = "info", icon, title, text, announce, style, chil
                 <Text variant="bodyMedium" style={{ color: ink }}>
                     {text}
                 </Text>
-                {children}
+                {children ? <View style={styles.action}>{children}</View> : null}
             </View>
         </View>
     );
@@ -53,4 +55,5 @@ export function Notice({ tone = "info", icon, title, text, announce, style, chil
 const styles = StyleSheet.create({
     notice: { flexDirection: "row", gap: space.sm, padding: space.md, borderRadius: radius.control },
     body: { flex: 1, gap: space.xs },
+    action: { alignItems: "flex-start", marginTop: space.xs },
 });

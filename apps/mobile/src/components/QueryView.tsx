@@ -1,3 +1,4 @@
+import { mayPass } from "@boat-rental/api";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet } from "react-native";
@@ -24,7 +25,7 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
     const errorText = useErrorText();
     return (
         <EmptyState icon="lifebuoy" title={t("common.loadFailed")} text={errorText(error)}>
-            <Button kind="tonal" icon="refresh" label={t("common.retry")} onPress={onRetry} />
+            {mayPass(error) && <Button kind="tonal" icon="refresh" label={t("common.retry")} onPress={onRetry} />}
         </EmptyState>
     );
 }

@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { space, useAppTheme } from "../theme";
 import { IconButton } from "./IconButton";
 import { OfflineBanner } from "./OfflineBanner";
+import { Snackbar } from "./SnackbarHost";
 
 interface ScreenProps {
     title: string;
@@ -65,6 +66,7 @@ export function Screen(props: ScreenProps): ReactElement {
                         {children}
                     </ScrollView>
                 )}
+                <Snackbar />
             </View>
             {footer ? (
                 <View

@@ -15,3 +15,9 @@ export function toApiError(error: unknown): ApiError {
     const isApiError = typeof error === "object" && error !== null && "status" in error && "code" in error;
     return isApiError ? (error as ApiError) : { status: null, code: "unexpected" };
 }
+
+/** Whether asking again could end differently. */
+export function mayPass(error: unknown): boolean {
+    const { status } = toApiError(error);
+    return status === null || status >= 500 || status === 429;
+}

@@ -4,7 +4,7 @@ import type { BaseQueryFn } from "@reduxjs/toolkit/query";
 import axios, { type AxiosAdapter, type AxiosInstance, type AxiosResponse } from "axios";
 import type { ApiError } from "./api-error";
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 export interface ApiRequest {
     url: string;

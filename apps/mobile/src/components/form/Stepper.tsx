@@ -46,6 +46,8 @@ export function Stepper({ label, hint, min, max, value, onChange, error }: Stepp
                     aria-label={label}
                     aria-invalid={Boolean(error)}
                     inputMode="numeric"
+                    // On iOS this adds the Done button that a number pad lacks.
+                    enterKeyHint="done"
                     selectTextOnFocus
                     maxLength={3}
                     value={value ? String(value) : ""}

@@ -41,6 +41,8 @@ export function TextField({ label, hint, error, password, onFocus, onBlur, ...in
                     aria-label={label}
                     aria-invalid={Boolean(error)}
                     aria-describedby={error || hint ? messageId : undefined}
+                    // The keyboard stays open on the way to the next field.
+                    submitBehavior={input.enterKeyHint === "next" ? "submit" : undefined}
                     placeholderTextColor={colors.onSurfaceVariant}
                     {...(password && { secureTextEntry: !revealed, autoCapitalize: "none", autoCorrect: false })}
                     {...input}
@@ -67,14 +69,24 @@ export function TextField({ label, hint, error, password, onFocus, onBlur, ...in
     );
 }
 
+interface Tidying {
+    /** Rewrites the text once the field is left. Doing so while typing would move the cursor. */
+    tidy?: (typed: string) => string;
+}
+
 export function FormTextField<Values extends FieldValues, Output>({
     control,
     name,
+    tidy,
     ...props
-}: FieldBinding<Values, Output> & TextFieldProps): ReactElement {
+}: FieldBinding<Values, Output> & TextFieldProps & Tidying): ReactElement {
     const { field, error } = useField({ control, name });
     const { ref, value, onChange, onBlur } = field;
-    return <TextField {...props} ref={ref} value={value ?? ""} onChangeText={onChange} onBlur={onBlur} error={error} />;
+    const leave = (): void => {
+        if (tidy && value) onChange(tidy(value));
+        onBlur();
+    };
+    return <TextField {...props} ref={ref} value={value ?? ""} onChangeText={onChange} onBlur={leave} error={error} />;
 }
 
 const styles = StyleSheet.create({

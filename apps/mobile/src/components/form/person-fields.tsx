@@ -1,3 +1,4 @@
+import { formatCpf, formatMobile } from "@boat-rental/core";
 import type { ReactElement } from "react";
 import type { Control, FieldPath, FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -12,11 +13,17 @@ interface PersonFieldProps<Values extends FieldValues> {
     onSubmitEditing?: () => void;
 }
 
+/** Only bare digits are touched: any other form is already as its owner writes it. */
+const PUNCTUATION: Record<string, (typed: string) => string> = {
+    cpf: (typed) => typed.replace(/^\d{11}$/, formatCpf),
+    phone: (typed) => typed.replace(/^[1-9]\d{10}$/, (digits) => formatMobile(`+55${digits}`)),
+};
+
 /** A personal field with its usual label, keypad and autofill. */
 export function PersonField<Values extends FieldValues>(props: PersonFieldProps<Values>): ReactElement {
     const { t } = useTranslation();
     const name: keyof typeof personInputs = props.name;
-    return <FormTextField {...props} label={t(`person.${name}`)} {...personInputs[name]} />;
+    return <FormTextField {...props} label={t(`person.${name}`)} tidy={PUNCTUATION[name]} {...personInputs[name]} />;
 }
 
 export function NewPasswordField<Values extends { password: string }>(

@@ -19,6 +19,8 @@ export type AccountParams = SignedOutAccountParams & {
 
 const screen = lazyScreens(() => import("./screens"));
 
+export const TermsPage = screen("TermsScreen");
+
 export const signedOutAccountRoutes: Routes<SignedOutAccountParams> = {
     PasswordRecovery: { component: screen("PasswordRecoveryScreen"), path: "password-recovery" },
     ResetPassword: { component: screen("ResetPasswordScreen"), path: "reset-password" },
@@ -31,6 +33,6 @@ export const accountRoutes: Routes<AccountParams> = {
     ChangeEmail: { component: screen("ChangeEmailScreen"), path: "profile/email" },
     ChangePassword: { component: screen("ChangePasswordScreen"), path: "profile/password" },
     BankDetails: { component: screen("BankDetailsScreen"), path: "profile/bank-details" },
-    Terms: { component: screen("TermsScreen"), path: "terms" },
+    Terms: { component: TermsPage, path: "terms" },
     DeleteData: { component: screen("DeleteDataScreen"), path: "profile/delete" },
 };

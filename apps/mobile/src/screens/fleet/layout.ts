@@ -15,5 +15,4 @@ export const layout = StyleSheet.create({
         gap: space.sm,
     },
     grow: { flexGrow: 1 },
-    gutter: { gap: space.lg, paddingHorizontal: space.lg, paddingBottom: space.lg },
 });

@@ -5,7 +5,7 @@ import { Image } from "expo-image";
 import type { ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Text } from "react-native-paper";
 import { object, string } from "yup";
 import welcome from "../../../assets/welcome.webp";
@@ -26,6 +26,8 @@ const resolver = yupResolver(object({ email: personRules.email, password: string
 export function SignInScreen({ navigation }: RouteProps<"SignIn">): ReactElement {
     const { t } = useTranslation();
     const { colors } = useAppTheme();
+    // On a low window the picture gives way, so that Create account is in view.
+    const pictureHeight = Math.min(240, Math.max(96, useWindowDimensions().height - 540));
     const dispatch = useAppDispatch();
     const sessionEnded = useAppSelector(selectSessionWasRejected);
     const [logIn] = useLogInMutation();
@@ -37,7 +39,7 @@ export function SignInScreen({ navigation }: RouteProps<"SignIn">): ReactElement
 
     return (
         <Screen title={t("signIn.title")} headerless layout="edge">
-            <Image source={welcome} accessibilityLabel="" style={styles.picture} />
+            <Image source={welcome} accessibilityLabel="" style={{ height: pictureHeight }} />
             <View style={[styles.band, { backgroundColor: colors.band }]}>
                 <Text role="heading" variant="headlineLarge" style={{ color: colors.onBand }}>
                     A Bordo
@@ -75,7 +77,6 @@ export function SignInScreen({ navigation }: RouteProps<"SignIn">): ReactElement
 }
 
 const styles = StyleSheet.create({
-    picture: { width: "100%", aspectRatio: 16 / 9 },
     band: { gap: space.xs, padding: space.lg },
     form: { gap: space.lg, padding: space.lg, paddingTop: space.xl },
 });

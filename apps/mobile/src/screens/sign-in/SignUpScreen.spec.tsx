@@ -1,4 +1,5 @@
 import { screen, userEvent } from "@testing-library/react-native";
+import { AccessibilityInfo, Platform } from "react-native";
 import { Refusal, renderScreen, USER } from "../../testing/render";
 import { SignUpScreen } from "./SignUpScreen";
 
@@ -34,4 +35,16 @@ test("the server's refusal shows beside its field, and what was typed stays", as
     await signUp(new Refusal(409, { code: "email_taken", fields: { email: "email_taken" } }));
     expect(await screen.findByText(/already has an account/)).toBeOnTheScreen();
     expect(screen.getByLabelText("CPF")).toHaveDisplayValue(TYPED.CPF);
+});
+
+test("bare digits get their punctuation once the field is left", async () => {
+    await signUp(new Refusal(500, {}), { CPF: "52998224725", "Mobile number": "11987654321" });
+    expect(screen.getByLabelText("CPF")).toHaveDisplayValue(TYPED.CPF);
+    expect(screen.getByLabelText("Mobile number")).toHaveDisplayValue(TYPED["Mobile number"]);
+});
+
+test("a field's error is spoken on iOS, where live regions do not exist", async () => {
+    const announce = jest.spyOn(AccessibilityInfo, "announceForAccessibility").mockClear();
+    await signUp({}, { CPF: "111.111.111-11" });
+    expect(announce.mock.calls).toEqual(Platform.OS === "ios" ? [[expect.stringMatching(/CPF is not valid/)]] : []);
 });

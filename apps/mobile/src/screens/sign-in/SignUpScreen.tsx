@@ -1,10 +1,12 @@
 import { useRegisterMutation } from "@boat-rental/api";
 import { signedIn, useAppDispatch } from "@boat-rental/redux";
 import { yupResolver } from "@hookform/resolvers/yup";
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { object } from "yup";
+import { Button } from "../../components/Button";
 import { DiscardGuard } from "../../components/DiscardGuard";
 import { FormScreen } from "../../components/form/FormScreen";
 import { PersonField } from "../../components/form/person-fields";
@@ -20,6 +22,7 @@ const FIELDS = ["name", "cpf", "phone", "email"] as const;
 export function SignUpScreen(): ReactElement {
     const { t } = useTranslation();
     const { language } = useFormat();
+    const navigation = useNavigation();
     const dispatch = useAppDispatch();
     const [register] = useRegisterMutation();
     const form = useForm({
@@ -53,6 +56,7 @@ export function SignUpScreen(): ReactElement {
                 enterKeyHint="go"
                 onSubmitEditing={submission.submit}
             />
+            <Button kind="text" label={t("signIn.readTerms")} onPress={() => navigation.navigate("SignUpTerms")} />
             <DiscardGuard when={form.formState.isDirty} />
         </FormScreen>
     );

@@ -6,8 +6,9 @@ import { View } from "react-native";
 import { Text } from "react-native-paper";
 import { BookingStatusLabel } from "../../../components/BookingStatusLabel";
 import { Button } from "../../../components/Button";
-import { Choice } from "../../../components/form/Choice";
 import { EmptyState } from "../../../components/EmptyState";
+import { Choice } from "../../../components/form/Choice";
+import { PagedList } from "../../../components/PagedList";
 import { Panel } from "../../../components/Panel";
 import { QueryView } from "../../../components/QueryView";
 import { QuietText } from "../../../components/QuietText";
@@ -15,7 +16,7 @@ import { Screen } from "../../../components/Screen";
 import { useFormat } from "../../../hooks/useFormat";
 import type { RouteProps } from "../../../navigation/types";
 import { layout } from "../layout";
-import { PagedList } from "../PagedList";
+import { PayoutsButton } from "../PayoutsButton";
 import { BlockingCalendar } from "./BlockingCalendar";
 import { CallOffDialog } from "./CallOffDialog";
 
@@ -43,7 +44,7 @@ function BookingRow({ booking, onCallOff }: { booking: VesselBooking; onCallOff:
 }
 
 /** Staff see the bookings. The owner also gets the calendar. */
-export function VesselBookingsScreen({ route, navigation }: RouteProps<"VesselBookings">): ReactElement {
+export function VesselBookingsScreen({ route }: RouteProps<"VesselBookings">): ReactElement {
     const { t } = useTranslation();
     const { vesselId: id } = route.params;
     const [when, setWhen] = useState<(typeof TABS)[number]>("upcoming");
@@ -56,23 +57,22 @@ export function VesselBookingsScreen({ route, navigation }: RouteProps<"VesselBo
     const header = (
         <>
             {isOwner && <BlockingCalendar vesselId={id} />}
-            <View style={layout.spread}>
-                <Choice
-                    hideLabel
-                    label={t("vesselBookings.bookings")}
-                    options={TABS.map((value) => ({ value, label: t(`vesselBookings.${value}`) }))}
-                    value={when}
-                    onChange={setWhen}
-                />
-                {isOwner && (
-                    <Button kind="text" label={t("payouts.title")} onPress={() => navigation.navigate("MyPayouts")} />
-                )}
-            </View>
+            <Choice
+                hideLabel
+                label={t("vesselBookings.bookings")}
+                options={TABS.map((value) => ({ value, label: t(`vesselBookings.${value}`) }))}
+                value={when}
+                onChange={setWhen}
+            />
         </>
     );
 
     return (
-        <Screen title={vesselQuery.currentData?.name ?? t("vesselBookings.title")} layout="fixed">
+        <Screen
+            title={vesselQuery.currentData?.name ?? t("vesselBookings.title")}
+            layout="fixed"
+            actions={isOwner && <PayoutsButton />}
+        >
             <QueryView query={vesselQuery}>
                 {() => (
                     <PagedList

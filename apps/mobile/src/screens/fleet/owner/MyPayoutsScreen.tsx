@@ -6,13 +6,13 @@ import { useTranslation } from "react-i18next";
 import { Text } from "react-native-paper";
 import { Button } from "../../../components/Button";
 import { EmptyState } from "../../../components/EmptyState";
+import { PagedList } from "../../../components/PagedList";
 import { Panel } from "../../../components/Panel";
 import { Screen } from "../../../components/Screen";
 import { StatusLabel } from "../../../components/StatusLabel";
 import { useFormat } from "../../../hooks/useFormat";
 import type { RouteProps } from "../../../navigation/types";
 import type { Tone } from "../../../theme";
-import { PagedList } from "../PagedList";
 import { TripAmount } from "../TripAmount";
 
 const TONES: Record<PayoutStatus, Tone> = { due: "waiting", paid: "paid", void: "neutral" };

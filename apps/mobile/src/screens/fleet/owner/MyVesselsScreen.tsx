@@ -6,12 +6,13 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "../../../components/Button";
 import { EmptyState } from "../../../components/EmptyState";
+import { PagedList } from "../../../components/PagedList";
 import { Panel } from "../../../components/Panel";
 import { QuietText } from "../../../components/QuietText";
 import { Screen } from "../../../components/Screen";
 import type { RouteProps } from "../../../navigation/types";
 import { layout } from "../layout";
-import { PagedList } from "../PagedList";
+import { PayoutsButton } from "../PayoutsButton";
 import { StaffReason, VesselStatusLabel, VesselSummary } from "../VesselSummary";
 import { photosOf } from "../wizard/draft-form";
 
@@ -72,7 +73,7 @@ export function MyVesselsScreen({ navigation }: RouteProps<"MyVessels">): ReactE
         <Screen
             title={t("myVessels.title")}
             layout="fixed"
-            actions={<Button kind="text" label={t("payouts.title")} onPress={() => navigation.navigate("MyPayouts")} />}
+            actions={<PayoutsButton />}
             footer={
                 <Button
                     kind="main"

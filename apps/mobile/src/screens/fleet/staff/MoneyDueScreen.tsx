@@ -1,5 +1,5 @@
 import { useMarkPayoutPaidMutation, useMarkRefundPaidMutation, type MoneyDue } from "@boat-rental/api";
-import { MAX_NAME_LENGTH } from "@boat-rental/core";
+import { formatCpf, MAX_NAME_LENGTH } from "@boat-rental/core";
 import { fleetApi } from "@boat-rental/redux";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -7,11 +7,11 @@ import { Text } from "react-native-paper";
 import { Button } from "../../../components/Button";
 import { EmptyState } from "../../../components/EmptyState";
 import { Notice } from "../../../components/Notice";
+import { PagedList } from "../../../components/PagedList";
 import { Panel } from "../../../components/Panel";
 import { Screen } from "../../../components/Screen";
 import { StatusLabel } from "../../../components/StatusLabel";
 import { useFormat } from "../../../hooks/useFormat";
-import { PagedList } from "../PagedList";
 import { TripAmount } from "../TripAmount";
 import { TextDialog } from "./TextDialog";
 
@@ -27,7 +27,7 @@ function Recipient({ owed }: { owed: MoneyDue }): ReactElement {
 
     const { ownerName, ownerCpf, bankDetails } = owed;
     const lines = [
-        t("moneyDue.owner", { name: ownerName, cpf: ownerCpf }),
+        t("moneyDue.owner", { name: ownerName, cpf: formatCpf(ownerCpf ?? "") }),
         bankDetails && t("moneyDue.account", bankDetails),
         bankDetails?.pixKey && t("moneyDue.pixKey", { pixKey: bankDetails.pixKey }),
     ];

@@ -7,11 +7,11 @@ import { Pressable } from "react-native";
 import { EmptyState } from "../../../components/EmptyState";
 import { Choice } from "../../../components/form/Choice";
 import { TextField } from "../../../components/form/TextField";
+import { PagedList } from "../../../components/PagedList";
 import { Panel } from "../../../components/Panel";
 import { Screen } from "../../../components/Screen";
 import type { RouteProps } from "../../../navigation/types";
 import { pressedLook } from "../../../theme";
-import { PagedList } from "../PagedList";
 import { VesselSummary } from "../VesselSummary";
 import { ReviewStatus } from "./ReviewStatus";
 

@@ -1,4 +1,5 @@
 import type { VesselFile } from "@boat-rental/api";
+import { formatCpf, formatMobile } from "@boat-rental/core";
 import { selectToken, useAppSelector } from "@boat-rental/redux";
 import { Image } from "expo-image";
 import { useMemo, type ReactElement } from "react";
@@ -62,7 +63,11 @@ export function VesselFileView({ vessel }: { vessel: VesselFile }): ReactElement
                 <InfoRow
                     icon="account-outline"
                     title={t("review.owner", { name: owner.name })}
-                    detail={lines(owner.cpf && `CPF ${owner.cpf}`, owner.phone, owner.email)}
+                    detail={lines(
+                        owner.cpf && `CPF ${formatCpf(owner.cpf)}`,
+                        owner.phone && formatMobile(owner.phone),
+                        owner.email
+                    )}
                 />
                 <InfoRow
                     icon="ship-wheel"

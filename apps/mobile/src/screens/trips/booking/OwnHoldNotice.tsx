@@ -19,7 +19,6 @@ export function OwnHoldNotice({ vesselId }: { vesselId: string }): ReactElement 
             <Button
                 label={t("booking.openHold")}
                 onPress={() => navigation.navigate("BookingDetail", { bookingId: held.id })}
-                style={{ alignSelf: "flex-start" }}
             />
         </Notice>
     );

@@ -74,7 +74,6 @@ function Cancel({
                     <Button
                         label={t("changeDate.title")}
                         onPress={() => navigation.replace("ChangeDate", { bookingId: id })}
-                        style={{ alignSelf: "flex-start" }}
                     />
                 </Notice>
             )}

@@ -71,3 +71,9 @@ test("rebooking at a new price asks first", async () => {
     await press("Rebook for R$1,200.00");
     expect(await screen.findByRole("button", { name: "Pay now" })).toBeOnTheScreen();
 });
+
+test("a trip that does not exist offers no Retry", async () => {
+    await renderScreen(BookingDetailScreen, { params: { bookingId: "gone" } });
+    expect(screen.getByText(/doesn't exist/)).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: "Retry" })).toBeNull();
+});

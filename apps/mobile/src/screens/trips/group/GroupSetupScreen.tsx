@@ -40,6 +40,7 @@ export function GroupSetupScreen({ route }: RouteProps<"GroupSetup">): ReactElem
         <SharesForm
             totalCents={totalCents}
             partySize={trip.partySize}
+            partyMayGrow={trip.partySize < vessel.capacity}
             deadline={holdDeadline("group", startsAt, now)}
             labels={earlier?.shares.map(({ label }) => label)}
             onSplit={async (shares) =>

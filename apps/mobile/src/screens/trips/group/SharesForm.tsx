@@ -1,4 +1,4 @@
-import { evenPlan, MAX_LABEL_LENGTH, maxShares, MIN_SHARES } from "@boat-rental/core";
+import { evenPlan, MAX_LABEL_LENGTH, MAX_SHARES, maxShares, MIN_SHARES } from "@boat-rental/core";
 import type { ReactElement, ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -8,6 +8,7 @@ import { FormStepper } from "../../../components/form/Stepper";
 import { FormTextField } from "../../../components/form/TextField";
 import { Notice } from "../../../components/Notice";
 import { PriceBar } from "../../../components/PriceBar";
+import { QuietText } from "../../../components/QuietText";
 import { Screen } from "../../../components/Screen";
 import { Section } from "../../../components/Section";
 import { useFormat } from "../../../hooks/useFormat";
@@ -18,6 +19,8 @@ interface SharesFormProps {
     totalCents: number;
     partySize: number;
     deadline: number;
+    /** The trip is not booked yet, so going back can still enlarge the party. */
+    partyMayGrow?: boolean;
     /** Names to start from. */
     labels?: string[];
     onSplit: (shares: { label: string }[]) => Promise<void>;
@@ -30,6 +33,7 @@ export function SharesForm({
     partySize,
     deadline,
     labels,
+    partyMayGrow,
     onSplit,
     children,
 }: SharesFormProps): ReactElement {
@@ -70,6 +74,9 @@ export function SharesForm({
                 min={MIN_SHARES}
                 max={most}
             />
+            {partyMayGrow && shown === partySize && partySize < MAX_SHARES && (
+                <QuietText>{t("groupSetup.moreShares", { partySize })}</QuietText>
+            )}
             <Notice
                 icon="timer-sand"
                 title={t("groupSetup.deadlineTitle", { when: format.instant(deadline) })}

@@ -1,10 +1,10 @@
 import type { Booking } from "@boat-rental/api";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { Pressable, StyleSheet } from "react-native";
+import { Pressable } from "react-native";
 import { QuietText } from "../../../components/QuietText";
 import { useFormat } from "../../../hooks/useFormat";
-import { pressedLook, space } from "../../../theme";
+import { pressedLook } from "../../../theme";
 import { HoldLabel } from "../parts/HoldCountdown";
 import { ShareProgress } from "../parts/ShareProgress";
 import { Ticket } from "../parts/Ticket";
@@ -19,7 +19,7 @@ export function TripCard({ booking }: { booking: Booking }): ReactElement {
         <Pressable
             role="button"
             onPress={() => navigation.navigate("BookingDetail", { bookingId: booking.id })}
-            style={({ pressed }) => [styles.card, pressed && pressedLook]}
+            style={({ pressed }) => pressed && pressedLook}
         >
             <Ticket booking={booking}>
                 {isPending ? <HoldLabel holdUntil={booking.holdUntil} /> : <TripStanding booking={booking} />}
@@ -34,5 +34,3 @@ export function TripCard({ booking }: { booking: Booking }): ReactElement {
         </Pressable>
     );
 }
-
-const styles = StyleSheet.create({ card: { marginHorizontal: space.lg, marginTop: space.lg } });

@@ -1,9 +1,10 @@
+import { selectIsOffline, useAppSelector } from "@boat-rental/redux";
 import { FlashList } from "@shopify/flash-list";
 import { useState, type ReactElement } from "react";
-import { View } from "react-native";
-import { ErrorNotice } from "../../components/ErrorNotice";
-import { LoadingState, QueryPlaceholder, type QueryState } from "../../components/QueryView";
-import { layout } from "./layout";
+import { StyleSheet, View } from "react-native";
+import { space } from "../theme";
+import { ErrorNotice } from "./ErrorNotice";
+import { LoadingState, QueryPlaceholder, type QueryState } from "./QueryView";
 
 interface PagedQuery<Item> extends QueryState<{ pages: { items: Item[] }[] }> {
     hasNextPage: boolean;
@@ -15,6 +16,8 @@ interface PagedQuery<Item> extends QueryState<{ pages: { items: Item[] }[] }> {
 interface PagedListProps<Item> {
     // The hooks' result types are too wide a union to infer the item from.
     query: PagedQuery<NoInfer<Item>>;
+    /** Shown until the server answers. */
+    saved?: Item[];
     /** Scrolls with the list. */
     header?: ReactElement | null;
     empty: ReactElement | null;
@@ -23,7 +26,11 @@ interface PagedListProps<Item> {
 
 /** An endless list, with its loading, empty and error states. */
 export function PagedList<Item extends { id: string }>(props: PagedListProps<Item>): ReactElement {
-    const { query, header, empty, children } = props;
+    const { query, saved = [], header, empty, children } = props;
+    const offline = useAppSelector(selectIsOffline);
+    const items = query.currentData?.pages.flatMap((page) => page.items) ?? saved;
+    // Without items the placeholder gives the error, and offline the banner does.
+    const showsError = (query.currentData !== undefined || items.length > 0) && !offline && !query.isFetching;
     const [pulling, setPulling] = useState(false);
     const retry = query.isFetchNextPageError ? query.fetchNextPage : query.refetch;
 
@@ -35,22 +42,25 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
 
     return (
         <FlashList
-            data={query.currentData?.pages.flatMap((page) => page.items)}
+            data={items}
             keyExtractor={({ id }) => id}
-            renderItem={({ item }) => <View style={layout.gutter}>{children(item)}</View>}
+            renderItem={({ item }) => <View style={styles.gutter}>{children(item)}</View>}
             keyboardShouldPersistTaps="handled"
             maintainVisibleContentPosition={{ disabled: true }}
             refreshing={pulling}
             onRefresh={refresh}
             onEndReached={() => query.hasNextPage && !query.isFetching && void query.fetchNextPage()}
-            ListHeaderComponent={header && <View style={layout.gutter}>{header}</View>}
+            onEndReachedThreshold={1}
+            ListHeaderComponent={header && <View style={styles.gutter}>{header}</View>}
             ListEmptyComponent={query.currentData ? empty : <QueryPlaceholder query={query} />}
             ListFooterComponent={
-                <View style={layout.gutter}>
+                <View style={styles.gutter}>
                     {query.isFetchingNextPage && <LoadingState />}
-                    {query.currentData && !query.isFetching && <ErrorNotice error={query.error} onRetry={retry} />}
+                    {showsError && <ErrorNotice error={query.error} onRetry={retry} />}
                 </View>
             }
         />
     );
 }
+
+const styles = StyleSheet.create({ gutter: { gap: space.lg, paddingHorizontal: space.lg, paddingBottom: space.lg } });
