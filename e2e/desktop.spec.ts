@@ -19,6 +19,14 @@ test("a newcomer on a laptop sees Create account, and reads the terms without lo
     await expect(field(page, "Full name")).toHaveValue("Nina Prado");
 });
 
+test("a newcomer enters the demo as its owner in one tap", async ({ page }) => {
+    await page.goto("/");
+    await expect(button(page, "Owner")).toBeInViewport({ ratio: 1 });
+    await press(page, "Owner");
+    await page.getByRole("tab", { name: "Profile" }).click();
+    await expect(shown(page, "owner@example.com")).toBeVisible();
+});
+
 for (const [mode, actions, arrival] of [
     ["Full", ["Book"], "Pay now"],
     ["Group split", ["Book", "Create links"], "Send to the group"],

@@ -11,6 +11,7 @@ import { AppFrame } from "./components/AppFrame";
 import { letSpacePressToggles } from "./components/space-key";
 import { API_URL } from "./config";
 import { deviceLanguage, i18n } from "./i18n";
+import { CoveredScreensStyle } from "./navigation/CoveredScreensStyle";
 import { Navigation } from "./navigation/Navigation";
 import { persistor, store } from "./store";
 import { forwardDeviceSignals } from "./store/device-signals";
@@ -30,6 +31,7 @@ function RestoredApp(): ReactElement {
     return (
         <AppFrame>
             <StatusBar />
+            <CoveredScreensStyle />
             <Navigation />
         </AppFrame>
     );

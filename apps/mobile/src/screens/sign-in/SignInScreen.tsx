@@ -20,6 +20,7 @@ import { useSubmit } from "../../hooks/useSubmit";
 import type { RouteProps } from "../../navigation/types";
 import { space, useAppTheme } from "../../theme";
 import { SignInExtras } from "../account/SignInExtras";
+import { DemoAccounts } from "./DemoAccounts";
 
 const resolver = yupResolver(object({ email: personRules.email, password: string().required("required") }));
 
@@ -27,7 +28,7 @@ export function SignInScreen({ navigation }: RouteProps<"SignIn">): ReactElement
     const { t } = useTranslation();
     const { colors } = useAppTheme();
     // On a low window the picture gives way, so that Create account is in view.
-    const pictureHeight = Math.min(240, Math.max(96, useWindowDimensions().height - 540));
+    const pictureHeight = Math.min(240, Math.max(96, useWindowDimensions().height - 600));
     const dispatch = useAppDispatch();
     const sessionEnded = useAppSelector(selectSessionWasRejected);
     const [logIn] = useLogInMutation();
@@ -70,6 +71,12 @@ export function SignInScreen({ navigation }: RouteProps<"SignIn">): ReactElement
                 <ErrorNotice error={error} onRetry={submit} />
                 <Button kind="main" label={t("signIn.title")} loading={submitting} onPress={submit} />
                 <Button label={t("signIn.createAccount")} onPress={() => navigation.navigate("SignUp")} />
+                <DemoAccounts
+                    onPick={(account) => {
+                        form.reset(account);
+                        submit();
+                    }}
+                />
                 <SignInExtras email={email} />
             </View>
         </Screen>

@@ -46,5 +46,6 @@ test("bare digits get their punctuation once the field is left", async () => {
 test("a field's error is spoken on iOS, where live regions do not exist", async () => {
     const announce = jest.spyOn(AccessibilityInfo, "announceForAccessibility").mockClear();
     await signUp({}, { CPF: "111.111.111-11" });
-    expect(announce.mock.calls).toEqual(Platform.OS === "ios" ? [[expect.stringMatching(/CPF is not valid/)]] : []);
+    const spoken = [expect.stringMatching(/CPF is not valid/)];
+    expect(announce.mock.calls.flat()).toEqual(Platform.OS === "ios" ? spoken : []);
 });

@@ -54,6 +54,11 @@ test("a change of date that is not allowed says why, and what to do", async () =
     expect(screen.getByText(/more than 72 hours ahead\. For another date, cancel and book again/)).toBeOnTheScreen();
 });
 
+test("a trip whose boat is off sale keeps its date, and says so", async () => {
+    await openTrip(aBooking({ status: "confirmed", dateChangeRefusal: "date_change_not_offered" }));
+    expect(screen.getByText(/takes no new dates now, but your trip stands/)).toBeOnTheScreen();
+});
+
 test("a trip called off by its owner gives the reason and the refund", async () => {
     const calledOff = { status: "cancelled", cancelledBy: "owner", cancelReason: "weather", refundCents: 100_000 };
     await openTrip(aBooking(calledOff));
