@@ -38,6 +38,10 @@ export function owedCents(booking: BookingRecord, shareId: string | null, at: nu
     return share && !coveringPayment(booking, shareId) ? share.amountCents : 0;
 }
 
+export function wasMoved(booking: BookingRecord): boolean {
+    return booking.history.some((entry) => entry.kind === "date_changed");
+}
+
 export function whyNotCancellable(booking: BookingRecord, by: Canceller, now: number): CancelRefusal | null {
     return cancelRefusal({ status: booking.status, startsAt: booking.startsAt.getTime() }, by, now);
 }
@@ -46,7 +50,7 @@ export function whyNotMovable(booking: BookingRecord, now: number): DateChangeRe
     const trip = {
         status: booking.status,
         startsAt: booking.startsAt.getTime(),
-        wasMoved: booking.history.some((entry) => entry.kind === "date_changed"),
+        wasMoved: wasMoved(booking),
         bookedPriceCents: booking.priceCents,
         currentPriceCents: booking.currentPriceCents,
     };
