@@ -11,6 +11,7 @@ export default defineConfig({
                     name: "unit",
                     include: ["libs/*/src/**/*.spec.ts", "apps/server/src/**/*.spec.ts", "tools/**/*.spec.ts"],
                     exclude: ["**/*.{pg,drill}.spec.ts", "**/node_modules/**"],
+                    globalSetup: "apps/server/src/testing/empty-cluster.ts",
                 },
             },
             {

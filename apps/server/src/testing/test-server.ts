@@ -1,5 +1,7 @@
+import { openAsBlob } from "node:fs";
 import getPort from "get-port";
 import { pino } from "pino";
+import { inject } from "vitest";
 import { assemble, type Parts } from "../cli/assemble";
 import { openPostgres } from "../database/connection";
 import { openInMemory } from "../database/embedded";
@@ -19,7 +21,9 @@ export const START = Date.parse("2027-03-01T09:00:00-03:00");
 export async function startTestServer(overrides: Partial<Parts> = {}) {
     const log = pino({ level: process.env.TEST_LOG ?? "error" });
     const database = process.env.TEST_ENGINE === "postgres" ? await createTestDatabase() : null;
-    const storage = database ? openPostgres(database.url, log) : await openInMemory(log);
+    const storage = database
+        ? openPostgres(database.url, log)
+        : await openInMemory(log, await openAsBlob(inject("emptyCluster")));
     await migrate(storage.db);
 
     const port = await getPort({ host: "127.0.0.1" });
