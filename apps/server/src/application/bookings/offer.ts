@@ -4,6 +4,7 @@ import type { BookingOrder } from "../../domain/booking-requests";
 import { conflict, invalid, notFound } from "../../domain/errors";
 import type { Work } from "../transaction";
 import { requireBookableStart, type DateHolder } from "./dates";
+import { IS_UNPAID } from "./record";
 
 /** All that decides whether an order can be taken. The itinerary is null when it is not on offer. */
 interface Offer extends DateHolder {
