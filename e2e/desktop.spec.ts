@@ -41,7 +41,13 @@ for (const [mode, actions, arrival] of [
         await page.getByTestId(`day-${SATURDAY}`).click();
         await press(page, "Book");
         await page.getByRole("radio", { name: new RegExp(`^${mode}`) }).click();
+        // Both the trip and the screen after it show the deadline.
+        const paintsTrip = page.evaluate(async () => {
+            while (!document.body.innerText.includes("to keep the date")) await new Promise(requestAnimationFrame);
+            return document.body.innerText.includes("Your trip");
+        });
         for (const action of actions) await press(page, action);
+        expect(await paintsTrip).toBe(false);
         await expect(button(page, arrival)).toBeVisible();
         await expect(page).toHaveURL(/\/(pay|links)$/);
 

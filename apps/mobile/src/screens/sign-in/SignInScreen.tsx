@@ -28,7 +28,7 @@ export function SignInScreen({ navigation }: RouteProps<"SignIn">): ReactElement
     const { t } = useTranslation();
     const { colors } = useAppTheme();
     // On a low window the picture gives way, so that Create account is in view.
-    const pictureHeight = Math.min(240, Math.max(96, useWindowDimensions().height - 600));
+    const pictureHeight = Math.min(240, Math.max(148, useWindowDimensions().height - 600));
     const dispatch = useAppDispatch();
     const sessionEnded = useAppSelector(selectSessionWasRejected);
     const [logIn] = useLogInMutation();
@@ -40,7 +40,12 @@ export function SignInScreen({ navigation }: RouteProps<"SignIn">): ReactElement
 
     return (
         <Screen title={t("signIn.title")} headerless layout="edge">
-            <Image source={welcome} accessibilityLabel="" style={{ height: pictureHeight }} />
+            <Image
+                source={welcome}
+                accessibilityLabel=""
+                contentPosition={{ left: "50%", top: "75%" }}
+                style={{ height: pictureHeight }}
+            />
             <View style={[styles.band, { backgroundColor: colors.band }]}>
                 <Text role="heading" variant="headlineLarge" style={{ color: colors.onBand }}>
                     A Bordo

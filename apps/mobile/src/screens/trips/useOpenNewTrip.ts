@@ -24,7 +24,8 @@ export function useOpenNewTrip(): (booking: Booking) => void {
         // A browser's history gains one entry for each change, so the trip has to be a change of its own.
         const stopListening = root.addListener("state", () => {
             stopListening();
-            setTimeout(() => root.dispatch(StackActions.push(next.name, params)));
+            // After the history has taken note, and before the trip is painted.
+            queueMicrotask(() => root.dispatch(StackActions.push(next.name, params)));
         });
         resetTo(trip);
     };
