@@ -97,24 +97,27 @@ test("a link to a trip opens it after signing in, and another person's is not fo
 
 test("a dropped socket reconnects and fetches what it missed", async ({ page, organiser }) => {
     const { id } = await organiser.bookConfirmed();
-    const sockets = [];
-    let refuses = false;
-    await page.routeWebSocket(/socket\.io/, (socket) => {
-        if (refuses) return socket.close();
+    // Each connection waits here until the test lets it through.
+    const waiting = [];
+    await page.routeWebSocket(/socket\.io/, (socket) => new Promise((release) => waiting.push({ socket, release })));
+    const tripFetched = () => page.waitForResponse(`**/bookings/${id}`);
+    async function connect() {
+        await expect.poll(() => waiting.length).toBe(1);
+        const { socket, release } = waiting.pop();
+        const refetched = tripFetched();
         socket.connectToServer();
-        sockets.push(socket);
-    });
+        release();
+        await refetched;
+        return socket;
+    }
     // A confirmed trip is not polled, so only the socket can bring this news.
-    await organiser.open(`trips/${id}`);
-    await expect(shown(page, "Confirmed")).toBeVisible();
-    await expect.poll(() => sockets.length).toBe(1);
-    await page.waitForLoadState("networkidle");
+    await Promise.all([tripFetched(), organiser.open(`trips/${id}`)]);
+    const first = await connect();
 
-    refuses = true;
-    await sockets[0].close();
+    await first.close();
     await ok(organiser.api.post(`/bookings/${id}/change-date`, { date: "2030-03-23" }));
     await expect(shown(page, "Sat, Mar 16, 2030")).toBeVisible();
-    refuses = false;
+    await connect();
     await expect(shown(page, "Sat, Mar 23, 2030")).toBeVisible();
 
     await ok(organiser.api.post(`/bookings/${id}/cancel`, {}));

@@ -71,10 +71,11 @@ test("Space works checkboxes and radios", async ({ page, organiser }) => {
 
 test("a passing message stays clear of the screen's buttons, and goes by itself", async ({ page, organiser }) => {
     await organiser.open(`trips/${(await organiser.bookGroup()).id}/links`);
+    const action = await button(page, "Send to the group").boundingBox();
     await press(page, "Copy link");
 
     const message = await page.getByRole("alert").boundingBox();
-    const action = await button(page, "Send to the group").boundingBox();
+
     expect(message.y + message.height).toBeLessThan(action.y);
     await expect(page.getByRole("alert")).toBeHidden();
 });
