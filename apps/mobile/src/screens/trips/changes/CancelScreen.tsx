@@ -1,9 +1,4 @@
-import {
-    useCancelBookingMutation,
-    usePreviewCancellationQuery,
-    type Booking,
-    type CancellationPreview,
-} from "@boat-rental/api";
+import { toApiError, useCancelBookingMutation, type Booking, type CancellationPreview } from "@boat-rental/api";
 import { isLive } from "@boat-rental/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -20,6 +15,7 @@ import { TripSummary } from "../parts/BoatSummary";
 import { TripLoader } from "../parts/TripLoader";
 import { useReturnToTrip } from "../useReturnToTrip";
 import { RefundPreview } from "./RefundPreview";
+import { useRefundOffer } from "./useRefundOffer";
 
 function Cancel({
     booking,
@@ -29,7 +25,7 @@ function Cancel({
     const { money } = useFormat();
     const errorText = useErrorText();
     const { id, cancelRefusal } = booking;
-    const query = usePreviewCancellationQuery({ id }, { skip: cancelRefusal !== null, refetchOnFocus: true });
+    const query = useRefundOffer(booking);
     const [cancel, { error, isLoading }] = useCancelBookingMutation();
     const preview = query.currentData;
     useReturnToTrip(id, !isLive(booking.status));
@@ -52,7 +48,10 @@ function Cancel({
         return t(payers.length > 0 ? "cancelTrip.confirmNoRefund" : "cancelTrip.confirmUnpaid");
     };
     // The server cancels only for the amount that is on the screen.
-    const confirm = (): void => void cancel({ id, body: { expectedRefundCents: preview.refundCents } });
+    const confirm = async (): Promise<void> => {
+        const answer = await cancel({ id, body: { expectedRefundCents: preview.refundCents } });
+        if (toApiError(answer.error).code === "refund_changed") await query.renew();
+    };
     const footer = (
         <>
             <ErrorNotice error={error} onRetry={confirm} />
