@@ -1,10 +1,9 @@
-import { selectIsOffline, useAppSelector } from "@boat-rental/redux";
 import { FlashList } from "@shopify/flash-list";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { space } from "../theme";
-import { ErrorNotice } from "./ErrorNotice";
 import { LoadingState, QueryPlaceholder, type QueryState } from "./QueryView";
+import { StaleNotice } from "./StaleNotice";
 
 interface PagedQuery<Item> extends QueryState<{ pages: { items: Item[] }[] }> {
     hasNextPage: boolean;
@@ -27,10 +26,9 @@ interface PagedListProps<Item> {
 /** An endless list, with its loading, empty and error states. */
 export function PagedList<Item extends { id: string }>(props: PagedListProps<Item>): ReactElement {
     const { query, saved = [], header, empty, children } = props;
-    const offline = useAppSelector(selectIsOffline);
     const items = query.currentData?.pages.flatMap((page) => page.items) ?? saved;
-    // Without items the placeholder gives the error, and offline the banner does.
-    const showsError = (query.currentData !== undefined || items.length > 0) && !offline && !query.isFetching;
+    // Without items the placeholder gives the error.
+    const showsError = (query.currentData !== undefined || items.length > 0) && !query.isFetching;
     const [pulling, setPulling] = useState(false);
     const retry = query.isFetchNextPageError ? query.fetchNextPage : query.refetch;
 
@@ -56,7 +54,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
             ListFooterComponent={
                 <View style={styles.gutter}>
                     {query.isFetchingNextPage && <LoadingState />}
-                    {showsError && <ErrorNotice error={query.error} onRetry={retry} />}
+                    {showsError && <StaleNotice error={query.error} onRetry={retry} />}
                 </View>
             }
         />

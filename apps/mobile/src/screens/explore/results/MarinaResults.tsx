@@ -10,7 +10,7 @@ import { QueryPlaceholder } from "../../../components/QueryView";
 import { useFormat } from "../../../hooks/useFormat";
 import { space } from "../../../theme";
 import { DemoNote } from "../DemoNote";
-import { StaleNotice } from "../StaleNotice";
+import { StaleNotice } from "../../../components/StaleNotice";
 import { useMarinas } from "../useCatalogue";
 import { MarinaRow } from "./MarinaRow";
 import { NoMatches } from "./NoMatches";

@@ -9,7 +9,7 @@ import { LoadingState } from "../../../components/QueryView";
 import { QuietText } from "../../../components/QuietText";
 import { space } from "../../../theme";
 import { DemoNote } from "../DemoNote";
-import { StaleNotice } from "../StaleNotice";
+import { StaleNotice } from "../../../components/StaleNotice";
 import { useServerTraits } from "../useCatalogue";
 import { NoMatches } from "./NoMatches";
 import { ResultsHeading } from "./ResultsHeading";

@@ -6,8 +6,8 @@ import { Button } from "../../../components/Button";
 import { EmptyState } from "../../../components/EmptyState";
 import { QueryPlaceholder } from "../../../components/QueryView";
 import { Screen } from "../../../components/Screen";
+import { StaleNotice } from "../../../components/StaleNotice";
 import type { RouteProps } from "../../../navigation/types";
-import { StaleNotice } from "../StaleNotice";
 import { VesselPage } from "./VesselPage";
 
 /** Unlisted since, or named by a damaged link. */
