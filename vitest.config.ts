@@ -25,6 +25,13 @@ export default defineConfig({
                 },
             },
             { test: { ...patient, name: "drill", include: ["apps/server/src/**/*.drill.spec.ts"] } },
+            {
+                test: {
+                    name: "histories",
+                    include: ["apps/server/src/**/histories.spec.ts"],
+                    env: { TEST_ENGINE: "postgres", LONG_HISTORIES: "true" },
+                },
+            },
         ],
     },
 });

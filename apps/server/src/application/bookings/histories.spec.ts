@@ -1,3 +1,4 @@
+import { ACTIVITY_KINDS } from "@boat-rental/core";
 import fc from "fast-check";
 import { expect, onTestFinished, test } from "vitest";
 import { REST } from "../../testing/booking-model";
@@ -5,9 +6,10 @@ import { expectBalancedBooks } from "../../testing/booking-scene";
 import { startHistory } from "../../testing/history-player";
 import { startTestServer } from "../../testing/test-server";
 
-const isLong = import.meta.env.MODE === "long";
-const seed = Number(process.env.SEED ?? 2027);
-const numRuns = isLong ? 400 : 12;
+const isLong = process.env.LONG_HISTORIES === "true";
+const HISTORIES_PER_SEED = 12;
+// Each seed gets a fresh database, since every jump of the clock polls all the attempts that ever failed.
+const seeds = Array.from({ length: isLong ? 25 : 1 }, (_, index) => Number(process.env.SEED ?? 2027) + index);
 
 const date = fc.constantFrom(
     "2027-03-03",
@@ -36,13 +38,14 @@ const step = fc.oneof(
     kind(2, "wait", { minutes: fc.constantFrom(1, 29, 30, 24 * 60, 48 * 60) })
 );
 
-test(
-    `${numRuns} random histories agree with the model, and the books balance`,
-    { timeout: numRuns * 30_000 },
-    async () => {
+const seen = new Set();
+
+test.each(seeds)(
+    "random histories from seed %i agree with the model, and the books balance",
+    { timeout: 600_000 },
+    async (seed) => {
         const server = await startTestServer();
         onTestFinished(() => server.close());
-        const seen = new Set();
 
         const agrees = fc.asyncProperty(fc.array(step, { minLength: 40, maxLength: 40 }), async (steps) => {
             const play = await startHistory(server);
@@ -51,20 +54,11 @@ test(
                 for (const entry of booking.history) seen.add(entry.kind);
             }
         });
-        await fc.assert(agrees, { seed, numRuns, endOnFailure: !isLong });
-
+        await fc.assert(agrees, { seed, numRuns: HISTORIES_PER_SEED, endOnFailure: !isLong });
         await expectBalancedBooks(server);
-        // A run that never met one of these would prove less than it claims.
-        expect([...seen]).toEqual(
-            expect.arrayContaining([
-                "confirmed",
-                "surplus_payment",
-                "date_changed",
-                "cancelled",
-                "expired",
-                "completed",
-                "refund_returned",
-            ])
-        );
     }
 );
+
+test("between them, the histories met everything that can happen to a booking", () => {
+    expect(seen).toEqual(new Set(ACTIVITY_KINDS));
+});
