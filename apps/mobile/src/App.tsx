@@ -9,6 +9,7 @@ import { Provider } from "react-redux";
 import { PersistGate } from "redux-persist/integration/react";
 import { AppFrame } from "./components/AppFrame";
 import { letSpacePressToggles } from "./components/space-key";
+import { CrashGuard } from "./components/CrashGuard";
 import { API_URL } from "./config";
 import { deviceLanguage, i18n } from "./i18n";
 import { CoveredScreensStyle } from "./navigation/CoveredScreensStyle";
@@ -32,7 +33,9 @@ function RestoredApp(): ReactElement {
         <AppFrame>
             <StatusBar />
             <CoveredScreensStyle />
-            <Navigation />
+            <CrashGuard>
+                <Navigation />
+            </CrashGuard>
         </AppFrame>
     );
 }
