@@ -42,32 +42,49 @@ export interface BookingRecord extends Selectable<BookingsTable> {
 /** A condition on `bookings b`. */
 export type BookingFilter = RawBuilder<unknown>;
 
-const millis = (column: string): string => `floor(extract(epoch from ${column}) * 1000)`;
+const INSTANT = /^(at|holdUntil|\w+At)$/;
 
-const children = (table: string, columns: string, order: string): string =>
-    `(select coalesce(json_agg(child), '[]') from
-        (select ${columns} from ${table} where booking_id = b.id order by ${order}) child)`;
+/** A select list from a table's camelCase fields. Instants become milliseconds since 1970. */
+function columns(table: string, fields: string): string {
+    const selected = fields.split(/\s+/).map((field) => {
+        const column = `${table}.${field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`)}`;
+        return `${INSTANT.test(field) ? `floor(extract(epoch from ${column}) * 1000)` : column} as "${field}"`;
+    });
+    return selected.join(", ");
+}
+
+function children(table: string, order: string, fields: string): string {
+    return `(select coalesce(json_agg(child), '[]') from
+        (select ${columns("c", fields)} from ${table} c where booking_id = b.id order by c.${order}) child)`;
+}
+
+const BOOKING_FIELDS = `id renterId vesselId itineraryId marinaId itineraryTitle date startTime startsAt endsAt partySize
+    priceCents feeCents totalCents paymentMode installments status holdUntil payToken groupToken idempotencyKey
+    createdAt cancelledAt cancelledBy cancelReason refundCents`;
+const PAYMENT_FIELDS = `id shareId gateway providerRef pixCode hostedUrl method installments payerName amountCents
+    countedCents status processing createdAt paidAt`;
 
 const SELECT_RECORDS = sql.raw(`
-    select b.*, v.owner_id, u.name as renter_name, v.name as vessel_name, v.type as vessel_type,
-        v.photo_ids[1] as cover_photo_id, v.skipper_name,
-        case when i.active and v.status in ('approved', 'pending_review') then i.price_cents end as current_price_cents,
-        json_build_object('id', m.id, 'name', m.name, 'address', m.address, 'city', m.city, 'state', m.state,
-            'lat', m.lat, 'lng', m.lng) as marina,
-        ${children("shares", "id, position, label, amount_cents, token", "position")} as shares,
-        ${children(
-            "payments",
-            `id, share_id, gateway, provider_ref, pix_code, hosted_url, method, installments, payer_name, amount_cents,
-            counted_cents, status, processing, ${millis("created_at")} as created_at, ${millis("paid_at")} as paid_at`,
-            "serial"
-        )} as payments,
-        ${children("refunds", "id, payment_id, amount_cents, cause, status", "serial")} as refunds,
-        ${children("booking_activity", `kind, ${millis("at")} as at, share_id, amount_cents, date`, "id")} as history
+    select ${columns("b", BOOKING_FIELDS)}, ${columns("v", "ownerId skipperName")}, u.name as "renterName",
+        v.name as "vesselName", v.type as "vesselType", v.photo_ids[1] as "coverPhotoId",
+        case when i.active and v.status in ('approved', 'pending_review') then i.price_cents end as "currentPriceCents",
+        (select marina from (select ${columns("m", "id name address city state lat lng")}) marina) as marina,
+        ${children("shares", "position", "id position label amountCents token")} as shares,
+        ${children("payments", "serial", PAYMENT_FIELDS)} as payments,
+        ${children("refunds", "serial", "id paymentId amountCents cause status")} as refunds,
+        ${children("booking_activity", "id", "kind at shareId amountCents date")} as history
     from bookings b
     join vessels v on v.id = b.vessel_id
     join itineraries i on i.id = b.itinerary_id
     join marinas m on m.id = b.marina_id
     join users u on u.id = b.renter_id`);
+
+function parseRecord(json: string): BookingRecord {
+    const booking: BookingRecord = JSON.parse(json);
+    for (const field of ["startsAt", "endsAt", "holdUntil", "createdAt"] as const) booking[field] = new Date(booking[field]);
+    booking.cancelledAt &&= new Date(booking.cancelledAt);
+    return booking;
+}
 
 /**
  * For a query that has a narrower key. The subquery hides the value from the planner: statistics taken at a quiet
@@ -85,7 +102,10 @@ export function ofRenter(renterId: string, bookingId: string): BookingFilter {
 }
 
 export async function loadBookings(db: Database, filter: BookingFilter): Promise<BookingRecord[]> {
-    return (await sql<BookingRecord>`${SELECT_RECORDS} where ${filter}`.execute(db)).rows;
+    // One JSON text is much cheaper to receive than forty columns whose keys need renaming.
+    const { rows } = await sql<{ json: string }>`
+        select to_json(record)::text as json from (${SELECT_RECORDS} where ${filter}) record`.execute(db);
+    return rows.map((row) => parseRecord(row.json));
 }
 
 function theOne([booking]: BookingRecord[]): BookingRecord {
