@@ -81,7 +81,8 @@ const SELECT_RECORDS = sql.raw(`
 
 function parseRecord(json: string): BookingRecord {
     const booking: BookingRecord = JSON.parse(json);
-    for (const field of ["startsAt", "endsAt", "holdUntil", "createdAt"] as const) booking[field] = new Date(booking[field]);
+    for (const field of ["startsAt", "endsAt", "holdUntil", "createdAt"] as const)
+        booking[field] = new Date(booking[field]);
     booking.cancelledAt &&= new Date(booking.cancelledAt);
     return booking;
 }
