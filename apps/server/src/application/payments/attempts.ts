@@ -7,6 +7,7 @@ import { lockBooking, type PaymentRecord } from "../bookings/record";
 import { owedCents } from "../bookings/standing";
 import type { Context } from "../context";
 import { inTransaction, type Work } from "../transaction";
+import { attemptsOf } from "./link-stage";
 import { payLinkOf, withPayToken, type PayLink } from "./links";
 import { gatewayFor, requireInstallments } from "./methods";
 import { FIRST_CHECK_MS } from "./polling";
@@ -36,7 +37,7 @@ async function recordAttempt(work: Work, link: PayLink, request: AttemptRequest,
     if (amountCents === 0) throw conflict("nothing_to_pay", "This link is already paid, or takes no more payments.");
     const installments = chooseInstallments(link, request, amountCents);
 
-    const earlier = booking.payments.filter((payment) => payment.shareId === shareId);
+    const earlier = attemptsOf(link);
     const open = earlier.find(
         (payment) =>
             payment.status === "pending" &&
