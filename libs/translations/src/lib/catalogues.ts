@@ -1,6 +1,6 @@
 import type { Language } from "@boat-rental/core";
-import en from "./en.json";
-import ptBR from "./pt-BR.json";
+import en from "./en";
+import ptBR from "./pt-BR";
 
 export type Messages = typeof ptBR;
 

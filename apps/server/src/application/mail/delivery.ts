@@ -4,7 +4,8 @@ import { sql } from "kysely";
 import pMap from "p-map";
 import { LetterRefused } from "../../gateways/mailer";
 import type { Context } from "../context";
-import { wordLetter, type Recipient } from "./letters";
+import type { Recipient } from "./content";
+import { wordLetter } from "./letters";
 import type { QueuedMail } from "./outbox";
 
 const BATCH_SIZE = 20;

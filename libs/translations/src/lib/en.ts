@@ -1,0 +1,21 @@
+import accounts from "./en/accounts.json";
+import boatPages from "./en/boat-pages.json";
+import common from "./en/common.json";
+import explore from "./en/explore.json";
+import fleet from "./en/fleet.json";
+import pages from "./en/pages.json";
+import sandbox from "./en/sandbox.json";
+import support from "./en/support.json";
+import trips from "./en/trips.json";
+
+export default {
+    ...accounts,
+    ...boatPages,
+    ...common,
+    ...explore,
+    ...fleet,
+    ...pages,
+    ...sandbox,
+    ...support,
+    ...trips,
+};
