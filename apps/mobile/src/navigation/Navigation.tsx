@@ -1,13 +1,17 @@
 import { selectIsSignedIn, useAppSelector } from "@boat-rental/redux";
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { useState, type ComponentType, type ReactElement } from "react";
+import { useEffect, useState, type ComponentType, type ReactElement } from "react";
 import { useAppTheme } from "../theme";
+import { preloadScreens } from "./lazy-screens";
 import { createLinking, signedInRoutes, signedOutRoutes } from "./routes";
 import { Tabs } from "./Tabs";
 import type { RootParams } from "./types";
 
 const Stack = createNativeStackNavigator<RootParams>();
+
+/** By then the first screen has its pictures, which the download would otherwise slow. */
+const PRELOAD_AFTER_MS = 2500;
 
 const documentTitle = {
     formatter: (options?: { title?: string }): string => [options?.title, "A Bordo"].filter(Boolean).join(" · "),
@@ -17,6 +21,11 @@ export function Navigation(): ReactElement {
     const theme = useAppTheme();
     const isSignedIn = useAppSelector(selectIsSignedIn);
     const [linking] = useState(createLinking);
+
+    useEffect(() => {
+        const timer = setTimeout(preloadScreens, PRELOAD_AFTER_MS);
+        return () => clearTimeout(timer);
+    }, []);
 
     return (
         <NavigationContainer theme={theme.navigation} linking={linking} documentTitle={documentTitle}>

@@ -2,14 +2,25 @@ import { useEffect, useState, type ComponentType, type ReactElement } from "reac
 import { ErrorState, LoadingState } from "../components/QueryView";
 import { Screen } from "../components/Screen";
 
+const preloads: (() => Promise<unknown>)[] = [];
+
+/** Loads the areas that most people go on to, so that they open at once, and open when the signal has gone. */
+export async function preloadScreens(): Promise<void> {
+    // A screen whose area fails to come asks again when it is opened.
+    for (const preload of preloads) await preload().catch(() => {});
+}
+
 /**
- * Keeps an area's screens out of the web build's first download, until one of them is opened.
+ * Keeps an area's screens out of the app's start: the web build downloads them later, and a phone runs them later.
  * Unlike React.lazy, it can try again after a download fails.
  */
 export function lazyScreens<Screens>(
-    load: () => Promise<Screens>
+    load: () => Promise<Screens>,
+    { preload = false } = {}
 ): <Name extends keyof Screens>(name: Name) => Screens[Name] {
     let loaded: Screens | undefined;
+    const fetchScreens = async (): Promise<Screens> => (loaded ??= await load());
+    if (preload) preloads.push(fetchScreens);
 
     return (name) => {
         function LazyScreen(props: object): ReactElement {
@@ -17,10 +28,7 @@ export function lazyScreens<Screens>(
             const [failed, setFailed] = useState(false);
             useEffect(() => {
                 if (screens || failed) return;
-                load().then(
-                    (arrived) => setScreens((loaded = arrived)),
-                    () => setFailed(true)
-                );
+                fetchScreens().then(setScreens, () => setFailed(true));
             }, [screens, failed]);
 
             const Loaded = screens?.[name] as ComponentType | undefined;

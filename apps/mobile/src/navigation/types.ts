@@ -2,11 +2,6 @@ import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigat
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { ComponentType } from "react";
-import type { AccountParams, SignedOutAccountParams } from "../screens/account/routes";
-import type { ExploreParams } from "../screens/explore/routes";
-import type { FleetParams } from "../screens/fleet/routes";
-import type { SignInParams } from "../screens/sign-in/routes";
-import type { TripParams } from "../screens/trips/routes";
 
 export type TabParams = {
     Explore: undefined;
@@ -14,12 +9,12 @@ export type TabParams = {
     Profile: undefined;
 };
 
-export type RootParams = { Tabs: NavigatorScreenParams<TabParams> | undefined } & SignInParams &
-    SignedOutAccountParams &
-    ExploreParams &
-    TripParams &
-    FleetParams &
-    AccountParams;
+/** Each area's `routes.ts` adds its own screens to this, so that nothing here imports a screen. */
+export interface AreaParams {}
+
+export type RootParams = { Tabs: NavigatorScreenParams<TabParams> | undefined } & {
+    [Name in keyof AreaParams]: AreaParams[Name];
+};
 
 export type RouteProps<Name extends keyof RootParams> = NativeStackScreenProps<RootParams, Name>;
 

@@ -7,17 +7,11 @@ import {
     type ThunkDispatch,
     type UnknownAction,
 } from "@reduxjs/toolkit";
-import {
-    createMigrate,
-    persistReducer,
-    persistStore,
-    type MigrationManifest,
-    type Persistor,
-    type Storage,
-} from "redux-persist";
+import { createMigrate, persistReducer, persistStore, type Persistor, type Storage } from "redux-persist";
 import { connectivitySlice } from "./connectivity";
 import { exploreReducer } from "./explore";
 import { fleetReducer } from "./fleet";
+import { MIGRATIONS, STORED_VERSION } from "./migrations";
 import { preferencesSlice } from "./preferences";
 import { savedTripsSlice } from "./saved-trips";
 import { serverClockSlice } from "./server-clock";
@@ -50,10 +44,6 @@ const PERSISTED: (keyof RootState)[] = [
     "fleet",
 ];
 const PERSONAL: Partial<RootState> = { savedTrips: undefined, shareNames: undefined, fleet: undefined };
-
-/** When a stored slice changes shape, raise the version and add its migration under that number. */
-const STORED_VERSION = 1;
-const MIGRATIONS: MigrationManifest = {};
 
 function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {
     return combined(endsSession(action) ? { ...state, ...PERSONAL } : state, action);

@@ -1,8 +1,6 @@
 import { lazyScreens } from "../../navigation/lazy-screens";
 import type { Routes } from "../../navigation/types";
 
-export { ProfileTab } from "./ProfileTab";
-
 export type SignedOutAccountParams = {
     PasswordRecovery: { email?: string } | undefined;
     ResetPassword: { token?: string } | undefined;
@@ -17,8 +15,13 @@ export type AccountParams = SignedOutAccountParams & {
     DeleteData: undefined;
 };
 
-const screen = lazyScreens(() => import("./screens"));
+declare module "../../navigation/types" {
+    interface AreaParams extends AccountParams {}
+}
 
+const screen = lazyScreens(() => import("./screens"), { preload: true });
+
+export const ProfileTab = screen("ProfileTab");
 export const TermsPage = screen("TermsScreen");
 
 export const signedOutAccountRoutes: Routes<SignedOutAccountParams> = {

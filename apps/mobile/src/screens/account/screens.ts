@@ -4,5 +4,6 @@ export { ChangePasswordScreen } from "./ChangePasswordScreen";
 export { DeleteDataScreen } from "./DeleteDataScreen";
 export { PasswordRecoveryScreen } from "./PasswordRecoveryScreen";
 export { PersonalDataScreen } from "./PersonalDataScreen";
+export { ProfileTab } from "./ProfileTab";
 export { ResetPasswordScreen } from "./ResetPasswordScreen";
 export { TermsScreen } from "./TermsScreen";

@@ -8,6 +8,10 @@ export type ExploreParams = {
     VesselDetail: { vesselId: string; itineraryId?: string; date?: string; partySize?: number; occasion?: Occasion };
 };
 
+declare module "../../navigation/types" {
+    interface AreaParams extends ExploreParams {}
+}
+
 export const exploreRoutes: Routes<ExploreParams> = {
     VesselDetail: { component: VesselDetailScreen, path: "boats/:vesselId", parse: { partySize: Number } },
 };

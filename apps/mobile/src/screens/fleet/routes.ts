@@ -12,6 +12,10 @@ export type FleetParams = {
     MoneyDue: undefined;
 };
 
+declare module "../../navigation/types" {
+    interface AreaParams extends FleetParams {}
+}
+
 const screen = lazyScreens(() => import("./screens"));
 
 export const fleetRoutes: Routes<FleetParams> = {

@@ -5,6 +5,10 @@ import { SignUpScreen } from "./SignUpScreen";
 
 export type SignInParams = { SignIn: undefined; SignUp: undefined; SignUpTerms: undefined };
 
+declare module "../../navigation/types" {
+    interface AreaParams extends SignInParams {}
+}
+
 export const signInRoutes: Routes<SignInParams> = {
     SignIn: { component: SignInScreen, path: "sign-in" },
     SignUp: { component: SignUpScreen, path: "sign-up" },

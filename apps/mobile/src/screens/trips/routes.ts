@@ -1,15 +1,6 @@
 import type { Occasion } from "@boat-rental/core";
+import { lazyScreens } from "../../navigation/lazy-screens";
 import type { Routes } from "../../navigation/types";
-import { BookingScreen } from "./booking/BookingScreen";
-import { CancelScreen } from "./changes/CancelScreen";
-import { ChangeDateScreen } from "./changes/ChangeDateScreen";
-import { BookingDetailScreen } from "./detail/BookingDetailScreen";
-import { GroupLinksScreen } from "./group/GroupLinksScreen";
-import { GroupSetupScreen } from "./group/GroupSetupScreen";
-import { ResumeGroupSetupScreen } from "./group/ResumeGroupSetupScreen";
-import { PaymentScreen } from "./payment/PaymentScreen";
-
-export { MyTripsScreen as MyTripsTab } from "./list/MyTripsScreen";
 
 interface TripChoice {
     vesselId: string;
@@ -32,13 +23,21 @@ export type TripParams = {
     Cancel: { bookingId: string };
 };
 
+declare module "../../navigation/types" {
+    interface AreaParams extends TripParams {}
+}
+
+const screen = lazyScreens(() => import("./screens"), { preload: true });
+
+export const MyTripsTab = screen("MyTripsScreen");
+
 export const tripRoutes: Routes<TripParams> = {
-    Booking: { component: BookingScreen, path: "boats/:vesselId/book", parse: { partySize: Number } },
-    GroupSetup: { component: GroupSetupScreen, path: "boats/:vesselId/split", parse: { partySize: Number } },
-    ResumeGroupSetup: { component: ResumeGroupSetupScreen, path: "trips/:bookingId/split" },
-    GroupLinks: { component: GroupLinksScreen, path: "trips/:bookingId/links" },
-    Payment: { component: PaymentScreen, path: "trips/:bookingId/pay" },
-    BookingDetail: { component: BookingDetailScreen, path: "trips/:bookingId" },
-    ChangeDate: { component: ChangeDateScreen, path: "trips/:bookingId/change-date" },
-    Cancel: { component: CancelScreen, path: "trips/:bookingId/cancel" },
+    Booking: { component: screen("BookingScreen"), path: "boats/:vesselId/book", parse: { partySize: Number } },
+    GroupSetup: { component: screen("GroupSetupScreen"), path: "boats/:vesselId/split", parse: { partySize: Number } },
+    ResumeGroupSetup: { component: screen("ResumeGroupSetupScreen"), path: "trips/:bookingId/split" },
+    GroupLinks: { component: screen("GroupLinksScreen"), path: "trips/:bookingId/links" },
+    Payment: { component: screen("PaymentScreen"), path: "trips/:bookingId/pay" },
+    BookingDetail: { component: screen("BookingDetailScreen"), path: "trips/:bookingId" },
+    ChangeDate: { component: screen("ChangeDateScreen"), path: "trips/:bookingId/change-date" },
+    Cancel: { component: screen("CancelScreen"), path: "trips/:bookingId/cancel" },
 };

@@ -1,0 +1,2 @@
+/** A slice that kept its shape, or only gained keys at its top level, needs no step. */
+export const TO_VERSION_2 = {};
