@@ -5,6 +5,7 @@ import { existsSync } from "node:fs";
 import { resolve } from "node:path";
 import { test } from "node:test";
 import { StoppableClock } from "../apps/server/src/demo/stoppable-clock";
+import type { ChargeKey } from "../apps/server/src/gateways/payment-gateway";
 import { BankError } from "../apps/server/src/gateways/pix/bank-client";
 import { toBankId } from "../apps/server/src/gateways/pix/messages";
 import type { PixGateway } from "../apps/server/src/gateways/pix/pix-gateway";
@@ -30,6 +31,10 @@ interface Example {
     pix?: { valor: string; horario: string }[];
 }
 
+function keyOf(paymentId: string): ChargeKey {
+    return { paymentId, providerRef: null, expiresAt: new Date(EXAMPLE_TIME + 1_800_000) };
+}
+
 function open(gateway: PixGateway, paymentId: string, amountCents = 55_000_000): Promise<{ pixCode: string | null }> {
     const expiresAt = new Date(EXAMPLE_TIME + 1_800_000);
     const description = "Maré Mansa ⛵ ".repeat(20);
@@ -48,12 +53,13 @@ async function payAndRefund(bank: LocalBank, paymentId: string): Promise<string>
     const gateway = bank.gateway();
     await open(gateway, paymentId);
     bank.pay(paymentId);
-    return gateway.refund({ refundId: randomUUID(), paymentId, amountCents: 1 });
+    const refund = { refundId: randomUUID(), providerRef: null, amountCents: 1 };
+    return (await gateway.refund({ ...refund, charge: keyOf(paymentId) })).status;
 }
 
 async function openAndCancel(bank: LocalBank, paymentId: string): Promise<string> {
     await open(bank.gateway(), paymentId, 5);
-    return (await bank.gateway().cancelCharge(paymentId)).status;
+    return (await bank.gateway().cancelCharge(keyOf(paymentId))).status;
 }
 
 function stateIn({ pix: [transfer] = [] }: Example): object {
@@ -78,7 +84,7 @@ const CALLS: Record<string, Call> = {
         reads: ({ location }) => location,
     },
     "GET /cob/:txid": {
-        make: (bank, id) => bank.gateway().readCharge(id),
+        make: (bank, id) => bank.gateway().readCharge(keyOf(id)),
         reads: stateIn,
         survives: { 404: { status: "missing" } },
     },
@@ -135,10 +141,10 @@ for (const [name, { make, reads, survives = {} }] of Object.entries(CALLS)) {
 
 async function feedCallback(bank: LocalBank): Promise<void> {
     const pix = standard.callbackExamples();
-    const paymentIds = bank.gateway().paymentIdsInCallback({ headers: {}, body: JSON.stringify({ pix }) });
+    const subjects = await bank.gateway().resolveCallback({ headers: {}, body: JSON.stringify({ pix }) });
     assert.notEqual(pix.length, 0);
     assert.deepEqual(
-        paymentIds?.map(toBankId),
+        subjects?.map((subject) => "paymentId" in subject && toBankId(subject.paymentId)),
         pix.map(({ txid }) => txid)
     );
 }

@@ -4,6 +4,7 @@ import { afterAll, beforeAll, beforeEach, describe, expect, test } from "vitest"
 import { StoppableClock } from "../demo/stoppable-clock";
 import { startLocalBank } from "../testing/local-bank";
 import { START, startTestServer } from "../testing/test-server";
+import { returnedCents } from "./answers";
 import type { GatewayCallback, PaymentGateway } from "./payment-gateway";
 import { SandboxGateway } from "./sandbox/sandbox-gateway";
 
@@ -57,6 +58,9 @@ describe.each(RIGS)("the $name gateway, paying by $method", ({ method, refundDay
         paymentId = randomUUID();
     });
 
+    const key = () => ({ paymentId, providerRef: null, expiresAt });
+    const refund = async (amountCents: number, refundId: string) =>
+        (await gateway.refund({ charge: key(), refundId, providerRef: null, amountCents })).status;
     const open = () =>
         gateway.openCharge({
             paymentId,
@@ -68,12 +72,13 @@ describe.each(RIGS)("the $name gateway, paying by $method", ({ method, refundDay
             returnUrl: "https://boats.example/back",
         });
     const openAndPay = () => open().then(() => rig.pay(paymentId));
-    const paid = (refundedCents = 0) => ({ status: "paid", paidAt: new Date(START), paidCents: 33_304, refundedCents });
+    const paid = () => ({ status: "paid", paidAt: new Date(START), submittedAt: null, paidCents: 33_304, returns: [] });
+    const refundedCents = async () => returnedCents(await gateway.readCharge(key()), "done");
 
     async function refundToItsEnd(amountCents: number, refundId = randomUUID()) {
-        await gateway.refund({ refundId, paymentId, amountCents });
+        await refund(amountCents, refundId);
         rig.endRefunds();
-        return gateway.refund({ refundId, paymentId, amountCents });
+        return refund(amountCents, refundId);
     }
 
     test("an opened charge waits for the payer, and gives them a way to pay", async () => {
@@ -81,7 +86,7 @@ describe.each(RIGS)("the $name gateway, paying by $method", ({ method, refundDay
         expect(gateway.methods).toContain(method);
         expect(opened.providerRef).toMatch(/\w/);
         expect(method === "pix" ? opened.pixCode : opened.hostedUrl).toMatch(/\w/);
-        expect(await gateway.readCharge(paymentId)).toEqual({ status: "open" });
+        expect(await gateway.readCharge(key())).toEqual({ status: "open" });
     });
 
     test("opening again, at once, later or after payment, gives the same charge", async () => {
@@ -89,7 +94,7 @@ describe.each(RIGS)("the $name gateway, paying by $method", ({ method, refundDay
         expect(second).toEqual(first);
         await rig.pay(paymentId);
         expect(await open()).toEqual(first);
-        expect(await gateway.readCharge(paymentId)).toEqual(paid());
+        expect(await gateway.readCharge(key())).toEqual(paid());
     });
 
     test("a charge lasts exactly as long as the hold, however late it is opened again", async () => {
@@ -97,51 +102,49 @@ describe.each(RIGS)("the $name gateway, paying by $method", ({ method, refundDay
         clock.stopAt(START + 20 * MINUTE_MS);
         await open();
         clock.stopAt(expiresAt.getTime() - 1000);
-        expect(await gateway.readCharge(paymentId)).toEqual({ status: "open" });
+        expect(await gateway.readCharge(key())).toEqual({ status: "open" });
         clock.stopAt(expiresAt.getTime());
-        expect(await gateway.readCharge(paymentId)).toEqual({ status: "failed" });
+        expect(await gateway.readCharge(key())).toEqual({ status: "failed" });
     });
 
     test("a paid charge keeps its amount and time, also after it would have expired", async () => {
         await openAndPay();
         clock.stopAt(START + DAY_MS);
-        expect(await gateway.readCharge(paymentId)).toEqual(paid());
+        expect(await gateway.readCharge(key())).toEqual(paid());
     });
 
     test("a charge that was never opened is missing, and cancelling it is harmless", async () => {
-        expect(await gateway.readCharge(paymentId)).toEqual({ status: "missing" });
-        expect(await gateway.cancelCharge(paymentId)).toEqual({ status: "missing" });
+        expect(await gateway.readCharge(key())).toEqual({ status: "missing" });
+        expect(await gateway.cancelCharge(key())).toEqual({ status: "missing" });
     });
 
     test("cancelling closes an open charge for good, however often it is asked", async () => {
         await open();
-        const states = await Promise.all([gateway.cancelCharge(paymentId), gateway.cancelCharge(paymentId)]);
+        const states = await Promise.all([gateway.cancelCharge(key()), gateway.cancelCharge(key())]);
         await open();
-        states.push(await gateway.cancelCharge(paymentId), await gateway.readCharge(paymentId));
+        states.push(await gateway.cancelCharge(key()), await gateway.readCharge(key()));
         expect(states.map(({ status }) => status)).toEqual(["failed", "failed", "failed", "failed"]);
     });
 
     test("cancelling a paid charge reports the money", async () => {
         await openAndPay();
-        expect(await gateway.cancelCharge(paymentId)).toEqual(paid());
+        expect(await gateway.cancelCharge(key())).toEqual(paid());
     });
 
     test("a callback names its payment, and anything else is not a callback", async () => {
-        expect(gateway.paymentIdsInCallback(await openAndPay())).toEqual([paymentId]);
+        expect(await gateway.resolveCallback(await openAndPay())).toEqual([{ paymentId }]);
         for (const body of ["", "null", "[]", "<html>", '{"pix":7}']) {
-            expect(gateway.paymentIdsInCallback({ headers: {}, body })).toBeNull();
+            expect(await gateway.resolveCallback({ headers: {}, body })).toBeNull();
         }
     });
 
     test("a refund that is asked for many times at once is made once", async () => {
         await openAndPay();
         const refundId = randomUUID();
-        const states = await Promise.all(
-            [1, 2, 3].map(() => gateway.refund({ refundId, paymentId, amountCents: 16_652 }))
-        );
+        const states = await Promise.all([1, 2, 3].map(() => refund(16_652, refundId)));
         expect(states).not.toContain("impossible");
         expect(await refundToItsEnd(16_652, refundId)).toBe("succeeded");
-        expect(await gateway.readCharge(paymentId)).toEqual(paid(16_652));
+        expect(await refundedCents()).toBe(16_652);
     });
 
     test("partial refunds add up to the whole, and not a cent more", async () => {
@@ -149,7 +152,7 @@ describe.each(RIGS)("the $name gateway, paying by $method", ({ method, refundDay
         expect(await refundToItsEnd(33_299)).toBe("succeeded");
         expect(await refundToItsEnd(5)).toBe("succeeded");
         expect(await refundToItsEnd(1)).toBe("impossible");
-        expect(await gateway.readCharge(paymentId)).toEqual(paid(33_304));
+        expect(await refundedCents()).toBe(33_304);
     });
 
     test("an unpaid or missing charge cannot be refunded", async () => {

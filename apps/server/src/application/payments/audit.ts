@@ -1,6 +1,7 @@
 import { payoutCents, sumCents } from "@boat-rental/core";
 import { sql } from "kysely";
 import pMap from "p-map";
+import { returnedCents } from "../../gateways/answers";
 import type { ChargeState } from "../../gateways/payment-gateway";
 import { loadBookings, type BookingFilter, type BookingRecord, type PaymentRecord } from "../bookings/record";
 import { countedCents } from "../bookings/standing";
@@ -32,7 +33,8 @@ function* paymentProblems(
     charge: ChargeState,
     ledger: Ledger
 ): Generator<string> {
-    const { paidCents, refundedCents } = charge.status === "paid" ? charge : { paidCents: 0, refundedCents: 0 };
+    const paidCents = charge.status === "paid" ? charge.paidCents : 0;
+    const refundedCents = charge.status === "paid" ? returnedCents(charge, "done") : 0;
     if (paidCents !== receivedCents(payment)) {
         yield `payment ${payment.id}: the gateway received ${paidCents}, the books say ${receivedCents(payment)}`;
     }
@@ -107,7 +109,11 @@ async function checkBookings(context: Context, filter: BookingFilter): Promise<C
     async function check(booking: BookingRecord): Promise<Checked> {
         const problems = [...balanceProblems(booking, ledger)];
         for (const payment of booking.payments) {
-            const charge = await gatewayNamed(context, payment.gateway).readCharge(payment.id);
+            const charge = await gatewayNamed(context, payment.gateway).readCharge({
+                paymentId: payment.id,
+                providerRef: payment.providerRef,
+                expiresAt: booking.holdUntil,
+            });
             problems.push(...paymentProblems(booking, payment, charge, ledger));
         }
         return { booking, problems };

@@ -2,6 +2,7 @@ import { sql } from "kysely";
 import { notFound, unauthenticated } from "../../domain/errors";
 import type { GatewayCallback } from "../../gateways/payment-gateway";
 import type { Context } from "../context";
+import { chargeKeyOf } from "./methods";
 import { hurryRefunds } from "./refunds";
 import { applyChargeState } from "./settlement";
 
@@ -9,15 +10,19 @@ import { applyChargeState } from "./settlement";
 export async function receiveCallback(context: Context, gatewayName: string, callback: GatewayCallback): Promise<void> {
     const gateway = context.gateways.find(({ name }) => name === gatewayName);
     if (!gateway) throw notFound("gateway");
-    const paymentIds = gateway.paymentIdsInCallback(callback);
-    if (!paymentIds) throw unauthenticated("bad_callback", "This is not a callback from the gateway.");
+    const subjects = await gateway.resolveCallback(callback);
+    if (!subjects) throw unauthenticated("bad_callback", "This is not a callback from the gateway.");
 
-    for (const paymentId of new Set(paymentIds)) {
-        const { rows } = await sql<{ id: string; bookingId: string; isPaid: boolean }>`
-            select id, booking_id, paid_at is not null as is_paid from payments
-            where id = ${paymentId} and gateway = ${gateway.name}`.execute(context.db);
-        const [payment] = rows;
-        if (payment?.isPaid) await hurryRefunds(context, payment.id);
-        else if (payment) await applyChargeState(context, payment, await gateway.readCharge(payment.id));
+    const paymentIds = subjects.flatMap((subject) => ("paymentId" in subject ? subject.paymentId : []));
+    const providerRefs = subjects.flatMap((subject) => ("providerRef" in subject ? subject.providerRef : []));
+    const payments = await context.db
+        .selectFrom("payments")
+        .select(["id", "bookingId", "paidAt"])
+        .where("gateway", "=", gateway.name)
+        .where(sql<boolean>`(id = any(${paymentIds}) or provider_ref = any(${providerRefs}))`)
+        .execute();
+    for (const payment of payments) {
+        if (payment.paidAt) await hurryRefunds(context, payment.id);
+        else await applyChargeState(context, payment, await gateway.readCharge(await chargeKeyOf(context, payment.id)));
     }
 }

@@ -6,7 +6,7 @@ import {
     type PaymentMode,
 } from "@boat-rental/core";
 import { invalid } from "../../domain/errors";
-import type { PaymentGateway } from "../../gateways/payment-gateway";
+import type { ChargeKey, PaymentGateway } from "../../gateways/payment-gateway";
 import type { Context } from "../context";
 
 /** How many calls a background job has open at a gateway. */
@@ -26,6 +26,15 @@ export function gatewayNamed({ gateways }: Context, name: string): PaymentGatewa
     const gateway = gateways.find((candidate) => candidate.name === name);
     if (!gateway) throw new Error(`The gateway "${name}" is not configured`);
     return gateway;
+}
+
+export function chargeKeyOf({ db }: Context, paymentId: string): Promise<ChargeKey> {
+    return db
+        .selectFrom("payments")
+        .innerJoin("bookings", "bookings.id", "payments.bookingId")
+        .select(["payments.id as paymentId", "providerRef", "holdUntil as expiresAt"])
+        .where("payments.id", "=", paymentId)
+        .executeTakeFirstOrThrow();
 }
 
 /** A date is held only for a booking that could be paid. */

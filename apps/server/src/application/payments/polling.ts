@@ -3,7 +3,7 @@ import pMap from "p-map";
 import { loadBookings } from "../bookings/record";
 import { owedCents } from "../bookings/standing";
 import type { Context } from "../context";
-import { GATEWAY_CONCURRENCY, gatewayNamed } from "./methods";
+import { chargeKeyOf, GATEWAY_CONCURRENCY, gatewayNamed } from "./methods";
 import { applyChargeState } from "./settlement";
 
 export const FIRST_CHECK_MS = 5000;
@@ -23,7 +23,8 @@ export async function askAboutAttempts(
     async function ask({ stillWanted, ...attempt }: (typeof attempts)[number]): Promise<void> {
         try {
             const gateway = gatewayNamed(context, attempt.gateway);
-            const charge = await (stillWanted ? gateway.readCharge(attempt.id) : gateway.cancelCharge(attempt.id));
+            const key = await chargeKeyOf(context, attempt.id);
+            const charge = await (stillWanted ? gateway.readCharge(key) : gateway.cancelCharge(key));
             await applyChargeState(
                 context,
                 attempt,

@@ -6,7 +6,7 @@ import { announce, publish } from "../bookings/announce";
 import { lockBooking, type BookingFilter, type BookingRecord, type RefundRecord } from "../bookings/record";
 import type { Context } from "../context";
 import { inTransaction, type Work } from "../transaction";
-import { GATEWAY_CONCURRENCY, gatewayNamed } from "./methods";
+import { chargeKeyOf, GATEWAY_CONCURRENCY, gatewayNamed } from "./methods";
 
 const BATCH_SIZE = 20;
 
@@ -94,9 +94,14 @@ export async function sendRefunds(context: Context): Promise<number> {
             order by retry_at limit ${sql.lit(BATCH_SIZE)} for update skip locked))
         returning r.id as refund_id, r.payment_id, r.amount_cents, p.gateway`.execute(context.db);
 
-    async function send({ gateway, ...request }: (typeof due)[number]): Promise<void> {
+    async function send({ gateway, paymentId, ...request }: (typeof due)[number]): Promise<void> {
         try {
-            const state = await gatewayNamed(context, gateway).refund(request);
+            const charge = await chargeKeyOf(context, paymentId);
+            const { status: state } = await gatewayNamed(context, gateway).refund({
+                ...request,
+                charge,
+                providerRef: null,
+            });
             if (state !== "pending") await recordOutcome(context, request.refundId, state);
         } catch (error) {
             context.log.warn({ err: error, refundId: request.refundId }, "could not send a refund");

@@ -140,10 +140,12 @@ describe("a group", () => {
             await openAttempt(scene.renter, booking.shares[1].linkUrl),
         ];
         await pay(scene.renter, booking.shares[0].linkUrl, "card");
-        expect(statuses([await gateway().readCharge(leftOpen), await gateway().readCharge(neighbour)])).toEqual([
-            "failed",
-            "open",
-        ]);
+        expect(
+            statuses([
+                await gateway().readCharge({ paymentId: leftOpen }),
+                await gateway().readCharge({ paymentId: neighbour }),
+            ])
+        ).toEqual(["failed", "open"]);
     });
 
     test("lets the organiser pay the rest, and returns its overlap with a friend's payment", async () => {

@@ -11,11 +11,12 @@ export interface SandboxChargesTable {
     returnUrl: string;
     expiresAt: Date;
     status: "open" | "processing" | "failed" | "paid";
+    submittedAt: Date | null;
     paidAt: Date | null;
     refundedCents: Generated<number>;
 }
 
 export interface SandboxTables {
     sandboxCharges: SandboxChargesTable;
-    sandboxRefunds: { refundId: string; paymentId: string; amountCents: number };
+    sandboxRefunds: { refundId: string; paymentId: string; amountCents: number; unasked: boolean };
 }

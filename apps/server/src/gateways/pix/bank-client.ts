@@ -41,6 +41,10 @@ export class BankError extends Error {
     }
 }
 
+export function isRefusal(error: unknown, status: number): boolean {
+    return error instanceof BankError && error.refusal === status;
+}
+
 function describeFailure(call: string, { status, data }: AxiosResponse): string {
     const problem = Problem.safeParse(data).data;
     const reasons = [problem?.title, problem?.error, ...(problem?.violacoes ?? []).map(({ razao }) => razao)];
@@ -91,6 +95,14 @@ export class BankClient {
         // A bank may revoke a token early, for instance when another process asks for one.
         if (this.token?.value === token) this.token = undefined;
         return bodyOf(call, await sendWith(await this.currentToken()), shape);
+    }
+
+    /** Answers null only when the bank itself says that there is no such thing. */
+    find<Body>(path: string, shape: z.ZodType<Body>): Promise<Body | null> {
+        return this.call("GET", path, shape).catch((error: unknown) => {
+            if (isRefusal(error, 404)) return null;
+            throw error;
+        });
     }
 
     private async currentToken(): Promise<string> {

@@ -29,6 +29,7 @@ export const BankRefund = z.object({
     id: z.string(),
     valor: Cents,
     status: z.enum(["EM_PROCESSAMENTO", "DEVOLVIDO", "NAO_REALIZADO"]),
+    motivo: z.string().nullish(),
 });
 export type BankRefund = z.infer<typeof BankRefund>;
 

@@ -15,7 +15,8 @@ import { registerUntilAccepted } from "./webhook-registration";
 const START = Date.parse("2027-03-01T12:00:00Z");
 const clock = new StoppableClock();
 const paymentId = randomUUID();
-const refund = { refundId: randomUUID(), paymentId, amountCents: 5 };
+const key = { paymentId, providerRef: null, expiresAt: new Date(START + 30 * MINUTE_MS) };
+const refund = { refundId: randomUUID(), providerRef: null, charge: key, amountCents: 5 };
 const charge = {
     paymentId,
     method: "pix",
@@ -39,17 +40,17 @@ const tokenRequests = () => bank.traffic.filter(({ route }) => route === "/token
 
 describe("access", () => {
     test("simultaneous calls share one token, which is renewed before it expires", async () => {
-        await Promise.all([1, 2, 3, 4].map(() => gateway.readCharge(paymentId)));
+        await Promise.all([1, 2, 3, 4].map(() => gateway.readCharge(key)));
         expect(tokenRequests()).toBe(1);
         clock.stopAt(START + (TOKEN_SECONDS - 5) * 1000);
-        await gateway.readCharge(paymentId);
+        await gateway.readCharge(key);
         expect(tokenRequests()).toBe(2);
     });
 
     test("a token that the bank revoked is replaced without failing the call", async () => {
         await gateway.openCharge(charge);
         bank.tokens.clear();
-        expect(await gateway.readCharge(paymentId)).toEqual({ status: "open" });
+        expect(await gateway.readCharge(key)).toEqual({ status: "open" });
     });
 
     test("each side refuses a peer whose certificate it cannot check", async () => {
@@ -57,18 +58,18 @@ describe("access", () => {
         await stranger.remove();
         for (const files of [{ ca: bank.authority }, { ...stranger.client, ca: bank.authority }, stranger.client]) {
             const identity = createSecureContext(files);
-            await expect(bank.gateway({ identity }).readCharge(paymentId)).rejects.toThrow("did not answer");
+            await expect(bank.gateway({ identity }).readCharge(key)).rejects.toThrow("did not answer");
         }
         expect(bank.traffic).toEqual([]);
     });
 
     test("a slow bank times out", async () => {
         bank.misbehave({ call: /token/, delayMs: 1000 });
-        await expect(bank.gateway({ timeoutMs: 50 }).readCharge(paymentId)).rejects.toThrow("timed out");
+        await expect(bank.gateway({ timeoutMs: 50 }).readCharge(key)).rejects.toThrow("timed out");
     });
 
     test("errors name their cause and carry no secret, token or Pix key", async () => {
-        const wrongSecret = await bank.gateway({ clientSecret: "mistyped" }).readCharge(paymentId).catch(inspect);
+        const wrongSecret = await bank.gateway({ clientSecret: "mistyped" }).readCharge(key).catch(inspect);
         bank.misbehave({ call: /webhook/, losesAnswer: true });
         const lost = await gateway
             .registerWebhook("https://boats.example")
@@ -85,7 +86,7 @@ describe("access", () => {
         ["an answer outside the standard", /cob/, { status: 200, body: { status: "CONCLUIDA" } }],
     ])("%s is an unknown outcome, never a missing charge", async (_name, call, answer) => {
         bank.misbehave({ call, answer });
-        await expect(gateway.readCharge(paymentId)).rejects.toThrow("The bank");
+        await expect(gateway.readCharge(key)).rejects.toThrow("The bank");
     });
 
     test("the callback address is registered once the bank is back", async () => {
@@ -125,10 +126,10 @@ describe("charges", () => {
     test("a payment that beats the cancellation is reported", async () => {
         await gateway.openCharge(charge);
         bank.misbehave({ call: /PATCH/, meanwhile: () => bank.pay(paymentId) });
-        expect(await gateway.cancelCharge(paymentId)).toMatchObject({ status: "paid", paidCents: 100_005 });
+        expect(await gateway.cancelCharge(key)).toMatchObject({ status: "paid", paidCents: 100_005 });
     });
 
-    test("a batched callback yields our payments and skips the account's other business", () => {
+    test("a batched callback yields our payments and skips the account's other business", async () => {
         const txids = [
             toBankId(paymentId),
             "pedido123",
@@ -138,7 +139,10 @@ describe("charges", () => {
             toBankId(refund.refundId).toUpperCase(),
         ];
         const body = JSON.stringify({ pix: txids.map((txid) => ({ txid })) });
-        expect(gateway.paymentIdsInCallback({ headers: {}, body })).toEqual([paymentId, refund.refundId]);
+        expect(await gateway.resolveCallback({ headers: {}, body })).toEqual([
+            { paymentId },
+            { paymentId: refund.refundId },
+        ]);
     });
 });
 
@@ -149,29 +153,29 @@ describe("refunds", () => {
     });
 
     test("a refund is pending until the bank ends it, and one that it did not make is impossible", async () => {
-        expect(await gateway.refund(refund)).toBe("pending");
-        expect(await gateway.readCharge(paymentId)).toMatchObject({ refundedCents: 0 });
+        expect(await gateway.refund(refund)).toMatchObject({ status: "pending" });
+        expect(await gateway.readCharge(key)).toMatchObject({ returns: [{ status: "pending" }] });
         bank.endRefunds("NAO_REALIZADO");
-        expect(await gateway.refund(refund)).toBe("impossible");
+        expect(await gateway.refund(refund)).toMatchObject({ status: "impossible" });
     });
 
     test("a refund whose answer was lost is not made twice", async () => {
         bank.misbehave({ call: /PUT \/pix/, losesAnswer: true });
         await expect(gateway.refund(refund)).rejects.toThrow("did not answer");
-        expect(await gateway.refund(refund)).toBe("pending");
+        expect(await gateway.refund(refund)).toMatchObject({ status: "pending" });
         expect(bank.ledger.refunds()).toMatchObject([{ valor: "0.05" }]);
     });
 
     test("a whole refund that another process sent first is not taken for impossible", async () => {
         const whole = { ...refund, amountCents: charge.amountCents };
         bank.misbehave({ call: /PUT \/pix/, meanwhile: () => bank.gateway().refund(whole) });
-        expect(await gateway.refund(whole)).toBe("pending");
+        expect(await gateway.refund(whole)).toMatchObject({ status: "pending" });
         expect(bank.ledger.refunds()).toHaveLength(1);
     });
 
     test("a refusal that the standard's rules do not explain is tried again", async () => {
         bank.misbehave({ call: /PUT \/pix/, answer: problem(400, "PixDevolucaoInvalida", "Saldo insuficiente") });
         await expect(gateway.refund(refund)).rejects.toThrow("Saldo insuficiente");
-        expect(await gateway.refund(refund)).toBe("pending");
+        expect(await gateway.refund(refund)).toMatchObject({ status: "pending" });
     });
 });

@@ -1,8 +1,10 @@
-import { DAY_MS, sumCents } from "@boat-rental/core";
+import { sumCents } from "@boat-rental/core";
 import { generatePixPayload } from "@brazilian-utils/brazilian-utils";
 import { z } from "zod";
 import type { Clock } from "../../domain/clock";
 import type {
+    CallbackSubject,
+    ChargeKey,
     ChargeRequest,
     ChargeState,
     GatewayCallback,
@@ -11,8 +13,9 @@ import type {
     RefundRequest,
     RefundState,
 } from "../payment-gateway";
-import { BankError, type BankClient } from "./bank-client";
-import { BankCharge, BankRefund, Callback, fromBankId, toAmount, toBankId, type Transfer } from "./messages";
+import { BankError, isRefusal, type BankClient } from "./bank-client";
+import { BankCharge, Callback, fromBankId, toAmount, toBankId } from "./messages";
+import { refundTransfers, returnsOf } from "./pix-refunds";
 
 export interface PixReceiver {
     key: string;
@@ -22,20 +25,13 @@ export interface PixReceiver {
 }
 
 const MAX_DESCRIPTION_LENGTH = 140;
-/** The standard allows 90 days. A bank that counts calendar days closes the window during the last one. */
-const REFUND_WINDOW_MS = 89 * DAY_MS;
-const REFUND_STATES = { EM_PROCESSAMENTO: "pending", DEVOLVIDO: "succeeded", NAO_REALIZADO: "impossible" } as const;
 
-function isRefusal(error: unknown, status: number): boolean {
-    return error instanceof BankError && error.refusal === status;
-}
-
-/** An error handler that turns the bank's refusal with this status into null. */
-function nullOn(status: number): (error: unknown) => null {
-    return (error) => {
-        if (isRefusal(error, status)) return null;
-        throw error;
-    };
+/**
+ * A bank's clock may be off, or labelled with the wrong zone. A charge was made to end at our deadline, so the
+ * difference between that and its end by the bank's own figures turns any time of the bank's into ours.
+ */
+function clockErrorMs({ calendario }: BankCharge, { expiresAt }: ChargeKey): number {
+    return calendario.criacao + calendario.expiracao * 1000 - expiresAt.getTime();
 }
 
 /** Pix through any bank that follows the Central Bank's standard API. */
@@ -56,42 +52,31 @@ export class PixGateway implements PaymentGateway {
         return { providerRef: toBankId(request.paymentId), pixCode: this.codeOf(charge), hostedUrl: null };
     }
 
-    async readCharge(paymentId: string): Promise<ChargeState> {
-        return this.stateOf(await this.findCharge(paymentId));
+    async readCharge(key: ChargeKey): Promise<ChargeState> {
+        return this.stateOf(await this.findCharge(key.paymentId), key);
     }
 
-    async cancelCharge(paymentId: string): Promise<ChargeState> {
-        const charge = await this.findCharge(paymentId);
-        if (charge?.status !== "ATIVA" || charge.pix?.length) return this.stateOf(charge);
+    async cancelCharge(key: ChargeKey): Promise<ChargeState> {
+        const charge = await this.findCharge(key.paymentId);
+        if (charge?.status !== "ATIVA" || charge.pix?.length) return this.stateOf(charge, key);
         const removal = { status: "REMOVIDA_PELO_USUARIO_RECEBEDOR" };
-        // A 400 means that it is no longer active, and it may have been paid just now.
-        await this.bank.call("PATCH", `/cob/${toBankId(paymentId)}`, z.unknown(), removal).catch(nullOn(400));
-        return this.readCharge(paymentId);
+        await this.bank.call("PATCH", `/cob/${toBankId(key.paymentId)}`, z.unknown(), removal).catch((error) => {
+            // A 400 means that it is no longer active, and it may have been paid just now.
+            if (!isRefusal(error, 400)) throw error;
+        });
+        return this.readCharge(key);
     }
 
     async refund(request: RefundRequest): Promise<RefundState> {
-        const transfer = (await this.findCharge(request.paymentId))?.pix?.[0];
-        if (!transfer) return "impossible";
-        const path = `/pix/${transfer.endToEndId}/devolucao/${toBankId(request.refundId)}`;
-        const find = (): Promise<BankRefund | null> => this.bank.call("GET", path, BankRefund).catch(nullOn(404));
-        try {
-            const body = { valor: toAmount(request.amountCents) };
-            const refund = (await find()) ?? (await this.bank.call("PUT", path, BankRefund, body));
-            return REFUND_STATES[refund.status];
-        } catch (error) {
-            if (!isRefusal(error, 400)) throw error;
-            // A reused id is refused too, so another process may have got there first.
-            const refund = await find();
-            if (refund) return REFUND_STATES[refund.status];
-            // Staff pay an impossible refund by hand, so a refusal with no known cause is tried again instead.
-            if (this.breaksRefundRules(transfer, request)) return "impossible";
-            throw error;
-        }
+        const charge = await this.findCharge(request.charge.paymentId);
+        const bankNow = this.clock.now() + (charge ? clockErrorMs(charge, request.charge) : 0);
+        return refundTransfers(this.bank, charge?.pix ?? [], request, bankNow);
     }
 
-    paymentIdsInCallback({ body }: GatewayCallback): string[] | null {
+    async resolveCallback({ body }: GatewayCallback): Promise<CallbackSubject[] | null> {
         try {
-            return Callback.parse(JSON.parse(body)).pix.flatMap(({ txid }) => fromBankId(txid) ?? []);
+            const paymentIds = Callback.parse(JSON.parse(body)).pix.flatMap(({ txid }) => fromBankId(txid) ?? []);
+            return paymentIds.map((paymentId) => ({ paymentId }));
         } catch {
             return null;
         }
@@ -103,7 +88,7 @@ export class PixGateway implements PaymentGateway {
     }
 
     private findCharge(paymentId: string): Promise<BankCharge | null> {
-        return this.bank.call("GET", `/cob/${toBankId(paymentId)}`, BankCharge).catch(nullOn(404));
+        return this.bank.find(`/cob/${toBankId(paymentId)}`, BankCharge);
     }
 
     private createCharge({ paymentId, amountCents, description, expiresAt }: ChargeRequest): Promise<BankCharge> {
@@ -123,31 +108,22 @@ export class PixGateway implements PaymentGateway {
         return code;
     }
 
-    private stateOf(charge: BankCharge | null): ChargeState {
+    private stateOf(charge: BankCharge | null, key: ChargeKey): ChargeState {
         if (!charge) return { status: "missing" };
+        const now = this.clock.now();
         const transfers = charge.pix ?? [];
-        if (transfers[0]) {
-            const returned = transfers.flatMap((pix) => pix.devolucoes).filter(({ status }) => status === "DEVOLVIDO");
+        if (transfers.length > 0) {
+            const firstAt = Math.min(...transfers.map(({ horario }) => horario));
             return {
                 status: "paid",
-                paidAt: new Date(transfers[0].horario),
+                paidAt: new Date(Math.min(firstAt - clockErrorMs(charge, key), now)),
+                submittedAt: null,
                 paidCents: sumCents(transfers.map(({ valor }) => valor)),
-                refundedCents: sumCents(returned.map(({ valor }) => valor)),
+                returns: returnsOf(transfers),
             };
         }
-        if (charge.status === "CONCLUIDA") return { status: "processing" };
+        if (charge.status === "CONCLUIDA") return { status: "processing", submittedAt: null };
         // An expired charge still reads ATIVA.
-        const { criacao, expiracao } = charge.calendario;
-        return {
-            status: charge.status === "ATIVA" && this.clock.now() < criacao + expiracao * 1000 ? "open" : "failed",
-        };
-    }
-
-    private breaksRefundRules({ valor, horario, devolucoes }: Transfer, request: RefundRequest): boolean {
-        const others = devolucoes.filter(
-            ({ id, status }) => id !== toBankId(request.refundId) && status !== "NAO_REALIZADO"
-        );
-        const exceeds = sumCents(others.map((refund) => refund.valor)) + request.amountCents > valor;
-        return exceeds || this.clock.now() - horario > REFUND_WINDOW_MS;
+        return { status: charge.status === "ATIVA" && now < key.expiresAt.getTime() ? "open" : "failed" };
     }
 }

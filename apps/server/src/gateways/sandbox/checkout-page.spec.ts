@@ -49,7 +49,7 @@ describe("the sandbox's hosted page", () => {
             const { hostedUrl, paymentId } = await openCharge("card");
             const { status, body } = await submit(hostedUrl, fields);
             expect([status, textOf(body)]).toEqual([422, expect.stringContaining("não é de um cartão de teste")]);
-            expect(await sandbox.readCharge(paymentId)).toEqual({ status: "open" });
+            expect(await sandbox.readCharge({ paymentId })).toEqual({ status: "open" });
         }
     );
 
@@ -72,7 +72,7 @@ describe("the sandbox's hosted page", () => {
         const { status, body } = await submit(expired.hostedUrl, APPROVED);
         expect([status, textOf(body)]).toEqual([409, expect.stringContaining("Esta cobrança expirou")]);
         for (const { paymentId } of [cancelled, expired])
-            expect(await sandbox.readCharge(paymentId)).toEqual({ status: "failed" });
+            expect(await sandbox.readCharge({ paymentId })).toEqual({ status: "failed" });
     });
 
     it("charges once for a double tap, and stays paid", async () => {
@@ -81,7 +81,7 @@ describe("the sandbox's hosted page", () => {
         await setClock(server.visitor, START + MINUTE_MS);
         expect((await submit(hostedUrl, APPROVED)).status).toBe(303);
         expect((await submit(hostedUrl, { cardNumber: "4000 0000 0000 0002" })).status).toBe(409);
-        expect(await sandbox.readCharge(paymentId)).toMatchObject({ status: "paid", paidAt: new Date(START) });
+        expect(await sandbox.readCharge({ paymentId })).toMatchObject({ status: "paid", paidAt: new Date(START) });
     });
 
     it("lets only the first of two answers to the same open charge count", async () => {
@@ -89,6 +89,6 @@ describe("the sandbox's hosted page", () => {
         const seenOpen = await sandbox.findCharge("paymentId", paymentId);
         await sandbox.answer(seenOpen, "failed");
         await sandbox.answer(seenOpen, "succeeded");
-        expect(await sandbox.readCharge(paymentId)).toEqual({ status: "failed" });
+        expect(await sandbox.readCharge({ paymentId })).toEqual({ status: "failed" });
     });
 });
