@@ -1,5 +1,6 @@
 import type { FastifyRequest } from "fastify";
-import { findCaller, type Caller } from "../application/accounts/sessions";
+import { findCaller } from "../application/accounts/sessions";
+import type { Caller } from "../application/caller";
 import type { Context } from "../application/context";
 import { forbidden, unauthenticated } from "../domain/errors";
 import type { App } from "./router";

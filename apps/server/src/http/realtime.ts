@@ -1,6 +1,7 @@
 import { MINUTE_MS, type LiveEvent, type LiveEventPayload } from "@boat-rental/core";
 import { Server, type DefaultEventsMap } from "socket.io";
-import { findCaller, type Caller } from "../application/accounts/sessions";
+import { findCaller } from "../application/accounts/sessions";
+import type { Caller } from "../application/caller";
 import type { Context, LiveUpdates } from "../application/context";
 import type { App } from "./router";
 

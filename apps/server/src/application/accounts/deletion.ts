@@ -2,7 +2,7 @@ import { sql, type RawBuilder } from "kysely";
 import type { Database } from "../../database/connection";
 import { Refusal } from "../../domain/errors";
 import type { DeletionWait, LeavingUser } from "../../domain/users";
-import { lockVessel } from "../bookings/locks";
+import { lockVessel } from "../locks";
 import type { Context } from "../context";
 import { inTransaction, type Work } from "../transaction";
 import { erasePerson } from "./erasure";

@@ -7,7 +7,7 @@ import { inTransaction, type Work } from "../transaction";
 import { hashPassword } from "./passwords";
 import { withProof } from "./proof";
 import { replacePassword, voidRecoveryLinks } from "./recovery";
-import type { Caller } from "./sessions";
+import type { Caller } from "../caller";
 import { hasAccount, lockUser, presentUser, updateUser, type UserRecord } from "./users";
 
 const BANK_COLUMNS = ["holderName", "bankName", "branch", "accountNumber", "pixKey"] as const;

@@ -3,7 +3,7 @@ import { sql } from "kysely";
 import { conflict } from "../../domain/errors";
 import { hashToken, newSecretToken } from "../../domain/tokens";
 import type { PasswordReset, SignedIn } from "../../domain/users";
-import { lockAccount } from "../bookings/locks";
+import { lockAccount } from "../locks";
 import type { Context } from "../context";
 import type { QueuedMail } from "../mail/outbox";
 import { inTransaction, type Work } from "../transaction";

@@ -1,19 +1,11 @@
-import { DAY_MS, type Role } from "@boat-rental/core";
+import { DAY_MS } from "@boat-rental/core";
 import { sql } from "kysely";
 import { hashToken, newSecretToken } from "../../domain/tokens";
+import type { Caller } from "../caller";
 import type { Context } from "../context";
 import type { Work } from "../transaction";
 
 const SESSION_MS = 30 * DAY_MS;
-
-/** Who is making a request. */
-export interface Caller {
-    userId: string;
-    roles: Role[];
-    tokenHash: string;
-    signedInAt: Date;
-    expiresAt: Date;
-}
 
 export async function startSession(work: Work, userId: string): Promise<string> {
     const token = newSecretToken();

@@ -3,7 +3,7 @@ import { violatedConstraint } from "../../database/connection";
 import type { UsersTable } from "../../database/tables/accounts";
 import { conflict, unauthenticated } from "../../domain/errors";
 import type { Credentials, Registration, SignedIn, User } from "../../domain/users";
-import { lockAccount } from "../bookings/locks";
+import { lockAccount } from "../locks";
 import type { Context } from "../context";
 import { inTransaction, type Work } from "../transaction";
 import { hashPassword, passwordMatches } from "./passwords";

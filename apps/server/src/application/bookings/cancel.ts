@@ -10,7 +10,7 @@ import {
 } from "@boat-rental/core";
 import type { Booking, CancellationPreview } from "../../domain/bookings";
 import { conflict, notFound } from "../../domain/errors";
-import type { Caller } from "../accounts/sessions";
+import type { Caller } from "../caller";
 import type { Context } from "../context";
 import { recheckOpenAttempts } from "../payments/settlement";
 import { owePayouts, voidPayout } from "../payments/payouts";

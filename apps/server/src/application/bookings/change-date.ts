@@ -4,7 +4,7 @@ import { conflict, invalid } from "../../domain/errors";
 import type { Context } from "../context";
 import { announce } from "./announce";
 import { findDateHolder, inDateTransaction, requireBookableStart, requireNoHolder } from "./dates";
-import { lockVessel } from "./locks";
+import { lockVessel } from "../locks";
 import { loadBooking, lockBooking, ofRenter, withId } from "./record";
 import { whyNotMovable } from "./standing";
 import { readTrip } from "./trips";

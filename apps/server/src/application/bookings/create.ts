@@ -7,7 +7,7 @@ import type { Context } from "../context";
 import { requireInstallments, requireModeOnOffer } from "../payments/methods";
 import type { Work } from "../transaction";
 import { inDateTransaction, requireNoHolder } from "./dates";
-import { lockAccountAndVessel } from "./locks";
+import { lockAccountAndVessel } from "../locks";
 import { readOffer, requireHoldAllowed, requireValidTrip } from "./offer";
 import { presentBooking } from "./present";
 import { loadBooking, withId, type BookingRecord } from "./record";

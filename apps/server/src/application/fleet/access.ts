@@ -1,7 +1,7 @@
 import { conflict, notFound } from "../../domain/errors";
 import type { Database } from "../../database/connection";
-import type { Caller } from "../accounts/sessions";
-import { lockAccount } from "../bookings/locks";
+import type { Caller } from "../caller";
+import { lockAccount } from "../locks";
 import type { Work } from "../transaction";
 
 export function isOwnerOrStaff(caller: Caller, ownerId: string): boolean {

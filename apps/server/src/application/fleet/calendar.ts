@@ -2,9 +2,9 @@ import { bookableWindow, dateOf, MAX_NOTICE_MONTHS } from "@boat-rental/core";
 import { sql } from "kysely";
 import { invalid } from "../../domain/errors";
 import type { VesselCalendar } from "../../domain/fleet";
-import type { Caller } from "../accounts/sessions";
+import type { Caller } from "../caller";
 import { findDateHolder, inDateTransaction, requireNoHolder } from "../bookings/dates";
-import { lockVessel } from "../bookings/locks";
+import { lockVessel } from "../locks";
 import type { Context } from "../context";
 import { requireVessel } from "./access";
 

@@ -3,7 +3,7 @@ import { sql } from "kysely";
 import { conflict, forbidden, invalid } from "../../domain/errors";
 import type { VesselFile } from "../../domain/fleet";
 import type { DecisionRequest } from "../../domain/fleet-requests";
-import type { Caller } from "../accounts/sessions";
+import type { Caller } from "../caller";
 import { cancelLockedBooking } from "../bookings/cancel";
 import { IS_UNPAID, lockBookings } from "../bookings/record";
 import type { Context } from "../context";

@@ -3,7 +3,7 @@ import { sql } from "kysely";
 import { conflict, notFound } from "../../domain/errors";
 import type { VesselFile } from "../../domain/fleet";
 import type { VesselForm } from "../../domain/fleet-requests";
-import type { Caller } from "../accounts/sessions";
+import type { Caller } from "../caller";
 import type { Context } from "../context";
 import { inTransaction, type Work } from "../transaction";
 import { lockStayingOwner } from "./access";

@@ -4,7 +4,7 @@ import { sql } from "kysely";
 import { notFound } from "../../domain/errors";
 import type { Upload } from "../../domain/fleet";
 import { photoUrl } from "../../domain/links";
-import type { Caller } from "../accounts/sessions";
+import type { Caller } from "../caller";
 import type { Context } from "../context";
 import { inTransaction, type Work } from "../transaction";
 import { isOwnerOrStaff, lockStayingOwner } from "./access";

@@ -3,7 +3,7 @@ import { sql } from "kysely";
 import type { VesselBooking } from "../../domain/fleet";
 import type { VesselBookingsQuery } from "../../domain/fleet-requests";
 import { pageOf, type Page } from "../../domain/paging";
-import type { Caller } from "../accounts/sessions";
+import type { Caller } from "../caller";
 import type { Context } from "../context";
 import { requireVessel } from "./access";
 import { keyOf, pageAfter } from "./keyset";

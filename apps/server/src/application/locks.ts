@@ -1,5 +1,5 @@
 import { sql } from "kysely";
-import type { Work } from "../transaction";
+import type { Work } from "./transaction";
 
 // Locks are taken in this order: the account, the vessel, the booking row, the booking's children.
 
