@@ -11,4 +11,5 @@ export const AMENITY_ICONS: Record<Amenity, IconName> = {
     snorkel: "diving-snorkel",
     suite: "bed-outline",
     air_conditioning: "air-conditioner",
+    child_life_jackets: "lifebuoy",
 };

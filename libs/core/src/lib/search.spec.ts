@@ -14,3 +14,8 @@ test("the price per person is a friend's share: of the party, or else of a full 
     expect(pricePerPersonCents(100_000, 8)).toBe(12_500);
     expect(pricePerPersonCents(100_000, 8, 1)).toBe(100_000);
 });
+
+test("at most 20 pay, however large the party", () => {
+    expect(pricePerPersonCents(770_000, 40, 30)).toBe(38_500);
+    expect(pricePerPersonCents(770_000, 40)).toBe(38_500);
+});

@@ -1,8 +1,14 @@
-import { evenPlan } from "./pricing";
+import { evenPlan, maxShares } from "./pricing";
 import type { Amenity, Occasion } from "./vocabulary";
 
 export const SEARCH_SORTS = ["recommended", "price", "capacity"] as const;
 export type SearchSort = (typeof SEARCH_SORTS)[number];
+
+/** The longest range of dates that one search covers. */
+export const MAX_SEARCH_DAYS = 31;
+
+/** What a family asks for first. */
+export const FAMILY_AMENITIES: readonly Amenity[] = ["toilet", "shade", "child_life_jackets"];
 
 /** The party, leisure and premium amenities, in the order that a card names them. */
 export const OCCASION_AMENITIES: Record<Occasion, readonly Amenity[]> = {
@@ -16,9 +22,9 @@ export function amenitiesFor(occasion: Occasion, amenities: readonly Amenity[]):
     return OCCASION_AMENITIES[occasion].filter((amenity) => amenities.includes(amenity));
 }
 
-/** One share of the total: among the party, or among a full boat while the party size is unknown. */
+/** One share of the total, among as many of the party as can pay. While its size is unknown, the boat is full. */
 export function pricePerPersonCents(totalCents: number, capacity: number, partySize?: number): number {
-    return evenPlan(totalCents, partySize ?? capacity).eachCents;
+    return evenPlan(totalCents, maxShares(partySize ?? capacity)).eachCents;
 }
 
 /** What an order looks at, besides the total of the vessel's matching itinerary. */

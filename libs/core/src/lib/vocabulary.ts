@@ -29,6 +29,7 @@ export const AMENITIES = [
     "snorkel",
     "suite",
     "air_conditioning",
+    "child_life_jackets",
 ] as const;
 export type Amenity = (typeof AMENITIES)[number];
 

@@ -1,5 +1,6 @@
 import accounts from "./en/accounts.json";
 import boatPages from "./en/boat-pages.json";
+import catalogue from "./en/catalogue.json";
 import common from "./en/common.json";
 import explore from "./en/explore.json";
 import fleet from "./en/fleet.json";
@@ -11,6 +12,7 @@ import trips from "./en/trips.json";
 export default {
     ...accounts,
     ...boatPages,
+    ...catalogue,
     ...common,
     ...explore,
     ...fleet,

@@ -1,5 +1,6 @@
 import accounts from "./pt-BR/accounts.json";
 import boatPages from "./pt-BR/boat-pages.json";
+import catalogue from "./pt-BR/catalogue.json";
 import common from "./pt-BR/common.json";
 import explore from "./pt-BR/explore.json";
 import fleet from "./pt-BR/fleet.json";
@@ -11,6 +12,7 @@ import trips from "./pt-BR/trips.json";
 export default {
     ...accounts,
     ...boatPages,
+    ...catalogue,
     ...common,
     ...explore,
     ...fleet,

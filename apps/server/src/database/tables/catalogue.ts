@@ -1,5 +1,5 @@
-import type { Amenity, Occasion, VesselStatus, VesselType } from "@boat-rental/core";
-import type { Generated } from "kysely";
+import type { Amenity, Inclusions, Occasion, Season, VesselStatus, VesselStyle, VesselType } from "@boat-rental/core";
+import type { ColumnType, Generated } from "kysely";
 
 export interface MarinasTable {
     id: Generated<string>;
@@ -33,6 +33,11 @@ export interface VesselsTable {
     ownerId: string;
     type: VesselType;
     name: string;
+    description: Generated<string>;
+    style: VesselStyle | null;
+    cabins: number | null;
+    contactPhone: string | null;
+    boardingNote: Generated<string>;
     lengthFt: number;
     capacity: number;
     amenities: Generated<Amenity[]>;
@@ -56,6 +61,11 @@ export interface ItinerariesTable {
     stops: Generated<string[]>;
     durationHours: number;
     priceCents: number;
+    weekendPriceCents: number | null;
+    /** Written as JSON text, since pg would send an array as a PostgreSQL array. */
+    seasons: ColumnType<Season[], string | undefined, string>;
+    seasonalOnly: Generated<boolean>;
+    inclusions: Generated<Inclusions>;
     startTimes: string[];
     occasions: Occasion[];
     active: Generated<boolean>;

@@ -945,6 +945,7 @@ export type VesselCard = {
         | "snorkel"
         | "suite"
         | "air_conditioning"
+        | "child_life_jackets"
     )[];
     /** The first photo, in card size. */
     coverUrl: string | null;
@@ -1011,6 +1012,7 @@ export type VesselFile = {
         | "snorkel"
         | "suite"
         | "air_conditioning"
+        | "child_life_jackets"
     )[];
     photos: Upload[];
     documents: {
@@ -1060,6 +1062,7 @@ export type VesselFormInput = {
         | "snorkel"
         | "suite"
         | "air_conditioning"
+        | "child_life_jackets"
     )[];
     /** From POST /uploads/photos. The first is the cover. */
     photoIds?: string[];
@@ -1124,6 +1127,7 @@ export type Vessel = {
         | "snorkel"
         | "suite"
         | "air_conditioning"
+        | "child_life_jackets"
     )[];
     /** The first photo, in card size. */
     coverUrl: string | null;
