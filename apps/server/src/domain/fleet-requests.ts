@@ -13,7 +13,6 @@ import {
     MAX_STOPS,
     MAX_TITLE_LENGTH,
     OCCASIONS,
-    readCoordinates,
     readDurationHours,
     readItineraryPrice,
     readLengthFt,
@@ -21,6 +20,7 @@ import {
     VESSEL_STATUSES,
     VESSEL_TYPES,
 } from "@boat-rental/core";
+import { readCoordinates } from "@boat-rental/core/coordinates";
 import { z } from "zod";
 import { CalendarDate, ClockTime, Id, IdParams, textLine, typed } from "./fields";
 import { Cursor } from "./paging";
@@ -60,7 +60,9 @@ const NewMarina = z.object({
     address: textLine(MAX_ADDRESS_LENGTH),
     city: textLine(MAX_TITLE_LENGTH),
     state: typed(readState, "invalid_state"),
-    coordinates: typed(readCoordinates, "invalid_coordinates").describe('Such as "-22.919, -43.170".'),
+    coordinates: typed(readCoordinates, "invalid_coordinates").describe(
+        `Such as "-22.919, -43.170" or 22°55'08.4"S 43°10'12.0"W.`
+    ),
 });
 
 export const VesselForm = z

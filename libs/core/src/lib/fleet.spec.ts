@@ -3,15 +3,12 @@ import { HOUR_MS } from "./calendar";
 import {
     savingAsksForReview,
     isReviewOverdue,
-    readCoordinates,
     readDurationHours,
     readItineraryPrice,
     readLengthFt,
     readStartTimes,
     readState,
 } from "./fleet";
-
-const GLORIA = { lat: -22.919, lng: -43.17 };
 
 test.each([
     ["R$ 2.000", readItineraryPrice, 200_000],
@@ -29,11 +26,6 @@ test.each([
     [",", readStartTimes, null],
     [" rj", readState, "RJ"],
     ["XX", readState, null],
-    ["-22.919, -43.170", readCoordinates, GLORIA],
-    ["(-22,919, -43,170)", readCoordinates, GLORIA],
-    ["−22,919;−43,170", readCoordinates, GLORIA],
-    ["-43.170, -22.919", readCoordinates, null],
-    ["22.919, 43.170", readCoordinates, null],
 ])("reading %j", (typed, read, clean) => {
     expect(read(typed)).toEqual(clean);
 });

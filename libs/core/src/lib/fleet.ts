@@ -57,15 +57,6 @@ export function readState(typed: string): string | null {
     return STATES.includes(state) ? state : null;
 }
 
-/** Latitude and longitude as a maps app copies them, with a decimal point or comma. They must lie in Brazil. */
-export function readCoordinates(typed: string): { lat: number; lng: number } | null {
-    const pair = /^\(?(-?\d{1,2}[.,]\d+)[\s,;]+(-\d{2}[.,]\d+)\)?$/.exec(typed.trim().replace(/[−–]/g, "-"));
-    const [north = null, east = null] = pair?.slice(1).map((degrees) => Number(degrees.replace(",", "."))) ?? [];
-    const lat = within(north, -34, 6);
-    const lng = within(east, -74, -28);
-    return lat === null || lng === null ? null : { lat, lng };
-}
-
 /** What staff vouch for when they approve a vessel. */
 interface ReviewedFacts {
     capacity: number;
@@ -102,6 +93,11 @@ export const STAFF_DECISIONS: Record<StaffDecision, { from: readonly VesselStatu
     suspend: { from: ["pending_review", "approved"], to: "suspended" },
     reinstate: { from: ["suspended"], to: "approved" },
 };
+
+/** From a rejection or suspension until the next approval, which alone clears the reason. Resubmitting does not end it. */
+export function isWithdrawn({ status, rejectReason }: { status: VesselStatus; rejectReason: string | null }): boolean {
+    return status === "suspended" || status === "rejected" || (status !== "approved" && rejectReason !== null);
+}
 
 export function isReviewOverdue(submittedAt: number, now: number): boolean {
     return now - submittedAt > REVIEW_REMINDER_HOURS * HOUR_MS;

@@ -1079,7 +1079,7 @@ export type VesselFormInput = {
         address: string;
         city: string;
         state: string;
-        /** Such as "-22.919, -43.170". */
+        /** Such as "-22.919, -43.170" or 22°55'08.4"S 43°10'12.0"W. */
         coordinates: string;
     } | null;
     itineraries: {

@@ -9,7 +9,6 @@ import {
     MAX_STOPS,
     MAX_TITLE_LENGTH,
     OCCASIONS,
-    readCoordinates,
     readDurationHours,
     readItineraryPrice,
     readLengthFt,
@@ -17,6 +16,7 @@ import {
     readState,
     VESSEL_TYPES,
 } from "@boat-rental/core";
+import { readCoordinates } from "@boat-rental/core/coordinates";
 import type { VesselValues } from "@boat-rental/redux";
 import { array, mixed, number, object, string, type ObjectSchema } from "yup";
 import { readableBy } from "../../../components/form/person-rules";
