@@ -1,6 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { useRefreshOnReturn } from "../hooks/useRefreshOnReturn";
 import { space } from "../theme";
 import { LoadingState, QueryPlaceholder, type QueryState } from "./QueryView";
 import { StaleNotice } from "./StaleNotice";
@@ -23,7 +24,7 @@ interface PagedListProps<Item> {
     children: (item: Item) => ReactElement;
 }
 
-/** An endless list, with its loading, empty and error states. */
+/** An endless list, with its loading, empty and error states. It is read again when it comes back into view. */
 export function PagedList<Item extends { id: string }>(props: PagedListProps<Item>): ReactElement {
     const { query, saved = [], header, empty, children } = props;
     const items = query.currentData?.pages.flatMap((page) => page.items) ?? saved;
@@ -31,6 +32,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
     const showsError = (query.currentData !== undefined || items.length > 0) && !query.isFetching;
     const [pulling, setPulling] = useState(false);
     const retry = query.isFetchNextPageError ? query.fetchNextPage : query.refetch;
+    useRefreshOnReturn(query.refetch);
 
     const refresh = async (): Promise<void> => {
         setPulling(true);

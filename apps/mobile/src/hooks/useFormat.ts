@@ -1,5 +1,6 @@
-import { DAY_MS, formatMoney, HOUR_MS, MINUTE_MS, type Language } from "@boat-rental/core";
-import { formatDate, formatInstant, type DateStyle } from "@boat-rental/translations";
+import { dateOf, DAY_MS, formatMoney, HOUR_MS, MINUTE_MS, type Language } from "@boat-rental/core";
+import { selectClockOffset, useAppSelector } from "@boat-rental/redux";
+import { formatDate, formatDateRange, formatInstant, type DateStyle } from "@boat-rental/translations";
 import type { TFunction } from "i18next";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
@@ -7,8 +8,10 @@ import { useTranslation } from "react-i18next";
 export interface Format {
     language: Language;
     money: (cents: number, style?: "exact" | "short") => string;
-    /** Takes a `YYYY-MM-DD` date. */
+    /** Takes a `YYYY-MM-DD` date. One in another year says its year. */
     date: (date: string, style?: DateStyle) => string;
+    /** "13–14 mar". */
+    dateRange: (from: string, to: string) => string;
     /** Takes milliseconds or ISO 8601, and answers in Brasília time: "sáb, 13 mar, 09:00". */
     instant: (instant: number | string) => string;
     /** "4 h" or "4 h 30 min". */
@@ -22,12 +25,14 @@ export interface Format {
 
 const twoDigits = (value: number): string => String(value).padStart(2, "0");
 
-function createFormat(t: TFunction, language: Language): Format {
+function createFormat(t: TFunction, language: Language, clockOffset: number): Format {
+    const today = (): string => dateOf(Date.now() + clockOffset);
     return {
         language,
-        date: (date, style) => formatDate(date, language, style),
+        date: (date, style) => formatDate(date, language, style, today()),
+        dateRange: (from, to) => formatDateRange(from, to, language, today()),
         money: (cents, style) => formatMoney(cents, language, style),
-        instant: (instant) => formatInstant(new Date(instant).getTime(), language),
+        instant: (instant) => formatInstant(new Date(instant).getTime(), language, today()),
         hours(hours) {
             const minutes = Math.round((hours % 1) * 60);
             return t(minutes ? "dates.hoursMinutes" : "dates.hours", { hours: Math.floor(hours), minutes });
@@ -51,5 +56,6 @@ function createFormat(t: TFunction, language: Language): Format {
 export function useFormat(): Format {
     const { t, i18n } = useTranslation();
     const language = i18n.language as Language;
-    return useMemo(() => createFormat(t, language), [t, language]);
+    const clockOffset = useAppSelector(selectClockOffset);
+    return useMemo(() => createFormat(t, language, clockOffset), [t, language, clockOffset]);
 }

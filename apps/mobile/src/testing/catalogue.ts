@@ -65,7 +65,7 @@ export const CATALOGUE_REPLIES = {
     },
     "GET /vessels": searchPage(),
     [`GET /vessels/${BOAT.id}`]: BOAT,
-    [`GET /vessels/${BOAT.id}/free-dates`]: ({ params: { from, to } }) => ({
+    [`GET /vessels/${BOAT.id}/free-dates`]: ({ params: { from = "", to = "9" } }) => ({
         dates: ["2027-03-13", "2027-03-20"].filter((date) => date >= from && date <= to),
     }),
 };

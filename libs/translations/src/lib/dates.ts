@@ -4,16 +4,42 @@ import { catalogues, fillBlanks } from "./catalogues";
 /** "13 mar", "sáb, 13 mar", "sáb, 13 mar 2027", "sábado, 13 de março de 2027", "março de 2027". */
 export type DateStyle = "short" | "weekday" | "medium" | "long" | "month";
 
-/** Words a `YYYY-MM-DD` date from the translations, since a phone's Intl may lack the names. */
-export function formatDate(date: string, language: Language, style: DateStyle = "weekday"): string {
+const WITH_YEAR = {
+    short: "shortWithYear",
+    weekday: "medium",
+    medium: "medium",
+    long: "long",
+    month: "month",
+} as const;
+
+const inAnotherYear = (date: string, today: string = date): boolean => date.slice(0, 4) !== today.slice(0, 4);
+
+/**
+ * Words a `YYYY-MM-DD` date from the translations, since a phone's Intl may lack the names.
+ * Given `today`, a date in another year says its year in any style.
+ */
+export function formatDate(date: string, language: Language, style: DateStyle = "weekday", today?: string): string {
     const { dates } = catalogues[language].translation;
     const parts = dateParts(date);
     const month = dates.months[parts.month - 1] ?? "";
     const weekday = dates.weekdays[parts.weekday] ?? "";
-    return fillBlanks(dates[style], { ...parts, month, weekday, mon: month.slice(0, 3), wkd: weekday.slice(0, 3) });
+    const pattern = dates[inAnotherYear(date, today) ? WITH_YEAR[style] : style];
+    return fillBlanks(pattern, { ...parts, month, weekday, mon: month.slice(0, 3), wkd: weekday.slice(0, 3) });
+}
+
+/** "13–14 mar", "27 fev – 2 mar", "30 dez – 1 jan 2028". One day reads as `formatDate` has it. */
+export function formatDateRange(from: string, to: string, language: Language, today?: string): string {
+    if (from === to) return formatDate(from, language, "weekday", today);
+    if (from.slice(0, 7) !== to.slice(0, 7)) {
+        return `${formatDate(from, language, "short")} – ${formatDate(to, language, "short", today)}`;
+    }
+    const { dates } = catalogues[language].translation;
+    const { day, month, year } = dateParts(from);
+    const blanks = { day: `${day}–${dateParts(to).day}`, mon: dates.months[month - 1]?.slice(0, 3) ?? "", year };
+    return fillBlanks(inAnotherYear(from, today) ? dates.shortWithYear : dates.short, blanks);
 }
 
 /** "sáb, 13 mar, 09:00", in Brasília time. */
-export function formatInstant(instant: number, language: Language): string {
-    return `${formatDate(dateOf(instant), language)}, ${timeOf(instant)}`;
+export function formatInstant(instant: number, language: Language, today?: string): string {
+    return `${formatDate(dateOf(instant), language, "weekday", today)}, ${timeOf(instant)}`;
 }

@@ -1,8 +1,7 @@
 import type { ReactElement } from "react";
-import { Pressable, StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet } from "react-native";
 import { Text } from "react-native-paper";
-import { useFormat } from "../../hooks/useFormat";
-import { pressedLook, radius, tabular, TOUCH_TARGET, useAppTheme, useTone, type Tone } from "../../theme";
+import { pressedLook, radius, tabular, useAppTheme, useTone, type Tone } from "../../theme";
 
 export interface DayLook {
     selected?: boolean;
@@ -10,18 +9,22 @@ export interface DayLook {
     /** Strikes the number out. */
     struck?: boolean;
     tone?: Tone;
+    /** A few characters under the number, such as a price. */
+    caption?: string;
     /** What a screen reader says after the date. */
     note?: string;
 }
 
 interface CalendarDayProps extends DayLook {
     date: string;
+    /** The date in words. */
+    name: string;
     onPress: (date: string) => void;
 }
 
-export function CalendarDay({ date, selected, disabled, struck, tone, note, onPress }: CalendarDayProps): ReactElement {
+export function CalendarDay(props: CalendarDayProps): ReactElement {
+    const { date, name, selected, disabled, struck, tone, caption, note, onPress } = props;
     const { colors } = useAppTheme();
-    const format = useFormat();
     const toned = useTone(tone ?? "neutral");
     const plain = { ink: disabled ? colors.outline : colors.onSurface, tint: undefined };
     const unselected = tone ? toned : plain;
@@ -31,26 +34,41 @@ export function CalendarDay({ date, selected, disabled, struck, tone, note, onPr
         <Pressable
             role="button"
             testID={`day-${date}`}
-            aria-label={[format.date(date, "long"), note].filter(Boolean).join(", ")}
+            aria-label={note ? `${name}, ${note}` : name}
             disabled={disabled}
             onPress={() => onPress(date)}
-            style={({ pressed }) => [styles.target, pressed && pressedLook]}
+            style={({ pressed }) => [styles.day, { backgroundColor: tint }, pressed && pressedLook]}
         >
-            <View style={[styles.face, { backgroundColor: tint }]}>
+            <Text
+                variant={disabled ? "bodyLarge" : "titleMedium"}
+                maxFontSizeMultiplier={1.5}
+                style={[tabular, { color: ink }, struck && styles.struck]}
+            >
+                {Number(date.slice(8))}
+            </Text>
+            {caption !== undefined && (
                 <Text
-                    variant={disabled ? "bodyLarge" : "titleMedium"}
-                    maxFontSizeMultiplier={1.5}
-                    style={[tabular, { color: ink }, struck && styles.struck]}
+                    variant="titleLarge"
+                    numberOfLines={1}
+                    maxFontSizeMultiplier={1.1}
+                    style={[styles.caption, { color: selected || tone ? ink : colors.onSurfaceVariant }]}
                 >
-                    {Number(date.slice(8))}
+                    {caption}
                 </Text>
-            </View>
+            )}
         </Pressable>
     );
 }
 
 const styles = StyleSheet.create({
-    target: { alignSelf: "stretch", height: TOUCH_TARGET, paddingHorizontal: 2, paddingVertical: 1 },
-    face: { flex: 1, alignItems: "center", justifyContent: "center", borderRadius: radius.control },
+    day: {
+        minHeight: 46,
+        marginVertical: 1,
+        alignItems: "center",
+        justifyContent: "center",
+        borderRadius: radius.control,
+    },
+    // The condensed face fits a six-figure price into a seventh of a small phone.
+    caption: { minHeight: 14, fontSize: 12, lineHeight: 14 },
     struck: { textDecorationLine: "line-through" },
 });

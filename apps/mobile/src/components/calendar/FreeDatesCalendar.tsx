@@ -8,7 +8,7 @@ import { space } from "../../theme";
 import { ErrorNotice } from "../ErrorNotice";
 import { QuietText } from "../QuietText";
 import type { DayLook } from "./CalendarDay";
-import { datesOfMonth, MonthCalendar, monthOf } from "./MonthCalendar";
+import { MonthCalendar, monthOf } from "./MonthCalendar";
 
 interface FreeDatesCalendarProps {
     vesselId: string;
@@ -31,8 +31,8 @@ export function FreeDatesCalendar({
     const { firstDate, lastDate } = bookableWindow(useServerNow());
     const [browsedMonth, setBrowsedMonth] = useState<string | null>(null);
     const month = browsedMonth ?? monthOf(value || openAt || firstDate);
-    const query = useGetFreeDatesQuery({ id: vesselId, ...datesOfMonth(month) });
-    const freeDates = query.currentData?.dates.filter((date) => accepts?.(date) ?? true);
+    const query = useGetFreeDatesQuery({ id: vesselId });
+    const freeDates = query.currentData?.dates.filter((date) => monthOf(date) === month && (accepts?.(date) ?? true));
 
     const lookOf = (date: string): DayLook => {
         if (!freeDates) return { disabled: true, selected: date === value };

@@ -1,21 +1,23 @@
-import { addDays } from "@boat-rental/core";
-import { createContext, useContext, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
-// The package's index would bundle its agenda, timeline and list views as well.
-import Calendar from "react-native-calendars/src/calendar";
+import { ActivityIndicator, Pressable, StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { useFormat } from "../../hooks/useFormat";
-import { space, useAppTheme } from "../../theme";
+import { pressedLook, space, TOUCH_TARGET, useAppTheme } from "../../theme";
+import { Icon } from "../Icon";
 import { IconButton } from "../IconButton";
 import { QuietText } from "../QuietText";
 import { CalendarDay, type DayLook } from "./CalendarDay";
+import { MonthJump } from "./MonthJump";
+import { monthAfter, monthBefore, monthOf, monthsBetween, weeksOf } from "./months";
+
+export { monthOf };
 
 export interface MonthCalendarProps {
     /** `YYYY-MM`. */
     month: string;
     onMonthChange: (month: string) => void;
-    /** The arrows stop at these dates' months. */
+    /** The calendar has these dates' months, and those between. */
     firstDate: string;
     lastDate: string;
     lookOf: (date: string) => DayLook;
@@ -23,42 +25,50 @@ export interface MonthCalendarProps {
     loading?: boolean;
 }
 
-export const monthOf = (date: string): string => date.slice(0, 7);
-const monthAfter = (month: string): string => monthOf(addDays(`${month}-01`, 31));
-const monthBefore = (month: string): string => monthOf(addDays(`${month}-01`, -1));
-
-export function datesOfMonth(month: string): { from: string; to: string } {
-    return { from: `${month}-01`, to: addDays(`${monthAfter(month)}-01`, -1) };
-}
-
-const DaysContext = createContext<Pick<MonthCalendarProps, "lookOf" | "onDayPress"> | null>(null);
-
-function GridDay({ date }: { date?: { dateString: string } }): ReactElement | null {
-    const days = useContext(DaysContext);
-    if (!days || !date) return null;
-    return <CalendarDay {...days.lookOf(date.dateString)} date={date.dateString} onPress={days.onDayPress} />;
-}
-
-function WeekdayNames(): ReactElement {
+function MonthGrid({ month, lookOf, onDayPress }: MonthCalendarProps): ReactElement {
     const { t } = useTranslation();
+    const format = useFormat();
     return (
-        <View aria-hidden style={styles.row}>
-            {t("dates.weekdays", { returnObjects: true }).map((name) => (
-                <QuietText key={name} variant="bodySmall" style={styles.weekday}>
-                    {name.slice(0, 3)}
-                </QuietText>
+        <View>
+            <View aria-hidden style={[styles.row, styles.weekdays]}>
+                {t("dates.weekdays", { returnObjects: true }).map((name) => (
+                    <QuietText key={name} variant="bodySmall" style={[styles.column, styles.weekday]}>
+                        {name.slice(0, 3)}
+                    </QuietText>
+                ))}
+            </View>
+            {weeksOf(month).map((week) => (
+                <View key={week[0]} style={styles.row}>
+                    {week.map((date) => (
+                        <View key={date} style={styles.column}>
+                            {monthOf(date) === month && (
+                                <CalendarDay
+                                    {...lookOf(date)}
+                                    date={date}
+                                    name={format.date(date, "long")}
+                                    onPress={onDayPress}
+                                />
+                            )}
+                        </View>
+                    ))}
+                </View>
             ))}
         </View>
     );
 }
 
-const GRID_THEME = { calendarBackground: "transparent", weekVerticalMargin: 1 };
-
+/** One month's days. Its title opens all the months, so that any of them is two taps away. */
 export function MonthCalendar(props: MonthCalendarProps): ReactElement {
     const { month, onMonthChange, firstDate, lastDate, loading } = props;
     const { t } = useTranslation();
     const { colors } = useAppTheme();
-    const format = useFormat();
+    const title = useFormat().date(`${month}-01`, "month");
+    const [jumping, setJumping] = useState(false);
+
+    const goTo = (other: string): void => {
+        setJumping(false);
+        onMonthChange(other);
+    };
 
     return (
         <View style={styles.calendar}>
@@ -67,32 +77,36 @@ export function MonthCalendar(props: MonthCalendarProps): ReactElement {
                     icon="chevron-left"
                     label={t("calendar.previousMonth")}
                     disabled={month <= monthOf(firstDate)}
-                    onPress={() => onMonthChange(monthBefore(month))}
+                    onPress={() => goTo(monthBefore(month))}
                 />
-                <View style={styles.title}>
-                    <Text variant="titleMedium" aria-live="polite">
-                        {format.date(`${month}-01`, "month")}
+                <Pressable
+                    role="button"
+                    aria-label={t("calendar.chooseMonth", { month: title })}
+                    aria-expanded={jumping}
+                    onPress={() => setJumping(!jumping)}
+                    style={({ pressed }) => [styles.title, pressed && pressedLook]}
+                >
+                    <Text variant="titleMedium" aria-live="polite" style={{ color: colors.primary }}>
+                        {title}
                     </Text>
-                    {loading && <ActivityIndicator color={colors.primary} aria-label={t("common.loading")} />}
-                </View>
+                    {loading ? (
+                        <ActivityIndicator color={colors.primary} aria-label={t("common.loading")} />
+                    ) : (
+                        <Icon name={jumping ? "menu-up" : "menu-down"} color={colors.primary} />
+                    )}
+                </Pressable>
                 <IconButton
                     icon="chevron-right"
                     label={t("calendar.nextMonth")}
                     disabled={month >= monthOf(lastDate)}
-                    onPress={() => onMonthChange(monthAfter(month))}
+                    onPress={() => goTo(monthAfter(month))}
                 />
             </View>
-            <DaysContext value={props}>
-                <Calendar
-                    key={month}
-                    current={`${month}-15`}
-                    hideExtraDays
-                    customHeader={WeekdayNames}
-                    dayComponent={GridDay}
-                    theme={GRID_THEME}
-                    style={styles.grid}
-                />
-            </DaysContext>
+            {jumping ? (
+                <MonthJump months={monthsBetween(firstDate, lastDate)} shown={month} onPick={goTo} />
+            ) : (
+                <MonthGrid {...props} />
+            )}
         </View>
     );
 }
@@ -100,8 +114,16 @@ export function MonthCalendar(props: MonthCalendarProps): ReactElement {
 const styles = StyleSheet.create({
     // Reaches into the gutter, so that seven days of 44 points fit a 320-point phone.
     calendar: { marginHorizontal: -10, gap: space.xs },
-    row: { flexDirection: "row", alignItems: "center", paddingBottom: space.xs },
-    title: { flex: 1, flexDirection: "row", justifyContent: "center", gap: space.sm },
-    weekday: { flex: 1, textAlign: "center" },
-    grid: { paddingLeft: 0, paddingRight: 0 },
+    row: { flexDirection: "row" },
+    column: { flex: 1 },
+    title: {
+        flex: 1,
+        minHeight: TOUCH_TARGET,
+        flexDirection: "row",
+        alignItems: "center",
+        justifyContent: "center",
+        gap: space.xs,
+    },
+    weekdays: { paddingBottom: space.xs },
+    weekday: { textAlign: "center" },
 });
