@@ -3,6 +3,7 @@ import { completeTrips } from "./bookings/completion";
 import { expireHolds } from "./bookings/expiry";
 import { FLEET_JOBS } from "./fleet/jobs";
 import type { Job } from "./job-runner";
+import { dropLapsedCounters } from "./operations/rate-counters";
 import { pollPayments } from "./payments/polling";
 import { sendRefunds } from "./payments/refunds";
 
@@ -13,4 +14,5 @@ export const JOBS: readonly Job[] = [
     completeTrips,
     ...FLEET_JOBS,
     ...ACCOUNT_JOBS,
+    dropLapsedCounters,
 ];

@@ -1,4 +1,6 @@
-import type { Database } from "../database/connection";
+import { isLockTimeout, type Database } from "../database/connection";
+import { runTransaction } from "../database/transactions";
+import { busy } from "../domain/errors";
 import type { Context } from "./context";
 
 /** One transaction. It offers no gateway and no pool, since neither may be used inside one. */
@@ -9,13 +11,17 @@ export interface Work {
     afterCommit(effect: (context: Context) => void): void;
 }
 
+/** `run` starts over when it meets a held lock, so it must change nothing but the database. */
 export async function inTransaction<Result>(context: Context, run: (work: Work) => Promise<Result>): Promise<Result> {
-    const effects: ((context: Context) => void)[] = [];
-    const result = await context.db
-        .transaction()
-        .execute((db) =>
-            run({ db, now: () => context.clock.now(), afterCommit: (effect) => void effects.push(effect) })
-        );
+    const { result, effects } = await runTransaction(context.db, async (db) => {
+        const effects: ((context: Context) => void)[] = [];
+        const work: Work = { db, now: () => context.clock.now(), afterCommit: (effect) => void effects.push(effect) };
+        return { result: await run(work), effects };
+    }).catch((error: unknown) => {
+        if (!isLockTimeout(error)) throw error;
+        context.log.warn("gave up waiting for a lock");
+        throw busy();
+    });
     for (const effect of effects) effect(context);
     return result;
 }

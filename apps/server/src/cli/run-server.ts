@@ -1,3 +1,5 @@
+import type { Server } from "node:http";
+import { setImmediate as nextTurn } from "node:timers/promises";
 import type { Assembly } from "./assemble";
 import { failsWith, OperatorError } from "./operator-error";
 
@@ -8,6 +10,7 @@ export interface Address {
 
 const STOP_WITHIN_MS = 25_000;
 const CHECK_EVERY_MS = 100;
+const MAX_WAITING_CONNECTIONS = 512;
 const FIRST_PARENT = process.ppid;
 
 function toldToStop(): Promise<unknown> {
@@ -21,12 +24,25 @@ function toldToStop(): Promise<unknown> {
     });
 }
 
+/** Closing the port resets the connections that wait to be accepted, so it closes on the first turn that finds none. */
+async function stopAccepting(server: Server): Promise<void> {
+    let arrived = true;
+    server.on("connection", () => (arrived = true));
+    await nextTurn();
+    for (let turn = 0; arrived && turn < MAX_WAITING_CONNECTIONS; turn++) {
+        arrived = false;
+        await nextTurn();
+    }
+    server.close();
+}
+
 async function stop({ app, context, close }: Assembly): Promise<never> {
     context.log.info("stopping");
     setTimeout(() => {
         context.log.error("work was still under way at the deadline; the next process resumes it");
         process.exit(1);
     }, STOP_WITHIN_MS);
+    await stopAccepting(app.server);
     // A kept-alive connection would otherwise stay open long after its last answer.
     setInterval(() => app.server.closeIdleConnections(), CHECK_EVERY_MS);
     await close();

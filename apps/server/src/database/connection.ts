@@ -7,12 +7,15 @@ export type Database = Kysely<Tables>;
 
 export interface Storage {
     db: Database;
+    pool: pg.Pool;
     /** Set for a PostgreSQL server, which other processes may share. */
     serverUrl: string | null;
     close(): Promise<void>;
 }
 
-const POOL_SIZE = 10;
+/** How long any work waits for a lock in all. */
+export const LOCK_PATIENCE_MS = 8000;
+export const POOL_SIZE = 10;
 const CONNECT_TIMEOUT_MS = 10_000;
 const ANSWER_TIMEOUT_MS = 30_000;
 const MAX_PREPARED_STATEMENTS = 1000;
@@ -29,12 +32,13 @@ types.setTypeParser(pg.types.builtins.DATE, (text: string) => text);
 types.setTypeParser(pg.types.builtins.INT8, parseSafeInteger);
 
 const statementNames = new Map<string, string>();
+let statementsNamed = 0;
 
 /** A named statement is planned once per connection. Bulk inserts vary in shape, so they stay unnamed. */
 function statementName(text: string, parameterCount: number): string | undefined {
     if (parameterCount === 0 || parameterCount > MAX_PREPARED_PARAMETERS) return undefined;
     if (!statementNames.has(text) && statementNames.size < MAX_PREPARED_STATEMENTS) {
-        statementNames.set(text, `s${statementNames.size}`);
+        statementNames.set(text, `s${statementsNamed++}`);
     }
     return statementNames.get(text);
 }
@@ -53,11 +57,15 @@ export function databaseOver(pool: pg.Pool, answerTimeoutMs?: number): Database 
         async function query(text: string, values: unknown[]): Promise<pg.QueryResult> {
             // Revisions have no parameters, and may take as long as they need.
             const limit = values.length > 0 && { query_timeout: answerTimeoutMs };
+            const standsAlone = client.getTransactionStatus() === "I";
             try {
                 return await run({ text, values, name: statementName(text, values.length), ...limit });
             } catch (error) {
                 // pg would put the silent connection back in the pool, where the next query would wait behind this one.
                 if (error instanceof Error && error.message === "Query read timeout") void client.end();
+                if (!isOutdatedPlan(error)) throw error;
+                statementNames.delete(text);
+                if (standsAlone) return query(text, values);
                 throw error;
             }
         }
@@ -66,11 +74,14 @@ export function databaseOver(pool: pg.Pool, answerTimeoutMs?: number): Database 
     return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }), plugins: [new CamelCasePlugin()] });
 }
 
-export function createServerPool(url: string, size: number, log: Logger): pg.Pool {
+export function createServerPool(url: string, size: number, log: Logger, answerTimeoutMs = ANSWER_TIMEOUT_MS): pg.Pool {
     const patience = {
         connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
         keepAlive: true,
         keepAliveInitialDelayMillis: CONNECT_TIMEOUT_MS,
+        // PostgreSQL gives up too, or a statement that we abandoned would keep its connection.
+        statement_timeout: answerTimeoutMs,
+        lock_timeout: LOCK_PATIENCE_MS,
         // Frees the locks of a process that froze or lost its network.
         idle_in_transaction_session_timeout: ANSWER_TIMEOUT_MS,
     };
@@ -78,8 +89,18 @@ export function createServerPool(url: string, size: number, log: Logger): pg.Poo
 }
 
 export function openPostgres(url: string, log: Logger, answerTimeoutMs = ANSWER_TIMEOUT_MS): Storage {
-    const db = databaseOver(createServerPool(url, POOL_SIZE, log), answerTimeoutMs);
-    return { db, serverUrl: url, close: () => db.destroy() };
+    const pool = createServerPool(url, POOL_SIZE, log, answerTimeoutMs);
+    const db = databaseOver(pool, answerTimeoutMs);
+    return { db, pool, serverUrl: url, close: () => db.destroy() };
+}
+
+/** A revision has changed the columns that a prepared statement answers with. */
+export function isOutdatedPlan(error: unknown): boolean {
+    return error instanceof Error && "routine" in error && error.routine === "RevalidateCachedQuery";
+}
+
+export function isLockTimeout(error: unknown): boolean {
+    return error instanceof Error && "code" in error && error.code === "55P03";
 }
 
 export function violatedConstraint(error: unknown): string | undefined {

@@ -15,10 +15,13 @@ async function readRevisions(): Promise<Record<string, Migration>> {
 
 /** Applies the missing revisions in one transaction, under a lock, and returns their names. */
 export async function migrate(db: Database): Promise<string[]> {
-    const { error, results = [] } = await new Migrator({
-        db,
-        provider: { getMigrations: readRevisions },
-    }).migrateToLatest();
+    const { error, results = [] } = await db.connection().execute(async (db) => {
+        // A revision takes as long as it needs, and so does a process that waits for another's.
+        await sql`set statement_timeout = 0; set lock_timeout = 0`.execute(db);
+        const outcome = await new Migrator({ db, provider: { getMigrations: readRevisions } }).migrateToLatest();
+        await sql`reset statement_timeout; reset lock_timeout`.execute(db);
+        return outcome;
+    });
     if (error) throw error;
     return results.map((result) => result.migrationName);
 }

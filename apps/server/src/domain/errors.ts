@@ -6,6 +6,7 @@ export const ErrorBody = z
         message: z.string(),
         fields: z.record(z.string(), z.string()).optional().describe("A stable code for each field at fault."),
         amountCents: z.number().optional().describe("The new amount, when a price or refund changed."),
+        retryAfterSeconds: z.number().optional().describe("How long to wait before trying again."),
     })
     .meta({ id: "ErrorBody" });
 export type ErrorBody = z.infer<typeof ErrorBody>;
@@ -34,6 +35,18 @@ export function notFound(thing: string): Refusal {
 
 export function conflict(code: string, message: string, extra?: Pick<ErrorBody, "fields" | "amountCents">): Refusal {
     return new Refusal(409, { code, message, ...extra });
+}
+
+/** Nothing was done, and the same request may work in a moment. */
+export function busy(): Refusal {
+    const message = "The server is busy with this. Try again in a moment.";
+    return new Refusal(503, { code: "busy", message, retryAfterSeconds: 2 });
+}
+
+export function tooFast(waitMs: number, code = "too_many_requests"): Refusal {
+    const retryAfterSeconds = Math.ceil(waitMs / 1000);
+    const message = `Too many requests. Try again in ${retryAfterSeconds} seconds.`;
+    return new Refusal(429, { code, message, retryAfterSeconds });
 }
 
 export function invalid(field: string, code: string, message: string): Refusal {

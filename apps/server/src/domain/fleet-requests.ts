@@ -30,7 +30,7 @@ const distinct = <T>(items: T[]): T[] => [...new Set(items)];
 export const FileUpload = z.object({
     file: z
         .any()
-        .refine((file) => Buffer.isBuffer(file), "required")
+        .refine((file) => file instanceof Blob, "required")
         .meta({ type: "string", format: "binary" }),
 });
 

@@ -9,6 +9,7 @@ import { enforceContract } from "./contract";
 import { replyWithError } from "./error-replies";
 import { addGuards, serverOptions, type GuardSettings } from "./guards";
 import { paymentPages } from "./pages/payment-pages";
+import { attachSockets, type SocketServer } from "./realtime";
 import { RequestLog } from "./request-log";
 import type { App } from "./router";
 import { accountRoutes } from "./routers/account";
@@ -38,7 +39,7 @@ function answerNotFound(request: FastifyRequest, reply: FastifyReply): void {
 }
 
 /** The server with its guards and no routes yet, so that a mode can add hooks that cover them all. */
-export async function createApp(context: Context, settings: GuardSettings): Promise<App> {
+export async function createApp(context: Context, sockets: SocketServer, settings: GuardSettings): Promise<App> {
     const loggerInstance: FastifyBaseLogger = context.log;
     const app = Fastify({
         ...serverOptions(settings),
@@ -53,7 +54,8 @@ export async function createApp(context: Context, settings: GuardSettings): Prom
         reply.header(SERVER_TIME_HEADER, context.clock.now());
         done();
     });
-    await addGuards(app, context, settings);
+    attachSockets(app, sockets, context);
+    await addGuards(app, context, sockets, settings);
     await app.register(compress, { encodings: ["gzip"], threshold: COMPRESS_FROM_BYTES, globalDecompression: false });
     guardAccess(app, context);
     await enforceContract(app);

@@ -68,5 +68,6 @@ export function replyWithError(
     reply: FastifyReply
 ): FastifyReply {
     const { status, body } = refusalFor(error, request);
+    if (body.retryAfterSeconds) reply.header("retry-after", body.retryAfterSeconds);
     return reply.code(status).type("application/json").send(body);
 }

@@ -1,10 +1,13 @@
+import { readFile } from "node:fs/promises";
 import { DAY_MS, MAX_FILE_BYTES } from "@boat-rental/core";
+import { sql } from "kysely";
 import sharp from "sharp";
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from "vitest";
 import { ok } from "../../testing/api-client";
 import { setClock } from "../../testing/fixtures";
 import { pdfSaying, picture, submitVessel, upload, uploadPicture, vesselForm } from "../../testing/fleet-fixtures";
 import { START, startTestServer } from "../../testing/test-server";
+import { MAX_UNREVIEWED_BYTES } from "./storage-quota";
 import { MAX_UNATTACHED_UPLOADS, UNATTACHED_UPLOAD_DAYS } from "./uploads";
 
 let server, owner;
@@ -18,6 +21,7 @@ beforeEach(async () => {
 });
 
 const firstHalf = (bytes) => bytes.subarray(0, bytes.length / 2);
+const sample = (name) => readFile(new URL(`../../testing/files/${name}.pdf`, import.meta.url));
 const jpeg = () => picture(900, 900).jpeg().toBuffer();
 
 async function download(url, person) {
@@ -36,6 +40,7 @@ describe("a file is judged by its content", () => {
         ["half a PNG", "documents", () => picture(900, 900).png().toBuffer().then(firstHalf), 422, "file_damaged"],
         ["half a PDF", "documents", () => pdfSaying("TIE").then(firstHalf), 422, "file_damaged"],
         ["a PDF's header alone", "documents", async () => Buffer.from("%PDF-1.7\n"), 422, "file_damaged"],
+        ["a PDF with a password", "documents", () => sample("needs-password"), 422, "pdf_needs_password"],
         ["101 megapixels", "photos", () => picture(10_100, 10_000).jpeg().toBuffer(), 422, "too_many_pixels"],
         ["one byte over 15 MB", "documents", async () => Buffer.alloc(MAX_FILE_BYTES + 1), 413, "file_too_large"],
         ["20 MB", "photos", async () => Buffer.alloc(20 * 1024 * 1024), 413, "file_too_large"],
@@ -46,6 +51,10 @@ describe("a file is judged by its content", () => {
     test("a picture of exactly 15 MB is taken, whatever its name", async () => {
         const padded = Buffer.concat([await jpeg()], MAX_FILE_BYTES);
         expect((await upload(owner, "photos", padded, "notes.txt")).status).toBe(201);
+    });
+
+    test("an encrypted PDF that opens without a password is taken", async () => {
+        expect((await upload(owner, "documents", await sample("opens-without-password"))).status).toBe(201);
     });
 
     test("a request without a file names the field", async () => {
@@ -78,6 +87,20 @@ test("a PDF comes back unchanged to its owner and staff, and to nobody else", as
     }
     expect((await download(url, await server.signUp())).response.status).toBe(404);
     expect((await server.visitor.get(url)).status).toBe(401);
+});
+
+test("files that staff have not approved are bounded per account, and approval makes room", async () => {
+    const { vessel } = await submitVessel(owner);
+    await server.db
+        .updateTable("documents")
+        .set({ content: sql`repeat('x', ${MAX_UNREVIEWED_BYTES / 3}::int)::bytea` })
+        .where("ownerId", "=", owner.user.id)
+        .execute();
+    expect(await upload(owner, "photos", await jpeg())).toMatchObject({ status: 409, body: { code: "storage_quota" } });
+    expect((await upload(await server.signUp(), "photos", await jpeg())).status).toBe(201);
+
+    await ok((await server.signUpStaff()).post(`/vessels/${vessel.id}/review`, { decision: "approve" }));
+    expect((await upload(owner, "photos", await jpeg())).status).toBe(201);
 });
 
 describe("unattached uploads", () => {

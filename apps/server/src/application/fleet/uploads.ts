@@ -9,6 +9,7 @@ import type { Context } from "../context";
 import { inTransaction, type Work } from "../transaction";
 import { isOwnerOrStaff, lockStayingOwner } from "./access";
 import { cleanFile, type CleanFile } from "./file-checks";
+import { refusePastQuota } from "./storage-quota";
 
 /** Over three full drafts. Beyond it the oldest goes, so that abandoned drafts never lock an owner out. */
 export const MAX_UNATTACHED_UPLOADS = 60;
@@ -37,9 +38,9 @@ export async function storeUpload(
     context: Context,
     ownerId: string,
     kind: "photo" | "document",
-    bytes: Buffer
+    file: Blob
 ): Promise<Upload> {
-    const { mediaType, content } = await cleanFile(bytes, kind);
+    const { mediaType, content } = await cleanFile(file, kind);
     const id = randomUUID();
     await inTransaction(context, async (work) => {
         const { db } = work;
@@ -64,6 +65,7 @@ export async function storeUpload(
             work,
             surplus.map((upload) => upload.id)
         );
+        await refusePastQuota(work, ownerId);
     });
     return kind === "photo" ? presentPhoto(context.publicUrl, id) : presentDocument(context.publicUrl, id, mediaType);
 }

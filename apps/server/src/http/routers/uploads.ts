@@ -1,3 +1,4 @@
+import { openAsBlob } from "node:fs";
 import multipart from "@fastify/multipart";
 import { MAX_FILE_BYTES } from "@boat-rental/core";
 import type { FastifyRequest } from "fastify";
@@ -20,22 +21,28 @@ function refuseAsTooLarge(): never {
     throw new Refusal(413, invalid("file", "file_too_large", "A file may be at most 15 MB.").body);
 }
 
-function refuseAsCutShort(): never {
+function refuseAsCutShort(error: Error): never {
+    // A full disk is our fault, and not the sender's.
+    if ("path" in error || ("syscall" in error && error.syscall === "write")) throw error;
     throw invalid("file", "upload_interrupted", "The upload is cut short or malformed.");
 }
 
+/** Keeps the file on disk until the answer, so that uploads under way or waiting their turn take no memory. */
 async function readFile(request: FastifyRequest): Promise<void> {
     if (!request.isMultipart()) return;
     if (Number(request.headers["content-length"]) > MAX_FILE_BYTES + MAX_ENVELOPE_BYTES) refuseAsTooLarge();
-    const part = await request.file({ throwFileSizeLimit: false }).catch(refuseAsCutShort);
-    request.body = { file: await part?.toBuffer().catch(refuseAsCutShort) };
+    const [part] = (await request.saveRequestFiles().catch(refuseAsCutShort)).files;
+    request.body = { file: part && (await openAsBlob(part.filepath)) };
     // The library's own error misses a file that ends within the chunk that crosses the limit.
     if (part?.file.truncated) refuseAsTooLarge();
 }
 
 export async function uploadRoutes(app: App, context: Context): Promise<void> {
     const tags = ["uploads"];
-    await app.register(multipart, { limits: { files: 1, fields: 4, fieldSize: 1024, fileSize: MAX_FILE_BYTES } });
+    await app.register(multipart, {
+        throwFileSizeLimit: false,
+        limits: { files: 1, fields: 4, fieldSize: 1024, fileSize: MAX_FILE_BYTES },
+    });
 
     for (const { kind, ...naming } of UPLOADS) {
         app.post(
