@@ -829,6 +829,8 @@ export type ErrorBody = {
     };
     /** The new amount, when a price or refund changed. */
     amountCents?: number;
+    /** How long to wait before trying again. */
+    retryAfterSeconds?: number;
 };
 export type Capabilities = {
     paymentMethods: ("pix" | "card")[];
