@@ -1,4 +1,4 @@
-import { selectChosenLanguage, startLiveUpdates, useAppSelector } from "@boat-rental/redux";
+import { selectChosenLanguage, startLiveUpdates, startReconnecting, useAppSelector } from "@boat-rental/redux";
 import { BarlowSemiCondensed_600SemiBold } from "@expo-google-fonts/barlow-semi-condensed/600SemiBold";
 import { useFonts } from "expo-font";
 import { StatusBar } from "expo-status-bar";
@@ -27,6 +27,7 @@ function RestoredApp(): ReactElement {
     }, [language]);
     useEffect(() => (Platform.OS === "web" ? letSpacePressToggles() : undefined), []);
     useEffect(() => forwardDeviceSignals(store.dispatch), []);
+    useEffect(() => startReconnecting(store), []);
     useEffect(() => startLiveUpdates(store, API_URL), []);
 
     return (

@@ -4,6 +4,7 @@ export * from "./lib/fleet";
 export * from "./lib/hooks";
 export * from "./lib/live-updates";
 export * from "./lib/preferences";
+export * from "./lib/reconnection";
 export * from "./lib/saved-trips";
 export * from "./lib/server-clock";
 export * from "./lib/session";

@@ -3,6 +3,7 @@ import { StyleSheet, useColorScheme, View } from "react-native";
 import { PaperProvider } from "react-native-paper";
 import { darkTheme, lightTheme, MAX_COLUMN_WIDTH } from "../theme";
 import { SnackbarHost } from "./SnackbarHost";
+import { TapShield } from "./TapShield";
 
 /** The theme, the snackbar, and one centred column however wide the window is. */
 export function AppFrame({ children }: PropsWithChildren): ReactElement {
@@ -12,6 +13,7 @@ export function AppFrame({ children }: PropsWithChildren): ReactElement {
             <View style={[styles.window, { backgroundColor: theme.colors.surfaceVariant }]}>
                 <View style={styles.column}>
                     <SnackbarHost>{children}</SnackbarHost>
+                    <TapShield />
                 </View>
             </View>
         </PaperProvider>

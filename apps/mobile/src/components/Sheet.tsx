@@ -1,10 +1,11 @@
-import type { ReactElement, ReactNode } from "react";
+import { useLayoutEffect, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { MAX_COLUMN_WIDTH, radius, space, useAppTheme } from "../theme";
 import { IconButton } from "./IconButton";
+import { raiseTapShield, TapShield } from "./TapShield";
 
 interface SheetProps {
     visible: boolean;
@@ -19,6 +20,11 @@ export function Sheet({ visible, title, onDismiss, footer, children }: SheetProp
     const { t } = useTranslation();
     const { colors } = useAppTheme();
     const insets = useSafeAreaInsets();
+    useLayoutEffect(() => {
+        if (!visible) return undefined;
+        raiseTapShield();
+        return raiseTapShield;
+    }, [visible]);
     if (!visible) return null;
 
     return (
@@ -43,6 +49,7 @@ export function Sheet({ visible, title, onDismiss, footer, children }: SheetProp
                     {footer ? <View style={styles.footer}>{footer}</View> : null}
                 </View>
             </KeyboardAvoidingView>
+            <TapShield />
         </Modal>
     );
 }

@@ -1,6 +1,7 @@
 import { toApiError } from "@boat-rental/api";
 import { useRef, useState } from "react";
 import type { FieldPath, FieldValues, UseFormReturn } from "react-hook-form";
+import { useKeptForm } from "./useKeptForm";
 
 export interface Submission {
     submit: () => void;
@@ -16,6 +17,7 @@ export function useSubmit<Values extends FieldValues, Output>(
 ): Submission {
     const [error, setError] = useState<unknown>(null);
     const busy = useRef(false);
+    useKeptForm(form);
 
     const sendValid = async (values: Output): Promise<void> => {
         try {

@@ -8,13 +8,16 @@ export function forwardDeviceSignals(dispatch: AppDispatch): () => void {
     const report = ({ isConnected }: NetworkState): void => {
         dispatch(networkChanged({ online: isConnected !== false }));
     };
-    void getNetworkStateAsync().then(report);
+    const reread = (): void => void getNetworkStateAsync().then(report);
+    reread();
 
     const subscriptions = [
         addNetworkStateListener(report),
         AppState.addEventListener("change", (state) => {
             const { onFocus, onFocusLost } = baseApi.internalActions;
             dispatch(state === "active" ? onFocus() : onFocusLost());
+            // In the background, Android may report the network's loss and never its return.
+            if (state === "active") reread();
         }),
     ];
     return () => subscriptions.forEach((subscription) => subscription.remove());

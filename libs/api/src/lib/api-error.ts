@@ -8,6 +8,8 @@ export interface ApiError {
     fields?: Record<string, string>;
     /** The amount that now applies, when a price or refund changed. */
     amountCents?: number;
+    /** How long to wait, after too many tries. */
+    retryAfterSeconds?: number;
 }
 
 /** Narrows whatever a query, a mutation or `unwrap()` gave as its error. */

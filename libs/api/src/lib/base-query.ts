@@ -28,27 +28,32 @@ interface HostState {
     connectivity: { deviceOnline: boolean };
 }
 
-/** `clockOffsetMs` is how far the server's clock is ahead of the device's. */
-export const serverAnswered = createAction<{ clockOffsetMs: number }>("server/answered");
+interface Answered {
+    /** How far the server's clock is ahead of the device's. */
+    clockOffsetMs: number;
+    /** The device reported no network when the request left, which the answer disproves. */
+    wasAskedOffline: boolean;
+}
+
+export const serverAnswered = createAction<Answered>("server/answered");
 export const serverLost = createAction("server/lost");
-export const sessionRejected = createAction("server/sessionRejected");
+export const sessionRejected = createAction<{ code: string }>("server/sessionRejected");
 
 export function createHttpClient(baseURL: string, adapter?: AxiosAdapter): AxiosInstance {
     return axios.create({ baseURL, adapter, validateStatus: null, transitional: { clarifyTimeoutError: true } });
 }
 
 function refusalOf(response: AxiosResponse<Partial<ApiError> | null>): ApiError {
-    const { code = "unexpected", fields, amountCents } = response.data ?? {};
-    return { status: response.status, code, fields, amountCents };
+    const { code = "unexpected", fields, amountCents, retryAfterSeconds } = response.data ?? {};
+    return { status: response.status, code, fields, amountCents, retryAfterSeconds };
 }
 
 export const axiosBaseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async (request, api) => {
     const { url, method = "GET", body, params, headers, timeoutMs = REQUEST_TIMEOUT_MS, responseType } = request;
     const currentState = (): HostState => api.getState() as HostState;
     const { token } = currentState().session;
-    if (method !== "GET" && !currentState().connectivity.deviceOnline) {
-        return { error: { status: null, code: "offline" } };
-    }
+    const wasAskedOffline = !currentState().connectivity.deviceOnline;
+    if (method !== "GET" && wasAskedOffline) return { error: { status: null, code: "offline" } };
 
     let response: AxiosResponse;
     try {
@@ -70,14 +75,13 @@ export const axiosBaseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async 
     } catch (error) {
         if (!axios.isAxiosError(error)) throw error;
         if (api.signal.aborted) return { error: { status: null, code: "unexpected" } };
-        if (error.code === "ETIMEDOUT") return { error: { status: null, code: "timeout" } };
         api.dispatch(serverLost());
-        return { error: { status: null, code: "unreachable" } };
+        return { error: { status: null, code: error.code === "ETIMEDOUT" ? "timeout" : "unreachable" } };
     }
 
     const serverTime = Number(response.headers[SERVER_TIME_HEADER]);
     if (serverTime) {
-        api.dispatch(serverAnswered({ clockOffsetMs: serverTime - Date.now() }));
+        api.dispatch(serverAnswered({ clockOffsetMs: serverTime - Date.now(), wasAskedOffline }));
     } else if (response.status >= 500) {
         // A proxy answered for a server that is down.
         api.dispatch(serverLost());
@@ -85,6 +89,8 @@ export const axiosBaseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async 
     }
 
     // A late answer to an earlier session must not end the present one.
-    if (response.status === 401 && token && token === currentState().session.token) api.dispatch(sessionRejected());
+    if (response.status === 401 && token && token === currentState().session.token) {
+        api.dispatch(sessionRejected({ code: refusalOf(response).code }));
+    }
     return response.status < 400 ? { data: response.data } : { error: refusalOf(response) };
 };

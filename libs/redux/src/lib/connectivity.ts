@@ -18,8 +18,9 @@ export const connectivitySlice = createSlice({
     },
     extraReducers(builder): void {
         builder
-            .addCase(serverAnswered, (state) => {
+            .addCase(serverAnswered, (state, { payload }) => {
                 state.serverReachable = true;
+                if (payload.wasAskedOffline) state.deviceOnline = true;
             })
             .addCase(serverLost, (state) => {
                 state.serverReachable = false;

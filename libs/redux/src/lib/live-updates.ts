@@ -1,7 +1,6 @@
-import { baseApi, generatedApi } from "@boat-rental/api";
+import { generatedApi } from "@boat-rental/api";
 import { LIVE_EVENTS } from "@boat-rental/core";
 import { io } from "socket.io-client";
-import { selectIsOffline } from "./connectivity";
 import { selectToken } from "./session";
 import type { AppStore } from "./store";
 
@@ -39,31 +38,20 @@ function listen(store: AppStore, url: string, token: string): () => void {
 export function startLiveUpdates(store: AppStore, url: string): () => void {
     let token: string | null = null;
     let stopListening: (() => void) | undefined;
-    let wasOnline = true;
 
     const follow = (): void => {
         const state = store.getState();
-        const online = !selectIsOffline(state);
-        const cameBack = online && !wasOnline;
-        wasOnline = online;
-
         if (token !== selectToken(state)) {
             token = selectToken(state);
             stopListening?.();
             stopListening = token ? listen(store, url, token) : undefined;
         }
-        if (cameBack) store.dispatch(baseApi.internalActions.onOnline());
     };
 
-    const probe = setInterval(() => {
-        const { deviceOnline, serverReachable } = store.getState().connectivity;
-        if (token && deviceOnline && !serverReachable) refreshUser(store);
-    }, RETRY_MS);
     const unsubscribe = store.subscribe(follow);
     follow();
 
     return () => {
-        clearInterval(probe);
         unsubscribe();
         stopListening?.();
     };

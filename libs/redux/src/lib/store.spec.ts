@@ -6,8 +6,10 @@ import { describe, expect, it, onTestFinished, vi } from "vitest";
 import { networkChanged, selectIsOffline } from "./connectivity";
 import { languageChosen } from "./preferences";
 import { MAX_SAVED_TRIPS, selectSavedTrips } from "./saved-trips";
+import { PROBE_EVERY_MS, startReconnecting } from "./reconnection";
 import { selectClockOffset } from "./server-clock";
 import { selectToken, signedIn, signedOut } from "./session";
+import { selectShareNames, shareNamesTyped } from "./share-names";
 import { createAppStore } from "./store";
 
 const AHEAD_MS = 3_600_000;
@@ -93,6 +95,50 @@ describe("the store", () => {
         const { error } = await store.dispatch(cancelBooking.initiate({ id: "trip", body: {} }));
         expect(error).toEqual({ status: null, code: "offline" });
         expect(requests).toEqual([]);
+    });
+
+    it("believes the server's answer over a device that goes on reporting no network", async () => {
+        const { store } = await startApp();
+        vi.useFakeTimers({ toFake: ["setInterval", "clearInterval"] });
+        onTestFinished(() => void vi.useRealTimers());
+        onTestFinished(startReconnecting(store));
+        store.dispatch(networkChanged({ online: false }));
+
+        vi.advanceTimersByTime(PROBE_EVERY_MS);
+        await vi.waitUntil(() => !selectIsOffline(store.getState()));
+        expect(await store.dispatch(cancelBooking.initiate({ id: "trip", body: {} }))).toHaveProperty("data");
+    });
+
+    it("counts a server that hangs as offline, and refetches once it answers", async () => {
+        let hangs = true;
+        const { store } = await startApp(async () => (hangs ? new Promise(() => {}) : [200, { id: "trip" }]));
+        const { impatient } = generatedApi.injectEndpoints({
+            endpoints: (build) => ({
+                impatient: build.query({ query: () => ({ url: "/", timeoutMs: hangs ? 20 : 0 }) }),
+            }),
+        }).endpoints;
+        onTestFinished(startReconnecting(store));
+        expect((await store.dispatch(impatient.initiate())).error.code).toBe("timeout");
+        expect(selectIsOffline(store.getState())).toBe(true);
+
+        hangs = false;
+        await store.dispatch(getBooking.initiate({ id: "trip" }));
+        await vi.waitUntil(() => impatient.select()(store.getState()).isSuccess);
+        expect(selectIsOffline(store.getState())).toBe(false);
+    });
+
+    it.each([
+        [["first"], ["Bia"]],
+        [["second"], []],
+        [["second", "first"], []],
+    ])("after a 401, signing in as %j finds the typed names %j", async (people, names) => {
+        const { store } = await startApp(async () => [401, { code: "no_session" }]);
+        store.dispatch(shareNamesTyped(["Bia"]));
+        await store.dispatch(getBooking.initiate({ id: "trip" }));
+        expect(JSON.stringify(store.getState())).not.toContain("Bia");
+
+        for (const person of people) store.dispatch(session(person));
+        expect(selectShareNames(store.getState())).toEqual(names);
     });
 
     it("counts a proxy's error as offline, and the server's own as not", async () => {

@@ -8,6 +8,7 @@ import {
     type UnknownAction,
 } from "@reduxjs/toolkit";
 import { createMigrate, persistReducer, persistStore, type Persistor, type Storage } from "redux-persist";
+import autoMergeLevel2 from "redux-persist/lib/stateReconciler/autoMergeLevel2";
 import { connectivitySlice } from "./connectivity";
 import { exploreReducer } from "./explore";
 import { fleetReducer } from "./fleet";
@@ -17,6 +18,7 @@ import { savedTripsSlice } from "./saved-trips";
 import { serverClockSlice } from "./server-clock";
 import { endsSession, sessionSlice } from "./session";
 import { shareNamesSlice } from "./share-names";
+import { keepUnfinishedWork, workResumed } from "./unfinished-work";
 
 const combined = combineReducers({
     api: baseApi.reducer,
@@ -44,8 +46,10 @@ const PERSISTED: (keyof RootState)[] = [
     "fleet",
 ];
 const PERSONAL: Partial<RootState> = { savedTrips: undefined, shareNames: undefined, fleet: undefined };
+const UNFINISHED_WORK: (keyof RootState)[] = ["shareNames", "fleet"];
 
 function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {
+    if (workResumed.match(action)) return combined({ ...state, ...action.payload }, action);
     return combined(endsSession(action) ? { ...state, ...PERSONAL } : state, action);
 }
 
@@ -64,6 +68,8 @@ export function createAppStore({ storage, ...services }: ApiServices & { storage
         key: "a-bordo",
         version: STORED_VERSION,
         migrate: createMigrate(MIGRATIONS),
+        // A slice keeps the initial value of a key that the stored one lacks.
+        stateReconciler: autoMergeLevel2<RootState>,
         whitelist: PERSISTED,
         storage,
         // On a timeout redux-persist would start empty, then overwrite what was stored.
@@ -75,6 +81,7 @@ export function createAppStore({ storage, ...services }: ApiServices & { storage
             // Uploads and redux-persist put objects in actions that are not plain data.
             defaults({ thunk: { extraArgument: services }, serializableCheck: false, immutableCheck: false }).concat(
                 baseApi.middleware,
+                keepUnfinishedWork(UNFINISHED_WORK),
                 forgetAnswersWithSession
             ),
     });
