@@ -1,60 +1,127 @@
-import { useGetFreeDatesQuery } from "@boat-rental/api";
-import { bookableWindow } from "@boat-rental/core";
-import { useState, type ReactElement } from "react";
+import { bookableWindow, isCalendarDate, offersOn, type OfferedItinerary } from "@boat-rental/core";
+import { useIsFocused } from "@react-navigation/native";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useFormat } from "../../hooks/useFormat";
+import { useRefreshOnReturn } from "../../hooks/useRefreshOnReturn";
 import { useServerNow } from "../../hooks/useServerNow";
 import { space } from "../../theme";
+import { Button } from "../Button";
 import { ErrorNotice } from "../ErrorNotice";
+import { Notice } from "../Notice";
 import { QuietText } from "../QuietText";
 import type { DayLook } from "./CalendarDay";
 import { MonthCalendar, monthOf } from "./MonthCalendar";
+import { useFreeDays } from "./useFreeDays";
 
 interface FreeDatesCalendarProps {
     vesselId: string;
+    /** Prices each day, and rules out those on which it does not run or has left. */
+    itinerary?: OfferedItinerary;
+    /** Keeps a day open when another itinerary can stand in on it, at this total. */
+    standInOn?: (date: string) => number | undefined;
+    /** Rules out more days. */
+    accepts?: (date: string, totalCents: number) => boolean;
     value: string | null | undefined;
     onChange: (date: string) => void;
-    /** Rules out more dates than the server does. */
-    accepts?: (date: string) => boolean;
-    /** The month to open on while nothing is chosen. */
+    /** Where to open while nothing is chosen. */
     openAt?: string;
+    /** Takes the place of the calendar's own word that the chosen day is not free. */
+    message?: ReactNode;
 }
 
-export function FreeDatesCalendar({
-    vesselId,
-    value,
-    onChange,
-    accepts,
-    openAt,
-}: FreeDatesCalendarProps): ReactElement {
+const TICK_MS = 60_000;
+
+/** A vessel's free days, each with its total. Someone else may take one at any time, so a tap also reads them again. */
+export function FreeDatesCalendar(props: FreeDatesCalendarProps): ReactElement {
+    const { vesselId, itinerary, standInOn, accepts, value, onChange, openAt, message } = props;
     const { t } = useTranslation();
-    const { firstDate, lastDate } = bookableWindow(useServerNow());
-    const [browsedMonth, setBrowsedMonth] = useState<string | null>(null);
-    const month = browsedMonth ?? monthOf(value || openAt || firstDate);
-    const query = useGetFreeDatesQuery({ id: vesselId });
-    const freeDates = query.currentData?.dates.filter((date) => monthOf(date) === month && (accepts?.(date) ?? true));
+    const format = useFormat();
+    const now = useServerNow(TICK_MS);
+    const { firstDate, lastDate } = bookableWindow(now);
+    const free = useFreeDays(vesselId, { polls: useIsFocused() });
+    useRefreshOnReturn(free.refetch);
+    const freeDays = free.currentData;
+
+    const ownTotalOn = (date: string): number | undefined =>
+        itinerary ? offersOn([itinerary], date, now)[0]?.totalCents : 0;
+    const totalOn = (date: string): number | undefined => {
+        const total = freeDays?.includes(date) ? (ownTotalOn(date) ?? standInOn?.(date)) : undefined;
+        return total !== undefined && (accepts?.(date, total) ?? true) ? total : undefined;
+    };
+    const isOpen = (date: string): boolean => totalOn(date) !== undefined;
+
+    const isInReach = (date: string): boolean => isCalendarDate(date) && date >= firstDate && date <= lastDate;
+    const home = monthOf(
+        [value, openAt].find((date) => date && isInReach(date)) ??
+            freeDays?.find((date) => ownTotalOn(date) !== undefined) ??
+            firstDate
+    );
+    // Browsing lasts until the chosen day or the itinerary leads to another month.
+    const [browsed, setBrowsed] = useState({ from: home, month: home });
+    if (browsed.from !== home) setBrowsed({ from: home, month: home });
+    const { month } = browsed;
+    const browse = (other: string): void => setBrowsed({ from: home, month: other });
+    const nextOpen = freeDays?.find((date) => monthOf(date) >= month && isOpen(date));
 
     const lookOf = (date: string): DayLook => {
-        if (!freeDates) return { disabled: true, selected: date === value };
-        if (!freeDates.includes(date)) {
-            return { disabled: true, struck: date >= firstDate, note: t("calendar.unavailable") };
+        const total = totalOn(date);
+        if (!freeDays) return { disabled: true, caption: "", selected: date === value };
+        if (total === undefined) {
+            return { disabled: true, caption: "", struck: date >= firstDate, note: t("calendar.unavailable") };
         }
-        return date === value ? { selected: true, note: t("calendar.selected") } : { note: t("calendar.free") };
+        const selected = date === value;
+        return {
+            selected,
+            tone: itinerary?.tariff.seasonalOnly && ownTotalOn(date) !== undefined ? "info" : undefined,
+            caption: total ? format.decimal(Math.ceil(total / 100)) : "",
+            note: [total && format.money(total, "short"), t(selected ? "calendar.selected" : "calendar.free")]
+                .filter(Boolean)
+                .join(", "),
+        };
+    };
+    const choose = (date: string): void => {
+        onChange(date);
+        free.refetch();
     };
 
     return (
         <View style={{ gap: space.sm }}>
+            {message ??
+                (value && freeDays && !isOpen(value) ? (
+                    <Notice
+                        tone="waiting"
+                        icon="calendar-remove-outline"
+                        announce
+                        text={t("calendar.lost", { date: format.date(value) })}
+                    />
+                ) : null)}
             <MonthCalendar
                 month={month}
-                onMonthChange={setBrowsedMonth}
+                onMonthChange={browse}
                 firstDate={firstDate}
                 lastDate={lastDate}
                 lookOf={lookOf}
-                onDayPress={onChange}
-                loading={!freeDates && query.isFetching}
+                onDayPress={choose}
+                loading={!freeDays && free.isFetching}
             />
-            {freeDates?.length === 0 && <QuietText>{t("calendar.noneFree")}</QuietText>}
-            {!freeDates && !query.isFetching && <ErrorNotice error={query.error} onRetry={query.refetch} />}
+            {freeDays &&
+                (nextOpen && monthOf(nextOpen) === month ? (
+                    <QuietText variant="bodySmall">{t("calendar.prices")}</QuietText>
+                ) : (
+                    <>
+                        <QuietText>{t("calendar.noneFree")}</QuietText>
+                        {nextOpen && (
+                            <Button
+                                kind="tonal"
+                                label={t("calendar.nextFree", { date: format.date(nextOpen) })}
+                                onPress={() => browse(monthOf(nextOpen))}
+                            />
+                        )}
+                    </>
+                ))}
+            {!freeDays && !free.isFetching && <ErrorNotice error={free.error} onRetry={free.refetch} />}
         </View>
     );
 }
