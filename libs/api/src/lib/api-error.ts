@@ -8,6 +8,12 @@ export interface ApiError {
     fields?: Record<string, string>;
     /** The amount that now applies, when a price or refund changed. */
     amountCents?: number;
+    /** The share that would now be refunded. */
+    percent?: number;
+    /** The booking that stands in the way. */
+    bookingId?: string;
+    /** When it is worth asking again, in ISO 8601. */
+    retryAt?: string;
     /** How long to wait, after too many tries. */
     retryAfterSeconds?: number;
 }

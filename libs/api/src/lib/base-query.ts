@@ -44,8 +44,16 @@ export function createHttpClient(baseURL: string, adapter?: AxiosAdapter): Axios
 }
 
 function refusalOf(response: AxiosResponse<Partial<ApiError> | null>): ApiError {
-    const { code = "unexpected", fields, amountCents, retryAfterSeconds } = response.data ?? {};
-    return { status: response.status, code, fields, amountCents, retryAfterSeconds };
+    const {
+        code = "unexpected",
+        fields,
+        amountCents,
+        percent,
+        bookingId,
+        retryAt,
+        retryAfterSeconds,
+    } = response.data ?? {};
+    return { status: response.status, code, fields, amountCents, percent, bookingId, retryAt, retryAfterSeconds };
 }
 
 export const axiosBaseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async (request, api) => {
