@@ -6,6 +6,7 @@ import type { Job } from "./job-runner";
 import { dropLapsedCounters } from "./operations/rate-counters";
 import { pollPayments } from "./payments/polling";
 import { sendRefunds } from "./payments/refunds";
+import { sendMail } from "./send-mail";
 
 export const JOBS: readonly Job[] = [
     pollPayments,
@@ -13,6 +14,7 @@ export const JOBS: readonly Job[] = [
     sendRefunds,
     completeTrips,
     ...FLEET_JOBS,
+    sendMail,
     ...ACCOUNT_JOBS,
     dropLapsedCounters,
 ];

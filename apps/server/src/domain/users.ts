@@ -1,6 +1,13 @@
-import { LANGUAGES, MAX_NAME_LENGTH, MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH, ROLES } from "@boat-rental/core";
+import {
+    LANGUAGES,
+    MAX_NAME_LENGTH,
+    MAX_PASSWORD_LENGTH,
+    MIN_PASSWORD_LENGTH,
+    readAccountEmail,
+    ROLES,
+} from "@boat-rental/core";
 import { z } from "zod";
-import { Cpf, Email, Instant, Mobile, textLine } from "./fields";
+import { Cpf, Email, Instant, Mobile, textLine, typed } from "./fields";
 
 export const User = z
     .object({
@@ -33,7 +40,10 @@ export const Registration = z.object({
 });
 export type Registration = z.infer<typeof Registration>;
 
-export const Credentials = z.object({ email: Email, password: z.string().min(1).max(MAX_PASSWORD_LENGTH) });
+export const Credentials = z.object({
+    email: typed(readAccountEmail, "invalid_email"),
+    password: z.string().min(1).max(MAX_PASSWORD_LENGTH),
+});
 export type Credentials = z.infer<typeof Credentials>;
 
 const Secret = z.string().min(1).max(100);

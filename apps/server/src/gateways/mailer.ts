@@ -6,8 +6,13 @@ export interface Letter {
 
 /** The mail server works, but would not take this letter. */
 export class LetterRefused extends Error {
-    constructor(readonly permanent: boolean) {
-        super(`The mail server refused the letter ${permanent ? "for good" : "for now"}.`);
+    constructor(
+        /** The address does not exist. Any other refusal may pass. */
+        readonly badRecipient: boolean,
+        /** The server's reply codes, without its words, which quote the address. */
+        codes: string
+    ) {
+        super(`The mail server refused the letter: ${codes}`);
     }
 }
 

@@ -1,3 +1,5 @@
+import { withoutInvisibles } from "./typed-input";
+
 export const RECOVERY_LINK_MINUTES = 60;
 /** The longest key that Pix allows. */
 export const MAX_PIX_KEY_LENGTH = 77;
@@ -8,8 +10,7 @@ export const SOCIAL_RETURN_URL = "abordo://social-return";
 export const SOCIAL_RETURN_CHANNEL = "social-return";
 
 function readBankNumber(typed: string, form: RegExp): string | null {
-    const clean = typed
-        .trim()
+    const clean = withoutInvisibles(typed)
         .toUpperCase()
         .replace(/[\s.]/g, "")
         .replace(/[\u2010-\u2015]/g, "-");

@@ -1,4 +1,5 @@
 import { isValidCpf } from "@brazilian-utils/brazilian-utils/is-valid-cpf";
+import { isValidEmail } from "@brazilian-utils/brazilian-utils/is-valid-email";
 
 // Each reader returns the clean form of what a person typed, or null when it cannot be read safely.
 
@@ -7,16 +8,30 @@ export const MAX_PASSWORD_LENGTH = 200;
 export const MAX_NAME_LENGTH = 100;
 export const MAX_LABEL_LENGTH = 40;
 
+const INVISIBLE = /\p{Default_Ignorable_Code_Point}/gu;
+/** The same, but for the joiners, selectors and tags that an emoji is made of, which the group catches. */
+const INVISIBLE_OUTSIDE_EMOJI =
+    /([\p{Extended_Pictographic}\p{Emoji_Modifier}](?:\u200d|\ufe0e|\ufe0f|[\u{e0020}-\u{e007f}])+|\ufe0f\u20e3)|\p{Default_Ignorable_Code_Point}/gu;
+
+/** For a number, code or address. Text copied from a chat or a contact card brings such characters along. */
+export function withoutInvisibles(typed: string): string {
+    return typed.replace(INVISIBLE, "").trim();
+}
+
 export function readCpf(typed: string): string | null {
     const digits = typed.replace(/\D/g, "");
     return digits.length === 11 && isValidCpf(digits) ? digits : null;
 }
 
+/** For finding an account, which may have been made with an address that `readEmail` refuses. */
+export function readAccountEmail(typed: string): string | null {
+    const email = withoutInvisibles(typed).toLowerCase();
+    return email.length <= 254 && /^[^\s@]+@[^\s@]+\.[^\s@]+$/.test(email) ? email : null;
+}
+
 export function readEmail(typed: string): string | null {
-    const email = tidyText(typed).toLowerCase();
-    return email.length <= 254 && /^[a-z0-9!#$%&'*+/=?^_`{|}~.-]+@([a-z0-9-]+\.)+[a-z0-9-]{2,}$/.test(email)
-        ? email
-        : null;
+    const email = readAccountEmail(typed);
+    return email !== null && isValidEmail(email) ? email : null;
 }
 
 // Three digits after a dot are thousands; one or two are decimals. "1,500" fits neither, and is refused.
@@ -32,27 +47,37 @@ function readHundredths(text: string): number | null {
 
 /** A price in reais, as cents. */
 export function readPrice(typed: string): number | null {
-    return readHundredths(typed.trim().replace(/^R\$\s*/i, ""));
+    return readHundredths(withoutInvisibles(typed).replace(/^R\$\s*/i, ""));
 }
 
 /** A length or duration, with a decimal comma or point. */
 export function readDecimal(typed: string): number | null {
-    const hundredths = readHundredths(typed.trim());
+    const hundredths = readHundredths(withoutInvisibles(typed));
     return hundredths === null ? null : hundredths / 100;
 }
 
 /** One line of text, without stray spaces or invisible characters. */
 export function tidyText(typed: string): string {
     return typed
+        .replace(INVISIBLE_OUTSIDE_EMOJI, "$1")
         .normalize("NFC")
-        .replace(/[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069]/g, "")
         .replace(/[\s\p{Cc}]+/gu, " ")
+        .trim();
+}
+
+/** Several tidied lines, with at most one empty line in a row. */
+export function tidyLines(typed: string): string {
+    return typed
+        .split(/\r\n|[\n\r\u2028\u2029]/)
+        .map(tidyText)
+        .join("\n")
+        .replace(/\n{3,}/g, "\n\n")
         .trim();
 }
 
 /** What makes "buzios" and "BÚZIOS " the same city. */
 export function cityKey(typed: string): string {
-    return tidyText(typed)
+    return tidyText(withoutInvisibles(typed))
         .normalize("NFD")
         .replace(/[\u0300-\u036f]/g, "")
         .toLowerCase();

@@ -1,11 +1,19 @@
-import { MAX_NAME_LENGTH, MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH, readCpf, readEmail } from "@boat-rental/core";
+import {
+    MAX_NAME_LENGTH,
+    MAX_PASSWORD_LENGTH,
+    MIN_PASSWORD_LENGTH,
+    readAccountEmail,
+    readCpf,
+    readEmail,
+    withoutInvisibles,
+} from "@boat-rental/core";
 import { string, type StringSchema } from "yup";
 
 /** A required text that one of the core's readers must understand. Messages are error codes. */
 export function readableBy(read: (typed: string) => unknown, code: string): StringSchema<string> {
     return string()
         .required("required")
-        .test(code, code, (typed) => !typed || read(typed) !== null);
+        .test(code, code, (typed) => !typed || read(withoutInvisibles(typed)) !== null);
 }
 
 /** When the phone library cannot be loaded, the server still checks the number. */
@@ -15,6 +23,8 @@ function couldBeMobile(typed: string): Promise<boolean> {
         () => true
     );
 }
+
+export const accountEmailRule = readableBy(readAccountEmail, "invalid_email");
 
 export const personRules = {
     name: string().trim().required("required").max(MAX_NAME_LENGTH, "too_long"),

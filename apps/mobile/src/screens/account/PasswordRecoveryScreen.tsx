@@ -6,14 +6,14 @@ import { useTranslation } from "react-i18next";
 import { Text } from "react-native-paper";
 import { object } from "yup";
 import { Button } from "../../components/Button";
-import { personRules } from "../../components/form/person-rules";
+import { accountEmailRule } from "../../components/form/person-rules";
 import { Notice } from "../../components/Notice";
 import { useSubmit } from "../../hooks/useSubmit";
 import type { RouteProps } from "../../navigation/types";
 import { FormScreen } from "../../components/form/FormScreen";
 import { PersonField } from "../../components/form/person-fields";
 
-const resolver = yupResolver(object({ email: personRules.email }));
+const resolver = yupResolver(object({ email: accountEmailRule }));
 
 export function PasswordRecoveryScreen({ route, navigation }: RouteProps<"PasswordRecovery">): ReactElement {
     const { t } = useTranslation();

@@ -12,7 +12,7 @@ import welcome from "../../../assets/welcome.webp";
 import { Button } from "../../components/Button";
 import { ErrorNotice } from "../../components/ErrorNotice";
 import { personInputs } from "../../components/form/person-inputs";
-import { personRules } from "../../components/form/person-rules";
+import { accountEmailRule } from "../../components/form/person-rules";
 import { FormTextField } from "../../components/form/TextField";
 import { Notice } from "../../components/Notice";
 import { Screen } from "../../components/Screen";
@@ -22,7 +22,7 @@ import { space, useAppTheme } from "../../theme";
 import { SignInExtras } from "../account/SignInExtras";
 import { DemoAccounts } from "./DemoAccounts";
 
-const resolver = yupResolver(object({ email: personRules.email, password: string().required("required") }));
+const resolver = yupResolver(object({ email: accountEmailRule, password: string().required("required") }));
 
 export function SignInScreen({ navigation }: RouteProps<"SignIn">): ReactElement {
     const { t } = useTranslation();

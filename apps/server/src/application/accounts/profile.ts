@@ -2,19 +2,15 @@ import type { BankDetails, BankDetailsChange } from "../../domain/bank-details";
 import { conflict } from "../../domain/errors";
 import type { EmailChange, PasswordChange, ProfileChange, User } from "../../domain/users";
 import type { Context } from "../context";
-import { queueMail, type NoticeKind } from "../mail/outbox";
-import { inTransaction, type Work } from "../transaction";
+import { inTransaction } from "../transaction";
+import { queueNotice } from "./notices";
 import { hashPassword } from "./passwords";
 import { withProof } from "./proof";
 import { replacePassword, voidRecoveryLinks } from "./recovery";
 import type { Caller } from "../caller";
-import { hasAccount, lockUser, presentUser, updateUser, type UserRecord } from "./users";
+import { hasAccount, lockUser, presentUser, updateUser } from "./users";
 
 const BANK_COLUMNS = ["holderName", "bankName", "branch", "accountNumber", "pixKey"] as const;
-
-function queueNotice(work: Work, user: UserRecord, kind: NoticeKind): Promise<void> {
-    return queueMail(work, [{ userId: user.id, kind, params: { to: user.email ?? "", at: work.now() } }]);
-}
 
 export function changeProfile(context: Context, userId: string, change: ProfileChange): Promise<User> {
     return inTransaction(context, async (work) => {

@@ -5,11 +5,16 @@ import { hashToken, newSecretToken } from "../../domain/tokens";
 import type { PasswordReset, SignedIn } from "../../domain/users";
 import { lockAccount } from "../locks";
 import type { Context } from "../context";
-import type { QueuedMail } from "../mail/outbox";
 import { inTransaction, type Work } from "../transaction";
 import { hashPassword } from "./passwords";
 import { endSessions } from "./sessions";
 import { signIn, updateUser, type UserRecord } from "./users";
+
+declare module "../mail/outbox" {
+    interface LetterParams {
+        password_recovery: Record<string, never>;
+    }
+}
 
 /** So that nobody can flood a mailbox, from however many addresses they ask. */
 const MAX_LIVE_LINKS = 3;
@@ -29,7 +34,7 @@ export async function requestRecovery({ db, clock }: Context, email: string): Pr
 }
 
 /** The token is made as its letter leaves, so it is never stored. Null when the request was voided meanwhile. */
-export function issueRecoveryToken(context: Context, { id: mailId, userId }: QueuedMail): Promise<string | null> {
+export function issueRecoveryToken(context: Context, mailId: string, userId: string): Promise<string | null> {
     return inTransaction(context, async (work) => {
         await lockAccount(work, userId);
         if (!(await work.db.selectFrom("mailOutbox").select("id").where("id", "=", mailId).executeTakeFirst()))

@@ -1,5 +1,6 @@
 import type { ActivityKind, LiveEvent } from "@boat-rental/core";
-import { queueMail, type BookingMailKind, type Mail } from "../mail/outbox";
+import type { BookingMailKind } from "../mail/booking-letters";
+import { queueMail, type Mail } from "../mail/outbox";
 import type { Work } from "../transaction";
 import type { BookingRecord } from "./record";
 

@@ -1,9 +1,12 @@
 import { firstName, type BookingStatus } from "@boat-rental/core";
 import { loadBooking, withId } from "../bookings/record";
-import type { Context } from "../context";
-import type { Wording } from "../wording";
-import type { Content } from "./content";
-import type { BookingMail, BookingMailKind, QueuedMail } from "./outbox";
+import type { Content, Draft, LetterWriters } from "./content";
+
+export type BookingMailKind = "booking_confirmed" | "booking_date_changed" | "booking_cancelled" | "booking_expired";
+
+declare module "./outbox" {
+    interface LetterParams extends Record<BookingMailKind, { bookingId: string; audience: "renter" | "owner" }> {}
+}
 
 const BOOKING_STATUS: Record<BookingMailKind, BookingStatus> = {
     booking_confirmed: "confirmed",
@@ -12,15 +15,7 @@ const BOOKING_STATUS: Record<BookingMailKind, BookingStatus> = {
     booking_expired: "expired",
 };
 
-export function isAboutBooking(mail: QueuedMail): mail is QueuedMail & BookingMail {
-    return mail.kind in BOOKING_STATUS;
-}
-
-export async function aboutBooking(
-    context: Context,
-    { kind, params }: BookingMail,
-    words: Wording
-): Promise<Content | null> {
+async function aboutBooking({ context, kind, params, words }: Draft<BookingMailKind>): Promise<Content | null> {
     const { t } = words;
     const booking = await loadBooking(context.db, withId(params.bookingId));
     const { status, marina, cancelledBy, cancelReason, refundCents } = booking;
@@ -50,3 +45,10 @@ export async function aboutBooking(
         path: params.audience === "renter" ? `trips/${booking.id}` : "my-vessels",
     };
 }
+
+export const BOOKING_LETTERS: LetterWriters<BookingMailKind> = {
+    booking_confirmed: aboutBooking,
+    booking_date_changed: aboutBooking,
+    booking_cancelled: aboutBooking,
+    booking_expired: aboutBooking,
+};

@@ -6,8 +6,8 @@ import { ok } from "../../testing/api-client";
 import { setUpBookingScene, TRIP_DATE } from "../../testing/booking-scene";
 import { book, pay } from "../../testing/fixtures";
 import { startSmtpServer } from "../../testing/smtp-server";
+import { sendMail } from "../send-mail";
 import { inTransaction } from "../transaction";
-import { sendMail } from "./delivery";
 import { queueMail } from "./outbox";
 
 const scene = setUpBookingScene();
@@ -71,7 +71,7 @@ test("a mail server that hangs does not hold up the other jobs, and gets no lett
 });
 
 test("a refused address is given up, a busy one is tried again, and neither delays the rest", async () => {
-    smtp.refusals.set("gone@example.com", 550).set("busy@example.com", 451);
+    smtp.refusals.set("gone@example.com", "550 5.1.1 User unknown").set("busy@example.com", "451 4.2.0 Busy");
     await queueNotices(["gone@example.com", "busy@example.com", "fine@example.com"]);
     await scene.wait(0);
     expect(smtp.mailTo("fine@example.com")).toHaveLength(1);
@@ -82,6 +82,29 @@ test("a refused address is given up, a busy one is tried again, and neither dela
     expect(smtp.recipientsTried.filter((address) => address === "gone@example.com")).toHaveLength(3);
     expect(smtp.mailTo("busy@example.com")).toHaveLength(1);
     expect(await outbox()).toEqual([]);
+});
+
+test.each([
+    ["ana@example.com", "553 5.7.1 Sender address rejected: not owned by user"],
+    ["ana@example.com", "550 5.1.0 Sender address rejected: User unknown"],
+    ["ana@example.com", "550 Sender verify failed"],
+    ["DATA", "554 Message rejected: Email address is not verified"],
+])("a relay that refuses our sender at %s with %s loses no letter", async (stage, reply) => {
+    smtp.refusals.set(stage, reply);
+    await queueNotices(["ana@example.com"]);
+    for (let hour = 0; hour < 5; hour++) await scene.wait(HOUR_MS);
+    expect(smtp.mailTo("ana@example.com")).toEqual([]);
+
+    smtp.refusals.clear();
+    await scene.wait(HOUR_MS);
+    expect(smtp.mailTo("ana@example.com")).toHaveLength(1);
+});
+
+test("a letter reaches an address that has no account, in the language it was queued with", async () => {
+    const letter = { userId: null, language: "en", kind: "email_changed", params: { to: "bia@example.com", at: 0 } };
+    await inTransaction(scene.server.context, (work) => queueMail(work, [letter]));
+    await scene.wait(0);
+    expect(smtp.mailTo("bia@example.com")).toMatchObject([{ text: expect.stringMatching(/^Hello\.\n/) }]);
 });
 
 test("processes share a backlog without sending a letter twice", async () => {

@@ -1,12 +1,13 @@
 import { setImmediate, setTimeout } from "node:timers/promises";
-import { HOUR_MS, MINUTE_MS } from "@boat-rental/core";
+import { HOUR_MS, MINUTE_MS, type Language } from "@boat-rental/core";
 import { sql } from "kysely";
 import pMap from "p-map";
 import { LetterRefused } from "../../gateways/mailer";
 import type { Context } from "../context";
-import type { Recipient } from "./content";
+import { WORDING } from "../wording";
+import type { LetterWriters, Recipient } from "./content";
 import { wordLetter } from "./letters";
-import type { QueuedMail } from "./outbox";
+import type { Mail } from "./outbox";
 
 const BATCH_SIZE = 20;
 /** Few enough to leave most database connections to requests. */
@@ -14,23 +15,21 @@ const CONCURRENCY = 3;
 /** Longer than a batch can take, so that only a process that died loses its lease. */
 const LEASE_MS = 10 * MINUTE_MS;
 const PATIENCE_MS = 3000;
-/** A badly set up relay also refuses "for good", so even that is tried again. The other limit is about a day. */
-const MAX_TRIES = { permanent: 3, temporary: 30 };
+/** Any refusal but of the recipient may be our own relay's set-up, so the operator gets about a week to mend it. */
+const MAX_TRIES = { badRecipient: 3, other: 175 };
 
-type Leased = QueuedMail & { recipient: Recipient };
+type Leased = Mail & { id: string; tries: number; language: Language | null; recipient: Recipient | null };
 
 async function leaseDueMail({ db, clock }: Context): Promise<Leased[]> {
     const now = clock.now();
     const { rows } = await sql<Leased>`
         update mail_outbox m set tries = tries + 1, send_at = ${new Date(now + LEASE_MS)}
-        from users u
-        where u.id = m.user_id and m.id = any(array(
+        where m.id = any(array(
             select id from mail_outbox where send_at <= ${new Date(now)}
             order by send_at limit ${sql.lit(BATCH_SIZE)} for update skip locked))
-        returning m.id, m.user_id, m.kind, m.params, m.tries,
-            json_build_object('name', u.name, 'email', u.email, 'language', u.language, 'roles', u.roles) as recipient`.execute(
-        db
-    );
+        returning m.id, m.user_id, m.kind, m.params, m.tries, m.language, (
+            select to_json(u) from (select id, name, email, email_confirmed, language, roles from users where id = m.user_id) u
+        ) as recipient`.execute(db);
     return rows;
 }
 
@@ -44,8 +43,8 @@ async function remove({ db }: Context, { id }: Leased): Promise<void> {
 }
 
 async function retryOrGiveUp(context: Context, mail: Leased, error: unknown): Promise<void> {
-    const permanent = error instanceof LetterRefused && error.permanent;
-    const givesUp = mail.tries >= MAX_TRIES[permanent ? "permanent" : "temporary"];
+    const badRecipient = error instanceof LetterRefused && error.badRecipient;
+    const givesUp = mail.tries >= MAX_TRIES[badRecipient ? "badRecipient" : "other"];
     const entry = { err: error, mailId: mail.id, userId: mail.userId, kind: mail.kind };
     context.log.warn(entry, givesUp ? "gave up on a letter" : "could not send a letter");
     if (givesUp) return remove(context, mail);
@@ -57,10 +56,11 @@ async function retryOrGiveUp(context: Context, mail: Leased, error: unknown): Pr
 }
 
 /** Answers false when no mail can be sent, which says nothing about this letter. */
-async function deliver(context: Context, mail: Leased): Promise<boolean> {
+async function deliver(context: Context, writers: LetterWriters, mail: Leased): Promise<boolean> {
     let worded = false;
     try {
-        const letter = await wordLetter(context, mail, mail.recipient);
+        const words = WORDING[mail.recipient?.language ?? mail.language ?? "pt-BR"];
+        const letter = await wordLetter(writers, { ...mail, context, words });
         worded = true;
         if (letter) await context.mailer.send(letter);
     } catch (error) {
@@ -85,13 +85,13 @@ async function waitOutOutage(context: Context, unsent: Leased[], until: Date): P
             for update skip locked)`.execute(context.db);
 }
 
-async function sendBatch(context: Context): Promise<number> {
+async function sendBatch(context: Context, writers: LetterWriters): Promise<number> {
     const batch = await leaseDueMail(context);
     const unsent: Leased[] = [];
     async function send(mail: Leased): Promise<void> {
         // Lets waiting requests in: the embedded database answers without yielding to them.
         await setImmediate();
-        if (unsent.length > 0 || !(await deliver(context, mail))) unsent.push(mail);
+        if (unsent.length > 0 || !(await deliver(context, writers, mail))) unsent.push(mail);
     }
     await pMap(batch, send, { concurrency: CONCURRENCY });
     if (unsent[0]) await waitOutOutage(context, unsent, nextTry(context, unsent[0]));
@@ -101,10 +101,10 @@ async function sendBatch(context: Context): Promise<number> {
 const sending = new WeakSet<Context>();
 
 /** A batch that is slow goes on by itself, so that a mail server that hangs holds up nobody who waits for the jobs. */
-export async function sendMail(context: Context): Promise<number> {
+export async function sendDueMail(context: Context, writers: LetterWriters): Promise<number> {
     if (sending.has(context)) return 0;
     sending.add(context);
-    const batch = sendBatch(context)
+    const batch = sendBatch(context, writers)
         .catch((error: unknown) => {
             context.log.error({ err: error }, "could not work through the outbox");
             return 0;

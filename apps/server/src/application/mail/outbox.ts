@@ -1,35 +1,26 @@
+import type { Language } from "@boat-rental/core";
 import type { Work } from "../transaction";
 
-export type BookingMailKind = "booking_confirmed" | "booking_date_changed" | "booking_cancelled" | "booking_expired";
+/** Every kind of letter, with what it is queued with. The file that words a kind adds it here, by augmentation. */
+export interface LetterParams {}
 
-/** The first four go to the vessel's owner, and the last two to staff. */
-export type VesselMailKind =
-    | "vessel_submitted"
-    | "vessel_approved"
-    | "vessel_rejected"
-    | "vessel_suspended"
-    | "review_needed"
-    | "review_overdue";
+export type LetterKind = keyof LetterParams;
 
-export type NoticeKind = "bank_details_changed" | "email_changed";
+/** A letter to someone without an account has no `userId`. Its writer gives the address. */
+type Addressee = { userId: string } | { userId: null; language?: Language };
 
-export type BookingMail = { kind: BookingMailKind; params: { bookingId: string; audience: "renter" | "owner" } };
-export type VesselMail = { kind: VesselMailKind; params: { vesselId: string } };
+export type Mail<Kind extends LetterKind = LetterKind> = Addressee &
+    { [One in Kind]: { kind: One; params: LetterParams[One] } }[Kind];
 
-/** `to` sends a notice to the address that the account had at the time, which a thief may change next. */
-export type AccountMail =
-    | { kind: "password_recovery"; params: Record<string, never> }
-    | { kind: NoticeKind; params: { to: string; at: number } };
-
-export type Mail = { userId: string } & (BookingMail | VesselMail | AccountMail);
-
-export type QueuedMail = Mail & { id: string; tries: number };
-
-export async function queueMail(work: Work, mail: Mail[]): Promise<void> {
+export async function queueMail(work: Work, mail: Mail[], sendAt: Date = new Date(work.now())): Promise<void> {
     if (mail.length === 0) return;
-    const sendAt = new Date(work.now());
     await work.db
         .insertInto("mailOutbox")
         .values(mail.map((letter) => ({ ...letter, sendAt })))
         .execute();
+}
+
+/** For a letter that someone is waiting for. Dating it far back puts it ahead of any backlog. */
+export function queueUrgentMail(work: Work, mail: Mail): Promise<void> {
+    return queueMail(work, [mail], new Date(0));
 }

@@ -1,8 +1,18 @@
-import type { Role, VesselStatus } from "@boat-rental/core";
-import type { Context } from "../context";
-import type { Wording } from "../wording";
-import type { Content } from "./content";
-import type { QueuedMail, VesselMail, VesselMailKind } from "./outbox";
+import type { VesselStatus } from "@boat-rental/core";
+import type { Content, Draft, LetterWriters } from "./content";
+
+/** The first four go to the vessel's owner, and the last two to staff. */
+export type VesselMailKind =
+    | "vessel_submitted"
+    | "vessel_approved"
+    | "vessel_rejected"
+    | "vessel_suspended"
+    | "review_needed"
+    | "review_overdue";
+
+declare module "./outbox" {
+    interface LetterParams extends Record<VesselMailKind, { vesselId: string }> {}
+}
 
 const VESSEL_STATUS: Record<VesselMailKind, VesselStatus> = {
     vessel_submitted: "pending_review",
@@ -13,16 +23,13 @@ const VESSEL_STATUS: Record<VesselMailKind, VesselStatus> = {
     review_overdue: "pending_review",
 };
 
-export function isAboutVessel(mail: QueuedMail): mail is QueuedMail & VesselMail {
-    return mail.kind in VESSEL_STATUS;
-}
-
-export async function aboutVessel(
-    { db }: Context,
-    { kind, params }: VesselMail,
-    words: Wording,
-    roles: Role[]
-): Promise<Content | null> {
+async function aboutVessel({
+    context: { db },
+    kind,
+    params,
+    words,
+    recipient,
+}: Draft<VesselMailKind>): Promise<Content | null> {
     const { t } = words;
     const { name, status, rejectReason, submittedAt, createdAt } = await db
         .selectFrom("vessels")
@@ -30,7 +37,7 @@ export async function aboutVessel(
         .where("id", "=", params.vesselId)
         .executeTakeFirstOrThrow();
     const forStaff = kind.startsWith("review_");
-    if (status !== VESSEL_STATUS[kind] || (forStaff && !roles.includes("staff"))) return null;
+    if (status !== VESSEL_STATUS[kind] || (forStaff && !recipient?.roles.includes("staff"))) return null;
 
     const values = { vessel: name, submitted: words.instant((submittedAt ?? createdAt).getTime()) };
     const reason = status === "rejected" || status === "suspended" ? rejectReason : null;
@@ -40,3 +47,12 @@ export async function aboutVessel(
         path: forStaff ? "review-queue" : "my-vessels",
     };
 }
+
+export const VESSEL_LETTERS: LetterWriters<VesselMailKind> = {
+    vessel_submitted: aboutVessel,
+    vessel_approved: aboutVessel,
+    vessel_rejected: aboutVessel,
+    vessel_suspended: aboutVessel,
+    review_needed: aboutVessel,
+    review_overdue: aboutVessel,
+};

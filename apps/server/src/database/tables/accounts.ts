@@ -5,6 +5,7 @@ export interface UsersTable {
     id: Generated<string>;
     name: string;
     email: string | null;
+    emailConfirmed: Generated<boolean>;
     phone: string | null;
     cpf: string | null;
     passwordHash: string | null;
@@ -61,9 +62,10 @@ export interface SocialAttemptsTable {
 
 export interface MailOutboxTable {
     id: Generated<string>;
-    userId: string;
+    userId: string | null;
+    language: Language | null;
     kind: string;
-    params: Record<string, string | number>;
+    params: object;
     tries: Generated<number>;
     sendAt: Date;
 }

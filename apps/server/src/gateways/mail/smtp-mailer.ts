@@ -9,8 +9,17 @@ export interface SmtpSettings {
 }
 
 // A refused sign-in or sender concerns every letter, so only these two commands judge a single one.
-const RefusedLetter = z.object({ command: z.enum(["RCPT TO", "DATA"]), responseCode: z.number() });
+const RefusedLetter = z.object({
+    command: z.enum(["RCPT TO", "DATA"]),
+    responseCode: z.number(),
+    response: z.string(),
+});
 const SHUTTING_DOWN = 421;
+/**
+ * RFC 3463's and RFC 7505's codes for a mailbox that is unknown, malformed, moved or closed. Relays also put off
+ * refusing the sender until these commands, with the same 550, so that number alone proves nothing.
+ */
+const BAD_RECIPIENT = new Set(["5.1.1", "5.1.2", "5.1.3", "5.1.6", "5.1.10", "5.2.1"]);
 
 export function smtpMailer({ url, from, requireTls }: SmtpSettings): Mailer {
     const transport = createTransport({
@@ -28,8 +37,9 @@ export function smtpMailer({ url, from, requireTls }: SmtpSettings): Mailer {
             } catch (error) {
                 const refusal = RefusedLetter.safeParse(error).data;
                 if (!refusal || refusal.responseCode === SHUTTING_DOWN) throw error;
-                // The server's own words quote the address, which must stay out of the log.
-                throw new LetterRefused(refusal.responseCode >= 500);
+                const { command, responseCode, response } = refusal;
+                const status = /^\d{3}[ -]#?(\d\.\d+\.\d+)/.exec(response)?.[1] ?? "";
+                throw new LetterRefused(BAD_RECIPIENT.has(status), `${responseCode} ${status} at ${command}`);
             }
         },
     };
