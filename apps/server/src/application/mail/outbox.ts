@@ -16,7 +16,7 @@ export async function queueMail(work: Work, mail: Mail[], sendAt: Date = new Dat
     if (mail.length === 0) return;
     await work.db
         .insertInto("mailOutbox")
-        .values(mail.map((letter) => ({ ...letter, sendAt })))
+        .values(mail.map((letter) => ({ ...letter, queuedAt: new Date(work.now()), sendAt })))
         .execute();
 }
 

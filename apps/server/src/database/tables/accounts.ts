@@ -67,6 +67,7 @@ export interface MailOutboxTable {
     kind: string;
     params: object;
     tries: Generated<number>;
+    queuedAt: Date;
     sendAt: Date;
 }
 
