@@ -24,7 +24,15 @@ export default defineConfig({
                     env: { TEST_ENGINE: "postgres" },
                 },
             },
-            { test: { ...patient, name: "drill", include: ["apps/server/src/**/*.drill.spec.ts"] } },
+            {
+                // One at a time, since some restart PostgreSQL.
+                test: {
+                    ...patient,
+                    name: "drill",
+                    include: ["apps/server/src/**/*.drill.spec.ts"],
+                    fileParallelism: false,
+                },
+            },
             {
                 test: {
                     name: "histories",

@@ -1,12 +1,9 @@
 import type { Server } from "node:http";
 import { setImmediate as nextTurn } from "node:timers/promises";
+import type { FastifyInstance } from "fastify";
 import type { Assembly } from "./assemble";
 import { failsWith, OperatorError } from "./operator-error";
-
-export interface Address {
-    host: string;
-    port: number;
-}
+import type { Address } from "./settings";
 
 const STOP_WITHIN_MS = 25_000;
 const CHECK_EVERY_MS = 100;
@@ -50,13 +47,18 @@ async function stop({ app, context, close }: Assembly): Promise<never> {
     process.exit(0);
 }
 
-/** Listens and runs the background jobs until the process is told to stop. */
-export async function runServer(server: Assembly, { host, port }: Address): Promise<void> {
-    await server.app.ready();
-    await server.app.listen({ host, port }).catch((error: NodeJS.ErrnoException) => {
+async function listen(app: Pick<FastifyInstance, "listen">, { host, port }: Address, setting: string): Promise<void> {
+    await app.listen({ host, port }).catch((error: NodeJS.ErrnoException) => {
         if (error.code !== "EADDRINUSE") failsWith(`Cannot listen on ${host}, port ${port}`)(error);
-        throw new OperatorError(`Port ${port} is in use. Stop the program that has it, or choose another PORT.`);
+        throw new OperatorError(`Port ${port} is in use. Stop the program that has it, or choose another ${setting}.`);
     });
+}
+
+/** Listens and runs the background jobs until the process is told to stop. */
+export async function runServer(server: Assembly, address: Address): Promise<void> {
+    await server.app.ready();
+    if (server.metrics) await listen(server.metrics.app, server.metrics.address, "METRICS_PORT");
+    await listen(server.app, address, "PORT");
     server.jobs.start();
     void toldToStop().then(() => stop(server));
 }

@@ -6,7 +6,7 @@ import { assemble } from "./assemble";
 import { createLog } from "./logging";
 import { paymentsFrom } from "./payment-settings";
 import { runServer } from "./run-server";
-import { DatabaseUrl, Host, logLevel, origin, readSettings, readTogether } from "./settings";
+import { DatabaseUrl, Host, logLevel, MetricsAddress, origin, readSettings, readTogether } from "./settings";
 import { connectToPostgres, prepareDatabase } from "./storage";
 
 const PROXY_HINT = "give the addresses or ranges of your HTTPS proxy, with commas between, or loopback";
@@ -29,8 +29,9 @@ const ServeSettings = z.object({
 });
 
 export async function runServe(port: number): Promise<void> {
-    const { settings, payments, accountGateways } = readTogether({
+    const { settings, metricsAt, payments, accountGateways } = readTogether({
         settings: () => readSettings(ServeSettings, process.env),
+        metricsAt: () => readSettings(MetricsAddress, process.env),
         payments: () => paymentsFrom(process.env),
         accountGateways: () => accountGatewaysFrom(process.env, null),
     });
@@ -40,7 +41,7 @@ export async function runServe(port: number): Promise<void> {
     await prepareDatabase(storage.db, payments === "sandbox" ? "sandbox" : "real");
 
     const guards = { rateLimits: true, trustedProxies: settings.TRUSTED_PROXIES };
-    const server = await assemble({ storage, log, publicUrl, payments, guards, ...accountGateways });
+    const server = await assemble({ storage, log, publicUrl, payments, guards, metricsAt, ...accountGateways });
     await runServer(server, { host: settings.HOST, port });
 
     const { gateways } = server.context;

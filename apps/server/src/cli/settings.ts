@@ -45,6 +45,21 @@ export function origin(protocol: RegExp, hint: string): z.ZodType<string> {
 
 export const Host = z.string().default("127.0.0.1");
 
+export interface Address {
+    host: string;
+    port: number;
+}
+
+const PORT_HINT = "give a number from 1 to 65535";
+
+/** It has a host of its own, so that opening the site to the network never opens the metrics too. */
+export const MetricsAddress = z
+    .object({
+        METRICS_HOST: Host,
+        METRICS_PORT: z.coerce.number(PORT_HINT).int(PORT_HINT).min(1, PORT_HINT).max(65_535, PORT_HINT).optional(),
+    })
+    .transform(({ METRICS_HOST: host, METRICS_PORT: port }) => (port === undefined ? undefined : { host, port }));
+
 export function logLevel(usual: "info" | "warn"): z.ZodType<string> {
     return z
         .enum(["debug", "info", "warn", "error", "silent"], "give debug, info, warn, error or silent")

@@ -47,7 +47,7 @@ export async function startServerProcess(args: string[], env: Record<string, str
         }
         await sleep(50);
     }
-    return { url, port, output, stop };
+    return { url, port, pid: child.pid, output, stop };
 }
 
 export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
