@@ -1,15 +1,15 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { chmod, mkdtemp, readFile, rm, writeFile } from "node:fs/promises";
+import { connect } from "node:net";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import getPort from "get-port";
-import { Agent, getGlobalDispatcher, setGlobalDispatcher } from "undici";
-import { vi } from "vitest";
+import pRetry from "p-retry";
 import { makeCertificates } from "./certificates";
 import { blocksUnder } from "./production-page";
 
-/** nginx with the production page's file, in front of two ports. While it runs, `fetch` trusts its certificate. */
+/** nginx with the production page's file, in front of two ports. */
 export async function startNginx([first, second]: (string | number)[]) {
     const folder = await mkdtemp(join(tmpdir(), "boat-nginx-"));
     await chmod(folder, 0o755);
@@ -36,20 +36,16 @@ export async function startNginx([first, second]: (string | number)[]) {
 
     const nginx = spawn("nginx", ["-p", folder, "-c", "nginx.conf", "-e", "error.log"], { stdio: "inherit" });
     await once(nginx, "spawn");
-    const usual = getGlobalDispatcher();
-    setGlobalDispatcher(new Agent({ connect: { ca: tls.ca } }));
-    const url = `https://127.0.0.1:${port}`;
-    await vi.waitFor(() => fetch(`${url}/health`), { timeout: 10_000 });
+    await pRetry(() => once(connect(port, "127.0.0.1").end().resume(), "close"), { minTimeout: 20 });
 
     const logFiles = ["error.log", "access.log", "boat-rental.log"];
     return {
-        url,
+        url: `https://127.0.0.1:${port}`,
         plainUrl: `http://127.0.0.1:${plainPort}`,
         ca: tls.ca,
         logs: async () =>
             (await Promise.all(logFiles.map((name) => readFile(inFolder(name), "utf8").catch(() => "")))).join(""),
         async stop() {
-            setGlobalDispatcher(usual);
             nginx.kill();
             await once(nginx, "close");
             await rm(folder, { recursive: true, force: true });

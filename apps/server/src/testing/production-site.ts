@@ -1,5 +1,6 @@
 import getPort from "get-port";
 import { pino } from "pino";
+import { Agent, setGlobalDispatcher } from "undici";
 import { openPostgres } from "../database/connection";
 import { createTestDatabase } from "./databases";
 import { startLocalBank } from "./local-bank";
@@ -18,6 +19,7 @@ export async function startSurroundings() {
         createTestDatabase(),
         startNginx(ports),
     ]);
+    setGlobalDispatcher(new Agent({ connect: { ca: nginx.ca } }));
     const storage = openPostgres(database.url, pino({ level: "silent" }));
     return {
         ports,
