@@ -1,12 +1,5 @@
 import { formatMoney, HOUR_MS, MINUTE_MS, type Language } from "@boat-rental/core";
-import {
-    catalogues,
-    fillBlanks,
-    formatDate,
-    formatInstant,
-    type DateStyle,
-    type Messages,
-} from "@boat-rental/translations";
+import { catalogues, formatDate, formatInstant, type DateStyle, type Messages } from "@boat-rental/translations";
 import { createInstance } from "i18next";
 
 type KeysOf<Tree> = {
@@ -31,10 +24,15 @@ export interface Wording {
 }
 
 function createWording(language: Language): Wording {
-    const i18n = createInstance({ lng: language, resources: catalogues, initAsync: false });
+    const i18n = createInstance({
+        lng: language,
+        resources: catalogues,
+        initAsync: false,
+        interpolation: { escapeValue: false },
+    });
     void i18n.init();
 
-    // An i18next call costs more than the rest of a payment page, so each message is looked up once.
+    // Finding a message costs three times as much as filling it in, so each is looked up once.
     const messages = new Map<string, string>();
     const t: Wording["t"] = (key, values) => {
         const count = values?.["count"];
@@ -44,7 +42,7 @@ function createWording(language: Language): Wording {
             message = i18n.t(key, { skipInterpolation: true, ...(count !== undefined && { count: Number(count) }) });
             messages.set(form, message);
         }
-        return values ? fillBlanks(message, values) : message;
+        return values ? i18n.services.interpolator.interpolate(message, values, language, {}) : message;
     };
 
     return {

@@ -36,7 +36,7 @@ async function send(bytes, index) {
 /** A small PDF whose table of objects unpacks to 1.2 GB. */
 function swellingPdf() {
     const packed = deflateSync(deflateSync(Buffer.alloc(1.2 * GIGABYTE), { level: 1 }));
-    const table = `<</Type/XRef/W[4 4 4]/Size 100000000/Index[0 1]/Root 2 0 R/Filter[/FlateDecode/FlateDecode]/Length ${packed.length}>>`;
+    const table = `<</Type/XRef/W[4 4 4]/Size 100000000/Root 2 0 R/Filter[/FlateDecode/FlateDecode]/Length ${packed.length}>>`;
     const [head, tail] = [`%PDF-1.7\n1 0 obj\n${table}\nstream\n`, "\nendstream\nendobj\nstartxref\n9\n%%EOF\n"];
     return Buffer.concat([Buffer.from(head), packed, Buffer.from(tail)]);
 }
