@@ -10,6 +10,7 @@ import { BankError } from "../apps/server/src/gateways/pix/bank-client";
 import { toBankId } from "../apps/server/src/gateways/pix/messages";
 import type { PixGateway } from "../apps/server/src/gateways/pix/pix-gateway";
 import { startLocalBank, type LocalBank } from "../apps/server/src/testing/local-bank";
+import { problem } from "../apps/server/src/testing/local-bank-ledger";
 import { Description } from "./pix-standard/description";
 
 const file = resolve(process.env["INIT_CWD"] ?? "", process.argv[2] ?? "");
@@ -28,7 +29,7 @@ clock.stopAt(EXAMPLE_TIME);
 interface Example {
     status?: string;
     location?: string;
-    pix?: { valor: string; horario: string }[];
+    pix?: { valor: string }[];
 }
 
 function keyOf(paymentId: string): ChargeKey {
@@ -57,15 +58,24 @@ async function payAndRefund(bank: LocalBank, paymentId: string): Promise<string>
     return (await gateway.refund({ ...refund, charge: keyOf(paymentId) })).status;
 }
 
+/** The bank is asked about a refund only when it refuses to start it. */
+function refundAfterRefusal(bank: LocalBank, paymentId: string): Promise<string> {
+    bank.misbehave({ call: /^PUT \/pix/, answer: problem(400, "PixDevolucaoInvalida") });
+    return payAndRefund(bank, paymentId);
+}
+
 async function openAndCancel(bank: LocalBank, paymentId: string): Promise<string> {
     await open(bank.gateway(), paymentId, 5);
     return (await bank.gateway().cancelCharge(keyOf(paymentId))).status;
 }
 
 function stateIn({ pix: [transfer] = [] }: Example): object {
-    if (!transfer) return { status: "open" };
-    const paidCents = Math.round(Number(transfer.valor) * 100);
-    return { status: "paid", paidAt: new Date(transfer.horario), paidCents, refundedCents: 0 };
+    return transfer ? { status: "paid", paidCents: Math.round(Number(transfer.valor) * 100) } : { status: "open" };
+}
+
+async function read(bank: LocalBank, paymentId: string): Promise<object> {
+    const charge = await bank.gateway().readCharge(keyOf(paymentId));
+    return { status: charge.status, ...(charge.status === "paid" && { paidCents: charge.paidCents }) };
 }
 
 interface Call {
@@ -84,14 +94,14 @@ const CALLS: Record<string, Call> = {
         reads: ({ location }) => location,
     },
     "GET /cob/:txid": {
-        make: (bank, id) => bank.gateway().readCharge(keyOf(id)),
+        make: read,
         reads: stateIn,
         survives: { 404: { status: "missing" } },
     },
     // The gateway believes only the read that follows, and a replaced answer leaves the charge active.
     "PATCH /cob/:txid": { make: openAndCancel, reads: () => "open", survives: { 400: "open" } },
     "PUT /pix/:e2eid/devolucao/:id": { make: payAndRefund, reads: refundStateIn },
-    "GET /pix/:e2eid/devolucao/:id": { make: payAndRefund, reads: refundStateIn, survives: { 404: "pending" } },
+    "GET /pix/:e2eid/devolucao/:id": { make: refundAfterRefusal, reads: refundStateIn },
     "PUT /webhook/:chave": { make: (bank) => bank.gateway().registerWebhook(WEBHOOK_URL), reads: () => undefined },
 };
 
@@ -102,8 +112,12 @@ function withBank(run: (bank: LocalBank) => Promise<void>): () => Promise<void> 
     };
 }
 
+function expectBankError(error: unknown): void {
+    assert.ok(error instanceof BankError, String(error));
+}
+
 async function checkTraffic(bank: LocalBank): Promise<void> {
-    for (const { make } of Object.values(CALLS)) await make(bank, randomUUID());
+    for (const { make } of Object.values(CALLS)) await make(bank, randomUUID()).catch(expectBankError);
     const scopes = bank.traffic[0]?.body?.scope.split(" ") ?? [];
     const exchanges = bank.traffic.filter(({ route }) => route !== "/token");
     assert.deepEqual(new Set(exchanges.map(({ method, route }) => `${method} ${route}`)), new Set(Object.keys(CALLS)));

@@ -40,9 +40,11 @@ export function runMigrate(): Promise<void> {
 export function runAudit(): Promise<void> {
     return withStorage(async (storage) => {
         const isReal = (await requirePurpose(storage)) === "real";
-        const payments = isReal ? realGatewaysFrom(process.env) : "sandbox";
-        if (payments.length === 0) {
-            throw new OperatorError("This database holds real money, so the audit needs the PIX_ settings of serve.");
+        const payments = isReal ? await realGatewaysFrom(process.env)?.() : "sandbox";
+        if (!payments) {
+            throw new OperatorError(
+                "This database holds real money, so the audit needs the payment settings of serve."
+            );
         }
         const { context } = await assembleOffline(storage, payments, log);
         const { bookings, receivedCents, differences } = await auditBooks(context).catch(

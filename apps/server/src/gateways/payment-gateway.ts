@@ -112,3 +112,6 @@ export interface PaymentGateway {
     /** What a callback is about, or null when it is not the gateway's. A hint: only a read is believed. */
     resolveCallback(callback: GatewayCallback): Promise<CallbackSubject[] | null>;
 }
+
+/** The default export of the module that `GATEWAY_MODULE` names. It reads its own settings, and throws on a bad one. */
+export type GatewayFactory = (env: Record<string, string | undefined>) => PaymentGateway | Promise<PaymentGateway>;

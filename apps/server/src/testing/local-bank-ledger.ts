@@ -13,6 +13,7 @@ interface Refund {
     id: string;
     valor: string;
     status: string;
+    motivo?: string;
 }
 
 interface Transfer {
@@ -51,6 +52,7 @@ export class BankLedger {
     /** The ready-made code is optional in the standard. */
     sendsCode = true;
 
+    /** By the bank's own clock, which need not tell the true time. */
     constructor(private readonly clock: Clock) {}
 
     private timestamp() {
@@ -99,8 +101,24 @@ export class BankLedger {
         if (charge?.status !== "ATIVA" || this.clock.now() >= endOf(charge)) {
             throw new Error("The bank does not take this payment");
         }
-        const transfer = { endToEndId: transferId("E"), txid, valor: charge.valor.original, horario: this.timestamp() };
-        Object.assign(charge, { status: "CONCLUIDA", pix: [transfer] });
+        charge.status = "CONCLUIDA";
+        return this.receive(txid, charge.valor.original);
+    }
+
+    /** Money lands on a charge whatever its state, as when two people pay one code at the same moment. */
+    receive(txid: string, valor: string) {
+        const transfer = { endToEndId: transferId("E"), txid, valor, horario: this.timestamp() };
+        const charge = this.charges.get(txid);
+        charge.pix = [...(charge.pix ?? []), transfer];
+        return transfer;
+    }
+
+    /** The special return mechanism: the bank starts a refund that nobody asked it for, under an id of its own. */
+    returnByItself(txid: string, valor: string) {
+        const [transfer] = this.charges.get(txid).pix;
+        const { status, body } = this.putRefund(transfer.endToEndId, transferId("M"), { valor });
+        if (status !== 201) throw new Error("The bank does not hold that much");
+        Object.assign(body, { natureza: "MED_FRAUDE" });
         return transfer;
     }
 
@@ -129,7 +147,7 @@ export class BankLedger {
             .filter((refund) => refund.status !== "NAO_REALIZADO")
             .reduce((sum, refund) => sum + cents(refund.valor), 0);
         const isRefused =
-            earlier.some((refund) => refund.id === id) ||
+            this.refunds().some((refund) => refund.id === id) ||
             returned + cents(valor) > cents(transfer.valor) ||
             this.clock.now() - Date.parse(transfer.horario) > 90 * DAY_MS;
         if (isRefused) return problem(400, "PixDevolucaoInvalida");
@@ -143,7 +161,8 @@ export class BankLedger {
     endRefunds(status: "DEVOLVIDO" | "NAO_REALIZADO") {
         const isUnderWay = (refund: Refund) => refund.status === "EM_PROCESSAMENTO";
         const concerned = this.transfers().filter((transfer) => transfer.devolucoes?.some(isUnderWay));
-        for (const refund of this.refunds().filter(isUnderWay)) refund.status = status;
+        const ending = { status, ...(status === "NAO_REALIZADO" && { motivo: "Conta encerrada" }) };
+        for (const refund of this.refunds().filter(isUnderWay)) Object.assign(refund, ending);
         return concerned;
     }
 }

@@ -8,11 +8,15 @@ export interface BankAccess {
     apiUrl: string;
     tokenUrl: string;
     clientId: string;
-    clientSecret: string;
+    /** A bank that issues none knows the client by its certificate, and by its id in each request. */
+    clientSecret: string | undefined;
+    tokenFormat: "form" | "json";
+    /** Sent with every request, the one for a token included. */
+    extraHeaders: Record<string, string>;
+    extraQuery: Record<string, string>;
     /** The client certificate, and the authorities that vouch for the bank. */
     identity: SecureContext;
     clock: Clock;
-    timeoutMs?: number;
 }
 
 const TIMEOUT_MS = 10_000;
@@ -23,12 +27,17 @@ const TOKEN_LIFE_USED = 0.9;
 
 const Grant = z.object({ access_token: z.string(), expires_in: z.coerce.number().default(300) });
 
-/** RFC 7807 from the API, or RFC 6749 from the token address. */
+/** RFC 7807 from the API, RFC 6749 from the token address, or the `nome` and `mensagem` of some banks. */
 const Problem = z.object({
     title: z.string().optional(),
     error: z.string().optional(),
+    nome: z.string().optional(),
+    mensagem: z.string().optional(),
     violacoes: z.array(z.object({ razao: z.string().optional() })).optional(),
 });
+
+/** Those banks answer 400 in place of 404, under these names. */
+const Absence = z.object({ nome: z.enum(["cobranca_nao_encontrada", "devolucao_nao_encontrada"]) });
 
 /** Holds no part of the request, whose headers carry the credentials. */
 export class BankError extends Error {
@@ -46,16 +55,19 @@ export function isRefusal(error: unknown, status: number): boolean {
 }
 
 function describeFailure(call: string, { status, data }: AxiosResponse): string {
-    const problem = Problem.safeParse(data).data;
-    const reasons = [problem?.title, problem?.error, ...(problem?.violacoes ?? []).map(({ razao }) => razao)];
+    const { title, error, nome, mensagem, violacoes = [] } = Problem.safeParse(data).data ?? {};
+    const reasons = [title, error, nome, mensagem, ...violacoes.map(({ razao }) => razao)];
     return [`The bank answered ${status} to ${call}`, ...reasons].filter(Boolean).join(": ");
 }
 
+function refusalIn({ status, data }: AxiosResponse): number | undefined {
+    if (typeof data !== "object") return undefined;
+    return status === 400 && Absence.safeParse(data).success ? 404 : status;
+}
+
 function bodyOf<Body>(call: string, answer: AxiosResponse, shape: z.ZodType<Body>): Body {
-    const { status, data } = answer;
-    if (status >= 300)
-        throw new BankError(describeFailure(call, answer), typeof data === "object" ? status : undefined);
-    const body = shape.safeParse(data);
+    if (answer.status >= 300) throw new BankError(describeFailure(call, answer), refusalIn(answer));
+    const body = shape.safeParse(answer.data);
     if (body.success) return body.data;
     const fields = body.error.issues.map(({ path }) => path.join(".") || "body").join(", ");
     throw new BankError(`The bank's answer to ${call} does not follow the standard: ${fields}`);
@@ -71,6 +83,8 @@ export class BankClient {
         this.http = axios.create({
             baseURL: access.apiUrl,
             httpsAgent: new Agent({ secureContext: access.identity, keepAlive: true }),
+            headers: { ...(!access.clientSecret && { client_id: access.clientId }), ...access.extraHeaders },
+            params: access.extraQuery,
             proxy: false,
             maxRedirects: 0,
             maxContentLength: MAX_ANSWER_BYTES,
@@ -111,13 +125,18 @@ export class BankClient {
     }
 
     private async renewToken(): Promise<string> {
-        const { tokenUrl, clientId, clientSecret, clock } = this.access;
+        const { tokenUrl, clientId, clientSecret, tokenFormat, clock } = this.access;
+        const fields = {
+            grant_type: "client_credentials",
+            scope: SCOPES,
+            ...(!clientSecret && { client_id: clientId }),
+        };
         const call = "the request for a token";
         const answer = await this.send(call, {
             method: "POST",
             url: tokenUrl,
-            auth: { username: clientId, password: clientSecret },
-            data: new URLSearchParams({ grant_type: "client_credentials", scope: SCOPES }),
+            ...(clientSecret && { auth: { username: clientId, password: clientSecret } }),
+            data: tokenFormat === "json" ? fields : new URLSearchParams(fields),
         });
         // Not a refusal: a 400 or 404 here says nothing about the charge that the token was wanted for.
         if (answer.status >= 300) throw new BankError(describeFailure(call, answer));
@@ -127,7 +146,7 @@ export class BankClient {
     }
 
     private send(call: string, request: AxiosRequestConfig): Promise<AxiosResponse> {
-        const signal = AbortSignal.timeout(this.access.timeoutMs ?? TIMEOUT_MS);
+        const signal = AbortSignal.timeout(TIMEOUT_MS);
         return this.http.request({ ...request, signal }).catch((error: NodeJS.ErrnoException) => {
             throw new BankError(`The bank did not answer ${call}: ${signal.aborted ? "timed out" : error.code}`);
         });

@@ -11,6 +11,7 @@ const REFUND_WINDOW_MS = 89 * DAY_MS;
 const OUR_ID_LENGTH = 32;
 
 const stands = ({ status }: BankRefund): boolean => status !== "NAO_REALIZADO";
+const isUnderWay = ({ status }: BankRefund): boolean => status === "EM_PROCESSAMENTO";
 const total = (refunds: BankRefund[]): number => sumCents(refunds.map(({ valor }) => valor));
 const roomIn = ({ valor, devolucoes }: Transfer): number => valor - total(devolucoes.filter(stands));
 
@@ -58,7 +59,7 @@ function stateOf(parts: BankRefund[], { refundId, amountCents }: RefundRequest, 
     const providerRef = parts.length > 0 ? toBankId(refundId) : null;
     const words = parts.map(({ status, motivo }) => (motivo ? `${status}: ${motivo}` : status));
     const lastWord = [...new Set([...words, obstacle])].filter(Boolean).join("; ");
-    if (parts.some(({ status }) => status === "EM_PROCESSAMENTO")) return { status: "pending", providerRef, lastWord };
+    if (parts.some(isUnderWay)) return { status: "pending", providerRef, lastWord };
     return { status: total(parts.filter(stands)) >= amountCents ? "succeeded" : "impossible", providerRef, lastWord };
 }
 
@@ -73,7 +74,11 @@ export async function refundTransfers(
     const parts = transfers.flatMap(({ devolucoes }) => devolucoes.filter(isOurs));
     const untouched = transfers.filter(({ devolucoes }) => !devolucoes.some(isOurs));
     if (request.amountCents - total(parts) > sumCents(untouched.map(roomIn))) {
-        return stateOf(parts, request, "The bank holds less of this payment than the refund.");
+        const state = stateOf(parts, request, "The bank holds less of this payment than the refund.");
+        // A return under way that fails gives its room back.
+        return untouched.some(({ devolucoes }) => devolucoes.some(isUnderWay))
+            ? { ...state, status: "pending" }
+            : state;
     }
 
     let obstacle = "";
