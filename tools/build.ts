@@ -42,6 +42,8 @@ async function buildServer(): Promise<void> {
         dts: false,
         logLevel: "warn",
     });
+    // The package's types: what an operator needs to write a gateway.
+    cpSync("apps/server/src/gateways/payment-gateway.ts", "dist/gateway.d.ts");
     // The server reads these from beside its own file.
     for (const folder of ["database/revisions", "http/pages/templates"]) {
         const copy = join("dist", folder.split("/").at(-1) ?? folder);

@@ -63,10 +63,10 @@ describe("the choice of gateway", () => {
     });
     afterAll(() => bank.close());
 
-    test("the sandbox runs only when asked for, and never beside a real gateway", () => {
+    test("the sandbox runs only when asked for, and never beside a real gateway", async () => {
         expect(() => paymentsFrom({})).toThrow("No payment gateway is set");
         expect(paymentsFrom({ SANDBOX_PAYMENTS: "true" })).toBe("sandbox");
-        expect(paymentsFrom({ ...bank.settings, SANDBOX_PAYMENTS: "false" })).toMatchObject([{ name: "pix" }]);
+        expect(await paymentsFrom({ ...bank.settings, SANDBOX_PAYMENTS: "false" })()).toMatchObject([{ name: "pix" }]);
         expect(() => paymentsFrom({ ...bank.settings, SANDBOX_PAYMENTS: "true" })).toThrow("cannot be on beside");
     });
 

@@ -1,17 +1,13 @@
-import { DAY_MS } from "@boat-rental/core";
-import getPort from "get-port";
-import { pino } from "pino";
 import { afterAll, beforeAll, expect, test } from "vitest";
-import { openPostgres } from "../database/connection";
 import { apiClient, ok, signUp } from "../testing/api-client";
 import { createTestDatabase } from "../testing/databases";
-import { addVessel, book, bookAsGroup, openAttempt, type Boat } from "../testing/fixtures";
+import { book, bookAsGroup, openAttempt, type Boat } from "../testing/fixtures";
 import { listenTo } from "../testing/live-events";
 import { startLocalBank, type LocalBank } from "../testing/local-bank";
 import { problem } from "../testing/local-bank-ledger";
+import { addBoatTo, inDays, PATIENTLY, serveSettings } from "../testing/production";
 import { runCommand, startServerProcess, type ServerProcess } from "../testing/server-process";
 
-const PATIENTLY = { timeout: 30_000, interval: 200 };
 let bank: LocalBank;
 let database: Awaited<ReturnType<typeof createTestDatabase>>;
 let settings: Record<string, string>;
@@ -19,24 +15,12 @@ let first: ServerProcess;
 let second: ServerProcess;
 let boat: Boat;
 
-const inDays = (days: number) => new Date(Date.now() + days * DAY_MS).toISOString().slice(0, 10);
-
 beforeAll(async () => {
     [bank, database] = await Promise.all([startLocalBank(), createTestDatabase()]);
-    settings = {
-        ...bank.settings,
-        DATABASE_URL: database.url,
-        PUBLIC_URL: "https://boats.example",
-        TRUSTED_PROXIES: "loopback",
-        // Nothing listens there: mail that cannot be sent must hold nothing up.
-        SMTP_URL: `smtp://127.0.0.1:${await getPort({ host: "127.0.0.1" })}`,
-        MAIL_FROM: "A Bordo <contato@boats.example>",
-    };
+    settings = { ...bank.settings, ...(await serveSettings(database.url)) };
     bank.misbehave({ call: /webhook/, answer: problem(503, "ServicoIndisponivel"), times: 2 });
     [first, second] = await Promise.all([1, 2].map(() => startServerProcess(["serve"], settings)));
-    const owner = await signUp(first.url);
-    const { db, close } = openPostgres(database.url, pino({ level: "silent" }));
-    boat = await addVessel(db, owner.user.id, { itinerary: { priceCents: 90_909 } }).finally(close);
+    boat = await addBoatTo(first.url, database.url);
 });
 afterAll(async () => {
     await Promise.all([first?.stop(), second?.stop()]);

@@ -29,12 +29,13 @@ const ServeSettings = z.object({
 });
 
 export async function runServe(port: number): Promise<void> {
-    const { settings, metricsAt, payments, accountGateways } = readTogether({
+    const { settings, metricsAt, chosenPayments, accountGateways } = readTogether({
         settings: () => readSettings(ServeSettings, process.env),
         metricsAt: () => readSettings(MetricsAddress, process.env),
-        payments: () => paymentsFrom(process.env),
+        chosenPayments: () => paymentsFrom(process.env),
         accountGateways: () => accountGatewaysFrom(process.env, null),
     });
+    const payments = chosenPayments === "sandbox" ? chosenPayments : await chosenPayments();
     const publicUrl = settings.PUBLIC_URL;
     const log = createLog(settings.LOG_LEVEL);
     const storage = await connectToPostgres(settings.DATABASE_URL, log);

@@ -5,10 +5,11 @@ import { fileURLToPath } from "node:url";
 import getPort from "get-port";
 
 const MAIN = fileURLToPath(new URL("../cli/main.ts", import.meta.url));
+const COMMAND = process.env.INSTALLED_COMMAND ? [process.env.INSTALLED_COMMAND] : ["--import", "tsx", MAIN];
 
 function spawnCommand(args: string[], env: Record<string, string>) {
     // Only the given settings, so that a developer's own DATABASE_URL or SMTP_URL is never used.
-    const child = spawn(process.execPath, ["--import", "tsx", MAIN, ...args], {
+    const child = spawn(process.execPath, [...COMMAND, ...args], {
         env: { PATH: process.env.PATH, ...env },
     });
     let output = "";
