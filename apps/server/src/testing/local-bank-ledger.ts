@@ -109,16 +109,16 @@ export class BankLedger {
     receive(txid: string, valor: string) {
         const transfer = { endToEndId: transferId("E"), txid, valor, horario: this.timestamp() };
         const charge = this.charges.get(txid);
+        if (!charge) throw new Error("The bank has no such charge");
         charge.pix = [...(charge.pix ?? []), transfer];
         return transfer;
     }
 
     /** The special return mechanism: the bank starts a refund that nobody asked it for, under an id of its own. */
     returnByItself(txid: string, valor: string) {
-        const [transfer] = this.charges.get(txid).pix;
-        const { status, body } = this.putRefund(transfer.endToEndId, transferId("M"), { valor });
-        if (status !== 201) throw new Error("The bank does not hold that much");
-        Object.assign(body, { natureza: "MED_FRAUDE" });
+        const transfer = this.charges.get(txid)?.pix?.[0];
+        const refund = transfer && this.putRefund(transfer.endToEndId, transferId("M"), { valor });
+        if (!transfer || refund?.status !== 201) throw new Error("The bank does not hold that much");
         return transfer;
     }
 

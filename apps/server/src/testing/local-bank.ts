@@ -26,6 +26,7 @@ export interface BankFault {
 
 type Params = Record<"txid" | "e2eid" | "id" | "chave", string>;
 type Body = ChargeOrder & { valor: string; webhookUrl: string; grant_type: string; scope: string; client_id?: string };
+type BankRequest = FastifyRequest<{ Params: Params; Body: Body; Querystring: Record<string, string> }>;
 
 interface Exchange {
     method: string;
@@ -36,11 +37,14 @@ interface Exchange {
 }
 
 const txidOf = (paymentId: string) => paymentId.replaceAll("-", "");
-const ABSENCES = { CobNaoEncontrado: "cobranca_nao_encontrada", PixDevolucaoNaoEncontrada: "devolucao_nao_encontrada" };
+const ABSENCES: Record<string, string> = {
+    CobNaoEncontrado: "cobranca_nao_encontrada",
+    PixDevolucaoNaoEncontrada: "devolucao_nao_encontrada",
+};
 
 function withNamedError({ status, body }: BankAnswer): BankAnswer {
     if (status < 400 || !body || !("title" in body)) return { status, body };
-    const absence = ABSENCES[body.title];
+    const absence = ABSENCES[String(body.title)];
     return { status: absence ? 400 : status, body: { nome: absence ?? body.title, mensagem: "Requisição recusada" } };
 }
 
@@ -60,12 +64,12 @@ export async function startLocalBank(clock: Clock = systemClock, kind: BankKind 
     const webhook = { url: "" };
     let news: object[] = [];
 
-    function mayCall(route: string, { headers, query }: FastifyRequest): boolean {
+    function mayCall(route: string, { headers, query }: BankRequest): boolean {
         const { applicationKey, hasNoSecret } = habits;
         if (applicationKey && query[applicationKey.name] !== applicationKey.value) return false;
         if (route === "/token") return true;
         if (hasNoSecret && headers.client_id !== CLIENT.clientId) return false;
-        return clock.now() < (tokens.get(headers.authorization) ?? 0);
+        return clock.now() < (tokens.get(headers.authorization ?? "") ?? 0);
     }
 
     function serve(
@@ -73,7 +77,7 @@ export async function startLocalBank(clock: Clock = systemClock, kind: BankKind 
         route: string,
         handle: (params: Params, body: Body, headers: FastifyRequest["headers"]) => BankAnswer
     ) {
-        async function handler(request: FastifyRequest<{ Params: Params; Body: Body }>, reply: FastifyReply) {
+        async function handler(request: BankRequest, reply: FastifyReply) {
             const { params, body, headers } = request;
             const fault = faults.find(({ call, times = 1 }) => times > 0 && call.test(`${method} ${route}`));
             if (fault) fault.times = (fault.times ?? 1) - 1;
@@ -91,7 +95,7 @@ export async function startLocalBank(clock: Clock = systemClock, kind: BankKind 
         app.route({ method, url: `/v2${route}`, handler });
     }
 
-    serve("POST", "/token", (_params, form, { authorization, "content-type": format }) => {
+    serve("POST", "/token", (_params, form, { authorization, "content-type": format = "" }) => {
         if (format.includes("json") !== Boolean(habits.wantsJsonForToken)) return problem(400, "RequisicaoInvalida");
         const isClient = habits.hasNoSecret
             ? !authorization && form.client_id === CLIENT.clientId
