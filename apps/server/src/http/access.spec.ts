@@ -56,6 +56,7 @@ const ROWS = {
 
     "GET /marinas": [anyone()],
     "GET /marinas/pins": [anyone()],
+    "GET /suggestions": [anyone()],
     "GET /vessels": [anyone()],
     "GET /vessels/{id}": [anyone(), theVessel],
     "GET /vessels/{id}/free-dates": [anyone(), theVessel],

@@ -9,20 +9,41 @@ const MARINAS = [
     { name: "Porto Veleiro", city: "Búzios", cityKey: "buzios" },
     { name: "Porto da Barra", city: "Búzios", cityKey: "buzios" },
     { name: "Marina Verolme", city: "Angra dos Reis", cityKey: "angra dos reis" },
-].map((marina) => ({ ...marina, id: randomUUID(), address: "Cais 1", state: "RJ", lat: -23, lng: -44 }));
+    { name: "Cais do Norte", city: "Búzios", cityKey: "buzios", state: "RN" },
+].map((marina) => ({ state: "RJ", ...marina, id: randomUUID(), address: "Cais 1", lat: -23, lng: -44 }));
 
 export const marinaIdAt = (index: number) => MARINAS[index].id;
 
 /** The first and last bookable dates at `START`, and some between. */
-export const BUSY_DATES = ["2027-03-01", "2027-03-02", "2027-03-06", "2027-03-07", "2028-09-01"];
+export const BUSY_DATES = ["2027-03-01", "2027-03-02", "2027-03-06", "2027-03-07", "2027-04-21", "2028-09-01"];
 
 // Few distinct values, so that ties and boundaries are common.
-const itineraryFields = fc.record({
-    priceCents: fc.constantFrom(90_909, 100_000, 100_005, 200_000, 400_000),
-    startTimes: fc.subarray(["08:00", "09:00", "11:00", "14:00"], { minLength: 1 }),
-    occasions: fc.subarray([...OCCASIONS], { minLength: 1 }),
-    active: fc.constantFrom(true, true, true, false),
-});
+const price = fc.constantFrom(90_909, 100_000, 100_005, 200_000, 400_000);
+const SEASONS = [
+    { from: "2026-12-26", to: "2027-01-02" },
+    { from: "2027-02-27", to: "2027-03-01" },
+    { from: "2027-03-02", to: "2027-03-02" },
+    { from: "2027-03-06", to: "2027-03-08" },
+    { from: "2028-09-01", to: "2028-09-30" },
+];
+const itineraryFields = fc
+    .record({
+        priceCents: price,
+        weekendPriceCents: fc.option(price, { freq: 2 }),
+        ranges: fc.subarray(SEASONS, { maxLength: 3 }),
+        seasonPrices: fc.tuple(price, price, price),
+        seasonalOnly: fc.constantFrom(false, false, true),
+        inclusions: fc.constantFrom({}, { fuel: "included" }, { fuel: "aboard", ice: "included" }),
+        startTimes: fc.subarray(["08:00", "09:00", "11:00", "14:00"], { minLength: 1 }),
+        durationHours: fc.constantFrom(4, 10, 13, 15),
+        occasions: fc.subarray([...OCCASIONS], { minLength: 1 }),
+        active: fc.constantFrom(true, true, true, false),
+    })
+    .map(({ ranges, seasonPrices, seasonalOnly, ...fields }) => ({
+        ...fields,
+        seasons: JSON.stringify(ranges.map((range, at) => ({ ...range, priceCents: seasonPrices[at] }))),
+        seasonalOnly: seasonalOnly && ranges.length > 0,
+    }));
 const vesselFields = fc.record({
     type: fc.constantFrom(...VESSEL_TYPES),
     lengthFt: fc.constantFrom(20, 26, 26.5, 40, 40.25, 60),
@@ -61,7 +82,7 @@ export function catalogueWriter(db: Database, ownerId: string) {
         if (rows.length > 0) await db.insertInto(table).values(rows).execute();
     }
     const itinerariesOf = (vesselId: string, { itineraries }: RandomVessel) =>
-        itineraries.map((fields, position) => ({ ...fields, vesselId, position, title: "Ilhas", durationHours: 4 }));
+        itineraries.map((fields, position) => ({ ...fields, vesselId, position, title: "Ilhas" }));
     const datesOf = (vesselId: string, { taken }: RandomVessel) => taken.map((row) => ({ ...row, vesselId }));
 
     async function restart(vessels: RandomVessel[]) {

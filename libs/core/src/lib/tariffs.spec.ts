@@ -44,9 +44,10 @@ test("the lowest price is the least of the dates' own prices", () => {
         seasons: fc.tuple(season(0), season(20)),
         seasonalOnly: fc.boolean(),
     });
-    const property = fc.property(tariffs, fc.subarray(datesOf({ from: day(5), to: day(30) })), (random, dates) => {
-        const prices = dates.flatMap((date) => priceOn(random, date) ?? []);
-        expect(lowestPrice(random, dates)).toBe(prices.length > 0 ? Math.min(...prices) : null);
+    const someDates = fc.subarray(datesOf({ from: day(5), to: day(30) }));
+    const property = fc.property(tariffs, someDates, someDates, (random, dates, taken) => {
+        const prices = dates.filter((date) => !taken.includes(date)).flatMap((date) => priceOn(random, date) ?? []);
+        expect(lowestPrice(random, dates, taken)).toBe(prices.length > 0 ? Math.min(...prices) : null);
         expect(pricesOf(random)).toEqual(expect.arrayContaining(prices));
     });
     fc.assert(property, { seed: 1, numRuns: 500 });

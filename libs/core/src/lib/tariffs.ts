@@ -34,26 +34,34 @@ export function pricesOf({ priceCents, weekendPriceCents, seasons, seasonalOnly 
     return [...new Set([...everyday, ...seasons.map((season) => season.priceCents)])];
 }
 
-function hasDateIn(sortedDates: readonly string[], { from, to }: DateRange): boolean {
+function positionOf(date: string, sortedDates: readonly string[]): number {
     let low = 0;
     for (let high = sortedDates.length; low < high;) {
         const middle = (low + high) >>> 1;
-        if ((sortedDates[middle] as string) < from) low = middle + 1;
+        if ((sortedDates[middle] as string) < date) low = middle + 1;
         else high = middle;
     }
-    return low < sortedDates.length && (sortedDates[low] as string) <= to;
+    return low;
 }
 
-/** The "from" price: the least that `priceOn` answers on any of the dates, found without pricing each. */
-export function lowestPrice(tariff: Tariff, sortedDates: readonly string[]): number | null {
+/** The "from" price: the least that `priceOn` answers on the dates that are not taken, found without pricing each. */
+export function lowestPrice(
+    tariff: Tariff,
+    sortedDates: readonly string[],
+    takenDates: readonly string[] = []
+): number | null {
     let lowest = Infinity;
-    for (const season of tariff.seasons) {
-        if (season.priceCents < lowest && hasDateIn(sortedDates, season)) lowest = season.priceCents;
-    }
     const floor = tariff.seasonalOnly ? Infinity : Math.min(tariff.priceCents, tariff.weekendPriceCents ?? Infinity);
-    for (const date of sortedDates) {
+    for (const date of tariff.seasonalOnly ? [] : sortedDates) {
+        if (!takenDates.includes(date)) lowest = Math.min(lowest, priceOn(tariff, date) ?? Infinity);
         if (lowest <= floor) break;
-        lowest = Math.min(lowest, priceOn(tariff, date) ?? Infinity);
+    }
+    for (const { from, to, priceCents } of tariff.seasons) {
+        if (priceCents >= lowest) continue;
+        let at = positionOf(from, sortedDates);
+        while (takenDates.includes(sortedDates[at] ?? "")) at += 1;
+        const firstFree = sortedDates[at];
+        if (firstFree !== undefined && firstFree <= to) lowest = priceCents;
     }
     return lowest === Infinity ? null : lowest;
 }

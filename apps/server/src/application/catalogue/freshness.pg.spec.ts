@@ -88,7 +88,7 @@ test("a check that fails is made up for by the next", async () => {
 test("a caller does not share a check that began before its write", async () => {
     const [id, writer, obstacle] = [await add("atraso"), await outsider(), await outsider()];
     const mirror = new CatalogueMirror(server.context);
-    const countFree = async () => (await select(mirror, { city: "atraso", date: DATE })).count(undefined);
+    const countFree = async () => (await select(mirror, { city: "atraso", date: DATE })).matching({}).size();
     await mirror.catchUp();
     expect(await countFree()).toBe(1);
 

@@ -1,27 +1,36 @@
-import { SEARCH_ORDERS, type Occasion, type SearchOrder } from "@boat-rental/core";
+import { seasonOn } from "@boat-rental/core";
 import { LRUCache } from "lru-cache";
 import { TypedFastBitSet } from "typedfastbitset";
-import { bestItinerary, type Listing } from "./listings";
-import { Ranking } from "./ranking";
-import { NO_HOURS, WHOLE_DAY, type Hours } from "./start-times";
+import type { ListedItinerary, Listing } from "./listings";
+import { fromPrice, suitableTimes, type TripFilter } from "./offers";
+import { Ranking, type RankingScope } from "./ranking";
+import { NO_HOURS, startsWithin, WHOLE_DAY, type Hours, type StartWindow } from "./start-times";
 
-const MAX_FACETS = 3000;
-const MAX_RANKINGS = 48;
+const MAX_FACETS = 6000;
+/** Most are one marina's, and small. */
+const MAX_RANKINGS = 8000;
 /** Past this many changes at once, sorting again costs less than moving each vessel. */
-const MAX_PATCHED = 1000;
+const MAX_PATCHED = 200;
 
 interface Facet {
     test(listing: Listing): boolean;
     members: TypedFastBitSet;
 }
 
+function nameOf({ occasion, fuelIncluded = false, pastMidnight = false }: TripFilter): string {
+    return `${occasion} ${fuelIncluded} ${pastMidnight}`;
+}
+
 /** The listings, each under a small number. Facets and rankings are built on first use, and patched from then on. */
 export class ListingIndex {
+    /** By vessel number. */
+    readonly listings: (Listing | undefined)[] = [];
     /** By vessel number, a number that stands for its marina. */
     readonly marinas: number[] = [];
+    /** By marina number. */
+    readonly marinaIds: string[] = [];
     private readonly marinaNumbers = new Map<string, number>();
     private readonly numbers = new Map<string, number>();
-    private readonly listings: (Listing | undefined)[] = [];
     private readonly facets = new LRUCache<string, Facet>({ max: MAX_FACETS });
     private readonly rankings = new LRUCache<string, Ranking>({ max: MAX_RANKINGS });
     private startTimes: string[] = [];
@@ -46,63 +55,109 @@ export class ListingIndex {
         const changes = new Map<number, Listing | undefined>();
         for (const id of doubtfulIds) if (this.find(id)) changes.set(this.numberOf(id), undefined);
         for (const listing of fresh) changes.set(this.numberOf(listing.id), listing);
-        if (changes.size > MAX_PATCHED) {
-            this.facets.clear();
-            this.rankings.clear();
-        }
-        for (const [number, listing] of changes) this.put(number, listing);
 
-        const times = fresh.flatMap(({ itineraries }) => itineraries.flatMap((itinerary) => itinerary.startTimes));
-        this.startTimes = [...new Set([...this.startTimes, ...times])].sort();
+        const times = new Set(this.startTimes);
+        for (const { itineraries } of fresh) {
+            for (const { startTimes } of itineraries) for (const time of startTimes) times.add(time);
+        }
+        // Facets are named by the start times that they admit, and a new one may fall on either side.
+        if (changes.size > MAX_PATCHED || times.size > this.startTimes.length) this.facets.clear();
+        if (changes.size > MAX_PATCHED) this.rankings.clear();
+        this.startTimes = [...times].sort();
+        for (const [number, listing] of changes) this.put(number, listing);
     }
 
-    /** The listings that pass `test`. One name stands for one test, and the caller must not change the set. */
-    facet(name: string, test: Facet["test"]): TypedFastBitSet {
+    /**
+     * The listings that pass `test`. One name stands for one test, and the caller must not change the set.
+     * `candidates` spares a look at the others, and must hold all that can pass.
+     */
+    facet(name: string, test: Facet["test"], candidates?: () => Iterable<number>): TypedFastBitSet {
         let facet = this.facets.get(name);
         if (!facet) {
-            const members = new TypedFastBitSet(undefined, new Uint32Array((this.listings.length >>> 5) + 1));
-            this.listings.forEach((listing, number) => listing && test(listing) && members.add(number));
+            const members = new TypedFastBitSet();
+            for (const number of candidates?.() ?? this.listings.keys()) {
+                const listing = this.listings[number];
+                if (listing && test(listing)) members.add(number);
+            }
+            members.trim();
             facet = { test, members };
             this.facets.set(name, facet);
         }
         return facet.members;
     }
 
-    offering(occasion: Occasion | undefined, wanted: Hours): TypedFastBitSet {
+    everyListing(): TypedFastBitSet {
+        return this.facet("listed", () => true);
+    }
+
+    /** The vessels with such a trip on any day, starting within the hours. */
+    allYear(trip: TripFilter, wanted: Hours): TypedFastBitSet {
         const hours = this.tighten(wanted);
-        return this.facet(
-            `offering ${occasion} ${hours[0]} ${hours[1]}`,
-            (listing) => bestItinerary(listing, occasion, hours) !== undefined
+        return this.facet(`all year ${nameOf(trip)} ${hours[0]} ${hours[1]}`, ({ itineraries }) =>
+            itineraries.some((each) => !each.seasonalOnly && startsWithin(suitableTimes(each, trip), hours))
         );
     }
 
-    ranking(occasion: Occasion | undefined, wanted: Hours, order: SearchOrder): Ranking {
+    /** The vessels with such a trip that runs in its seasons alone, the date being in one. */
+    inSeason(trip: TripFilter, date: string, wanted: Hours): TypedFastBitSet {
         const hours = this.tighten(wanted);
-        const name = `${occasion} ${hours[0]} ${hours[1]} ${order}`;
+        return this.seasonalFacet(
+            `${nameOf(trip)} ${date} ${hours[0]} ${hours[1]}`,
+            (itinerary) =>
+                seasonOn(itinerary, date) !== undefined && startsWithin(suitableTimes(itinerary, trip), hours)
+        );
+    }
+
+    /** The same, for any date that can still be booked. */
+    inComingSeason(trip: TripFilter, window: StartWindow): TypedFastBitSet {
+        const ends = [window.firstDate, window.lastDate].map((date) => `${date} ${this.tighten(window.hoursOn(date))}`);
+        return this.seasonalFacet(
+            `${nameOf(trip)} ${ends}`,
+            (itinerary, listing) => fromPrice(listing, itinerary, trip, window) !== null
+        );
+    }
+
+    ranking(scope: RankingScope): Ranking {
+        const { occasion, order, marinaId } = scope;
+        const name = `${occasion} ${order} ${marinaId}`;
         let ranking = this.rankings.get(name);
         if (!ranking) {
-            ranking = new Ranking(this.listings, (listing) => {
-                const itinerary = bestItinerary(listing, occasion, hours);
-                const rank = itinerary && SEARCH_ORDERS[order](listing, itinerary.totalCents);
-                return itinerary && rank && { id: listing.id, rank, listing, itinerary };
-            });
+            ranking = new Ranking(this.listings, scope, marinaId ? this.atMarina(marinaId) : this.everyListing());
             this.rankings.set(name, ranking);
         }
         return ranking;
     }
 
+    atMarina(marinaId: string): TypedFastBitSet {
+        return this.facet(`marina ${marinaId}`, (listing) => listing.marina.id === marinaId);
+    }
+
+    /** There is one of these for each date, so they are built from the few vessels that can be in them. */
+    private seasonalFacet(
+        name: string,
+        test: (itinerary: ListedItinerary, listing: Listing) => boolean
+    ): TypedFastBitSet {
+        return this.facet(
+            `seasonal ${name}`,
+            (listing) => listing.itineraries.some((itinerary) => itinerary.seasonalOnly && test(itinerary, listing)),
+            () => this.facet("seasonal", ({ itineraries }) => itineraries.some(({ seasonalOnly }) => seasonalOnly))
+        );
+    }
+
     private put(number: number, listing: Listing | undefined): void {
+        const before = this.listings[number];
         this.listings[number] = listing;
         if (listing) this.marinas[number] = this.marinaNumberOf(listing.marina.id);
-        for (const ranking of this.rankings.values()) ranking.update(number, listing);
+        for (const ranking of this.rankings.values()) ranking.update(number, before);
         for (const { test, members } of this.facets.values()) {
             if (listing && test(listing)) members.add(number);
-            else members.remove(number);
+            // Removing would first grow the set to reach that number.
+            else if (members.has(number)) members.remove(number);
         }
     }
 
     private marinaNumberOf(marinaId: string): number {
-        const number = this.marinaNumbers.get(marinaId) ?? this.marinaNumbers.size;
+        const number = this.marinaNumbers.get(marinaId) ?? this.marinaIds.push(marinaId) - 1;
         this.marinaNumbers.set(marinaId, number);
         return number;
     }

@@ -1,7 +1,7 @@
 import type { Context } from "../context";
 import { readChanges, type Bookmark } from "./changes";
 import { ListingIndex } from "./listing-index";
-import { readListings } from "./listings";
+import { readListings, withDateChange } from "./listings";
 import { TakenDates } from "./taken-dates";
 
 /** This process's copy of the public catalogue. Call `catchUp` before reading it. */
@@ -39,7 +39,12 @@ export class CatalogueMirror {
         } else if (subjectIds.length > 0) {
             this.index.replace(await readListings(this.context, subjectIds), subjectIds);
         }
-        for (const change of dates) this.taken.apply(change);
+        for (const change of dates) {
+            this.taken.apply(change);
+            const listing = this.index.find(change.vesselId);
+            const changed = listing && withDateChange(listing, change);
+            if (changed) this.index.replace([changed], []);
+        }
         this.bookmark = bookmark;
     }
 }

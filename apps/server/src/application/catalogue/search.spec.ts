@@ -128,6 +128,12 @@ describe("input", () => {
         "partySize=2.5",
         "partySize=many",
         "marinaId=7",
+        "state=XX",
+        "amenities=toilet,jacuzzi",
+        "fuelIncluded=maybe",
+        "dateTo=2027-03-19&date=2027-03-20",
+        "dateTo=2027-04-01&date=2027-03-01",
+        "date=&dateTo=2027-03-20",
         "type=yacht&type=other",
         `city=${"a".repeat(201)}`,
     ])("%.30s is refused by name", async (query) => {
@@ -137,7 +143,8 @@ describe("input", () => {
 
     test("blank values count as absent, and a city is found however it is typed", async () => {
         await add("São Sebastião", { name: "found" });
-        const blanks = "marinaId=&date=&partySize=+&type=&sizeBand=&occasion=&sort=&cursor=";
+        const blanks =
+            "marinaId=&date=&partySize=+&type=&sizeBand=&occasion=&sort=&cursor=&state=&dateTo=&amenities=&fuelIncluded=";
 
         expect(await names(`city=+SAO++sebastião&${blanks}`)).toEqual(["found"]);
         expect(await search(`city=&${blanks}`)).toEqual(await search(""));

@@ -1,12 +1,13 @@
-import { searchOrderOf } from "@boat-rental/core";
+import { searchOrderOf, type Occasion } from "@boat-rental/core";
 import { PAGE_SIZE } from "../../domain/paging";
 import type { VesselFilters, VesselSearch } from "../../domain/vessel-queries";
-import type { MarinaPin, SearchPage } from "../../domain/vessels";
+import type { SearchPage } from "../../domain/vessels";
 import { readCursor, writeCursor } from "./cursor";
-import type { Offer } from "./listings";
 import type { CatalogueMirror } from "./mirror";
+import { tripFilterOf, type Offer } from "./offers";
+import { placeOf } from "./ranking";
 import { nearestFreeDates } from "./nearest-dates";
-import { select } from "./selection";
+import { select, type Tally } from "./selection";
 
 export interface SearchResult extends Omit<SearchPage, "items"> {
     offers: Offer[];
@@ -19,16 +20,20 @@ export async function searchVessels(mirror: CatalogueMirror, search: VesselSearc
     const after = cursor === undefined ? undefined : readCursor(cursor, list);
     await mirror.catchUp();
 
-    const { count, take } = await select(mirror, search);
-    const total = count(occasion);
-    const found = take(occasion, order, Math.min(total, PAGE_SIZE + 1), after);
-    const last = found.length > PAGE_SIZE ? found[PAGE_SIZE - 1] : undefined;
+    const selection = await select(mirror, search);
+    const trip = tripFilterOf(search);
+    const found = selection.matching(trip);
+    const offers = selection.take(found, trip, order, PAGE_SIZE + 1, after);
+    const last = offers.length > PAGE_SIZE ? offers[PAGE_SIZE - 1] : undefined;
     const result: SearchResult = {
-        offers: found.slice(0, PAGE_SIZE),
-        nextCursor: last ? writeCursor(last, list) : null,
+        offers: offers.slice(0, PAGE_SIZE),
+        nextCursor: last ? writeCursor(placeOf(order, last.listing, last.totalCents), list) : null,
     };
     if (after) return result;
 
+    const total = found.size();
+    const count = (other: Occasion): number =>
+        other === occasion ? total : selection.matching({ ...trip, occasion: other }).size();
     result.total = total;
     result.occasionCounts = { celebration: count("celebration"), leisure: count("leisure"), luxury: count("luxury") };
     const dates = date && total === 0 ? await nearestFreeDates(mirror, search, date) : [];
@@ -36,12 +41,7 @@ export async function searchVessels(mirror: CatalogueMirror, search: VesselSearc
     return result;
 }
 
-export async function pinMarinas(mirror: CatalogueMirror, filters: VesselFilters): Promise<MarinaPin[]> {
+export async function pinMarinas(mirror: CatalogueMirror, filters: VesselFilters): Promise<Tally[]> {
     await mirror.catchUp();
-    const { byMarina } = await select(mirror, filters);
-    return byMarina(filters.occasion).map(({ first, count }) => ({
-        marina: first.listing.marina,
-        count,
-        fromTotalCents: first.itinerary.totalCents,
-    }));
+    return (await select(mirror, filters)).byMarina(tripFilterOf(filters));
 }

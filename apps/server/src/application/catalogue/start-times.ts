@@ -1,4 +1,4 @@
-import { addDays, bookableWindow, dateOf, MINUTE_MS, timeOf } from "@boat-rental/core";
+import { bookableWindow, dateOf, datesOf, MINUTE_MS, timeOf } from "@boat-rental/core";
 
 /** Clock times, both included. */
 export type Hours = readonly [from: string, to: string];
@@ -10,7 +10,9 @@ export class StartWindow {
     private static latest: StartWindow | undefined;
     readonly firstDate: string;
     readonly lastDate: string;
-    readonly dates: string[] = [];
+    readonly dates: readonly string[];
+    /** The dates without the first, the last or both, for itineraries whose start times miss those days. */
+    private readonly shortened: readonly (readonly string[])[];
     private readonly firstTime: string;
     private readonly lastTime: string;
 
@@ -28,13 +30,22 @@ export class StartWindow {
         this.firstTime = timeOf(firstStart);
         this.lastDate = lastDate;
         this.lastTime = timeOf(latestStart);
-        for (let date = this.firstDate; date <= lastDate; date = addDays(date, 1)) this.dates.push(date);
+        const dates = datesOf({ from: this.firstDate, to: lastDate });
+        this.dates = dates;
+        this.shortened = [dates, dates.slice(1), dates.slice(0, -1), dates.slice(1, -1)];
     }
 
     /** The bookable date nearest to this one. */
     clamp(date: string): string {
         if (date < this.firstDate) return this.firstDate;
         return date > this.lastDate ? this.lastDate : date;
+    }
+
+    /** The dates on which one of these start times can be booked. */
+    datesFor(startTimes: readonly string[]): readonly string[] {
+        const missesFirst = startTimes.every((time) => time < this.firstTime);
+        const missesLast = startTimes.every((time) => time > this.lastTime);
+        return this.shortened[Number(missesFirst) + 2 * Number(missesLast)] ?? [];
     }
 
     /** When a trip on that date may start. */
@@ -45,6 +56,7 @@ export class StartWindow {
     }
 }
 
-export function startsWithin(startTimes: readonly string[], [from, to]: Hours): boolean {
-    return startTimes.some((time) => time >= from && time <= to);
+export function startsWithin(startTimes: readonly string[], hours: Hours): boolean {
+    if (hours === WHOLE_DAY) return startTimes.length > 0;
+    return startTimes.some((time) => time >= hours[0] && time <= hours[1]);
 }

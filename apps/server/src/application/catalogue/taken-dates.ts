@@ -20,9 +20,12 @@ class TakenVessels {
         else if (takenUntil > 0) this.holds.set(number, takenUntil);
     }
 
-    removeFrom(vessels: TypedFastBitSet, now: number): void {
-        vessels.difference(this.firm);
-        for (const [number, until] of this.holds) if (!hasLapsed(until, now)) vessels.remove(number);
+    /** The caller must not change the set. */
+    at(now: number): TypedFastBitSet {
+        if (this.holds.size === 0) return this.firm;
+        const taken = this.firm.clone();
+        for (const [number, until] of this.holds) if (!hasLapsed(until, now)) taken.add(number);
+        return taken;
     }
 }
 

@@ -1,17 +1,21 @@
 import { z } from "zod";
+import { listFreeDates } from "../../application/catalogue/free-dates";
 import { listMarinas } from "../../application/catalogue/marinas";
 import { CatalogueMirror } from "../../application/catalogue/mirror";
 import { readPhoto } from "../../application/catalogue/photos";
 import { pinMarinas, searchVessels } from "../../application/catalogue/search";
-import { listFreeDates, readVessel } from "../../application/catalogue/vessel";
+import { suggest } from "../../application/catalogue/suggestions";
+import { readVessel } from "../../application/catalogue/vessel";
 import type { Context } from "../../application/context";
 import { IdParams } from "../../domain/fields";
 import { PHOTO_SIZES } from "../../domain/links";
 import { Marina } from "../../domain/marinas";
-import { FreeDatesQuery, VesselFilters, VesselSearch } from "../../domain/vessel-queries";
-import { FreeDates, MarinaPin, SearchPage, Vessel } from "../../domain/vessels";
+import { FreeDatesQuery, VesselFilters, VesselQuery, VesselSearch } from "../../domain/vessel-queries";
+import { FreeDates, MarinaPin, SearchPage, Suggestions, Vessel } from "../../domain/vessels";
 import type { App } from "../router";
-import { searchPageWriter } from "../search-page";
+import { searchPageWriter, writePins } from "../search-page";
+
+const JSON_TYPE = "application/json; charset=utf-8";
 
 export function catalogueRoutes(app: App, context: Context): void {
     const config = { access: "public" } as const;
@@ -48,7 +52,23 @@ export function catalogueRoutes(app: App, context: Context): void {
                 response: { 200: z.object({ items: z.array(MarinaPin) }) },
             },
         },
-        async ({ query }) => ({ items: await pinMarinas(mirror, query) })
+        // The schema describes these bytes, which Fastify sends as they are.
+        async ({ query }, reply) => reply.type(JSON_TYPE).send(writePins(await pinMarinas(mirror, query)) as never)
+    );
+
+    app.get(
+        "/suggestions",
+        {
+            config,
+            schema: {
+                operationId: "getSuggestions",
+                summary: "The cities, weekends and holidays that have vessels for the other filters",
+                tags: datedTags,
+                querystring: VesselFilters,
+                response: { 200: Suggestions },
+            },
+        },
+        ({ query }) => suggest(mirror, query)
     );
 
     app.get(
@@ -65,9 +85,7 @@ export function catalogueRoutes(app: App, context: Context): void {
                 response: { 200: SearchPage },
             },
         },
-        // The schema describes these bytes, which Fastify sends as they are.
-        async ({ query }, reply) =>
-            reply.type("application/json; charset=utf-8").send(writePage(await searchVessels(mirror, query)) as never)
+        async ({ query }, reply) => reply.type(JSON_TYPE).send(writePage(await searchVessels(mirror, query)) as never)
     );
 
     app.get(
@@ -79,10 +97,11 @@ export function catalogueRoutes(app: App, context: Context): void {
                 summary: "An approved vessel",
                 tags,
                 params: IdParams,
+                querystring: VesselQuery,
                 response: { 200: Vessel },
             },
         },
-        ({ params }) => readVessel(mirror, params.id)
+        ({ params, query }) => readVessel(mirror, params.id, query.date)
     );
 
     app.get(
@@ -98,7 +117,7 @@ export function catalogueRoutes(app: App, context: Context): void {
                 response: { 200: FreeDates },
             },
         },
-        async ({ params, query }) => ({ dates: await listFreeDates(context, params.id, query) })
+        ({ params, query }) => listFreeDates(context, params.id, query)
     );
 
     app.get(

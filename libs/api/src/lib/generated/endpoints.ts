@@ -131,12 +131,37 @@ const injectedRtkApi = api
                     url: `/marinas/pins`,
                     params: {
                         city: queryArg.city,
+                        state: queryArg.state,
                         marinaId: queryArg.marinaId,
-                        date: queryArg.date,
                         partySize: queryArg.partySize,
                         type: queryArg["type"],
                         sizeBand: queryArg.sizeBand,
                         occasion: queryArg.occasion,
+                        amenities: queryArg.amenities,
+                        fuelIncluded: queryArg.fuelIncluded,
+                        pastMidnight: queryArg.pastMidnight,
+                        date: queryArg.date,
+                        dateTo: queryArg.dateTo,
+                    },
+                }),
+                providesTags: ["catalogue", "bookings"],
+            }),
+            getSuggestions: build.query<GetSuggestionsApiResponse, GetSuggestionsApiArg>({
+                query: (queryArg) => ({
+                    url: `/suggestions`,
+                    params: {
+                        city: queryArg.city,
+                        state: queryArg.state,
+                        marinaId: queryArg.marinaId,
+                        partySize: queryArg.partySize,
+                        type: queryArg["type"],
+                        sizeBand: queryArg.sizeBand,
+                        occasion: queryArg.occasion,
+                        amenities: queryArg.amenities,
+                        fuelIncluded: queryArg.fuelIncluded,
+                        pastMidnight: queryArg.pastMidnight,
+                        date: queryArg.date,
+                        dateTo: queryArg.dateTo,
                     },
                 }),
                 providesTags: ["catalogue", "bookings"],
@@ -146,12 +171,17 @@ const injectedRtkApi = api
                     url: `/vessels`,
                     params: {
                         city: queryArg.city,
+                        state: queryArg.state,
                         marinaId: queryArg.marinaId,
-                        date: queryArg.date,
                         partySize: queryArg.partySize,
                         type: queryArg["type"],
                         sizeBand: queryArg.sizeBand,
                         occasion: queryArg.occasion,
+                        amenities: queryArg.amenities,
+                        fuelIncluded: queryArg.fuelIncluded,
+                        pastMidnight: queryArg.pastMidnight,
+                        date: queryArg.date,
+                        dateTo: queryArg.dateTo,
                         sort: queryArg.sort,
                         cursor: queryArg.cursor,
                     },
@@ -170,7 +200,12 @@ const injectedRtkApi = api
                 invalidatesTags: ["fleet", "account"],
             }),
             getVessel: build.query<GetVesselApiResponse, GetVesselApiArg>({
-                query: (queryArg) => ({ url: `/vessels/${queryArg.id}` }),
+                query: (queryArg) => ({
+                    url: `/vessels/${queryArg.id}`,
+                    params: {
+                        date: queryArg.date,
+                    },
+                }),
                 providesTags: ["catalogue"],
             }),
             editVessel: build.mutation<EditVesselApiResponse, EditVesselApiArg>({
@@ -187,6 +222,7 @@ const injectedRtkApi = api
                     params: {
                         from: queryArg["from"],
                         to: queryArg.to,
+                        itineraryId: queryArg.itineraryId,
                         startTime: queryArg.startTime,
                     },
                 }),
@@ -556,25 +592,67 @@ export type ListMarinaPinsApiResponse = /** status 200 Default Response */ {
 export type ListMarinaPinsApiArg = {
     /** Case and accents do not matter. */
     city?: string;
+    /** Such as RJ. It tells apart cities of one name. */
+    state?: string;
     marinaId?: string;
-    /** YYYY-MM-DD */
-    date?: string;
     partySize?: number;
     type?: "speedboat" | "yacht" | "sailboat" | "other";
     sizeBand?: "small" | "medium" | "large";
     occasion?: "celebration" | "leisure" | "luxury";
+    /** All are required, with commas between: grill,cooler,sound,toilet,shade,floating_mat,snorkel,suite,air_conditioning,child_life_jackets. */
+    amenities?: string;
+    /** Only itineraries whose price includes the fuel. */
+    fuelIncluded?: boolean;
+    /** Only trips that are still out at midnight, as on New Year's Eve. */
+    pastMidnight?: boolean;
+    /** YYYY-MM-DD */
+    date?: string;
+    /** With `date`: free on any day up to this one, 31 days at most. */
+    dateTo?: string;
+};
+export type GetSuggestionsApiResponse = /** status 200 Default Response */ Suggestions;
+export type GetSuggestionsApiArg = {
+    /** Case and accents do not matter. */
+    city?: string;
+    /** Such as RJ. It tells apart cities of one name. */
+    state?: string;
+    marinaId?: string;
+    partySize?: number;
+    type?: "speedboat" | "yacht" | "sailboat" | "other";
+    sizeBand?: "small" | "medium" | "large";
+    occasion?: "celebration" | "leisure" | "luxury";
+    /** All are required, with commas between: grill,cooler,sound,toilet,shade,floating_mat,snorkel,suite,air_conditioning,child_life_jackets. */
+    amenities?: string;
+    /** Only itineraries whose price includes the fuel. */
+    fuelIncluded?: boolean;
+    /** Only trips that are still out at midnight, as on New Year's Eve. */
+    pastMidnight?: boolean;
+    /** YYYY-MM-DD */
+    date?: string;
+    /** With `date`: free on any day up to this one, 31 days at most. */
+    dateTo?: string;
 };
 export type SearchVesselsApiResponse = /** status 200 Default Response */ SearchPage;
 export type SearchVesselsApiArg = {
     /** Case and accents do not matter. */
     city?: string;
+    /** Such as RJ. It tells apart cities of one name. */
+    state?: string;
     marinaId?: string;
-    /** YYYY-MM-DD */
-    date?: string;
     partySize?: number;
     type?: "speedboat" | "yacht" | "sailboat" | "other";
     sizeBand?: "small" | "medium" | "large";
     occasion?: "celebration" | "leisure" | "luxury";
+    /** All are required, with commas between: grill,cooler,sound,toilet,shade,floating_mat,snorkel,suite,air_conditioning,child_life_jackets. */
+    amenities?: string;
+    /** Only itineraries whose price includes the fuel. */
+    fuelIncluded?: boolean;
+    /** Only trips that are still out at midnight, as on New Year's Eve. */
+    pastMidnight?: boolean;
+    /** YYYY-MM-DD */
+    date?: string;
+    /** With `date`: free on any day up to this one, 31 days at most. */
+    dateTo?: string;
     /** `price` is lowest first and `capacity` largest first. */
     sort?: "recommended" | "price" | "capacity";
     cursor?: string;
@@ -586,6 +664,8 @@ export type SubmitVesselApiArg = {
 };
 export type GetVesselApiResponse = /** status 200 Default Response */ Vessel;
 export type GetVesselApiArg = {
+    /** Only the itineraries that run that day, at that day's prices. */
+    date?: string;
     id: string;
 };
 export type EditVesselApiResponse = /** status 200 Default Response */ VesselFile;
@@ -599,7 +679,9 @@ export type GetFreeDatesApiArg = {
     from?: string;
     /** YYYY-MM-DD, included. Left out, the last bookable date. */
     to?: string;
-    /** HH:mm. Left out, any of the vessel's start times. */
+    /** Left out, any of the vessel's itineraries. */
+    itineraryId?: string;
+    /** HH:mm. Left out, any of their start times. */
     startTime?: string;
     id: string;
 };
@@ -921,6 +1003,53 @@ export type MarinaPin = {
     /** With the service fee. */
     fromTotalCents: number;
 };
+export type SuggestedCity = {
+    city: string;
+    state: string;
+    lat: number;
+    lng: number;
+    count: number;
+    /** With the service fee. */
+    fromTotalCents: number;
+};
+export type SuggestedPeriod = {
+    count: number;
+    /** With the service fee. */
+    fromTotalCents: number;
+    name:
+        | "this_weekend"
+        | "next_weekend"
+        | "carnival"
+        | "easter"
+        | "tiradentes"
+        | "labour_day"
+        | "corpus_christi"
+        | "independence"
+        | "aparecida"
+        | "all_souls"
+        | "republic"
+        | "black_consciousness"
+        | "christmas"
+        | "reveillon";
+    from: string;
+    to: string;
+    /** Pass it on to the search. True for a Réveillon that has such trips. */
+    pastMidnight: boolean;
+};
+export type Suggestions = {
+    /** Under every filter but the place. Most vessels first. */
+    cities: SuggestedCity[];
+    /** Under every filter but the dates. Weekends, then holidays. */
+    periods: SuggestedPeriod[];
+};
+export type TripInclusions = {
+    fuel?: "included" | "bring" | "aboard";
+    ice?: "included" | "bring" | "aboard";
+    charcoal?: "included" | "bring" | "aboard";
+    drinks?: "included" | "bring" | "aboard";
+    food?: "included" | "bring" | "aboard";
+    cleaning?: "included" | "bring" | "aboard";
+};
 export type ItineraryOutline = {
     id: string;
     title: string;
@@ -929,11 +1058,17 @@ export type ItineraryOutline = {
     /** With the service fee. */
     totalCents: number;
     occasions: ("celebration" | "leisure" | "luxury")[];
+    inclusions: TripInclusions;
+    /** It runs on its seasons' dates alone. */
+    seasonalOnly: boolean;
 };
 export type VesselCard = {
     id: string;
     name: string;
     type: "speedboat" | "yacht" | "sailboat" | "other";
+    /** Says more than the type does. */
+    style: ("schooner" | "catamaran" | "trawler" | "riverboat" | "pontoon") | null;
+    cabins: number | null;
     lengthFt: number;
     sizeBand: "small" | "medium" | "large";
     capacity: number;
@@ -958,8 +1093,12 @@ export type VesselCard = {
         state: string;
     };
     coverFullUrl: string | null;
-    /** With the service fee. */
+    /** With a date or a range: the cheapest free day, the earliest of equals. */
+    date?: string;
+    /** With the service fee. Without a date, the lowest still bookable. */
     fromTotalCents: number;
+    /** The itinerary has other prices on other dates. */
+    priceVaries: boolean;
     itinerary: ItineraryOutline;
 };
 export type OccasionCounts = {
@@ -1100,6 +1239,17 @@ export type VesselFormInput = {
     skipperName: string;
     skipperLicense: string;
 };
+export type Tariff = {
+    priceCents: number;
+    /** On Saturdays, Sundays and national holidays. */
+    weekendPriceCents: number | null;
+    seasons: {
+        from: string;
+        to: string;
+        priceCents: number;
+    }[];
+    seasonalOnly: boolean;
+};
 export type Itinerary = {
     id: string;
     title: string;
@@ -1108,14 +1258,22 @@ export type Itinerary = {
     /** With the service fee. */
     totalCents: number;
     occasions: ("celebration" | "leisure" | "luxury")[];
+    inclusions: TripInclusions;
+    /** It runs on its seasons' dates alone. */
+    seasonalOnly: boolean;
     description: string;
+    /** On the date asked for. Without one, the lowest still bookable. */
     priceCents: number;
+    tariff: Tariff;
     startTimes: string[];
 };
 export type Vessel = {
     id: string;
     name: string;
     type: "speedboat" | "yacht" | "sailboat" | "other";
+    /** Says more than the type does. */
+    style: ("schooner" | "catamaran" | "trawler" | "riverboat" | "pontoon") | null;
+    cabins: number | null;
     lengthFt: number;
     sizeBand: "small" | "medium" | "large";
     capacity: number;
@@ -1133,6 +1291,9 @@ export type Vessel = {
     )[];
     /** The first photo, in card size. */
     coverUrl: string | null;
+    description: string;
+    /** A public page, which takes `date`, `partySize` and `itineraryId`. */
+    shareUrl: string;
     /** In full size, cover first. */
     photoUrls: string[];
     /** The same photos, in card size. */
@@ -1145,6 +1306,12 @@ export type Vessel = {
 };
 export type FreeDates = {
     dates: string[];
+    /** With `itineraryId`: the same dates, each with its total. */
+    days?: {
+        date: string;
+        /** With the service fee. */
+        totalCents: number;
+    }[];
 };
 export type Share = {
     id: string;
@@ -1359,6 +1526,8 @@ export const {
     useLazyListMarinasQuery,
     useListMarinaPinsQuery,
     useLazyListMarinaPinsQuery,
+    useGetSuggestionsQuery,
+    useLazyGetSuggestionsQuery,
     useSearchVesselsQuery,
     useLazySearchVesselsQuery,
     useSubmitVesselMutation,
