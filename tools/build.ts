@@ -33,6 +33,8 @@ async function buildIfChanged(
     writeFileSync(stamp, fingerprint);
 }
 
+// Two packages in package.json keep an install on Node 20 free of warnings, which their dependencies would cause:
+// @fastify/static is a devDependency, and so is bundled, and light-my-request holds Fastify to an earlier version of it.
 async function buildServer(): Promise<void> {
     const { build } = await import("tsdown");
     await build({

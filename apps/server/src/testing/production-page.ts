@@ -10,5 +10,5 @@ export function blocksUnder(heading: string, replacements: Record<string, string
         if (!section.includes(example)) throw new Error(`"${heading}" no longer has ${example}.`);
         section = section.replaceAll(example, () => value);
     }
-    return [...section.matchAll(/^```\w+\n(.*?)^```$/gms)].map(([, block = ""]) => block);
+    return [...section.matchAll(/^```(?:sh|nginx)\n(.*?)^```$/gms)].map(([, block = ""]) => block);
 }
