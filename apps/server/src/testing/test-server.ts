@@ -3,7 +3,7 @@ import getPort from "get-port";
 import { pino } from "pino";
 import { inject } from "vitest";
 import { assemble, type Parts } from "../cli/assemble";
-import { openPostgres } from "../database/connection";
+import { openPostgres, type Database } from "../database/connection";
 import { openInMemory } from "../database/embedded";
 import { migrate } from "../database/migrate";
 import type { Letter } from "../gateways/mailer";
@@ -18,12 +18,16 @@ export const START = Date.parse("2027-03-01T09:00:00-03:00");
  * The real server on a free port, with the control routes and no demo data: on PGlite, or on PostgreSQL in that suite.
  * Background jobs run when a control route or `jobs.runUntilIdle()` asks.
  */
-export async function startTestServer(overrides: Partial<Parts> = {}) {
+export async function startTestServer(
+    overrides: Partial<Parts> = {},
+    beforeMigrating?: (db: Database) => Promise<void>
+) {
     const log = pino({ level: process.env.TEST_LOG ?? "error" });
     const database = process.env.TEST_ENGINE === "postgres" ? await createTestDatabase() : null;
     const storage = database
         ? openPostgres(database.url, log)
         : await openInMemory(log, await openAsBlob(inject("emptyCluster")));
+    await beforeMigrating?.(storage.db);
     await migrate(storage.db);
 
     const port = await getPort({ host: "127.0.0.1" });
