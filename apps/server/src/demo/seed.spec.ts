@@ -1,3 +1,4 @@
+import { OCCASIONS, PERIOD_NAMES, seasonProblems } from "@boat-rental/core";
 import { afterAll, beforeAll, expect, test } from "vitest";
 import { ok } from "../testing/api-client";
 import { startTestServer, type TestServer } from "../testing/test-server";
@@ -26,4 +27,19 @@ test("Maré Mansa leads Angra dos Reis, with its two prices and a picture", asyn
         itineraries: [{ priceCents: 200_000 }, { priceCents: 90_909 }],
     });
     expect((await server.visitor.get(card.coverUrl)).headers.get("content-type")).toBe("image/jpeg");
+});
+
+test("every occasion has boats for each coming weekend and holiday, and two have Réveillon trips", async () => {
+    const pastMidnight = [];
+    for (const occasion of OCCASIONS) {
+        const { periods } = await ok(server.visitor.get(`/suggestions?occasion=${occasion}`));
+        expect(periods).toHaveLength(PERIOD_NAMES.length);
+        if (periods.some((period) => period.pastMidnight)) pastMidnight.push(occasion);
+    }
+    expect(pastMidnight).toEqual(["celebration", "luxury"]);
+});
+
+test("no demo itinerary has seasons that its owner could not save", async () => {
+    const itineraries = await server.db.selectFrom("itineraries").select("seasons").execute();
+    expect(itineraries.flatMap(({ seasons }) => seasonProblems(seasons))).toEqual([]);
 });

@@ -40,8 +40,8 @@ describe("the demo catalogue", () => {
         expect(vessel).toMatchObject({
             capacity: 8,
             itineraries: [
-                { priceCents: 200_000, startTimes, occasions: ["celebration", "leisure"] },
-                { priceCents: 90_909, startTimes, occasions: ["leisure"] },
+                { pricing: "flat", priceCents: 200_000, startTimes, occasions: ["celebration", "leisure"] },
+                { pricing: "flat", priceCents: 90_909, startTimes, occasions: ["leisure"] },
             ],
         });
     });
