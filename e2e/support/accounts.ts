@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 import { DEMO_PASSWORD } from "../../apps/server/src/demo/accounts";
-import { newRegistration } from "../../apps/server/src/testing/api-client";
+import { apiClient, mailedCode, newRegistration } from "../../apps/server/src/testing/api-client";
 import type { StandIn } from "./stand-in";
 
 export interface Session {
@@ -8,8 +8,16 @@ export interface Session {
     user: { id: string; name: string; email: string; cpf: string };
 }
 
-export function register(server: StandIn, name: string = "Ana Souza"): Promise<Session> {
-    return server.call("POST", "/auth/register", { body: newRegistration({ name, password: DEMO_PASSWORD }) });
+export function codeSentTo(server: StandIn, email: string): Promise<string> {
+    return mailedCode(apiClient(server.url), email);
+}
+
+/** A new account whose e-mail is confirmed. */
+export async function register(server: StandIn, name: string = "Ana Souza"): Promise<Session> {
+    const body = newRegistration({ name, password: DEMO_PASSWORD });
+    const { token } = await server.call<Session>("POST", "/auth/register", { body });
+    const code = await codeSentTo(server, body.email);
+    return { token, user: await server.call("POST", "/me/email/confirm", { token, body: { code } }) };
 }
 
 export function logIn(server: StandIn, account: "renter" | "owner" | "staff"): Promise<Session> {

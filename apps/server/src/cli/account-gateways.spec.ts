@@ -39,3 +39,14 @@ test("without a mail server, the demo keeps each letter as a readable file", asy
     const [name] = await readdir(folder);
     expect(await readFile(join(folder, name), "utf8")).toBe("To: ana@example.com\nSubject: Olá\n\nAté já");
 });
+
+test("the help contact is the sender, unless the operator names another", () => {
+    const helpWith = (env) =>
+        accountGatewaysFrom({ ...SMTP, MAIL_FROM: "A Bordo <oi@example.com>", ...env }, null).helpContact;
+    expect(helpWith({})).toEqual({ email: "oi@example.com", phone: null });
+    expect(helpWith({ SUPPORT_EMAIL: "Ajuda@example.com", SUPPORT_PHONE: "(21) 3456-7890" })).toEqual({
+        email: "ajuda@example.com",
+        phone: "+552134567890",
+    });
+    expect(() => helpWith({ SUPPORT_PHONE: "3456" })).toThrow(/SUPPORT_PHONE is not valid: give a number/);
+});

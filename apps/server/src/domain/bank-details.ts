@@ -1,4 +1,5 @@
-import { MAX_NAME_LENGTH, MAX_PIX_KEY_LENGTH, readAccountNumber, readBranch } from "@boat-rental/core";
+import { MAX_NAME_LENGTH, readAccountNumber, readBranch } from "@boat-rental/core";
+import { readPixKey } from "@boat-rental/core/pix-key";
 import { z } from "zod";
 import { textLine, typed } from "./fields";
 import { Proof } from "./users";
@@ -19,6 +20,6 @@ export const BankDetailsChange = Proof.extend({
     bankName: textLine(MAX_NAME_LENGTH),
     branch: typed(readBranch, "invalid_branch"),
     accountNumber: typed(readAccountNumber, "invalid_account_number"),
-    pixKey: textLine(MAX_PIX_KEY_LENGTH, 0).nullish(),
+    pixKey: typed((key) => key && readPixKey(key), "invalid_pix_key").nullish(),
 });
 export type BankDetailsChange = z.infer<typeof BankDetailsChange>;

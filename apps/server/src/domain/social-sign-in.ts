@@ -3,7 +3,9 @@ import { Registration, SignedIn, SocialTicket } from "./users";
 
 export const SocialStart = z.object({
     client: z.enum(["phone", "web"]).describe("Decides how the code is handed back. No client names an address."),
-    purpose: z.enum(["sign_in", "confirm"]).describe("`confirm` makes the provider ask for the sign-in anew."),
+    purpose: z
+        .enum(["sign_in", "confirm"])
+        .describe("`confirm` takes only a sign-in that the provider dates within minutes."),
 });
 export type SocialStart = z.infer<typeof SocialStart>;
 

@@ -3,6 +3,8 @@ export interface Identity {
     subject: string;
     /** Null when the provider gives none, or marks it as unverified. */
     email: string | null;
+    /** The provider says so outright. */
+    emailVerified: boolean;
     name: string | null;
 }
 
@@ -12,13 +14,13 @@ export interface SignInRequest {
     state: string;
     nonce: string;
     codeVerifier: string;
-    /** The person must sign in anew, even if the provider remembers them. */
+    /** The provider must vouch that the person has only just signed in. */
     fresh: boolean;
 }
 
 export interface IdentityProvider {
     readonly name: string;
     signInUrl(request: SignInRequest): Promise<string>;
-    /** Takes the query that the provider sent to `redirectUri`, and rejects unless it proves who signed in. */
+    /** Takes the query or form that the provider sent to `redirectUri`, and rejects unless it proves who signed in. */
     identify(request: SignInRequest, answer: URLSearchParams): Promise<Identity>;
 }

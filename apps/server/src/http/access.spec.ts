@@ -33,9 +33,10 @@ const ROWS = {
     "POST /auth/register": [anyone(201), () => ({ body: newRegistration() })],
     "POST /auth/login": [anyone(), ({ people }) => ({ body: { email: people.owner.email, password: PASSWORD } })],
     "POST /auth/logout": [signedIn()],
-    "POST /auth/recovery": [anyone(), sending({ email: "nobody@example.com" })],
+    "POST /auth/recovery": [anyone(), () => ({ body: { email: newRegistration().email } })],
     // No session, not even staff's, stands in for a link or a ticket. This server has no social provider.
     "POST /auth/reset-password": [anyone(409), sending({ token: "unknown", password: PASSWORD })],
+    "POST /auth/recovery/check": [anyone(409), sending({ token: "unknown" })],
     "POST /auth/social/start": [anyone(409), sending({ client: "web", purpose: "sign_in" })],
     "POST /auth/social/finish": [anyone(409), sending(DEAD_TICKET)],
     "POST /auth/social/register": [anyone(409), sending({ ...newRegistration(), social: DEAD_TICKET })],
@@ -45,6 +46,13 @@ const ROWS = {
     "DELETE /me": [signedIn()],
     "GET /me/deletion": [signedIn()],
     "PUT /me/email": [signedIn(), () => ({ body: { email: newRegistration().email, currentPassword: PASSWORD } })],
+    // These people's addresses are confirmed.
+    "POST /me/email/confirm": [signedIn(409), sending({ code: "123456" })],
+    "POST /me/email/code": [signedIn(409)],
+    "DELETE /me/email/pending": [signedIn()],
+    "POST /me/proof-code": [signedIn()],
+    "POST /me/deletion": [signedIn(), proven({})],
+    "DELETE /me/deletion": [signedIn()],
     "PUT /me/password": [signedIn(), proven({ password: "outra-senha-longa" })],
     "GET /me/bank-details": [signedIn()],
     "PUT /me/bank-details": [

@@ -1,8 +1,8 @@
 import type { FastifyRequest } from "fastify";
-import { findCaller } from "../application/accounts/sessions";
+import { findCaller, whyNoSession } from "../application/accounts/sessions";
 import type { Caller } from "../application/caller";
 import type { Context } from "../application/context";
-import { forbidden, unauthenticated } from "../domain/errors";
+import { forbidden } from "../domain/errors";
 import type { App } from "./router";
 
 export type Access = "public" | "user" | "staff";
@@ -28,7 +28,7 @@ export function guardAccess(app: App, context: Context): void {
         async function identify(request: FastifyRequest): Promise<void> {
             const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? "")?.[1];
             const caller = token && (await findCaller(context, token));
-            if (!caller) throw unauthenticated();
+            if (!caller) throw await whyNoSession(context, token);
             if (access === "staff" && !caller.roles.includes("staff"))
                 throw forbidden("staff_only", "Only staff may do this.");
             request.caller = caller;

@@ -48,6 +48,7 @@ export async function createApp(context: Context, sockets: SocketServer, setting
         // A path that cannot be decoded, or whose parts are too long, names nothing.
         frameworkErrors: (_error, request, reply) => answerNotFound(request, reply),
     }).withTypeProvider<ZodTypeProvider>();
+    app.decorate("helpContact", context.helpContact);
     app.setErrorHandler(replyWithError);
     app.setNotFoundHandler(answerNotFound);
     app.addHook("onRequest", (_request, reply, done) => {

@@ -1,5 +1,6 @@
 import { generateCpf } from "@brazilian-utils/brazilian-utils";
 import { randomUUID } from "node:crypto";
+import type { Database } from "../database/connection";
 
 export const PASSWORD = "uma-senha-longa";
 
@@ -51,6 +52,20 @@ export function newRegistration(overrides = {}) {
 export async function signUp(baseUrl: string, overrides = {}) {
     const { token, user } = await ok(apiClient(baseUrl).post("/auth/register", newRegistration(overrides)));
     return { ...apiClient(baseUrl, token), token, user };
+}
+
+/** As if the mailed code had been typed, and with no letter to show for it. */
+export async function signUpConfirmed(baseUrl: string, db: Database, overrides = {}) {
+    const person = await signUp(baseUrl, overrides);
+    await db.deleteFrom("mailOutbox").where("userId", "=", person.user.id).execute();
+    await db.updateTable("users").set({ emailConfirmed: true }).where("id", "=", person.user.id).execute();
+    return { ...person, user: { ...person.user, emailConfirmed: true, suggestedEmail: null } };
+}
+
+/** The code in the latest letter that a stand-in sent to this address. */
+export async function mailedCode(client: ApiClient, to: string) {
+    const { items } = await ok(client.get(`/stand-in/mail?${new URLSearchParams({ to })}`));
+    return items.flatMap(({ text }) => /(?:código é|code is) (\d{6})/.exec(text)?.[1] ?? []).at(-1);
 }
 
 export type Person = Awaited<ReturnType<typeof signUp>>;

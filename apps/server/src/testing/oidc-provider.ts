@@ -5,11 +5,21 @@ import Provider from "oidc-provider";
 const SIGN_IN_PAGE = `<!doctype html><title>Test provider</title>
     <form><input name="subject" aria-label="Account"><button>Allow</button><button name="deny" value="1">Deny</button></form>`;
 
+function formIn(page: string) {
+    const url = /<form method="post" action="([^"]+)"/.exec(page)?.[1];
+    if (!url) throw new Error(`The provider answered: ${page}`);
+    const fields = [...page.matchAll(/name="(\w+)" value="([^"]*)"/g)].map(([, name, value]) => [name, value]);
+    return { method: "POST", url, body: new URLSearchParams(fields) };
+}
+
 /**
  * A real OpenID Connect provider on loopback, which demands PKCE. Any account name signs in, as
  * `<name>@example.com` unless `profiles` says otherwise. It answers once `serve` has named the site that uses it.
+ *
+ * Two shapes follow those providers' documents: `google` ignores `max_age`, refuses `prompt=login` and gives no
+ * `auth_time`; `apple` has no `profile` scope or user info, demands `form_post`, and writes a flag as text.
  */
-export async function startOidcProvider() {
+export async function startOidcProvider(shape: "standard" | "google" | "apple" = "standard") {
     const server = createServer().listen(0, "127.0.0.1");
     await once(server, "listening");
     const issuer = `http://127.0.0.1:${server.address().port}`;
@@ -18,8 +28,15 @@ export async function startOidcProvider() {
         OIDC_CLIENT_ID: "a-bordo",
         OIDC_CLIENT_SECRET: "test-secret",
         OIDC_NAME: "Farol",
+        ...(shape === "google" && { OIDC_PROMPT: "select_account" }),
     };
     const profiles = new Map<string, object>();
+
+    function fitsShape(request: URLSearchParams) {
+        if (shape === "google") return request.get("prompt") === "select_account";
+        if (shape === "standard") return true;
+        return request.get("response_mode") === "form_post" && !request.get("scope").includes("profile");
+    }
 
     function serve(siteUrl: string) {
         const provider = new Provider(issuer, {
@@ -32,15 +49,15 @@ export async function startOidcProvider() {
                 },
             ],
             pkce: { required: () => true },
-            claims: { email: ["email", "email_verified"], profile: ["name"] },
-            features: { devInteractions: { enabled: false } },
+            claims: { email: ["email", "email_verified"], [shape === "apple" ? "name" : "profile"]: ["name"] },
+            features: { devInteractions: { enabled: false }, userinfo: { enabled: shape !== "apple" } },
             ttl: { AccessToken: 600, Grant: 600, IdToken: 600, Interaction: 600, Session: 3600 },
             findAccount: (_context, sub) => ({
                 accountId: sub,
                 claims: () => ({
                     sub,
                     email: `${sub}@example.com`,
-                    email_verified: true,
+                    email_verified: shape === "apple" ? "true" : true,
                     name: "Bia Social",
                     ...profiles.get(sub),
                 }),
@@ -50,6 +67,11 @@ export async function startOidcProvider() {
 
         server.on("request", async (request, response) => {
             const { pathname, searchParams } = new URL(request.url, issuer);
+            if (pathname === "/auth") {
+                if (!fitsShape(searchParams)) return response.writeHead(400).end(`Not a request for ${shape}`);
+                if (shape === "google") for (const name of ["prompt", "max_age"]) searchParams.delete(name);
+                request.url = `/auth?${searchParams}`;
+            }
             if (!pathname.startsWith("/interaction/")) return answerProtocol(request, response);
             if (searchParams.has("deny"))
                 return provider.interactionFinished(request, response, { error: "access_denied" });
@@ -68,9 +90,8 @@ export async function startOidcProvider() {
         });
     }
 
-    /** Plays a new browser from the sign-in address on, and answers where the provider sends it back to. */
-    async function visit(signInUrl: string, form: Record<string, string>) {
-        const cookies = new Map<string, string>();
+    /** Plays a browser from the sign-in address on, and answers the request that the provider sends it back with. */
+    async function visit(signInUrl: string, form: Record<string, string>, cookies = new Map<string, string>()) {
         let url = new URL(signInUrl);
         while (url.origin === issuer) {
             if (url.pathname.startsWith("/interaction/")) url.search = String(new URLSearchParams(form));
@@ -81,10 +102,10 @@ export async function startOidcProvider() {
             for (const cookie of response.headers.getSetCookie())
                 cookies.set(cookie.split("=")[0], cookie.split(";")[0]);
             const location = response.headers.get("location");
-            if (!location) throw new Error(`The provider answered ${response.status}: ${await response.text()}`);
+            if (!location) return formIn(await response.text());
             url = new URL(location, issuer);
         }
-        return url.href;
+        return { method: "GET", url: url.href };
     }
 
     function stop() {

@@ -7,7 +7,7 @@ import { openPostgres, type Database } from "../database/connection";
 import { openInMemory } from "../database/embedded";
 import { migrate } from "../database/migrate";
 import type { Letter } from "../gateways/mailer";
-import { apiClient, signUp } from "./api-client";
+import { apiClient, signUpConfirmed } from "./api-client";
 import { createTestDatabase } from "./databases";
 import { addVessel, setClock } from "./fixtures";
 
@@ -42,6 +42,7 @@ export async function startTestServer(
         guards: { rateLimits: false },
         mailer,
         identityProvider: null,
+        helpContact: { email: "ajuda@example.com", phone: "+5521998765432" },
         ...overrides,
     });
     await server.app.listen({ host: "127.0.0.1", port });
@@ -50,7 +51,7 @@ export async function startTestServer(
 
     const { db } = storage;
     async function signUpStaff() {
-        const staff = await signUp(url);
+        const staff = await signUpConfirmed(url, db);
         await db
             .updateTable("users")
             .set({ roles: ["renter", "staff"] })
@@ -59,7 +60,7 @@ export async function startTestServer(
         return staff;
     }
     async function addBoat(options?: Parameters<typeof addVessel>[2]) {
-        const owner = await signUp(url, { name: "Otto Dono" });
+        const owner = await signUpConfirmed(url, db, { name: "Otto Dono" });
         return { owner, boat: await addVessel(db, owner.user.id, options) };
     }
     async function close() {
@@ -73,7 +74,7 @@ export async function startTestServer(
         visitor,
         letters,
         databaseUrl: database?.url,
-        signUp: (details = {}) => signUp(url, details),
+        signUp: (details = {}) => signUpConfirmed(url, db, details),
         signUpStaff,
         addBoat,
         close,

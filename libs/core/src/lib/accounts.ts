@@ -1,8 +1,11 @@
 import { withoutInvisibles } from "./typed-input";
 
 export const RECOVERY_LINK_MINUTES = 60;
-/** The longest key that Pix allows. */
-export const MAX_PIX_KEY_LENGTH = 77;
+export const MAILED_CODE_DIGITS = 6;
+export const EMAIL_CODE_HOURS = 24;
+export const PROOF_CODE_MINUTES = 30;
+/** How many accounts' marks of an earlier sign-in one device keeps. */
+export const MAX_DEVICE_TOKENS = 5;
 
 /** The phone app comes back to this address from a social sign-in. */
 export const SOCIAL_RETURN_URL = "abordo://social-return";
@@ -26,12 +29,17 @@ export function readAccountNumber(typed: string): string | null {
     return readBankNumber(typed, /^\d{1,20}-?[\dXP]$/);
 }
 
+export function readMailedCode(typed: string): string | null {
+    const digits = withoutInvisibles(typed).replace(/[\s.-]/g, "");
+    return /^\d+$/.test(digits) && digits.length === MAILED_CODE_DIGITS ? digits : null;
+}
+
 /** "529.982.247-25", from its 11 digits. */
 export function formatCpf(cpf: string): string {
     return cpf.replace(/^(\d{3})(\d{3})(\d{3})/, "$1.$2.$3-");
 }
 
-/** "(11) 98765-4321", from E.164. */
+/** "(11) 98765-4321", from E.164. It also fits a landline. */
 export function formatMobile(phone: string): string {
-    return phone.replace(/^\+55(\d{2})(\d{5})/, "($1) $2-");
+    return phone.replace(/^\+55(\d{2})(\d{4,5})(\d{4})$/, "($1) $2-$3");
 }

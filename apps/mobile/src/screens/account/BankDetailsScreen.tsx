@@ -1,5 +1,6 @@
 import { useChangeBankDetailsMutation, useGetBankDetailsQuery, type BankDetails } from "@boat-rental/api";
-import { MAX_PIX_KEY_LENGTH, readAccountNumber, readBranch } from "@boat-rental/core";
+import { readAccountNumber, readBranch } from "@boat-rental/core";
+import { readPixKey } from "@boat-rental/core/pix-key";
 import { selectUser, useAppSelector } from "@boat-rental/redux";
 import { yupResolver } from "@hookform/resolvers/yup";
 import type { ReactElement } from "react";
@@ -21,7 +22,10 @@ const resolver = yupResolver(
         bankName: personRules.name,
         branch: readableBy(readBranch, "invalid_branch"),
         accountNumber: readableBy(readAccountNumber, "invalid_account_number"),
-        pixKey: string().trim().defined().max(MAX_PIX_KEY_LENGTH, "too_long"),
+        pixKey: string()
+            .trim()
+            .defined()
+            .test("invalid_pix_key", "invalid_pix_key", (key) => !key || readPixKey(key) !== null),
         ...proofRules,
     })
 );

@@ -2,7 +2,7 @@ import { DAY_MS, HOUR_MS } from "@boat-rental/core";
 import { expect, test, vi } from "vitest";
 import { ok, PASSWORD } from "../../testing/api-client";
 import { setUpBookingScene, TRIP_DATE } from "../../testing/booking-scene";
-import { book, orderFor, pay, settle } from "../../testing/fixtures";
+import { addVessel, book, orderFor, pay, settle } from "../../testing/fixtures";
 import { approve, ITINERARY, pdfSaying, submitVessel, upload } from "../../testing/fleet-fixtures";
 import { listenTo } from "../../testing/live-events";
 import { searchDatabase } from "../../testing/search-database";
@@ -12,13 +12,22 @@ const NOTHING = { trips: 0, vesselBookings: 0, refunds: 0, payouts: 0 };
 const scene = setUpBookingScene();
 const leave = (person) => ok(person.send("DELETE", "/me"));
 const waitOf = (person) => ok(person.get("/me/deletion"));
-const isGone = async (person) => (await person.get("/me")).status === 401;
+const isGone = async (person) => (await person.get("/me")).body.code === "account_deleted";
 const tracesOf = ({ user }, ...more) =>
     searchDatabase(scene.server.db, [...user.name.split(" "), user.cpf, user.phone.slice(3), user.email, ...more]);
+
+async function letLastLetterLeave({ user }) {
+    vi.restoreAllMocks();
+    await scene.wait(HOUR_MS);
+    expect(scene.server.letters.findLast(({ to }) => to === user.email).subject).toBe("Seus dados foram excluídos");
+}
 
 /** Fills every corner of the account, and leaves letters waiting behind a mail server that is down. */
 async function useEverything(person) {
     const { name, cpf, email } = person.user;
+    await ok(person.send("PUT", "/me/email", { email: `novo.${email}`, currentPassword: PASSWORD }));
+    await ok(person.post("/me/proof-code"));
+    await scene.wait(0);
     await ok(scene.server.visitor.post("/auth/recovery", { email }));
     vi.spyOn(scene.server.context.mailer, "send").mockRejectedValue(new Error("The mail server is down."));
     const bank = {
@@ -69,6 +78,7 @@ test("a renter waits for their trip and books nothing meanwhile, then leaves no 
 
     await scene.wait(20 * DAY_MS);
     expect(await isGone(renter)).toBe(true);
+    await letLastLetterLeave(renter);
     expect(await tracesOf(renter, "Xisto")).toEqual([]);
     expect(await waitOf(owner)).toEqual({ ...NOTHING, payouts: 1 });
     const receipt = await server.visitor.get(shares[1].linkUrl);
@@ -80,11 +90,11 @@ test("an owner's vessels take no new bookings, and the owner goes once the last 
     const owner = await server.signUp({ name: "Waldemiro Xavantes", phone: "(71) 99765-4321" });
     const { name, phone } = owner.user;
     const { boat } = await submitVessel(owner, {
-        name: `Lancha do ${name}`,
+        name: "Estrela do Waldemiro",
         skipperName: name,
         skipperLicense: owner.user.cpf,
         itineraries: [
-            { ...ITINERARY, title: `Com ${name}`, description: `Ligue ${phone}`, stops: [`Casa do ${name}`] },
+            { ...ITINERARY, title: `Ilhas com ${name}`, description: `Ligue ${phone}`, stops: [`Casa do ${name}`] },
         ],
     });
     await approve(await server.signUpStaff(), boat.vesselId);
@@ -103,6 +113,7 @@ test("an owner's vessels take no new bookings, and the owner goes once the last 
     await markPayoutPaid(server.context, booking.id, `Pix para ${name}, ${owner.user.cpf}: E123`);
     await scene.wait(0);
     expect(await isGone(owner)).toBe(true);
+    await letLastLetterLeave(owner);
     expect(await tracesOf(owner)).toEqual([]);
     for (const files of ["documents", "photos"]) {
         expect(await server.db.selectFrom(files).select("id").where("ownerId", "=", owner.user.id).execute()).toEqual(
@@ -110,6 +121,7 @@ test("an owner's vessels take no new bookings, and the owner goes once the last 
         );
     }
     expect(await scene.reload(booking)).toMatchObject({ status: "completed", totalCents: 220_000, date: TRIP_DATE });
+    expect(JSON.stringify(await scene.reload(booking))).toMatch(/^(?=.*Estrela do —)(?=.*Ilhas com —)/);
     const payout = await server.db
         .selectFrom("payouts")
         .selectAll()
@@ -134,4 +146,38 @@ test("an owed refund keeps renter and owner until it is returned", async () => {
     gatewayDown.mockRestore();
     await scene.wait(HOUR_MS);
     expect([await isGone(renter), await isGone(owner)]).toEqual([true, true]);
+});
+
+test("the app's way of asking takes the sign-in again", async () => {
+    const ask = (proof) => scene.renter.post("/me/deletion", proof);
+    expect((await ask({})).body.fields).toEqual({ currentPassword: "required" });
+    expect((await ask({ currentPassword: "errada" })).body.fields).toEqual({ currentPassword: "wrong_password" });
+    expect((await ok(ask({ currentPassword: PASSWORD }))).deleted).toBe(true);
+});
+
+test("a deletion that waits can be withdrawn, and each vessel is then as it was", async () => {
+    const { server, renter, owner, boat } = scene;
+    for (const status of ["pending_review", "suspended"])
+        await addVessel(server.db, owner.user.id, { vessel: { status } });
+    const statuses = async () => (await ok(owner.get("/me/vessels"))).items.map(({ status }) => status).sort();
+    await book(renter, boat, TRIP_DATE);
+    await leave(owner);
+    await leave(owner);
+    expect(await statuses()).toEqual(["draft", "draft", "suspended"]);
+
+    expect(await ok(owner.send("DELETE", "/me/deletion"))).toEqual(owner.user);
+    await scene.wait(HOUR_MS);
+    expect(await statuses()).toEqual(["approved", "pending_review", "suspended"]);
+    await book(renter, boat, "2027-03-21");
+});
+
+test("of two staff members who leave at once, one has to stay", async () => {
+    const { db, signUpStaff } = scene.server;
+    await db
+        .updateTable("users")
+        .set({ roles: ["renter"] })
+        .execute();
+    const staff = [await signUpStaff(), await signUpStaff()];
+    const answers = await Promise.all(staff.map((member) => member.send("DELETE", "/me")));
+    expect(answers.map(({ body }) => body.code ?? body.deleted).sort()).toEqual(["last_staff", true]);
 });

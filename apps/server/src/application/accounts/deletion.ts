@@ -1,11 +1,13 @@
 import { sql, type RawBuilder } from "kysely";
 import type { Database } from "../../database/connection";
-import { Refusal } from "../../domain/errors";
-import type { DeletionWait, LeavingUser } from "../../domain/users";
-import { lockVessel } from "../locks";
+import { conflict, Refusal } from "../../domain/errors";
+import type { DeletionWait, LeavingUser, Proof, User } from "../../domain/users";
 import type { Context } from "../context";
+import { queueMail } from "../mail/outbox";
 import { inTransaction, type Work } from "../transaction";
 import { erasePerson } from "./erasure";
+import { pauseVessels, resumeVessels } from "./paused-vessels";
+import { withProof } from "./proof";
 import { lockUser, presentUser, updateUser, type UserRecord } from "./users";
 
 const BATCH_SIZE = 20;
@@ -39,40 +41,53 @@ export async function readDeletionWait({ db }: { db: Database }, userId: string)
     return rows[0];
 }
 
-/** Takes the vessels out of search and off sale. Their bookings stand. */
-async function withdrawVessels(work: Work, ownerId: string): Promise<void> {
-    const vessels = await work.db
-        .selectFrom("vessels")
-        .select("id")
-        .where("ownerId", "=", ownerId)
-        .orderBy("id")
-        .execute();
-    for (const { id } of vessels) await lockVessel(work, id);
-    await work.db
-        .updateTable("vessels")
-        .set({ status: "draft" })
-        .where("ownerId", "=", ownerId)
-        .where("status", "!=", "draft")
-        .execute();
-}
-
 /** With the account and its vessels locked, no booking can appear between the count and the erasure. */
 async function eraseUnlessWaiting(work: Work, user: UserRecord): Promise<boolean> {
-    await withdrawVessels(work, user.id);
+    await pauseVessels(work, user.id);
     const waiting = Object.values(await readDeletionWait(work, user.id)).some((count) => count > 0);
     if (!waiting) await erasePerson(work, user);
     return !waiting;
 }
 
+/** The rows are locked, so that the last two cannot each count on the other. */
+async function requireOtherStaff({ db }: Work, userId: string): Promise<void> {
+    const { rows } = await sql<{ id: string }>`
+        select id from users where roles @> '{staff}' and deletion_requested_at is null
+        order by id for no key update`.execute(db);
+    if (rows.some(({ id }) => id !== userId)) return;
+    throw conflict("last_staff", "The last staff member cannot leave. Give someone else the role first.");
+}
+
 /** Answers the user as they stood just before any erasure. */
+async function beginDeletion(work: Work, { id, roles, deletionRequestedAt }: UserRecord): Promise<LeavingUser> {
+    if (roles.includes("staff") && !deletionRequestedAt) await requireOtherStaff(work, id);
+    const user = await updateUser(work, id, { deletionRequestedAt: deletionRequestedAt ?? new Date(work.now()) });
+    return { ...presentUser(user), deleted: await eraseUnlessWaiting(work, user) };
+}
+
 export function requestDeletion(context: Context, userId: string): Promise<LeavingUser> {
+    return inTransaction(context, async (work) => beginDeletion(work, await lockUser(work, userId)));
+}
+
+export function requestProvenDeletion(context: Context, userId: string, proof: Proof): Promise<LeavingUser> {
+    return withProof(context, userId, proof, beginDeletion);
+}
+
+export function withdrawDeletion(context: Context, userId: string): Promise<User> {
     return inTransaction(context, async (work) => {
-        const { deletionRequestedAt } = await lockUser(work, userId);
-        const user = await updateUser(work, userId, {
-            deletionRequestedAt: deletionRequestedAt ?? new Date(work.now()),
-        });
-        return { ...presentUser(user), deleted: await eraseUnlessWaiting(work, user) };
+        await lockUser(work, userId);
+        await resumeVessels(work, userId);
+        return presentUser(await updateUser(work, userId, { deletionRequestedAt: null }));
     });
+}
+
+/** The last letter holds the address until it leaves, and is tied to no account. */
+async function finishDeletion(work: Work, userId: string): Promise<boolean> {
+    const user = await lockUser(work, userId);
+    if (!user.deletionRequestedAt || !(await eraseUnlessWaiting(work, user))) return false;
+    const params = { to: user.email ?? "", at: work.now() };
+    await queueMail(work, [{ userId: null, language: user.language, kind: "account_deleted", params }]);
+    return true;
 }
 
 export async function finishDeletions(context: Context): Promise<number> {
@@ -84,8 +99,7 @@ export async function finishDeletions(context: Context): Promise<number> {
     let erased = 0;
     for (const { id } of ready) {
         try {
-            if (await inTransaction(context, async (work) => eraseUnlessWaiting(work, await lockUser(work, id))))
-                erased += 1;
+            if (await inTransaction(context, (work) => finishDeletion(work, id))) erased += 1;
         } catch (error) {
             // A refusal means that another process got there first.
             if (!(error instanceof Refusal))

@@ -1,36 +1,35 @@
 import { sql } from "kysely";
-import { eraseOwnerData } from "../fleet/erase-owner";
 import type { Work } from "../transaction";
-import { endSessions } from "./sessions";
+import { eraseOwnerData } from "./erase-owner";
+import { ERASED, withoutMentions } from "./mentions";
+import { endErasedSessions } from "./sessions";
 import { updateUser, type UserRecord } from "./users";
 
-const ERASED = "—";
-const PRIVATE_TABLES = ["bankDetails", "identities", "recoveryLinks", "mailOutbox"] as const;
-
-/** A regular expression for the person's name, e-mail, CPF and mobile, the numbers in any punctuation. */
-function mentionsOf({ name, email, cpf, phone }: UserRecord): string {
-    const texts = [name, email ?? name].map((text) => text.replace(/[\\^$.*+?()[\]{}|]/g, "\\$&"));
-    const numbers = [cpf, phone?.replace("+55", "")].flatMap((digits) => digits?.split("").join("[ ().-]*") ?? []);
-    return [...texts.map((text) => `(?<!\\w)${text}(?!\\w)`), ...numbers].join("|");
-}
+const PRIVATE_TABLES = [
+    "bankDetails",
+    "identities",
+    "knownDevices",
+    "mailedCodes",
+    "recoveryLinks",
+    "mailOutbox",
+] as const;
 
 /** Bookings keep their amounts, dates and payment references, and lose every text that the person typed. */
 async function scrubBookings({ db }: Work, user: UserRecord): Promise<void> {
     const rented = sql`select id from bookings where renter_id = ${user.id}`;
     const hosted = sql`select b.id from bookings b join vessels v on v.id = b.vessel_id where v.owner_id = ${user.id}`;
-    const mentions = mentionsOf(user);
     const statements = [
         sql`select from bookings where id in (${rented} union ${hosted}) order by id for update`,
         sql`update bookings set idempotency_key = null where id in (${rented})`,
         sql`update shares set label = '' where booking_id in (${rented})`,
         sql`update payments set payer_name = null where booking_id in (${rented})`,
-        sql`update bookings set itinerary_title = ${ERASED} where id in (${hosted})`,
+        sql`update bookings set itinerary_title = ${withoutMentions("itinerary_title", user)} where id in (${hosted})`,
         // The sandbox gateway keeps its books in this database, and they quote the vessel's name.
         sql`update sandbox_charges set description = ${ERASED}
             where payment_id in (select id from payments where booking_id in (${hosted}))`,
         // Staff type these references, and may have named whom they paid.
-        sql`update payouts set reference = regexp_replace(reference, ${mentions}, ${ERASED}, 'gi') where owner_id = ${user.id}`,
-        sql`update refunds set manual_reference = regexp_replace(manual_reference, ${mentions}, ${ERASED}, 'gi')
+        sql`update payouts set reference = ${withoutMentions("reference", user)} where owner_id = ${user.id}`,
+        sql`update refunds set manual_reference = ${withoutMentions("manual_reference", user)}
             where booking_id in (${rented}) and manual_reference is not null`,
     ];
     for (const statement of statements) await statement.execute(db);
@@ -40,17 +39,18 @@ async function scrubBookings({ db }: Work, user: UserRecord): Promise<void> {
 export async function erasePerson(work: Work, user: UserRecord): Promise<void> {
     const { id: userId, email } = user;
     await scrubBookings(work, user);
-    await eraseOwnerData(work, userId);
+    await eraseOwnerData(work, user);
     await sql`
         delete from social_attempts
         where email = ${email} or (issuer, subject) in (select issuer, subject from identities where user_id = ${userId})`.execute(
         work.db
     );
     for (const table of PRIVATE_TABLES) await work.db.deleteFrom(table).where("userId", "=", userId).execute();
-    await endSessions(work, userId);
+    await endErasedSessions(work, userId);
     await updateUser(work, userId, {
         name: ERASED,
         email: null,
+        pendingEmail: null,
         phone: null,
         cpf: null,
         passwordHash: null,

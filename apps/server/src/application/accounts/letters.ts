@@ -1,5 +1,6 @@
-import { RECOVERY_LINK_MINUTES } from "@boat-rental/core";
+import { EMAIL_CODE_HOURS, PROOF_CODE_MINUTES, RECOVERY_LINK_MINUTES } from "@boat-rental/core";
 import type { Content, Draft, LetterWriters } from "../mail/content";
+import { issueCode } from "./mailed-codes";
 import type { NoticeKind } from "./notices";
 import { issueRecoveryToken } from "./recovery";
 
@@ -22,13 +23,36 @@ async function recoveryLink({
     if (!token) return null;
     return {
         subject: t("accountMail.password_recovery.subject"),
-        paragraphs: [t("accountMail.password_recovery.body", { minutes: RECOVERY_LINK_MINUTES })],
+        paragraphs: [
+            t("accountMail.password_recovery.body", { minutes: RECOVERY_LINK_MINUTES }),
+            recipient.emailConfirmed ? null : t("accountMail.password_recovery.needsCpf"),
+        ],
         path: `reset-password?token=${token}`,
         impersonal: true,
     };
 }
 
-export const ACCOUNT_LETTERS: LetterWriters<NoticeKind | "password_recovery"> = {
+async function mailedCode({
+    context,
+    params: { purpose },
+    recipient,
+    words: { t },
+}: Draft<"mailed_code">): Promise<Content | null> {
+    const issued = recipient && (await issueCode(context, recipient.id, purpose));
+    if (!issued) return null;
+    const values = { code: issued.code, hours: EMAIL_CODE_HOURS, minutes: PROOF_CODE_MINUTES };
+    return {
+        to: issued.to,
+        subject: t(`accountMail.code.${purpose}.subject`),
+        paragraphs: [t(`accountMail.code.${purpose}.body`, values)],
+        impersonal: true,
+    };
+}
+
+export const ACCOUNT_LETTERS: LetterWriters<NoticeKind | "password_recovery" | "mailed_code"> = {
+    account_deleted: notice,
+    password_changed: notice,
+    mailed_code: mailedCode,
     bank_details_changed: notice,
     email_changed: notice,
     password_recovery: recoveryLink,

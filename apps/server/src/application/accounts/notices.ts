@@ -2,7 +2,7 @@ import { queueMail } from "../mail/outbox";
 import type { Work } from "../transaction";
 import type { UserRecord } from "./users";
 
-export type NoticeKind = "bank_details_changed" | "email_changed";
+export type NoticeKind = "bank_details_changed" | "email_changed" | "password_changed" | "account_deleted";
 
 declare module "../mail/outbox" {
     interface LetterParams extends Record<NoticeKind, { to: string; at: number }> {}

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { apiClient, ok, PASSWORD } from "../../testing/api-client";
+import { apiClient, mailedCode, ok, PASSWORD } from "../../testing/api-client";
 import { setUpBookingScene } from "../../testing/booking-scene";
 
 const BANK = { holderName: "Otto Dono", bankName: "Banco do Porto", branch: "1234-5", accountNumber: "12345-X" };
@@ -24,6 +24,7 @@ test("name, mobile and language change, and nothing else does", async () => {
         name: "Otto Novo",
         phone: "+5521998765432",
         language: "en",
+        languageChosen: true,
     });
 });
 
@@ -42,6 +43,7 @@ test.each([
         });
     }
     expect((await put(path, { ...change, social: { secret: "made", code: "up" } })).status).toBe(409);
+    expect((await put(path, { ...change, code: "123456" })).body.fields).toEqual({ code: "code_dead" });
     expect(await ok(scene.owner.get("/me/bank-details"))).toEqual({ bankDetails: null });
     await ok(logIn(scene.owner.user.email, PASSWORD));
 });
@@ -56,9 +58,18 @@ test("bank details take what people type, and stay their owner's", async () => {
     expect(body.fields).toEqual({ branch: "invalid_branch", accountNumber: "invalid_account_number" });
 });
 
+test("a Pix key is stored in its clean form, and the owner's own mobile is never taken for a CPF", async () => {
+    const save = (pixKey) => put("/me/bank-details", { ...BANK, pixKey });
+    expect((await save("529.982.247-2")).body.fields).toEqual({ pixKey: "invalid_pix_key" });
+    expect((await ok(save("51998259765"))).pixKey).toBe("51998259765");
+    await ok(scene.owner.send("PATCH", "/me", { phone: "+55\ufe0d 51 99825-9765" }));
+    expect((await ok(save("51998259765"))).pixKey).toBe("+5551998259765");
+});
+
 test("the notice of new bank details reaches the old address, though the e-mail is changed right after", async () => {
     await ok(put("/me/bank-details", BANK));
     await ok(put("/me/email", { email: " Novo@Example.com" }));
+    await ok(scene.owner.post("/me/email/confirm", { code: await mailedCode(scene.owner, "novo@example.com") }));
     expect(await subjectsFor(scene.owner.user.email)).toEqual([
         "O e-mail da sua conta foi trocado",
         "Sua conta para repasses foi alterada",
@@ -82,4 +93,5 @@ test("a new password ends the other sessions and keeps this one", async () => {
     expect([(await owner.get("/me")).status, (await other.get("/me")).status]).toEqual([200, 401]);
     expect((await logIn(owner.user.email, PASSWORD)).status).toBe(401);
     await ok(logIn(owner.user.email, "uma-senha-nova"));
+    expect(await subjectsFor(owner.user.email)).toEqual(["Sua senha do A Bordo foi trocada"]);
 });

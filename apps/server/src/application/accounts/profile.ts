@@ -1,35 +1,21 @@
 import type { BankDetails, BankDetailsChange } from "../../domain/bank-details";
-import { conflict } from "../../domain/errors";
-import type { EmailChange, PasswordChange, ProfileChange, User } from "../../domain/users";
+import type { PasswordChange, ProfileChange, User } from "../../domain/users";
 import type { Context } from "../context";
 import { inTransaction } from "../transaction";
 import { queueNotice } from "./notices";
-import { hashPassword } from "./passwords";
+import { hashNewPassword } from "./passwords";
 import { withProof } from "./proof";
-import { replacePassword, voidRecoveryLinks } from "./recovery";
+import { replacePassword } from "./recovery";
 import type { Caller } from "../caller";
-import { hasAccount, lockUser, presentUser, updateUser } from "./users";
+import { lockUser, presentUser, updateUser } from "./users";
 
 const BANK_COLUMNS = ["holderName", "bankName", "branch", "accountNumber", "pixKey"] as const;
 
 export function changeProfile(context: Context, userId: string, change: ProfileChange): Promise<User> {
     return inTransaction(context, async (work) => {
-        const { name } = await lockUser(work, userId);
-        return presentUser(await updateUser(work, userId, { name, ...change }));
-    });
-}
-
-export function changeEmail(context: Context, userId: string, { email, ...proof }: EmailChange): Promise<User> {
-    return withProof(context, userId, proof, async (work, user) => {
-        if (email === user.email) return presentUser(user);
-        if (await hasAccount(work, email)) {
-            throw conflict("email_in_use", "This e-mail belongs to another account.", {
-                fields: { email: "email_in_use" },
-            });
-        }
-        await voidRecoveryLinks(work, userId);
-        await queueNotice(work, user, "email_changed");
-        return presentUser(await updateUser(work, userId, { email }));
+        const user = await lockUser(work, userId);
+        const languageChosen = user.languageChosen || change.language !== undefined;
+        return presentUser(await updateUser(work, userId, { ...change, languageChosen }));
     });
 }
 
@@ -38,7 +24,7 @@ export async function changePassword(
     { userId, tokenHash }: Caller,
     { password, ...proof }: PasswordChange
 ): Promise<User> {
-    const passwordHash = await hashPassword(password);
+    const passwordHash = await hashNewPassword(password);
     return withProof(context, userId, proof, async (work) =>
         presentUser(await replacePassword(work, userId, passwordHash, tokenHash))
     );
@@ -54,10 +40,11 @@ export async function readBankDetails({ db }: Context, userId: string): Promise<
 export function changeBankDetails(
     context: Context,
     userId: string,
-    { currentPassword, social, pixKey, ...account }: BankDetailsChange
+    { currentPassword, social, code, pixKey, ...account }: BankDetailsChange
 ): Promise<BankDetails> {
-    const details = { ...account, pixKey: pixKey || null };
-    return withProof(context, userId, { currentPassword, social }, async (work, user) => {
+    return withProof(context, userId, { currentPassword, social, code }, async (work, user) => {
+        // Eleven bare digits can be both a CPF and a mobile, and read as the CPF.
+        const details = { ...account, pixKey: `+55${pixKey}` === user.phone ? user.phone : pixKey || null };
         await work.db
             .insertInto("bankDetails")
             .values({ userId, ...details })

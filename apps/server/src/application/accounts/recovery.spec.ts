@@ -1,7 +1,8 @@
 import { HOUR_MS } from "@boat-rental/core";
 import { expect, test, vi } from "vitest";
-import { apiClient, ok, PASSWORD } from "../../testing/api-client";
+import { apiClient, mailedCode, ok, PASSWORD, signUp } from "../../testing/api-client";
 import { setUpBookingScene } from "../../testing/booking-scene";
+import { mailTo } from "../../testing/gateway-controls";
 import { listenTo } from "../../testing/live-events";
 import { searchDatabase } from "../../testing/search-database";
 import { startTestServer } from "../../testing/test-server";
@@ -72,12 +73,40 @@ test("an unknown e-mail gets the same answer and no letter", async () => {
     expect(scene.server.letters.map(({ to }) => to)).not.toContain("nobody@example.com");
 });
 
-test("a mailbox gets at most three links an hour", async () => {
-    for (let asked = 0; asked < 5; asked++) await askForToken();
+test("a mailbox gets three links an hour, and a fourth request is told so, with or without an account", async () => {
+    for (const email of [scene.renter.user.email, "no-account@example.com"]) {
+        for (let asked = 0; asked < 3; asked++) await ok(ask(email));
+        expect(await ask(email)).toMatchObject({
+            status: 429,
+            body: { code: "enough_links", retryAfterSeconds: 3600 },
+        });
+    }
     expect(await mailedTokens()).toHaveLength(3);
     await scene.wait(HOUR_MS);
     await askForToken();
     expect(await mailedTokens()).toHaveLength(4);
+});
+
+test("a link can be checked without using it, and its use sends a notice", async () => {
+    const token = await askForToken();
+    const check = () => scene.server.visitor.post("/auth/recovery/check", { token });
+    const { email } = scene.renter.user;
+    expect(await ok(check())).toEqual({ email, needsCpf: false });
+    await ok(reset(token));
+    expect(await check()).toMatchObject(DEAD);
+    expect((await mailTo(scene.server.visitor, email)).at(-1).subject).toBe("Sua senha do A Bordo foi trocada");
+});
+
+test("whoever got an unconfirmed account's mail by a slip cannot recover it without the CPF", async () => {
+    const { url, visitor } = scene.server;
+    scene.renter = await signUp(url);
+    const token = await askForToken();
+    const resetWith = (cpf) => visitor.post("/auth/reset-password", { token, password: NEW_PASSWORD, cpf });
+
+    expect((await ok(visitor.post("/auth/recovery/check", { token }))).needsCpf).toBe(true);
+    expect((await resetWith(undefined)).body.fields).toEqual({ cpf: "required" });
+    expect((await resetWith(scene.owner.user.cpf)).body.fields).toEqual({ cpf: "wrong_cpf" });
+    expect((await ok(resetWith(scene.renter.user.cpf))).user.emailConfirmed).toBe(true);
 });
 
 test("one caller may ask five times a minute", async ({ onTestFinished }) => {
@@ -92,5 +121,6 @@ test("one caller may ask five times a minute", async ({ onTestFinished }) => {
 test("a link sent to an address that the account has left is dead", async () => {
     const token = await askForToken();
     await ok(scene.renter.send("PUT", "/me/email", { email: "moved@example.com", currentPassword: PASSWORD }));
+    await ok(scene.renter.post("/me/email/confirm", { code: await mailedCode(scene.renter, "moved@example.com") }));
     expect(await reset(token)).toMatchObject(DEAD);
 });

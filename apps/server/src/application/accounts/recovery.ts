@@ -1,14 +1,20 @@
 import { MINUTE_MS, RECOVERY_LINK_MINUTES } from "@boat-rental/core";
 import { sql } from "kysely";
-import { conflict } from "../../domain/errors";
+import type { Database } from "../../database/connection";
+import { conflict, invalid } from "../../domain/errors";
 import { hashToken, newSecretToken } from "../../domain/tokens";
-import type { PasswordReset, SignedIn } from "../../domain/users";
-import { lockAccount } from "../locks";
+import type { PasswordReset, RecoveryLink, SignedIn } from "../../domain/users";
 import type { Context } from "../context";
+import { lockAccount } from "../locks";
+import { URGENT } from "../mail/outbox";
 import { inTransaction, type Work } from "../transaction";
-import { hashPassword } from "./passwords";
+import { spendAllowance } from "./allowances";
+import { forgetDevices } from "./devices";
+import { queueNotice } from "./notices";
+import { hashNewPassword } from "./passwords";
 import { endSessions } from "./sessions";
-import { signIn, updateUser, type UserRecord } from "./users";
+import { signIn } from "./sign-in";
+import { findUser, loadUser, updateUser, type UserRecord } from "./users";
 
 declare module "../mail/outbox" {
     interface LetterParams {
@@ -16,21 +22,19 @@ declare module "../mail/outbox" {
     }
 }
 
-/** So that nobody can flood a mailbox, from however many addresses they ask. */
-const MAX_LIVE_LINKS = 3;
+const LINK_MS = RECOVERY_LINK_MINUTES * MINUTE_MS;
+/** So that nobody can flood a mailbox. Whoever is refused still has links that work. */
+const LINKS = { max: 3, windowMs: LINK_MS, code: "enough_links" };
 
-/**
- * One statement and one answer, whether or not the e-mail has an account.
- * The letter is dated far back, since someone is waiting for it: that puts it ahead of any backlog.
- */
-export async function requestRecovery({ db, clock }: Context, email: string): Promise<void> {
+/** The same statements and the same answer, whether or not the e-mail has an account. */
+export async function requestRecovery(context: Context, email: string): Promise<void> {
+    // A new password voids the links, so it starts the count afresh.
+    const user = await findUser(context, "email", email);
+    await spendAllowance(context, `recovery ${email} ${user?.passwordHash}`, LINKS);
     await sql`
-        insert into mail_outbox (user_id, kind, params, send_at)
-        select u.id, 'password_recovery', '{}', 'epoch' from users u
-        where u.email = ${email}
-            and (select count(*) from recovery_links where user_id = u.id and expires_at > ${new Date(clock.now())})
-                + (select count(*) from mail_outbox where user_id = u.id and kind = 'password_recovery')
-                < ${MAX_LIVE_LINKS}`.execute(db);
+        insert into mail_outbox (user_id, kind, params, queued_at, send_at)
+        select id, 'password_recovery', '{}', ${new Date(context.clock.now())}::timestamptz, ${URGENT}::timestamptz
+        from users where email = ${email}`.execute(context.db);
 }
 
 /** The token is made as its letter leaves, so it is never stored. Null when the request was voided meanwhile. */
@@ -43,7 +47,7 @@ export function issueRecoveryToken(context: Context, mailId: string, userId: str
         const token = newSecretToken();
         const link = {
             tokenHash: hashToken(token),
-            expiresAt: new Date(work.now() + RECOVERY_LINK_MINUTES * MINUTE_MS),
+            expiresAt: new Date(work.now() + LINK_MS),
         };
         await work.db
             .insertInto("recoveryLinks")
@@ -63,7 +67,7 @@ export async function voidRecoveryLinks(work: Work, userId: string): Promise<voi
     await work.db.deleteFrom("recoveryLinks").where("userId", "=", userId).execute();
 }
 
-/** Whoever knew the old password is shut out. Runs under the account's lock. */
+/** Whoever knew the old password is shut out, and so is an address that they asked for. Runs under the account's lock. */
 export async function replacePassword(
     work: Work,
     userId: string,
@@ -72,25 +76,44 @@ export async function replacePassword(
 ): Promise<UserRecord> {
     await voidRecoveryLinks(work, userId);
     await endSessions(work, userId, sessionToKeep);
-    return updateUser(work, userId, { passwordHash });
+    const user = await updateUser(work, userId, { passwordHash, pendingEmail: null });
+    await queueNotice(work, user, "password_changed");
+    return user;
 }
 
-async function linkOwner(work: Work, token: string): Promise<string> {
-    const link = await work.db
+async function linkHolder(source: { db: Database }, token: string, now: number): Promise<UserRecord> {
+    const link = await source.db
         .selectFrom("recoveryLinks")
         .select("userId")
         .where("tokenHash", "=", hashToken(token))
-        .where("expiresAt", ">", new Date(work.now()))
+        .where("expiresAt", ">", new Date(now))
         .executeTakeFirst();
     if (!link) throw conflict("recovery_link_dead", "This link has expired or was already used. Ask for a new one.");
-    return link.userId;
+    return loadUser(source, link.userId);
 }
 
-export async function resetPassword(context: Context, { token, password }: PasswordReset): Promise<SignedIn> {
-    const passwordHash = await hashPassword(password);
+export async function readRecoveryLink(context: Context, token: string): Promise<RecoveryLink> {
+    const { email, emailConfirmed } = await linkHolder(context, token, context.clock.now());
+    return { email: email ?? "", needsCpf: !emailConfirmed };
+}
+
+/** An address that was never confirmed may be a stranger's, so its link alone is not enough. */
+function requireHolder(user: UserRecord, cpf: string | undefined): void {
+    if (user.emailConfirmed || cpf === user.cpf) return;
+    throw cpf
+        ? invalid("cpf", "wrong_cpf", "That is not this account's CPF.")
+        : invalid("cpf", "required", "This e-mail was never confirmed, so give the account's CPF too.");
+}
+
+export async function resetPassword(context: Context, { token, password, cpf }: PasswordReset): Promise<SignedIn> {
+    const { id } = await linkHolder(context, token, context.clock.now());
+    const passwordHash = await hashNewPassword(password);
     return inTransaction(context, async (work) => {
-        await lockAccount(work, await linkOwner(work, token));
+        await lockAccount(work, id);
         // Read again, since another use of the link may have held the lock.
-        return signIn(work, await replacePassword(work, await linkOwner(work, token), passwordHash));
+        requireHolder(await linkHolder(work, token, work.now()), cpf);
+        await updateUser(work, id, { emailConfirmed: true });
+        await forgetDevices(work, id);
+        return signIn(work, await replacePassword(work, id, passwordHash));
     });
 }

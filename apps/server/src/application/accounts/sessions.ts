@@ -1,11 +1,13 @@
 import { DAY_MS } from "@boat-rental/core";
 import { sql } from "kysely";
+import { unauthenticated, type Refusal } from "../../domain/errors";
 import { hashToken, newSecretToken } from "../../domain/tokens";
 import type { Caller } from "../caller";
 import type { Context } from "../context";
 import type { Work } from "../transaction";
 
 const SESSION_MS = 30 * DAY_MS;
+const ERASURE_TOLD_MS = 365 * DAY_MS;
 
 export async function startSession(work: Work, userId: string): Promise<string> {
     const token = newSecretToken();
@@ -45,4 +47,31 @@ export async function endSessions(work: Work, userId: string, keep = ""): Promis
         .returning("tokenHash")
         .execute();
     work.afterCommit(({ live }) => live.disconnectSessions(ended.map((session) => session.tokenHash)));
+}
+
+export function accountDeleted(): Refusal {
+    return unauthenticated("account_deleted", "This account has been deleted, as its holder asked.");
+}
+
+/** Ends the sessions of an account that is being erased, so that each device can still be told why. */
+export async function endErasedSessions(work: Work, userId: string): Promise<void> {
+    await work.db.deleteFrom("erasedSessions").where("expiresAt", "<=", new Date(work.now())).execute();
+    await sql`
+        insert into erased_sessions (token_hash, expires_at)
+        select token_hash, ${new Date(work.now() + ERASURE_TOLD_MS)}::timestamptz from sessions where user_id = ${userId}`.execute(
+        work.db
+    );
+    await endSessions(work, userId);
+}
+
+/** For a request whose token, if it has one, stands for nobody. */
+export async function whyNoSession({ db }: Context, token: string | undefined): Promise<Refusal> {
+    const erased =
+        token &&
+        (await db
+            .selectFrom("erasedSessions")
+            .select("tokenHash")
+            .where("tokenHash", "=", hashToken(token))
+            .executeTakeFirst());
+    return erased ? accountDeleted() : unauthenticated();
 }

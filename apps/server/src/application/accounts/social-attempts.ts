@@ -26,6 +26,7 @@ export interface TicketHolder {
     issuer: string;
     subject: string;
     email: string | null;
+    emailVerified: boolean;
     name: string | null;
     /** Null for someone without an account. */
     userId: string | null;
@@ -75,7 +76,7 @@ export async function answerSocialAttempt(context: Context, answer: URLSearchPar
         .set({ state: null })
         .where("state", "=", state)
         .where("expiresAt", ">", new Date(clock.now()))
-        .returningAll()
+        .returning(["secretHash", "client", "purpose", "nonce", "codeVerifier"])
         .executeTakeFirst();
     if (!attempt) return null;
     const { client, secretHash } = attempt;
@@ -117,7 +118,7 @@ export async function readTicket(
         .leftJoin("identities as i", (join) =>
             join.onRef("i.issuer", "=", "a.issuer").onRef("i.subject", "=", "a.subject")
         )
-        .select(["a.issuer", "a.subject", "a.email", "a.name", "i.userId"])
+        .select(["a.issuer", "a.subject", "a.email", "a.emailVerified", "a.name", "i.userId"])
         .where("a.secretHash", "=", hashToken(secret))
         .where("a.codeHash", "=", hashToken(code))
         .where("a.purpose", "=", purpose)

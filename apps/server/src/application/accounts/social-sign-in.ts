@@ -3,8 +3,9 @@ import type { SocialOutcome, SocialRegistration } from "../../domain/social-sign
 import type { SignedIn, SocialTicket } from "../../domain/users";
 import type { Context } from "../context";
 import { inTransaction, type Work } from "../transaction";
+import { openAccount, signIn } from "./sign-in";
 import { readTicket, redeemTicket, type TicketHolder } from "./social-attempts";
-import { createUser, hasAccount, lockUser, signIn } from "./users";
+import { hasAccount, lockUser } from "./users";
 
 /** Anyone can claim an e-mail at some provider, so a match is a refusal and never a way in. */
 async function requireFreeEmail(work: Work, { email, userId }: TicketHolder): Promise<string> {
@@ -33,11 +34,12 @@ export function finishSocialSignIn(context: Context, ticket: SocialTicket): Prom
 export function registerSocially(context: Context, { social, ...profile }: SocialRegistration): Promise<SignedIn> {
     return inTransaction(context, async (work) => {
         const holder = await redeemTicket(work, social, "sign_in");
-        const user = await createUser(work, { ...profile, email: await requireFreeEmail(work, holder) });
+        const email = await requireFreeEmail(work, holder);
+        const signedIn = await openAccount(work, { ...profile, email, emailConfirmed: holder.emailVerified });
         await work.db
             .insertInto("identities")
-            .values({ issuer: holder.issuer, subject: holder.subject, userId: user.id })
+            .values({ issuer: holder.issuer, subject: holder.subject, userId: signedIn.user.id })
             .execute();
-        return signIn(work, user);
+        return signedIn;
     });
 }

@@ -1,25 +1,51 @@
+import { suggestEmail } from "@boat-rental/core/email-suggestion";
 import type { Insertable, Selectable, Updateable } from "kysely";
-import { violatedConstraint } from "../../database/connection";
+import { violatedConstraint, type Database } from "../../database/connection";
 import type { UsersTable } from "../../database/tables/accounts";
-import { conflict, unauthenticated } from "../../domain/errors";
-import type { Credentials, Registration, SignedIn, User } from "../../domain/users";
-import { lockAccount } from "../locks";
+import { conflict } from "../../domain/errors";
+import type { User } from "../../domain/users";
 import type { Context } from "../context";
-import { inTransaction, type Work } from "../transaction";
-import { hashPassword, passwordMatches } from "./passwords";
-import { startSession } from "./sessions";
+import { lockAccount } from "../locks";
+import type { Work } from "../transaction";
+import { accountDeleted } from "./sessions";
 
-export type UserRecord = Selectable<UsersTable>;
+const COLUMNS = [
+    "id",
+    "name",
+    "email",
+    "emailConfirmed",
+    "pendingEmail",
+    "phone",
+    "cpf",
+    "passwordHash",
+    "roles",
+    "language",
+    "languageChosen",
+    "createdAt",
+    "deletionRequestedAt",
+    "anonymisedAt",
+] as const;
+
+export type UserRecord = Pick<Selectable<UsersTable>, (typeof COLUMNS)[number]>;
+
+/** The address that is waiting for its code, if any. */
+export function emailToConfirm(user: UserRecord): string | null {
+    return user.pendingEmail ?? (user.emailConfirmed ? null : user.email);
+}
 
 export function presentUser(user: UserRecord): User {
     return {
         id: user.id,
         name: user.name,
         email: user.email ?? "",
+        emailConfirmed: user.emailConfirmed,
+        pendingEmail: user.pendingEmail,
+        suggestedEmail: suggestEmail(emailToConfirm(user) ?? ""),
         phone: user.phone ?? "",
         cpf: user.cpf ?? "",
         roles: user.roles,
         language: user.language,
+        languageChosen: user.languageChosen,
         hasPassword: user.passwordHash !== null,
         createdAt: user.createdAt.toISOString(),
         deletionRequestedAt: user.deletionRequestedAt?.toISOString() ?? null,
@@ -37,16 +63,14 @@ function refuseTakenIdentity(error: unknown): never {
     }
 }
 
-export async function hasAccount({ db }: Work, email: string): Promise<boolean> {
-    return (await db.selectFrom("users").select("id").where("email", "=", email).executeTakeFirst()) !== undefined;
+export async function hasAccount(work: Work, email: string): Promise<boolean> {
+    return (await findUser(work, "email", email)) !== undefined;
 }
 
 /** Every change to an account starts here. One that was deleted in the meantime counts as signed out. */
 export async function lockUser(work: Work, userId: string): Promise<UserRecord> {
     await lockAccount(work, userId);
-    const user = await work.db.selectFrom("users").selectAll().where("id", "=", userId).executeTakeFirstOrThrow();
-    if (user.anonymisedAt) throw unauthenticated();
-    return user;
+    return loadUser(work, userId);
 }
 
 export function updateUser(work: Work, userId: string, change: Updateable<UsersTable>): Promise<UserRecord> {
@@ -54,42 +78,32 @@ export function updateUser(work: Work, userId: string, change: Updateable<UsersT
         .updateTable("users")
         .set(change)
         .where("id", "=", userId)
-        .returningAll()
+        .returning(COLUMNS)
         .executeTakeFirstOrThrow()
         .catch(refuseTakenIdentity);
 }
 
-export function createUser(work: Work, user: Omit<Insertable<UsersTable>, "createdAt">): Promise<UserRecord> {
+export type NewUser = Omit<Insertable<UsersTable>, "createdAt"> & { emailConfirmed: boolean };
+
+export function createUser(work: Work, user: NewUser): Promise<UserRecord> {
     return work.db
         .insertInto("users")
-        .values({ ...user, createdAt: new Date(work.now()) })
-        .returningAll()
+        .values({ ...user, languageChosen: user.language !== undefined, createdAt: new Date(work.now()) })
+        .returning(COLUMNS)
         .executeTakeFirstOrThrow()
         .catch(refuseTakenIdentity);
 }
 
-export async function signIn(work: Work, user: UserRecord): Promise<SignedIn> {
-    return { token: await startSession(work, user.id), user: presentUser(user) };
+export function findUser({ db }: { db: Database }, by: "id" | "email", value: string): Promise<UserRecord | undefined> {
+    return db.selectFrom("users").select(COLUMNS).where(by, "=", value).executeTakeFirst();
 }
 
-export async function register(context: Context, { password, ...profile }: Registration): Promise<SignedIn> {
-    const passwordHash = await hashPassword(password);
-    return inTransaction(context, async (work) => signIn(work, await createUser(work, { ...profile, passwordHash })));
+export async function loadUser(source: { db: Database }, userId: string): Promise<UserRecord> {
+    const user = await findUser(source, "id", userId);
+    if (!user || user.anonymisedAt) throw accountDeleted();
+    return user;
 }
 
-export async function logIn(context: Context, { email, password }: Credentials): Promise<SignedIn> {
-    const wrongCredentials = unauthenticated("wrong_credentials", "The e-mail or password is wrong.");
-    const found = await context.db.selectFrom("users").selectAll().where("email", "=", email).executeTakeFirst();
-    if (!(await passwordMatches(found?.passwordHash, password)) || !found) throw wrongCredentials;
-
-    return inTransaction(context, async (work) => {
-        const user = await lockUser(work, found.id);
-        // A reset while the old password was being checked must end this session too.
-        if (user.passwordHash !== found.passwordHash) throw wrongCredentials;
-        return signIn(work, user);
-    });
-}
-
-export async function readUser({ db }: Context, userId: string): Promise<User> {
-    return presentUser(await db.selectFrom("users").selectAll().where("id", "=", userId).executeTakeFirstOrThrow());
+export async function readUser(context: Context, userId: string): Promise<User> {
+    return presentUser(await loadUser(context, userId));
 }

@@ -1,4 +1,5 @@
 import { firstName } from "@boat-rental/core";
+import { contactLine } from "../../domain/help-contact";
 import type { Letter } from "../../gateways/mailer";
 import type { Wording } from "../wording";
 import type { Content, Draft, LetterWriters } from "./content";
@@ -32,6 +33,7 @@ export async function wordLetter<Kind extends LetterKind>(
         ...content.paragraphs,
         content.path && `${context.publicUrl}/app/${content.path}`,
         words.t("mail.signature"),
+        words.t("help.line", { contact: contactLine(context.helpContact) }),
     ];
     return { to, subject: content.subject, text: `${paragraphs.filter(Boolean).join("\n\n")}\n` };
 }

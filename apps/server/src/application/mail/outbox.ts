@@ -20,7 +20,5 @@ export async function queueMail(work: Work, mail: Mail[], sendAt: Date = new Dat
         .execute();
 }
 
-/** For a letter that someone is waiting for. Dating it far back puts it ahead of any backlog. */
-export function queueUrgentMail(work: Work, mail: Mail): Promise<void> {
-    return queueMail(work, [mail], new Date(0));
-}
+/** The `sendAt` of a letter that someone is waiting for, which puts it ahead of any backlog. */
+export const URGENT: Date = new Date(0);

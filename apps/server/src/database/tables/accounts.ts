@@ -6,11 +6,13 @@ export interface UsersTable {
     name: string;
     email: string | null;
     emailConfirmed: Generated<boolean>;
+    pendingEmail: string | null;
     phone: string | null;
     cpf: string | null;
     passwordHash: string | null;
     roles: Generated<Role[]>;
     language: Generated<Language>;
+    languageChosen: Generated<boolean>;
     createdAt: Date;
     deletionRequestedAt: Date | null;
     anonymisedAt: Date | null;
@@ -57,7 +59,33 @@ export interface SocialAttemptsTable {
     issuer: string | null;
     subject: string | null;
     email: string | null;
+    emailVerified: Generated<boolean>;
     name: string | null;
+}
+
+export interface MailedCodesTable {
+    userId: string;
+    purpose: "email" | "proof";
+    address: string;
+    codeHash: string;
+    tries: number;
+    expiresAt: Date;
+}
+
+export interface KnownDevicesTable {
+    userId: string;
+    tokenHash: string;
+    seenAt: Date;
+}
+
+export interface ErasedSessionsTable {
+    tokenHash: string;
+    expiresAt: Date;
+}
+
+export interface PausedVesselsTable {
+    vesselId: string;
+    status: "pending_review" | "approved";
 }
 
 export interface MailOutboxTable {
@@ -78,5 +106,9 @@ export interface AccountTables {
     recoveryLinks: RecoveryLinksTable;
     identities: IdentitiesTable;
     socialAttempts: SocialAttemptsTable;
+    mailedCodes: MailedCodesTable;
+    knownDevices: KnownDevicesTable;
+    erasedSessions: ErasedSessionsTable;
+    pausedVessels: PausedVesselsTable;
     mailOutbox: MailOutboxTable;
 }

@@ -6,6 +6,8 @@ export interface OidcSettings {
     issuer: string;
     clientId: string;
     clientSecret: string;
+    /** What makes this provider ask who is signing in. */
+    prompt: "login" | "select_account";
 }
 
 const TIMEOUT_SECONDS = 10;
@@ -20,14 +22,21 @@ export class OidcIdentityProvider implements IdentityProvider {
     }
 
     async signInUrl({ redirectUri, state, nonce, codeVerifier, fresh }: SignInRequest): Promise<string> {
-        return oidc.buildAuthorizationUrl(await this.configuration(), {
+        const configuration = await this.configuration();
+        const { scopes_supported: scopes, response_modes_supported: modes } = configuration.serverMetadata();
+        // Apple's shape: no `profile` scope, and an e-mail only in an answer that is posted.
+        const hasProfile = scopes?.includes("profile") ?? true;
+        return oidc.buildAuthorizationUrl(configuration, {
             redirect_uri: redirectUri,
-            scope: "openid email profile",
+            scope: hasProfile ? "openid email profile" : "openid email",
+            ...(!hasProfile && modes?.includes("form_post") && { response_mode: "form_post" }),
             state,
             nonce,
             code_challenge: await oidc.calculatePKCECodeChallenge(codeVerifier),
             code_challenge_method: "S256",
-            ...(fresh && { prompt: "login", max_age: String(FRESH_SECONDS) }),
+            // The browser may still be signed in as whoever used this device before.
+            prompt: this.settings.prompt,
+            ...(fresh && { max_age: String(FRESH_SECONDS) }),
         }).href;
     }
 
@@ -45,11 +54,16 @@ export class OidcIdentityProvider implements IdentityProvider {
 
         // The standard lets a provider keep the profile out of the ID token.
         const { email, email_verified, name } =
-            "email" in claims ? claims : await oidc.fetchUserInfo(configuration, tokens.access_token, claims.sub);
+            "email" in claims || !configuration.serverMetadata().userinfo_endpoint
+                ? claims
+                : await oidc.fetchUserInfo(configuration, tokens.access_token, claims.sub);
+        // Apple sends this flag as text.
+        const verified = String(email_verified);
         return {
             issuer: claims.iss,
             subject: claims.sub,
-            email: typeof email === "string" && email_verified !== false ? email : null,
+            email: typeof email === "string" && verified !== "false" ? email : null,
+            emailVerified: verified === "true",
             name: typeof name === "string" ? name : null,
         };
     }

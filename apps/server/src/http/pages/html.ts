@@ -6,6 +6,7 @@ import { Eta } from "eta";
 import type { FastifyReply } from "fastify";
 import { transform } from "sucrase";
 import { WORDING } from "../../application/wording";
+import { helpLinks } from "./help-links";
 
 /** The pages speak Portuguese to everyone. */
 export const words = WORDING["pt-BR"];
@@ -35,6 +36,6 @@ for (const file of readdirSync(FOLDER).filter((name) => name.endsWith(".eta"))) 
 }
 
 export function sendPage(reply: FastifyReply, template: string, view: object): FastifyReply {
-    const html = eta.render(`@${template}`, { t: words.t, assets: ASSETS, ...view });
+    const html = eta.render(`@${template}`, { t: words.t, assets: ASSETS, help: helpLinks(reply), ...view });
     return reply.type("text/html; charset=utf-8").send(html);
 }

@@ -1,17 +1,27 @@
 import { z } from "zod";
-import { readDeletionWait, requestDeletion } from "../../application/accounts/deletion";
 import {
-    changeBankDetails,
-    changeEmail,
-    changePassword,
-    changeProfile,
-    readBankDetails,
-} from "../../application/accounts/profile";
+    readDeletionWait,
+    requestDeletion,
+    requestProvenDeletion,
+    withdrawDeletion,
+} from "../../application/accounts/deletion";
+import { changeEmail, confirmEmail, dropPendingEmail } from "../../application/accounts/email";
+import { requestCode } from "../../application/accounts/mailed-codes";
+import { changeBankDetails, changePassword, changeProfile, readBankDetails } from "../../application/accounts/profile";
 import { readUser } from "../../application/accounts/users";
 import type { Context } from "../../application/context";
 import { BankDetails, BankDetailsChange } from "../../domain/bank-details";
-import { DeletionWait, EmailChange, LeavingUser, PasswordChange, ProfileChange, User } from "../../domain/users";
-import type { App } from "../router";
+import {
+    DeletionWait,
+    EmailChange,
+    LeavingUser,
+    MailedCode,
+    PasswordChange,
+    ProfileChange,
+    Proof,
+    User,
+} from "../../domain/users";
+import { Done, DONE, type App } from "../router";
 
 export function accountRoutes(app: App, context: Context): void {
     const tags = ["account"];
@@ -44,13 +54,67 @@ export function accountRoutes(app: App, context: Context): void {
             config,
             schema: {
                 operationId: "changeEmail",
-                summary: "Change the e-mail, and tell the old address",
+                summary: "Mail a code to a new e-mail, which takes over once that is typed",
                 tags,
                 body: EmailChange,
                 response: { 200: User },
             },
         },
         ({ caller, body }) => changeEmail(context, caller.userId, body)
+    );
+
+    app.post(
+        "/me/email/confirm",
+        {
+            config,
+            schema: {
+                operationId: "confirmEmail",
+                summary: "Confirm the e-mail, or the new one, with its mailed code",
+                tags,
+                body: MailedCode,
+                response: { 200: User },
+            },
+        },
+        ({ caller, body }) => confirmEmail(context, caller.userId, body.code)
+    );
+
+    app.post(
+        "/me/email/code",
+        {
+            config,
+            schema: {
+                operationId: "resendEmailCode",
+                summary: "Mail a new code to the address that awaits one",
+                response: { 200: Done },
+            },
+        },
+        ({ caller }) => requestCode(context, caller.userId, "email").then(() => DONE)
+    );
+
+    app.delete(
+        "/me/email/pending",
+        {
+            schema: {
+                operationId: "dropPendingEmail",
+                summary: "Keep the present e-mail",
+                tags,
+                response: { 200: User },
+            },
+        },
+        ({ caller }) => dropPendingEmail(context, caller.userId)
+    );
+
+    app.post(
+        "/me/proof-code",
+        {
+            config,
+            schema: {
+                operationId: "requestProofCode",
+                summary: "Mail a code that stands in for the password, once",
+                response: { 200: Done },
+            },
+        },
+        ({ caller }) => requestCode(context, caller.userId, "proof").then(() => DONE)
     );
 
     app.put(
@@ -107,6 +171,33 @@ export function accountRoutes(app: App, context: Context): void {
             },
         },
         ({ caller }) => readDeletionWait(context, caller.userId)
+    );
+
+    app.post(
+        "/me/deletion",
+        {
+            config,
+            schema: {
+                operationId: "requestDeletion",
+                summary: "As `DELETE /me`, once the sign-in is given again",
+                body: Proof,
+                response: { 200: LeavingUser },
+            },
+        },
+        ({ caller, body }) => requestProvenDeletion(context, caller.userId, body)
+    );
+
+    app.delete(
+        "/me/deletion",
+        {
+            schema: {
+                operationId: "withdrawDeletion",
+                summary: "Withdraw a deletion that is still waiting",
+                tags,
+                response: { 200: User },
+            },
+        },
+        ({ caller }) => withdrawDeletion(context, caller.userId)
     );
 
     app.delete(

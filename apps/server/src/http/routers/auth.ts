@@ -1,8 +1,8 @@
-import { requestRecovery, resetPassword } from "../../application/accounts/recovery";
+import { readRecoveryLink, requestRecovery, resetPassword } from "../../application/accounts/recovery";
 import { endSession } from "../../application/accounts/sessions";
-import { logIn, register } from "../../application/accounts/users";
+import { logIn, register } from "../../application/accounts/sign-in";
 import type { Context } from "../../application/context";
-import { Credentials, PasswordReset, Registration, SignedIn } from "../../domain/users";
+import { Credentials, PasswordReset, RecoveryLink, Registration, SignedIn } from "../../domain/users";
 import { Done, DONE, type App } from "../router";
 import { socialSignInRoutes } from "./social-sign-in";
 
@@ -64,6 +64,20 @@ export function authRoutes(app: App, context: Context): void {
             await requestRecovery(context, body.email);
             return DONE;
         }
+    );
+
+    app.post(
+        "/auth/recovery/check",
+        {
+            config,
+            schema: {
+                operationId: "checkRecoveryLink",
+                summary: "Whether a recovery link still works, without using it",
+                body: PasswordReset.pick({ token: true }),
+                response: { 200: RecoveryLink },
+            },
+        },
+        ({ body }) => readRecoveryLink(context, body.token)
     );
 
     app.post(

@@ -1,3 +1,5 @@
+import formBody from "@fastify/formbody";
+import { z } from "zod";
 import {
     answerSocialAttempt,
     SOCIAL_CALLBACK_PATH,
@@ -35,6 +37,15 @@ export function socialSignInRoutes(app: App, context: Context): void {
             return replyWithHandBack(reply, await answerSocialAttempt(context, answer));
         }
     );
+
+    // Its own scope, so that no other route takes a form.
+    void app.register(async (scope: App) => {
+        await scope.register(formBody);
+        const schema = { hide: true, body: z.record(z.string(), z.string()) };
+        scope.post(SOCIAL_CALLBACK_PATH, { config, schema }, async ({ body }, reply) =>
+            replyWithHandBack(reply, await answerSocialAttempt(context, new URLSearchParams(body)))
+        );
+    });
 
     app.post(
         "/auth/social/finish",

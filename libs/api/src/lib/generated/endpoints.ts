@@ -42,6 +42,14 @@ const injectedRtkApi = api
                 }),
                 invalidatesTags: [],
             }),
+            checkRecoveryLink: build.mutation<CheckRecoveryLinkApiResponse, CheckRecoveryLinkApiArg>({
+                query: (queryArg) => ({
+                    url: `/auth/recovery/check`,
+                    method: "POST",
+                    body: queryArg.body,
+                }),
+                invalidatesTags: [],
+            }),
             resetPassword: build.mutation<ResetPasswordApiResponse, ResetPasswordApiArg>({
                 query: (queryArg) => ({
                     url: `/auth/reset-password`,
@@ -98,6 +106,26 @@ const injectedRtkApi = api
                 }),
                 invalidatesTags: ["account"],
             }),
+            confirmEmail: build.mutation<ConfirmEmailApiResponse, ConfirmEmailApiArg>({
+                query: (queryArg) => ({
+                    url: `/me/email/confirm`,
+                    method: "POST",
+                    body: queryArg.body,
+                }),
+                invalidatesTags: ["account"],
+            }),
+            resendEmailCode: build.mutation<ResendEmailCodeApiResponse, ResendEmailCodeApiArg>({
+                query: () => ({ url: `/me/email/code`, method: "POST" }),
+                invalidatesTags: [],
+            }),
+            dropPendingEmail: build.mutation<DropPendingEmailApiResponse, DropPendingEmailApiArg>({
+                query: () => ({ url: `/me/email/pending`, method: "DELETE" }),
+                invalidatesTags: ["account"],
+            }),
+            requestProofCode: build.mutation<RequestProofCodeApiResponse, RequestProofCodeApiArg>({
+                query: () => ({ url: `/me/proof-code`, method: "POST" }),
+                invalidatesTags: [],
+            }),
             changePassword: build.mutation<ChangePasswordApiResponse, ChangePasswordApiArg>({
                 query: (queryArg) => ({
                     url: `/me/password`,
@@ -121,6 +149,18 @@ const injectedRtkApi = api
             getDeletionWait: build.query<GetDeletionWaitApiResponse, GetDeletionWaitApiArg>({
                 query: () => ({ url: `/me/deletion` }),
                 providesTags: ["bookings"],
+            }),
+            requestDeletion: build.mutation<RequestDeletionApiResponse, RequestDeletionApiArg>({
+                query: (queryArg) => ({
+                    url: `/me/deletion`,
+                    method: "POST",
+                    body: queryArg.body,
+                }),
+                invalidatesTags: [],
+            }),
+            withdrawDeletion: build.mutation<WithdrawDeletionApiResponse, WithdrawDeletionApiArg>({
+                query: () => ({ url: `/me/deletion`, method: "DELETE" }),
+                invalidatesTags: ["account"],
             }),
             listMarinas: build.query<ListMarinasApiResponse, ListMarinasApiArg>({
                 query: () => ({ url: `/marinas` }),
@@ -468,6 +508,8 @@ export type LogInApiArg = {
     body: {
         email: string;
         password: string;
+        /** From earlier sign-ins. Wrong passwords from elsewhere do not lock this device out. */
+        deviceTokens?: string[];
     };
 };
 export type LogOutApiResponse = /** status 200 Default Response */ Done;
@@ -478,11 +520,19 @@ export type RequestRecoveryApiArg = {
         email: string;
     };
 };
+export type CheckRecoveryLinkApiResponse = /** status 200 Default Response */ RecoveryLink;
+export type CheckRecoveryLinkApiArg = {
+    body: {
+        token: string;
+    };
+};
 export type ResetPasswordApiResponse = /** status 200 Default Response */ SignedIn;
 export type ResetPasswordApiArg = {
     body: {
         token: string;
         password: string;
+        /** Required when the account's e-mail was never confirmed. */
+        cpf?: string;
     };
 };
 export type StartSocialSignInApiResponse = /** status 200 Default Response */ SocialStarted;
@@ -490,7 +540,7 @@ export type StartSocialSignInApiArg = {
     body: {
         /** Decides how the code is handed back. No client names an address. */
         client: "phone" | "web";
-        /** `confirm` makes the provider ask for the sign-in anew. */
+        /** `confirm` takes only a sign-in that the provider dates within minutes. */
         purpose: "sign_in" | "confirm";
     };
 };
@@ -541,9 +591,24 @@ export type ChangeEmailApiArg = {
             /** Handed back through the browser. */
             code: string;
         };
+        /** In place of the password. Mailed by `POST /me/proof-code`. */
+        code?: string;
         email: string;
     };
 };
+export type ConfirmEmailApiResponse = /** status 200 Default Response */ User;
+export type ConfirmEmailApiArg = {
+    body: {
+        /** Six digits. */
+        code: string;
+    };
+};
+export type ResendEmailCodeApiResponse = /** status 200 Default Response */ Done;
+export type ResendEmailCodeApiArg = void;
+export type DropPendingEmailApiResponse = /** status 200 Default Response */ User;
+export type DropPendingEmailApiArg = void;
+export type RequestProofCodeApiResponse = /** status 200 Default Response */ Done;
+export type RequestProofCodeApiArg = void;
 export type ChangePasswordApiResponse = /** status 200 Default Response */ User;
 export type ChangePasswordApiArg = {
     body: {
@@ -555,6 +620,8 @@ export type ChangePasswordApiArg = {
             /** Handed back through the browser. */
             code: string;
         };
+        /** In place of the password. Mailed by `POST /me/proof-code`. */
+        code?: string;
         password: string;
     };
 };
@@ -573,6 +640,8 @@ export type ChangeBankDetailsApiArg = {
             /** Handed back through the browser. */
             code: string;
         };
+        /** In place of the password. Mailed by `POST /me/proof-code`. */
+        code?: string;
         holderName: string;
         bankName: string;
         branch: string;
@@ -582,6 +651,23 @@ export type ChangeBankDetailsApiArg = {
 };
 export type GetDeletionWaitApiResponse = /** status 200 Default Response */ DeletionWait;
 export type GetDeletionWaitApiArg = void;
+export type RequestDeletionApiResponse = /** status 200 Default Response */ LeavingUser;
+export type RequestDeletionApiArg = {
+    body: {
+        currentPassword?: string;
+        /** In place of the password. Started with the purpose `confirm`. */
+        social?: {
+            /** From starting the sign-in. It never leaves the client that did so. */
+            secret: string;
+            /** Handed back through the browser. */
+            code: string;
+        };
+        /** In place of the password. Mailed by `POST /me/proof-code`. */
+        code?: string;
+    };
+};
+export type WithdrawDeletionApiResponse = /** status 200 Default Response */ User;
+export type WithdrawDeletionApiArg = void;
 export type ListMarinasApiResponse = /** status 200 Default Response */ {
     items: Marina[];
 };
@@ -914,6 +1000,11 @@ export type ErrorBody = {
     /** How long to wait before trying again. */
     retryAfterSeconds?: number;
 };
+export type HelpContact = {
+    email: string;
+    /** E.164 */
+    phone: string | null;
+};
 export type Capabilities = {
     paymentMethods: ("pix" | "card")[];
     /** No real money moves. */
@@ -926,15 +1017,23 @@ export type Capabilities = {
     }[];
     /** The provider's name, when one is configured. */
     socialSignIn: string | null;
+    helpContact: HelpContact;
 };
 export type User = {
     id: string;
     name: string;
     email: string;
+    emailConfirmed: boolean;
+    /** Takes over once its code is typed. */
+    pendingEmail: string | null;
+    /** What was probably meant, while an address awaits its code. */
+    suggestedEmail: string | null;
     phone: string;
     cpf: string;
     roles: ("renter" | "owner" | "staff")[];
     language: "pt-BR" | "en";
+    /** False while `language` is only the default. */
+    languageChosen: boolean;
     hasPassword: boolean;
     /** ISO 8601 instant */
     createdAt: string;
@@ -943,6 +1042,12 @@ export type User = {
 export type SignedIn = {
     token: string;
     user: User;
+    /** Keep it after signing out, and send it among `deviceTokens` the next time. */
+    deviceToken: string;
+};
+export type RecoveryLink = {
+    email: string;
+    needsCpf: boolean;
 };
 export type SocialStarted = {
     url: string;
@@ -960,10 +1065,17 @@ export type LeavingUser = {
     id: string;
     name: string;
     email: string;
+    emailConfirmed: boolean;
+    /** Takes over once its code is typed. */
+    pendingEmail: string | null;
+    /** What was probably meant, while an address awaits its code. */
+    suggestedEmail: string | null;
     phone: string;
     cpf: string;
     roles: ("renter" | "owner" | "staff")[];
     language: "pt-BR" | "en";
+    /** False while `language` is only the default. */
+    languageChosen: boolean;
     hasPassword: boolean;
     /** ISO 8601 instant */
     createdAt: string;
@@ -1507,6 +1619,7 @@ export const {
     useLogInMutation,
     useLogOutMutation,
     useRequestRecoveryMutation,
+    useCheckRecoveryLinkMutation,
     useResetPasswordMutation,
     useStartSocialSignInMutation,
     useFinishSocialSignInMutation,
@@ -1516,12 +1629,18 @@ export const {
     useChangeProfileMutation,
     useDeleteMeMutation,
     useChangeEmailMutation,
+    useConfirmEmailMutation,
+    useResendEmailCodeMutation,
+    useDropPendingEmailMutation,
+    useRequestProofCodeMutation,
     useChangePasswordMutation,
     useGetBankDetailsQuery,
     useLazyGetBankDetailsQuery,
     useChangeBankDetailsMutation,
     useGetDeletionWaitQuery,
     useLazyGetDeletionWaitQuery,
+    useRequestDeletionMutation,
+    useWithdrawDeletionMutation,
     useListMarinasQuery,
     useLazyListMarinasQuery,
     useListMarinaPinsQuery,

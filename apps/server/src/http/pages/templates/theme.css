@@ -266,3 +266,16 @@ iframe {
         opacity: 0.25;
     }
 }
+
+.help {
+    padding: 0 16px 16px;
+    text-align: center;
+    font-size: 14px;
+}
+
+.help a {
+    display: inline-block;
+    padding: 12px 4px;
+    color: inherit;
+    overflow-wrap: anywhere;
+}
