@@ -1,3 +1,4 @@
+import { PAYOUT_LETTERS } from "./fleet/payout-writers";
 import { ACCOUNT_LETTERS } from "./accounts/letters";
 import type { Context } from "./context";
 import { BOOKING_LETTERS } from "./mail/booking-letters";
@@ -6,7 +7,7 @@ import { sendDueMail } from "./mail/delivery";
 import { VESSEL_LETTERS } from "./mail/vessel-letters";
 
 /** A kind of letter without a writer fails the type check here. */
-const WRITERS: LetterWriters = { ...ACCOUNT_LETTERS, ...BOOKING_LETTERS, ...VESSEL_LETTERS };
+const WRITERS: LetterWriters = { ...ACCOUNT_LETTERS, ...BOOKING_LETTERS, ...VESSEL_LETTERS, ...PAYOUT_LETTERS };
 
 export function sendMail(context: Context): Promise<number> {
     return sendDueMail(context, WRITERS);

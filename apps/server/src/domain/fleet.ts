@@ -3,9 +3,14 @@ import {
     BOOKING_STATUSES,
     CALL_OFF_REASONS,
     DOCUMENT_KINDS,
+    INCLUSION_ITEMS,
+    INCLUSION_TERMS,
     OCCASIONS,
+    PAYOUT_STATUSES,
     SIZE_BANDS,
+    VESSEL_EVENTS,
     VESSEL_STATUSES,
+    VESSEL_STYLES,
     VESSEL_TYPES,
 } from "@boat-rental/core";
 import { z } from "zod";
@@ -24,6 +29,7 @@ export const FleetVessel = z
         city: z.string(),
         photoUrl: z.string().nullable(),
         status: z.enum(VESSEL_STATUSES),
+        awaitsReview: z.boolean().describe("Also true of a suspended vessel that has changes to review."),
         rejectReason: z.string().nullable().describe("Why staff last rejected or suspended it. Approval clears it."),
         submittedAt: Instant.nullable(),
     })
@@ -46,7 +52,10 @@ export const VesselFile = FleetVessel.omit({ city: true, photoUrl: true })
             email: z.string().nullable(),
             phone: z.string().nullable(),
         }),
+        description: z.string(),
         type: z.enum(VESSEL_TYPES),
+        style: z.enum(VESSEL_STYLES).nullable(),
+        cabins: z.number().nullable(),
         lengthFt: z.number(),
         capacity: z.number(),
         amenities: z.array(z.enum(AMENITIES)),
@@ -61,20 +70,68 @@ export const VesselFile = FleetVessel.omit({ city: true, photoUrl: true })
                 stops: z.array(z.string()),
                 durationHours: z.number(),
                 priceCents: z.number(),
+                weekendPriceCents: z.number().nullable(),
+                seasons: z.array(z.object({ from: z.string(), to: z.string(), priceCents: z.number() })),
+                seasonalOnly: z.boolean(),
+                inclusions: z.partialRecord(z.enum(INCLUSION_ITEMS), z.enum(INCLUSION_TERMS)),
                 startTimes: z.array(z.string()),
                 occasions: z.array(z.enum(OCCASIONS)),
             })
         ),
         skipperName: z.string(),
         skipperLicense: z.string(),
+        contactPhone: z.string().nullable(),
+        boardingNote: z.string(),
+        openTrips: z
+            .array(z.object({ id: z.string(), date: z.string(), startTime: z.string(), partySize: z.number() }))
+            .describe("The pending and confirmed bookings from its present marina, soonest first."),
+        history: z
+            .array(
+                z.object({
+                    kind: z.enum(VESSEL_EVENTS),
+                    at: Instant,
+                    actorName: z.string().nullable().describe("The owner is not given the names of staff."),
+                })
+            )
+            .describe("The latest saves and decisions, newest first."),
     })
     .meta({ id: "VesselFile" });
 export type VesselFile = z.infer<typeof VesselFile>;
 
 export const VesselCalendar = z
-    .object({ blocked: z.array(z.string()), booked: z.array(z.string()).describe("Includes unpaid holds.") })
+    .object({
+        blocked: z.array(z.string()),
+        booked: z.array(z.string()).describe("Includes unpaid holds."),
+        held: z.array(z.string()).describe("Those of the booked dates that are not paid yet."),
+    })
     .meta({ id: "VesselCalendar" });
 export type VesselCalendar = z.infer<typeof VesselCalendar>;
+
+export const BlockedRange = z
+    .object({ taken: z.array(z.string()).describe("The dates that stay with their bookings and holds.") })
+    .meta({ id: "BlockedRange" });
+export type BlockedRange = z.infer<typeof BlockedRange>;
+
+export const Payout = z
+    .object({
+        id: z.string().describe("The booking's, since each has one payout."),
+        vesselName: z.string(),
+        itineraryTitle: z.string(),
+        date: z.string().describe("The trip's."),
+        amountCents: z.number(),
+        status: z.enum(PAYOUT_STATUSES),
+        paidAt: Instant.nullable(),
+        reference: z.string().nullable(),
+        origin: z
+            .enum(["trip", "cancellation", "returned"])
+            .describe("A completed trip, the part of a cancelled one that was kept, or one whose money all went back."),
+        priceCents: z.number().describe("The owner's price, without the fee."),
+        totalCents: z.number(),
+        refundCents: z.number().describe("What a cancellation gave back."),
+        reversedCents: z.number().describe("What the payers' banks took back by themselves."),
+    })
+    .meta({ id: "Payout" });
+export type Payout = z.infer<typeof Payout>;
 
 export const VesselBooking = z
     .object({

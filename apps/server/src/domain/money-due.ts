@@ -1,7 +1,6 @@
-import { PAYMENT_METHODS, PAYOUT_STATUSES } from "@boat-rental/core";
+import { PAYMENT_METHODS } from "@boat-rental/core";
 import { z } from "zod";
 import { BankDetails } from "./bank-details";
-import { Instant } from "./fields";
 
 const OfTrip = z.object({
     vesselName: z.string(),
@@ -9,17 +8,9 @@ const OfTrip = z.object({
     amountCents: z.number(),
 });
 
-export const Payout = OfTrip.extend({
-    id: z.string().describe("The booking's, since each has one payout."),
-    status: z.enum(PAYOUT_STATUSES),
-    paidAt: Instant.nullable(),
-    reference: z.string().nullable(),
-}).meta({ id: "Payout" });
-export type Payout = z.infer<typeof Payout>;
-
 const DuePayout = OfTrip.extend({
     kind: z.literal("payout"),
-    id: Payout.shape.id,
+    id: z.string().describe("The booking's, since each has one payout."),
     ownerName: z.string(),
     ownerCpf: z.string().nullable(),
     bankDetails: BankDetails.nullable(),

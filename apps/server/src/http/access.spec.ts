@@ -106,6 +106,8 @@ const ROWS = {
     "GET /vessels/{id}/calendar": [OWNER, theVessel],
     "PUT /vessels/{id}/blocks/{date}": [OWNER, theVessel],
     "DELETE /vessels/{id}/blocks/{date}": [OWNER, theVessel],
+    "POST /vessels/{id}/block": [OWNER, sending({ from: "2027-03-20", to: "2027-03-27" }, theVessel)],
+    "POST /vessels/{id}/unblock": [OWNER, sending({ from: "2027-03-20", to: "2027-03-27" }, theVessel)],
 
     "GET /staff/review-queue": [STAFF],
     "GET /staff/vessels": [STAFF],

@@ -34,7 +34,9 @@ export const ITINERARY = {
     occasions: ["leisure"],
 };
 
-/** A whole form at a new marina in Ubatuba, with its files uploaded. */
+let marinaCount = 0;
+
+/** A whole form at a new marina of its own in Ubatuba, with its files uploaded. */
 export async function vesselForm(owner: ApiClient, overrides = {}) {
     return {
         name: "Vento Leste",
@@ -48,7 +50,7 @@ export async function vesselForm(owner: ApiClient, overrides = {}) {
             owner_id: await uploadPicture(owner, "documents"),
         },
         newMarina: {
-            name: "Marina do Saco",
+            name: `Marina do Saco ${(marinaCount += 1)}`,
             address: "Av. da Ribeira, 10",
             city: "Ubatuba",
             state: "SP",

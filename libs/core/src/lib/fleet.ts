@@ -1,6 +1,6 @@
 import { HOUR_MS, isClockTime } from "./calendar";
 import { MAX_PRICE_CENTS, MIN_PRICE_CENTS } from "./pricing";
-import { readDecimal, readPrice, tidyText } from "./typed-input";
+import { cityKey, readDecimal, readPrice, tidyText } from "./typed-input";
 import { DOCUMENT_KINDS, type DocumentKind, type Occasion, type VesselStatus } from "./vocabulary";
 
 export const MAX_PHOTOS = 15;
@@ -57,6 +57,17 @@ export function readState(typed: string): string | null {
     return STATES.includes(state) ? state : null;
 }
 
+interface MarinaName {
+    name: string;
+    city: string;
+    state: string;
+}
+
+/** The same name in the same city and state, whatever the case and accents. */
+export function isSameMarina(one: MarinaName, other: MarinaName): boolean {
+    return (["name", "city", "state"] as const).every((part) => cityKey(one[part]) === cityKey(other[part]));
+}
+
 /** What staff vouch for when they approve a vessel. */
 interface ReviewedFacts {
     capacity: number;
@@ -64,35 +75,57 @@ interface ReviewedFacts {
     itineraries: readonly { id?: string | null; occasions: readonly Occasion[] }[];
 }
 
+interface Edit extends ReviewedFacts {
+    documentIds: Record<DocumentKind, string>;
+    /** Whether it names a marina that is not public yet. */
+    addsMarina: boolean;
+}
+
 export function savingAsksForReview(
     vessel: ReviewedFacts & { status: VesselStatus; documents: readonly { kind: DocumentKind; id: string }[] },
-    form: ReviewedFacts & { documentIds: Record<DocumentKind, string>; newMarina?: unknown }
+    edit: Edit
 ): boolean {
     // A vessel that is waiting keeps its place in the queue.
     if (vessel.status === "pending_review") return false;
     if (vessel.status === "draft" || vessel.status === "rejected") return true;
 
     const keepsDocument = (kind: DocumentKind): boolean =>
-        vessel.documents.some((old) => old.kind === kind && old.id === form.documentIds[kind]);
+        vessel.documents.some((old) => old.kind === kind && old.id === edit.documentIds[kind]);
     const wasLuxury = (id?: string | null): boolean =>
         vessel.itineraries.some((old) => old.id === id && old.occasions.includes("luxury"));
     return (
-        Boolean(form.newMarina) ||
-        form.capacity !== vessel.capacity ||
-        tidyText(form.skipperLicense) !== vessel.skipperLicense ||
+        edit.addsMarina ||
+        edit.capacity !== vessel.capacity ||
+        tidyText(edit.skipperLicense) !== vessel.skipperLicense ||
         !DOCUMENT_KINDS.every(keepsDocument) ||
-        form.itineraries.some(({ id, occasions }) => occasions.includes("luxury") && !wasLuxury(id))
+        edit.itineraries.some(({ id, occasions }) => occasions.includes("luxury") && !wasLuxury(id))
     );
 }
 
-export type StaffDecision = "approve" | "reject" | "suspend" | "reinstate";
+export const STAFF_DECISIONS = ["approve", "reject", "suspend", "reinstate"] as const;
+export type StaffDecision = (typeof STAFF_DECISIONS)[number];
 
-export const STAFF_DECISIONS: Record<StaffDecision, { from: readonly VesselStatus[]; to: VesselStatus }> = {
-    approve: { from: ["pending_review"], to: "approved" },
-    reject: { from: ["pending_review"], to: "rejected" },
-    suspend: { from: ["pending_review", "approved"], to: "suspended" },
-    reinstate: { from: ["suspended"], to: "approved" },
-};
+/** What a vessel's history lists. Its log also holds who blocked and freed each date. */
+export const VESSEL_EVENTS = ["submit", "edit", ...STAFF_DECISIONS] as const;
+export type VesselEvent = (typeof VESSEL_EVENTS)[number];
+
+/** The status that a decision leads to, or null where it is not open. Lifting a suspension approves nothing. */
+export function statusAfterDecision(
+    { status, awaitsReview }: { status: VesselStatus; awaitsReview: boolean },
+    decision: StaffDecision
+): Exclude<VesselStatus, "draft"> | null {
+    switch (decision) {
+        case "approve":
+            return status === "pending_review" ? "approved" : null;
+        case "reject":
+            return status === "pending_review" ? "rejected" : null;
+        case "suspend":
+            return status === "pending_review" || status === "approved" ? "suspended" : null;
+        case "reinstate":
+            if (status !== "suspended") return null;
+            return awaitsReview ? "pending_review" : "approved";
+    }
+}
 
 /** From a rejection or suspension until the next approval, which alone clears the reason. Resubmitting does not end it. */
 export function isWithdrawn({ status, rejectReason }: { status: VesselStatus; rejectReason: string | null }): boolean {

@@ -20,9 +20,16 @@ const TONES: Record<VesselStatus, Tone> = {
     suspended: "error",
 };
 
-export function VesselStatusLabel({ status }: { status: VesselStatus }): ReactElement {
+export function VesselStatusLabel({
+    status,
+    awaitsReview,
+}: {
+    status: VesselStatus;
+    awaitsReview?: boolean;
+}): ReactElement {
     const { t } = useTranslation();
-    return <StatusLabel tone={TONES[status]} label={t(`vesselStatus.${status}`)} />;
+    const label = t(status === "suspended" && awaitsReview ? "myVessels.suspendedToReview" : `vesselStatus.${status}`);
+    return <StatusLabel tone={TONES[status]} label={label} />;
 }
 
 /** Why staff last rejected or suspended the vessel, if they did. */

@@ -14,5 +14,8 @@ export const layout = StyleSheet.create({
         justifyContent: "space-between",
         gap: space.sm,
     },
+    wrap: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
+    /** Keeps what is below a changing hint from moving under the finger. */
+    twoLines: { minHeight: 40 },
     grow: { flexGrow: 1 },
 });

@@ -1,11 +1,15 @@
-import { tidyText } from "@boat-rental/core";
+import { tidyLines, tidyText } from "@boat-rental/core";
 import { string, type StringSchema } from "yup";
 
-/** Measured as the server will store it. */
-export function optionalText(maxLength: number): StringSchema<string> {
-    return string().defined().transform(tidyText).max(maxLength, "too_long");
+// Texts are measured as the server will store them.
+
+export function optionalLines(maxLength: number): StringSchema<string> {
+    return string().defined().transform(tidyLines).max(maxLength, "too_long");
 }
 
-export function requiredText(maxLength: number): StringSchema<string> {
-    return optionalText(maxLength).required("required");
+export function requiredText(maxLength: number, multiline = false): StringSchema<string> {
+    return string()
+        .transform(multiline ? tidyLines : tidyText)
+        .max(maxLength, "too_long")
+        .required("required");
 }

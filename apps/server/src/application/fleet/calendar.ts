@@ -1,12 +1,14 @@
-import { bookableWindow, dateOf, MAX_NOTICE_MONTHS } from "@boat-rental/core";
+import { bookableWindow, dateOf, datesOf, MAX_NOTICE_MONTHS, type DateRange } from "@boat-rental/core";
 import { sql } from "kysely";
-import { invalid } from "../../domain/errors";
-import type { VesselCalendar } from "../../domain/fleet";
+import { invalid, Refusal } from "../../domain/errors";
+import type { BlockedRange, VesselCalendar } from "../../domain/fleet";
 import type { Caller } from "../caller";
-import { findDateHolder, inDateTransaction, requireNoHolder } from "../bookings/dates";
+import { findDateHolder, inDateTransaction, requireNoHolder, type DateHolder } from "../bookings/dates";
 import { lockVessel } from "../locks";
 import type { Context } from "../context";
+import { inTransaction, type Work } from "../transaction";
 import { requireVessel } from "./access";
+import { recordActivity } from "./activity";
 
 /** The dates that are spoken for, from today on. */
 export async function readCalendar({ db, clock }: Context, caller: Caller, vesselId: string): Promise<VesselCalendar> {
@@ -14,7 +16,7 @@ export async function readCalendar({ db, clock }: Context, caller: Caller, vesse
     const now = clock.now();
     const taken = await db
         .selectFrom("takenDates")
-        .select(["date", "bookingId"])
+        .select(["date", "bookingId", "holdUntil"])
         .where("vesselId", "=", vesselId)
         .where("date", ">=", dateOf(now))
         .where(sql<boolean>`(hold_until is null or hold_until > ${new Date(now)})`)
@@ -23,33 +25,91 @@ export async function readCalendar({ db, clock }: Context, caller: Caller, vesse
     return {
         blocked: taken.filter((day) => !day.bookingId).map((day) => day.date),
         booked: taken.filter((day) => day.bookingId).map((day) => day.date),
+        held: taken.filter((day) => day.holdUntil).map((day) => day.date),
     };
+}
+
+function requireInCalendar(date: string, field: string, now: number): void {
+    if (date >= dateOf(now) && date <= bookableWindow(now).lastDate) return;
+    throw invalid(field, "outside_calendar", `Dates from today to ${MAX_NOTICE_MONTHS} months ahead can be blocked.`);
+}
+
+async function addBlocks(work: Work, { userId }: Caller, vesselId: string, dates: string[]): Promise<void> {
+    if (dates.length === 0) return;
+    await sql`insert into taken_dates (vessel_id, date) select ${vesselId}, unnest(${dates}::date[])`.execute(work.db);
+    await recordActivity(work, { vesselId, kind: "block", actorId: userId, dates });
 }
 
 export function blockDate(context: Context, caller: Caller, vesselId: string, date: string): Promise<void> {
     return inDateTransaction(context, async (work) => {
         await requireVessel(work.db, caller, vesselId, "owner");
-        if (date < dateOf(work.now()) || date > bookableWindow(work.now()).lastDate) {
-            throw invalid(
-                "date",
-                "outside_calendar",
-                `Dates from today to ${MAX_NOTICE_MONTHS} months ahead can be blocked.`
-            );
-        }
+        requireInCalendar(date, "date", work.now());
         await lockVessel(work, vesselId);
         const holder = await findDateHolder(work, vesselId, date);
         if (holder?.bookingId === null) return;
         requireNoHolder(work, holder);
-        await work.db.insertInto("takenDates").values({ vesselId, date }).execute();
+        await addBlocks(work, caller, vesselId, [date]);
     });
 }
 
-export async function unblockDate({ db }: Context, caller: Caller, vesselId: string, date: string): Promise<void> {
-    await requireVessel(db, caller, vesselId, "owner");
-    await db
-        .deleteFrom("takenDates")
-        .where("vesselId", "=", vesselId)
-        .where("date", "=", date)
-        .where("bookingId", "is", null)
-        .execute();
+/** A hold that has lapsed is settled first, as for a single date, so that its day is not left on sale. */
+function settleIfLapsed(work: Work, holder: DateHolder): void {
+    try {
+        requireNoHolder(work, holder);
+    } catch (error) {
+        if (!(error instanceof Refusal)) throw error;
+    }
+}
+
+/** Blocks the free days of the range, and answers those that bookings keep. */
+export function blockRange(
+    context: Context,
+    caller: Caller,
+    vesselId: string,
+    range: DateRange
+): Promise<BlockedRange> {
+    return inDateTransaction(context, async (work) => {
+        await requireVessel(work.db, caller, vesselId, "owner");
+        for (const end of ["from", "to"] as const) requireInCalendar(range[end], end, work.now());
+        await lockVessel(work, vesselId);
+        const holders = await work.db
+            .selectFrom("takenDates")
+            .select(["date", "bookingId", "holdUntil"])
+            .where("vesselId", "=", vesselId)
+            .where((where) => where.between("date", range.from, range.to))
+            .orderBy("date")
+            .execute();
+        const booked = holders.filter((holder) => holder.bookingId);
+        for (const holder of booked) settleIfLapsed(work, holder);
+
+        const spokenFor = new Set(holders.map(({ date }) => date));
+        await addBlocks(
+            work,
+            caller,
+            vesselId,
+            datesOf(range).filter((date) => !spokenFor.has(date))
+        );
+        return { taken: booked.map(({ date }) => date) };
+    });
+}
+
+export function unblockRange(
+    context: Context,
+    caller: Caller,
+    vesselId: string,
+    { from, to }: DateRange
+): Promise<void> {
+    return inTransaction(context, async (work) => {
+        await requireVessel(work.db, caller, vesselId, "owner");
+        await lockVessel(work, vesselId);
+        const freed = await work.db
+            .deleteFrom("takenDates")
+            .where("vesselId", "=", vesselId)
+            .where((where) => where.between("date", from, to))
+            .where("bookingId", "is", null)
+            .returning("date")
+            .execute();
+        const dates = freed.map(({ date }) => date);
+        if (dates.length > 0) await recordActivity(work, { vesselId, kind: "unblock", actorId: caller.userId, dates });
+    });
 }

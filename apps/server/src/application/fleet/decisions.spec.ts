@@ -13,7 +13,7 @@ beforeAll(async () => {
 afterAll(() => server.close());
 beforeEach(async () => {
     await setClock(server.visitor, START);
-    owner = await server.signUp();
+    owner = await server.signUp({ name: "Otto Dono" });
     ({ vessel, boat, form } = await submitVessel(owner, { name: `Barco ${owner.user.id}` }));
 });
 
@@ -64,12 +64,36 @@ describe("review", () => {
         expect((await approveAt(changed.revision)).status).toBe(200);
     });
 
-    test("staff cannot review their own vessel", async () => {
-        ({ vessel } = await submitVessel(staff));
-        expect(await decide("review", { decision: "approve" })).toMatchObject({
-            status: 403,
-            body: { code: "own_vessel" },
-        });
+    test("staff neither decide on their own vessel nor are asked to", async () => {
+        ({ vessel } = await submitVessel(staff, { name: "Barco da casa" }));
+        for (const action of ["review", "suspend", "reinstate"]) {
+            const answer = await decide(action, { decision: "approve", reason: "Porque sim" });
+            expect(answer).toMatchObject({ status: 403, body: { code: "own_vessel" } });
+        }
+        expect((await lettersTo(staff)).map(({ subject }) => subject)).toEqual([
+            "Recebemos o cadastro de Barco da casa",
+        ]);
+    });
+
+    test("the history says who did what, and keeps staff's names from the owner", async () => {
+        await ok(decide("review", { decision: "reject", reason: "Seguro vencido" }));
+        await save();
+        await approve(staff, vessel.id);
+        await save({ name: "Outro nome" });
+        const history = async (reader) =>
+            (await ok(reader.get(`/vessels/${vessel.id}/file`))).history.map(({ kind, actorName }) => [
+                kind,
+                actorName,
+            ]);
+        const withStaffAs = (name) => [
+            ["edit", "Otto Dono"],
+            ["approve", name],
+            ["submit", "Otto Dono"],
+            ["reject", name],
+            ["submit", "Otto Dono"],
+        ];
+        expect(await history(staff)).toEqual(withStaffAs(staff.user.name));
+        expect(await history(owner)).toEqual(withStaffAs(null));
     });
 
     test("the owner gets a receipt, and staff hear at submission and once more at 20 hours", async () => {
@@ -107,12 +131,49 @@ describe("suspension", () => {
         expect(await found()).toBe(1);
     });
 
-    test("is not lifted by an edit, and a reviewed change goes to staff with the reason", async () => {
+    test("outlasts every edit, and lifting it approves nothing that awaits review", async () => {
         await ok(decide("suspend", { reason: "Habilitação vencida" }));
-        expect((await save({ name: "Outro nome" })).status).toBe("suspended");
-        expect(await save({ skipperLicense: "MAC-2" })).toMatchObject({
-            status: "pending_review",
-            rejectReason: "Habilitação vencida",
-        });
+        const earlierLetters = (await lettersTo(staff)).length;
+        expect(await save({ capacity: 8 })).toMatchObject({ status: "suspended", awaitsReview: false });
+        for (const skipperLicense of ["MAC-2", "MAC-3"]) {
+            expect(await save({ skipperLicense })).toMatchObject({ status: "suspended", awaitsReview: true });
+        }
+        expect((await lettersTo(staff)).slice(earlierLetters)).toMatchObject([
+            { subject: `Barco suspenso foi alterado: ${vessel.name}` },
+        ]);
+        expect((await decide("review", { decision: "approve" })).status).toBe(409);
+
+        expect((await ok(decide("reinstate"))).status).toBe("pending_review");
+        expect((await lettersTo(owner)).at(-1).subject).toContain("Suspensão encerrada");
+        expect(await found()).toBe(0);
+        await approve(staff, vessel.id);
+        expect(await found()).toBe(1);
     });
+
+    test("of a vessel that was waiting for review ends in the queue", async () => {
+        await save({ capacity: 12 });
+        await ok(decide("suspend", { reason: "Denúncia" }));
+        expect((await ok(decide("reinstate"))).status).toBe("pending_review");
+    });
+
+    test("outlasts the delisting that comes with asking for deletion", async () => {
+        await ok(decide("suspend", { reason: "Denúncia" }));
+        await server.db.updateTable("vessels").set({ status: "draft" }).where("id", "=", vessel.id).execute();
+        expect((await save()).status).toBe("suspended");
+    });
+});
+
+test("rejecting a changed vessel cancels its holds, as a suspension does", async () => {
+    await approve(staff, vessel.id);
+    const renter = await server.signUp();
+    const hold = await bookAsGroup(renter, boat, "2027-03-21");
+    await pay(renter, hold.shares[1].linkUrl);
+    await save({ capacity: 12 });
+
+    await ok(decide("review", { decision: "reject", reason: "Lotação acima do TIE.\nEnvie o novo." }));
+    expect(await ok(renter.get(`/bookings/${hold.id}`))).toMatchObject({
+        status: "cancelled",
+        refunds: [{ amountCents: hold.shares[1].amountCents }],
+    });
+    expect((await lettersTo(owner)).map(({ text }) => text).join()).toContain("Lotação acima do TIE.\nEnvie o novo.");
 });

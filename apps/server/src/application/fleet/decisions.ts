@@ -1,4 +1,4 @@
-import { STAFF_DECISIONS, type StaffDecision } from "@boat-rental/core";
+import { statusAfterDecision, type StaffDecision } from "@boat-rental/core";
 import { sql } from "kysely";
 import { conflict, forbidden, invalid } from "../../domain/errors";
 import type { VesselFile } from "../../domain/fleet";
@@ -9,14 +9,17 @@ import { IS_UNPAID, lockBookings } from "../bookings/record";
 import type { Context } from "../context";
 import { queueMail } from "../mail/outbox";
 import { inTransaction, type Work } from "../transaction";
-import { setReminder } from "./review-requests";
-import { loadLockedVessel, readVesselFile } from "./vessel-file";
+import { recordActivity } from "./activity";
+import { updateFiling } from "./filings";
+import { listMarina } from "./marina-choice";
+import { joinQueue } from "./review-requests";
+import { loadLockedVessel, readVesselFile, type VesselRecord } from "./vessel-file";
 
 const MAIL_KINDS = {
-    approve: "vessel_approved",
-    reject: "vessel_rejected",
-    suspend: "vessel_suspended",
-    reinstate: "vessel_approved",
+    approved: "vessel_approved",
+    rejected: "vessel_rejected",
+    suspended: "vessel_suspended",
+    pending_review: "vessel_reinstated",
 } as const;
 
 async function cancelUnpaidBookings(work: Work, vesselId: string): Promise<void> {
@@ -25,36 +28,58 @@ async function cancelUnpaidBookings(work: Work, vesselId: string): Promise<void>
     }
 }
 
+async function approve(work: Work, vessel: VesselRecord): Promise<void> {
+    const marinaId = await listMarina(work, vessel.marina);
+    await work.db
+        .updateTable("vessels")
+        .set({ status: "approved", marinaId, rejectReason: null, reviewedAt: new Date(work.now()) })
+        .where("id", "=", vessel.id)
+        .execute();
+    await updateFiling(work, vessel.id, { remindAt: null, resumesAs: null });
+}
+
+async function withdraw(
+    work: Work,
+    vessel: VesselRecord,
+    status: "rejected" | "suspended",
+    rejectReason: string | null
+): Promise<void> {
+    await work.db
+        .updateTable("vessels")
+        .set({ status, rejectReason, reviewedAt: new Date(work.now()) })
+        .where("id", "=", vessel.id)
+        .execute();
+    const earlierStatus = vessel.awaitsReview ? "pending_review" : "approved";
+    await updateFiling(work, vessel.id, { remindAt: null, resumesAs: status === "suspended" ? earlierStatus : null });
+}
+
 export async function decideOnVessel(
     context: Context,
     staff: Caller,
     vesselId: string,
     decision: StaffDecision,
-    { reason, expectedRevision }: DecisionRequest
+    { reason = null, expectedRevision }: DecisionRequest
 ): Promise<VesselFile> {
-    const { from, to: status } = STAFF_DECISIONS[decision];
-    const approves = status === "approved";
-    if (!approves && !reason) throw invalid("reason", "required", "Tell the owner why.");
+    const needsReason = decision === "reject" || decision === "suspend";
+    if (needsReason && !reason) throw invalid("reason", "required", "Tell the owner why.");
 
     await inTransaction(context, async (work) => {
         const vessel = await loadLockedVessel(work, vesselId);
         if (vessel.ownerId === staff.userId) throw forbidden("own_vessel", "Staff cannot review their own vessel.");
-        if (!from.includes(vessel.status)) throw conflict("already_decided", `This vessel is ${vessel.status}.`);
+        const status = statusAfterDecision(vessel, decision);
+        if (!status) throw conflict("already_decided", `This vessel is ${vessel.status}.`);
         if (decision !== "suspend" && (expectedRevision ?? vessel.revision) !== vessel.revision) {
             throw conflict("vessel_changed", "The owner has changed this vessel. Look at it again.");
         }
 
-        if (approves && !vessel.marina.listed) {
-            await work.db.updateTable("marinas").set({ listed: true }).where("id", "=", vessel.marinaId).execute();
+        if (status === "approved") await approve(work, vessel);
+        else if (status === "pending_review") await joinQueue(work, vesselId);
+        else {
+            await withdraw(work, vessel, status, reason);
+            await cancelUnpaidBookings(work, vesselId);
         }
-        await work.db
-            .updateTable("vessels")
-            .set({ status, rejectReason: approves ? null : reason, reviewedAt: new Date(work.now()) })
-            .where("id", "=", vesselId)
-            .execute();
-        await setReminder(work, vesselId, null);
-        if (decision === "suspend") await cancelUnpaidBookings(work, vesselId);
-        await queueMail(work, [{ userId: vessel.ownerId, kind: MAIL_KINDS[decision], params: { vesselId } }]);
+        await recordActivity(work, { vesselId, kind: decision, actorId: staff.userId });
+        await queueMail(work, [{ userId: vessel.ownerId, kind: MAIL_KINDS[status], params: { vesselId } }]);
     });
     return readVesselFile(context, staff, vesselId);
 }

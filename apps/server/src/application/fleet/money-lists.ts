@@ -1,5 +1,5 @@
 import { sql } from "kysely";
-import type { MoneyDue, Payout } from "../../domain/money-due";
+import type { MoneyDue } from "../../domain/money-due";
 import { pageOf, type Page, type PageKey } from "../../domain/paging";
 import type { Context } from "../context";
 import { keyOf, pageAfter } from "./keyset";
@@ -8,15 +8,6 @@ import { keyOf, pageAfter } from "./keyset";
 const TRIP = sql.raw(`
     (select date from bookings where id = owed.booking_id),
     (select name from vessels where id = (select vessel_id from bookings where id = owed.booking_id)) as vessel_name`);
-
-export async function listOwnPayouts({ db }: Context, ownerId: string, cursor?: PageKey): Promise<Page<Payout>> {
-    const { rows } = await sql<Omit<Payout, "paidAt"> & PageKey & { paidAt: Date | null }>`
-        select booking_id as id, due_at as at, amount_cents, status, paid_at, reference, ${TRIP}
-        from payouts owed where owner_id = ${ownerId} ${pageAfter(cursor, ["due_at", "booking_id"], "desc")}`.execute(
-        db
-    );
-    return pageOf(rows, keyOf, (row) => ({ ...row, paidAt: row.paidAt?.toISOString() ?? null }));
-}
 
 /** Payouts and by-hand refunds together, oldest first. */
 export async function listMoneyDue({ db }: Context, cursor?: PageKey): Promise<Page<MoneyDue>> {

@@ -3,33 +3,52 @@ import { sql } from "kysely";
 import type { Context } from "../context";
 import { queueMail } from "../mail/outbox";
 import { inTransaction, type Work } from "../transaction";
+import { updateFiling } from "./filings";
+import type { VesselRecord } from "./vessel-file";
+
+type StaffLetter = "review_needed" | "review_overdue" | "review_suspended";
 
 const REMINDER_BATCH_SIZE = 20;
 
-async function tellStaff(work: Work, kind: "review_needed" | "review_overdue", vesselId: string): Promise<void> {
+/** All but the vessel's owner, who may not review it. */
+async function tellStaff(work: Work, kind: StaffLetter, vesselId: string): Promise<void> {
     const { rows: staff } = await sql<{ id: string }>`
-        select id from users where roles @> '{staff}' and anonymised_at is null`.execute(work.db);
+        select id from users where roles @> '{staff}' and anonymised_at is null
+            and id <> (select owner_id from vessels where id = ${vesselId})`.execute(work.db);
     await queueMail(
         work,
         staff.map(({ id }) => ({ userId: id, kind, params: { vesselId } }))
     );
 }
 
-export async function setReminder({ db }: Work, vesselId: string, remindAt: Date | null): Promise<void> {
-    await db.updateTable("vesselFilings").set({ remindAt }).where("vesselId", "=", vesselId).execute();
-}
-
-/** Puts a vessel at the end of the queue, which takes it out of search. */
-export async function requestReview(work: Work, vesselId: string, ownerId: string): Promise<void> {
+async function startWaiting(work: Work, vesselId: string, status: "pending_review" | "suspended"): Promise<void> {
     const now = work.now();
     await work.db
         .updateTable("vessels")
-        .set({ status: "pending_review", submittedAt: new Date(now) })
+        .set({ status, submittedAt: new Date(now) })
         .where("id", "=", vesselId)
         .execute();
-    await setReminder(work, vesselId, new Date(now + REVIEW_REMINDER_HOURS * HOUR_MS));
+    await updateFiling(work, vesselId, {
+        remindAt: new Date(now + REVIEW_REMINDER_HOURS * HOUR_MS),
+        resumesAs: status === "suspended" ? "pending_review" : null,
+    });
+}
+
+/** Puts a vessel at the end of the queue, which takes it out of search. */
+export function joinQueue(work: Work, vesselId: string): Promise<void> {
+    return startWaiting(work, vesselId, "pending_review");
+}
+
+export async function requestReview(work: Work, vesselId: string, ownerId: string): Promise<void> {
+    await joinQueue(work, vesselId);
     await queueMail(work, [{ userId: ownerId, kind: "vessel_submitted", params: { vesselId } }]);
     await tellStaff(work, "review_needed", vesselId);
+}
+
+/** The vessel stays suspended, and joins the queue when staff lift that. A run of saves mails them once. */
+export async function requestReviewOfSuspended(work: Work, { id, isRequested }: VesselRecord): Promise<void> {
+    await startWaiting(work, id, "suspended");
+    if (!isRequested) await tellStaff(work, "review_suspended", id);
 }
 
 export function remindReviewers(context: Context): Promise<number> {

@@ -10,16 +10,28 @@ import { lockVessel } from "../locks";
 import type { Context } from "../context";
 import type { Work } from "../transaction";
 import { isOwnerOrStaff } from "./access";
+import { readHistory } from "./activity";
+import { AWAITS_REVIEW } from "./filings";
 import { presentDocument, presentPhoto } from "./uploads";
 
-export interface VesselRecord
-    extends Selectable<VesselsTable>, Pick<VesselFile, "revision" | "owner" | "marina" | "itineraries"> {
+type Filed = "revision" | "awaitsReview" | "owner" | "marina" | "itineraries" | "openTrips";
+
+export interface VesselRecord extends Selectable<VesselsTable>, Pick<VesselFile, Filed> {
+    /** Outlasts the draft status that asking for deletion gives. */
+    isSuspended: boolean;
+    /** Whether staff have been asked to look at it, and not yet reminded. */
+    isRequested: boolean;
     documents: { id: string; kind: DocumentKind; mediaType: Upload["mediaType"] }[];
 }
 
 async function loadVessel(db: Database, vesselId: string): Promise<VesselRecord> {
     const { rows } = await sql<VesselRecord>`
-        select v.*, coalesce(f.revision, 0) as revision, to_json(m) as marina,
+        select v.*, coalesce(f.revision, 0) as revision, to_json(m) as marina, ${AWAITS_REVIEW} as awaits_review,
+            v.status = 'suspended' or f.resumes_as is not null as is_suspended, f.remind_at is not null as is_requested,
+            (select coalesce(json_agg(json_build_object(
+                    'id', id, 'date', date, 'start_time', start_time, 'party_size', party_size) order by starts_at), '[]')
+                from bookings where vessel_id = v.id and marina_id = v.marina_id
+                    and status in ('pending_payment', 'confirmed')) as open_trips,
             json_build_object('id', u.id, 'name', u.name, 'cpf', u.cpf, 'email', u.email, 'phone', u.phone) as owner,
             (select coalesce(json_agg(i order by position), '[]') from itineraries i
                 where vessel_id = v.id and active) as itineraries,
@@ -45,6 +57,7 @@ export async function readVesselFile({ db, publicUrl }: Context, caller: Caller,
     if (!isOwnerOrStaff(caller, vessel.ownerId)) throw notFound("vessel");
     return {
         ...vessel,
+        history: await readHistory(db, vessel, caller.userId),
         sizeBand: sizeBandOf(vessel.lengthFt),
         photoUrls: vessel.photoIds.map((photoId) => photoUrl(publicUrl, photoId, "full")),
         submittedAt: vessel.submittedAt?.toISOString() ?? null,

@@ -4,6 +4,7 @@ import type { VesselLookup } from "../../domain/fleet-requests";
 import { photoUrl } from "../../domain/links";
 import { PAGE_SIZE, pageOf, type Page, type PageKey } from "../../domain/paging";
 import type { Context } from "../context";
+import { AWAITS_REVIEW } from "./filings";
 import { keyOf, pageAfter } from "./keyset";
 
 interface Row extends Omit<FleetVessel, "photoUrl" | "submittedAt"> {
@@ -19,8 +20,8 @@ async function listVessels(
 ): Promise<Page<FleetVessel>> {
     const { rows } = await sql<Row>`
         select id, name, status, reject_reason, submitted_at, photo_ids[1] as cover_id, ${sql.raw(cursorColumn)} as at,
-            (select city from marinas where id = marina_id) as city
-        from vessels where ${page}`.execute(db);
+            (select city from marinas where id = marina_id) as city, ${AWAITS_REVIEW} as awaits_review
+        from vessels v where ${page}`.execute(db);
     return pageOf(rows, keyOf, (row) => ({
         ...row,
         photoUrl: row.coverId && photoUrl(publicUrl, row.coverId, "card"),

@@ -1,4 +1,4 @@
-import type { DocumentKind } from "@boat-rental/core";
+import type { DocumentKind, VesselEvent } from "@boat-rental/core";
 import type { Generated } from "kysely";
 
 export interface DocumentsTable {
@@ -27,7 +27,18 @@ export interface VesselFilingsTable {
     vesselId: string;
     idempotencyKey: string | null;
     revision: number;
+    keyedRevision: number | null;
     remindAt: Date | null;
+    resumesAs: "approved" | "pending_review" | null;
+}
+
+export interface VesselActivityTable {
+    vesselId: string;
+    id: Generated<number>;
+    kind: VesselEvent | "block" | "unblock";
+    actorId: string;
+    at: Date;
+    dates: string[] | null;
 }
 
 export interface FleetTables {
@@ -35,4 +46,5 @@ export interface FleetTables {
     vesselDocuments: VesselDocumentsTable;
     unattachedUploads: UnattachedUploadsTable;
     vesselFilings: VesselFilingsTable;
+    vesselActivity: VesselActivityTable;
 }

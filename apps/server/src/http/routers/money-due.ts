@@ -1,10 +1,10 @@
 import type { Context } from "../../application/context";
-import { listMoneyDue, listOwnPayouts } from "../../application/fleet/money-lists";
+import { listMoneyDue } from "../../application/fleet/money-lists";
 import { markPayoutPaid } from "../../application/payments/payouts";
 import { markRefundPaidByHand } from "../../application/payments/refunds";
 import { IdParams } from "../../domain/fields";
 import { PageQuery, PaidRequest } from "../../domain/fleet-requests";
-import { MoneyDue, Payout } from "../../domain/money-due";
+import { MoneyDue } from "../../domain/money-due";
 import { pageShape } from "../../domain/paging";
 import { Done, DONE, type App } from "../router";
 
@@ -12,19 +12,6 @@ export function moneyDueRoutes(app: App, context: Context): void {
     const config = { access: "staff" } as const;
     const ofAList = { tags: ["bookings"], querystring: PageQuery };
     const ofATransfer = { tags: ["bookings"], params: IdParams, body: PaidRequest, response: { 200: Done } };
-
-    app.get(
-        "/me/payouts",
-        {
-            schema: {
-                ...ofAList,
-                operationId: "listMyPayouts",
-                summary: "The caller's payouts, newest first",
-                response: { 200: pageShape(Payout) },
-            },
-        },
-        ({ caller, query }) => listOwnPayouts(context, caller.userId, query.cursor)
-    );
 
     app.get(
         "/staff/money-due",

@@ -1,13 +1,14 @@
 import type { Context } from "../../application/context";
-import { blockDate, readCalendar, unblockDate } from "../../application/fleet/calendar";
+import { blockDate, blockRange, readCalendar, unblockRange } from "../../application/fleet/calendar";
+import { listOwnPayouts } from "../../application/fleet/own-payouts";
 import { editVessel, submitVessel } from "../../application/fleet/submit";
 import { listVesselBookings } from "../../application/fleet/vessel-bookings";
 import { readVesselFile } from "../../application/fleet/vessel-file";
 import { listOwnVessels } from "../../application/fleet/vessel-lists";
 import { IdempotencyHeaders } from "../../domain/booking-requests";
 import { IdParams } from "../../domain/fields";
-import { FleetVessel, VesselBooking, VesselCalendar, VesselFile } from "../../domain/fleet";
-import { BlockParams, PageQuery, VesselBookingsQuery, VesselForm } from "../../domain/fleet-requests";
+import { BlockedRange, FleetVessel, Payout, VesselBooking, VesselCalendar, VesselFile } from "../../domain/fleet";
+import { BlockParams, BlockRange, PageQuery, VesselBookingsQuery, VesselForm } from "../../domain/fleet-requests";
 import { pageShape } from "../../domain/paging";
 import { Done, DONE, type App } from "../router";
 
@@ -65,6 +66,20 @@ export function ownerRoutes(app: App, context: Context): void {
     );
 
     app.get(
+        "/me/payouts",
+        {
+            schema: {
+                operationId: "listMyPayouts",
+                summary: "The caller's payouts, newest first",
+                tags: ["bookings"],
+                querystring: PageQuery,
+                response: { 200: pageShape(Payout) },
+            },
+        },
+        ({ caller, query }) => listOwnPayouts(context, caller.userId, query.cursor)
+    );
+
+    app.get(
         "/vessels/:id/file",
         {
             schema: {
@@ -114,6 +129,37 @@ export function ownerRoutes(app: App, context: Context): void {
     app.delete(
         "/vessels/:id/blocks/:date",
         { schema: { ...ofOneDate, operationId: "unblockDate", summary: "Put a blocked date back on sale" } },
-        ({ caller, params }) => unblockDate(context, caller, params.id, params.date).then(() => DONE)
+        ({ caller, params: { id, date } }) =>
+            unblockRange(context, caller, id, { from: date, to: date }).then(() => DONE)
+    );
+
+    app.post(
+        "/vessels/:id/block",
+        {
+            schema: {
+                operationId: "blockRange",
+                summary: "Take the free dates of a range off sale",
+                tags: ["bookings"],
+                params: IdParams,
+                body: BlockRange,
+                response: { 200: BlockedRange },
+            },
+        },
+        ({ caller, params, body }) => blockRange(context, caller, params.id, body)
+    );
+
+    app.post(
+        "/vessels/:id/unblock",
+        {
+            schema: {
+                operationId: "unblockRange",
+                summary: "Put the blocked dates of a range back on sale",
+                tags: ["bookings"],
+                params: IdParams,
+                body: BlockRange,
+                response: { 200: Done },
+            },
+        },
+        ({ caller, params, body }) => unblockRange(context, caller, params.id, body).then(() => DONE)
     );
 }

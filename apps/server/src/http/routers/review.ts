@@ -9,7 +9,7 @@ import type { App } from "../router";
 
 const SUMMARIES = {
     suspend: "Take a vessel off sale and cancel its unpaid bookings",
-    reinstate: "Put a suspended vessel back on sale",
+    reinstate: "Lift a suspension: back on sale, or into the queue if anything awaits review",
 };
 
 export function reviewRoutes(app: App, context: Context): void {

@@ -366,6 +366,15 @@ const injectedRtkApi = api
                 }),
                 providesTags: ["fleet"],
             }),
+            listMyPayouts: build.query<ListMyPayoutsApiResponse, ListMyPayoutsApiArg>({
+                query: (queryArg) => ({
+                    url: `/me/payouts`,
+                    params: {
+                        cursor: queryArg.cursor,
+                    },
+                }),
+                providesTags: ["bookings"],
+            }),
             getVesselFile: build.query<GetVesselFileApiResponse, GetVesselFileApiArg>({
                 query: (queryArg) => ({ url: `/vessels/${queryArg.id}/file` }),
                 providesTags: ["fleet"],
@@ -395,6 +404,22 @@ const injectedRtkApi = api
                 query: (queryArg) => ({
                     url: `/vessels/${queryArg.id}/blocks/${queryArg.date}`,
                     method: "DELETE",
+                }),
+                invalidatesTags: ["bookings"],
+            }),
+            blockRange: build.mutation<BlockRangeApiResponse, BlockRangeApiArg>({
+                query: (queryArg) => ({
+                    url: `/vessels/${queryArg.id}/block`,
+                    method: "POST",
+                    body: queryArg.body,
+                }),
+                invalidatesTags: ["bookings"],
+            }),
+            unblockRange: build.mutation<UnblockRangeApiResponse, UnblockRangeApiArg>({
+                query: (queryArg) => ({
+                    url: `/vessels/${queryArg.id}/unblock`,
+                    method: "POST",
+                    body: queryArg.body,
                 }),
                 invalidatesTags: ["bookings"],
             }),
@@ -441,15 +466,6 @@ const injectedRtkApi = api
                     body: queryArg.body,
                 }),
                 invalidatesTags: ["fleet", "catalogue", "bookings"],
-            }),
-            listMyPayouts: build.query<ListMyPayoutsApiResponse, ListMyPayoutsApiArg>({
-                query: (queryArg) => ({
-                    url: `/me/payouts`,
-                    params: {
-                        cursor: queryArg.cursor,
-                    },
-                }),
-                providesTags: ["bookings"],
             }),
             listMoneyDue: build.query<ListMoneyDueApiResponse, ListMoneyDueApiArg>({
                 query: (queryArg) => ({
@@ -865,6 +881,13 @@ export type ListMyVesselsApiResponse = /** status 200 Default Response */ {
 export type ListMyVesselsApiArg = {
     cursor?: string;
 };
+export type ListMyPayoutsApiResponse = /** status 200 Default Response */ {
+    items: Payout[];
+    nextCursor: string | null;
+};
+export type ListMyPayoutsApiArg = {
+    cursor?: string;
+};
 export type GetVesselFileApiResponse = /** status 200 Default Response */ VesselFile;
 export type GetVesselFileApiArg = {
     id: string;
@@ -893,6 +916,26 @@ export type UnblockDateApiArg = {
     id: string;
     /** YYYY-MM-DD */
     date: string;
+};
+export type BlockRangeApiResponse = /** status 200 Default Response */ BlockedRange;
+export type BlockRangeApiArg = {
+    id: string;
+    body: {
+        /** YYYY-MM-DD */
+        from: string;
+        /** YYYY-MM-DD */
+        to: string;
+    };
+};
+export type UnblockRangeApiResponse = /** status 200 Default Response */ Done;
+export type UnblockRangeApiArg = {
+    id: string;
+    body: {
+        /** YYYY-MM-DD */
+        from: string;
+        /** YYYY-MM-DD */
+        to: string;
+    };
 };
 export type ListReviewQueueApiResponse = /** status 200 Default Response */ {
     items: FleetVessel[];
@@ -941,13 +984,6 @@ export type ReinstateVesselApiArg = {
         /** The revision that was looked at. */
         expectedRevision?: number | null;
     };
-};
-export type ListMyPayoutsApiResponse = /** status 200 Default Response */ {
-    items: Payout[];
-    nextCursor: string | null;
-};
-export type ListMyPayoutsApiArg = {
-    cursor?: string;
 };
 export type ListMoneyDueApiResponse = /** status 200 Default Response */ {
     items: MoneyDue[];
@@ -1236,6 +1272,8 @@ export type VesselFile = {
     id: string;
     name: string;
     status: "draft" | "pending_review" | "approved" | "rejected" | "suspended";
+    /** Also true of a suspended vessel that has changes to review. */
+    awaitsReview: boolean;
     /** Why staff last rejected or suspended it. Approval clears it. */
     rejectReason: string | null;
     submittedAt: string | null;
@@ -1252,7 +1290,10 @@ export type VesselFile = {
         email: string | null;
         phone: string | null;
     };
+    description: string;
     type: "speedboat" | "yacht" | "sailboat" | "other";
+    style: ("schooner" | "catamaran" | "trawler" | "riverboat" | "pontoon") | null;
+    cabins: number | null;
     lengthFt: number;
     capacity: number;
     amenities: (
@@ -1292,15 +1333,45 @@ export type VesselFile = {
         stops: string[];
         durationHours: number;
         priceCents: number;
+        weekendPriceCents: number | null;
+        seasons: {
+            from: string;
+            to: string;
+            priceCents: number;
+        }[];
+        seasonalOnly: boolean;
+        inclusions: {
+            [key: string]: "included" | "bring" | "aboard";
+        };
         startTimes: string[];
         occasions: ("celebration" | "leisure" | "luxury")[];
     }[];
     skipperName: string;
     skipperLicense: string;
+    contactPhone: string | null;
+    boardingNote: string;
+    /** The pending and confirmed bookings from its present marina, soonest first. */
+    openTrips: {
+        id: string;
+        date: string;
+        startTime: string;
+        partySize: number;
+    }[];
+    /** The latest saves and decisions, newest first. */
+    history: {
+        kind: "submit" | "edit" | "approve" | "reject" | "suspend" | "reinstate";
+        /** ISO 8601 instant */
+        at: string;
+        /** The owner is not given the names of staff. */
+        actorName: string | null;
+    }[];
 };
 export type VesselFormInput = {
     name: string;
+    description?: string | null;
     type: "speedboat" | "yacht" | "sailboat" | "other";
+    style?: ("schooner" | "catamaran" | "trawler" | "riverboat" | "pontoon") | null;
+    cabins?: number | null;
     /** As typed: "26" or "26,5". */
     lengthFt: string;
     /** Passengers, without the crew. */
@@ -1345,11 +1416,36 @@ export type VesselFormInput = {
         durationHours: string;
         /** In reais, as typed: "2000" or "R$ 2.000,00". */
         price: string;
+        /** For Saturdays, Sundays and national holidays. */
+        weekendPrice?: string | null;
+        /** Each includes both its dates. They may not overlap. */
+        seasons?: {
+            /** YYYY-MM-DD */
+            from: string;
+            /** YYYY-MM-DD */
+            to: string;
+            /** In reais, as typed: "2000" or "R$ 2.000,00". */
+            price: string;
+        }[];
+        /** Whether it runs on its seasons' dates alone. */
+        seasonalOnly?: boolean;
+        /** Replaces all the answers. Leave an item out where there is none. */
+        inclusions?: {
+            [key: string]: ("included" | "bring" | "aboard") | null;
+        };
         startTimes: string[];
         occasions: ("celebration" | "leisure" | "luxury")[];
     }[];
     skipperName: string;
     skipperLicense: string;
+    /** A mobile, which a confirmed party may call or message. */
+    contactPhone?: string | null;
+    /** The pier, when to arrive, parking. */
+    boardingNote?: string | null;
+    /** On PUT: the revision that was edited. After a later save it is a 409. */
+    expectedRevision?: number | null;
+    /** On PUT: the openTrips that the owner was shown. Moving away from any other is a 409. */
+    seenTripIds?: string[] | null;
 };
 export type Tariff = {
     priceCents: number;
@@ -1552,9 +1648,32 @@ export type FleetVessel = {
     city: string;
     photoUrl: string | null;
     status: "draft" | "pending_review" | "approved" | "rejected" | "suspended";
+    /** Also true of a suspended vessel that has changes to review. */
+    awaitsReview: boolean;
     /** Why staff last rejected or suspended it. Approval clears it. */
     rejectReason: string | null;
     submittedAt: string | null;
+};
+export type Payout = {
+    /** The booking's, since each has one payout. */
+    id: string;
+    vesselName: string;
+    itineraryTitle: string;
+    /** The trip's. */
+    date: string;
+    amountCents: number;
+    status: "due" | "paid" | "void";
+    paidAt: string | null;
+    reference: string | null;
+    /** A completed trip, the part of a cancelled one that was kept, or one whose money all went back. */
+    origin: "trip" | "cancellation" | "returned";
+    /** The owner's price, without the fee. */
+    priceCents: number;
+    totalCents: number;
+    /** What a cancellation gave back. */
+    refundCents: number;
+    /** What the payers' banks took back by themselves. */
+    reversedCents: number;
 };
 export type VesselBooking = {
     id: string;
@@ -1574,17 +1693,12 @@ export type VesselCalendar = {
     blocked: string[];
     /** Includes unpaid holds. */
     booked: string[];
+    /** Those of the booked dates that are not paid yet. */
+    held: string[];
 };
-export type Payout = {
-    vesselName: string;
-    /** The trip's. */
-    date: string;
-    amountCents: number;
-    /** The booking's, since each has one payout. */
-    id: string;
-    status: "due" | "paid" | "void";
-    paidAt: string | null;
-    reference: string | null;
+export type BlockedRange = {
+    /** The dates that stay with their bookings and holds. */
+    taken: string[];
 };
 export type MoneyDue =
     | {
@@ -1673,6 +1787,8 @@ export const {
     useLazyGetDocumentQuery,
     useListMyVesselsQuery,
     useLazyListMyVesselsQuery,
+    useListMyPayoutsQuery,
+    useLazyListMyPayoutsQuery,
     useGetVesselFileQuery,
     useLazyGetVesselFileQuery,
     useListVesselBookingsQuery,
@@ -1681,6 +1797,8 @@ export const {
     useLazyGetVesselCalendarQuery,
     useBlockDateMutation,
     useUnblockDateMutation,
+    useBlockRangeMutation,
+    useUnblockRangeMutation,
     useListReviewQueueQuery,
     useLazyListReviewQueueQuery,
     useLookUpVesselsQuery,
@@ -1688,8 +1806,6 @@ export const {
     useReviewVesselMutation,
     useSuspendVesselMutation,
     useReinstateVesselMutation,
-    useListMyPayoutsQuery,
-    useLazyListMyPayoutsQuery,
     useListMoneyDueQuery,
     useLazyListMoneyDueQuery,
     useMarkPayoutPaidMutation,

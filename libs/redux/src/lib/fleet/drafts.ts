@@ -1,6 +1,20 @@
 import type { Upload } from "@boat-rental/api";
-import type { Amenity, DocumentKind, Occasion, VesselType } from "@boat-rental/core";
+import type {
+    Amenity,
+    DocumentKind,
+    InclusionItem,
+    InclusionTerm,
+    Occasion,
+    VesselStyle,
+    VesselType,
+} from "@boat-rental/core";
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+
+export interface SeasonValues {
+    from: string;
+    to: string;
+    price: string;
+}
 
 export interface ItineraryValues {
     /** Null until the server has it. */
@@ -11,15 +25,22 @@ export interface ItineraryValues {
     durationHours: string;
     startTimes: string;
     occasions: Occasion[];
+    runs: "all_year" | "in_seasons";
     price: string;
+    weekendPrice: string;
+    seasons: SeasonValues[];
+    inclusions: Record<InclusionItem, InclusionTerm | "">;
 }
 
 /** The wizard's fields, as they were typed. */
 export interface VesselValues {
     name: string;
+    description: string;
     type: VesselType;
+    style: VesselStyle | "";
     lengthFt: string;
     capacity: number;
+    cabins: number;
     amenities: Amenity[];
     marinaSource: "listed" | "new";
     marinaId: string;
@@ -27,6 +48,8 @@ export interface VesselValues {
     itineraries: ItineraryValues[];
     skipperName: string;
     skipperLicense: string;
+    contactPhone: string;
+    boardingNote: string;
 }
 
 /** A file on the device, as a picker describes it. */
@@ -51,16 +74,23 @@ export interface DraftFile {
     sentIn?: string;
 }
 
-export interface VesselDraft {
+export interface DraftContent {
+    values: VesselValues;
+    /** Photos are in the order that they will show. */
+    files: DraftFile[];
+}
+
+export interface VesselDraft extends DraftContent {
     /** Makes a repeated submission harmless. */
     key: string;
     /** Of the vessel that the draft started from, or null for a new one. */
     revision: number | null;
+    /** What it started from. A draft from store version 1 lacks this and the newer fields, until it is opened. */
+    base?: DraftContent;
+    /** Set once the vessel has been saved under the draft: the fields that both changed, and that stay as typed here. */
+    clashes?: string[];
     isTouched: boolean;
     step: number;
-    values: VesselValues;
-    /** Photos are in the order that they will show. */
-    files: DraftFile[];
 }
 
 /** Drafts go by their vessel's id, or by this. */
@@ -83,10 +113,8 @@ const fleetSlice = createSlice({
     name: "fleet",
     initialState,
     reducers: {
-        /** A stored draft goes on, unless its vessel has been saved since. */
-        draftOpened(state, { payload: { draftId, fresh } }: OnDraft<{ fresh: VesselDraft }>): void {
-            const stored = state.drafts[draftId];
-            if (!stored?.isTouched || stored.revision !== fresh.revision) state.drafts[draftId] = fresh;
+        draftOpened(state, { payload: { draftId, draft } }: OnDraft<{ draft: VesselDraft }>): void {
+            state.drafts[draftId] = draft;
         },
         draftClosed(state, { payload: { draftId } }: OnDraft<object>): void {
             delete state.drafts[draftId];

@@ -4,18 +4,11 @@ import {
     launchCameraAsync,
     launchImageLibraryAsync,
     requestCameraPermissionsAsync,
-    requestMediaLibraryPermissionsAsync,
     type ImagePickerResult,
 } from "expo-image-picker";
 
 /** The files that were chosen, which may be none, or the code of why none could be. */
-export type Picking =
-    | PickedFile[]
-    | "camera_denied"
-    | "photos_denied"
-    | "camera_unavailable"
-    | "not_a_photo"
-    | "file_lost";
+export type Picking = PickedFile[] | "camera_denied" | "camera_unavailable" | "not_a_photo" | "file_lost";
 
 function picturesOf({ assets }: ImagePickerResult): PickedFile[] {
     return (assets ?? []).map(({ uri, fileName, mimeType, fileSize, width, height }) => ({
@@ -32,8 +25,8 @@ export async function takePicture(): Promise<Picking> {
     return launchCameraAsync({ quality: 0.8 }).then(picturesOf, () => "camera_unavailable");
 }
 
-export async function choosePictures(most: number): Promise<Picking> {
-    if (!(await requestMediaLibraryPermissionsAsync()).granted) return "photos_denied";
+/** The system's picker hands over only what was chosen, so it needs no permission. */
+export function choosePictures(most: number): Promise<Picking> {
     const options = { allowsMultipleSelection: most > 1, selectionLimit: most, orderedSelection: true };
     // On the web, the picker itself turns down what is not a picture.
     return launchImageLibraryAsync(options).then(picturesOf, () => "not_a_photo");

@@ -1,6 +1,7 @@
-import { toApiError } from "@boat-rental/api";
+import { toApiError, type Upload } from "@boat-rental/api";
 import { MAX_FILE_BYTES, MAX_PICTURE_PIXELS, PICTURE_SIDE } from "@boat-rental/core";
 import {
+    draftFileAdded,
     draftFileChanged,
     fleetApi,
     selectDraft,
@@ -15,12 +16,18 @@ import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { formPartOf } from "./device-files";
 
 const THIS_RUN = randomUUID();
+const pickedInThisRun = new Set<string>();
+
+/** A server that asks for a pause is tried this often before the owner is asked to retry. */
+const MAX_TRIES = 30;
 
 /** Sending these again would end the same way. */
 const FINAL_ERRORS = [
     "file_empty",
     "file_damaged",
     "file_too_large",
+    "file_too_heavy",
+    "pdf_needs_password",
     "too_many_pixels",
     "not_a_photo",
     "not_a_document",
@@ -53,24 +60,34 @@ async function compress(uri: string): Promise<string> {
     return (await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 })).uri;
 }
 
-async function store(
-    dispatch: AppDispatch,
-    slot: FileSlot,
-    picked: PickedFile
-): Promise<Pick<DraftFile, "upload" | "error">> {
+type Send = (body: FormData) => Promise<Upload>;
+
+async function sendPatiently(send: Send, body: FormData, isWanted: () => boolean): Promise<Upload> {
+    for (let tries = 1; ; tries += 1) {
+        try {
+            return await send(body);
+        } catch (error) {
+            const { retryAfterSeconds } = toApiError(error);
+            if (retryAfterSeconds === undefined || tries === MAX_TRIES) throw error;
+            await new Promise((resolve) => setTimeout(resolve, retryAfterSeconds * 1000));
+            if (!isWanted()) throw error;
+        }
+    }
+}
+
+async function store(slot: FileSlot, picked: PickedFile, send: Send): Promise<Pick<DraftFile, "upload" | "error">> {
     const { uri, mimeType = "", bytes = 0, pixels = 0 } = picked;
     if (bytes > MAX_FILE_BYTES) return { error: "file_too_large" };
     if (pixels > MAX_PICTURE_PIXELS) return { error: "too_many_pixels" };
 
     // The server cannot decode HEIC. What the device cannot decode goes as it is, for the server to say why.
     const isCompressed = slot === "photo" || /^image\/hei[cf]/.test(mimeType);
-    const part = await formPartOf(isCompressed ? await compress(uri).catch(() => uri) : uri);
+    const part = await formPartOf(isCompressed ? await compress(uri).catch(() => uri) : uri, pickedInThisRun.has(uri));
     if (!part) return { error: "file_lost" };
 
     const body = new FormData();
     body.append("file", part);
-    const kind = slot === "photo" ? "photos" : "documents";
-    return { upload: await dispatch(fleetApi.endpoints.sendFile.initiate({ kind, body }, { track: false })).unwrap() };
+    return { upload: await send(body) };
 }
 
 let queue = Promise.resolve();
@@ -82,11 +99,26 @@ export function sendDraftFile(draftId: string, { key, slot, picked }: DraftFile)
         const report = (state: Partial<DraftFile>): void =>
             void dispatch(draftFileChanged({ draftId, file: { key, slot, picked, ...state } }));
 
+        const isWanted = (): boolean =>
+            Boolean(selectDraft(getState(), draftId)?.files.some((file) => file.key === key));
+        const kind = slot === "photo" ? "photos" : "documents";
+        const sendOnce: Send = (body) =>
+            dispatch(fleetApi.endpoints.sendFile.initiate({ kind, body }, { track: false })).unwrap();
+        const send: Send = (body) => sendPatiently(sendOnce, body, isWanted);
+
         report({ sentIn: THIS_RUN });
         queue = queue.then(async () => {
-            const isStillWanted = selectDraft(getState(), draftId)?.files.some((file) => file.key === key);
-            if (!isStillWanted) return;
-            report(await store(dispatch, slot, picked).catch((error) => ({ error: toApiError(error).code })));
+            if (isWanted())
+                report(await store(slot, picked, send).catch((error) => ({ error: toApiError(error).code })));
         });
+    };
+}
+
+export function addPickedFile(draftId: string, slot: FileSlot, picked: PickedFile) {
+    return (dispatch: AppDispatch): void => {
+        const file = { key: randomUUID(), slot, picked };
+        pickedInThisRun.add(picked.uri);
+        dispatch(draftFileAdded({ draftId, file }));
+        dispatch(sendDraftFile(draftId, file));
     };
 }

@@ -13,13 +13,40 @@ import { StatusLabel } from "../../../components/StatusLabel";
 import { useFormat } from "../../../hooks/useFormat";
 import type { RouteProps } from "../../../navigation/types";
 import type { Tone } from "../../../theme";
+import { lines } from "../lines";
 import { TripAmount } from "../TripAmount";
 
 const TONES: Record<PayoutStatus, Tone> = { due: "waiting", paid: "paid", void: "neutral" };
 
-export function MyPayoutsScreen({ navigation }: RouteProps<"MyPayouts">): ReactElement {
+function PayoutRow({ payout }: { payout: Payout }): ReactElement {
     const { t } = useTranslation();
     const format = useFormat();
+    const { status, paidAt, reference } = payout;
+    const origin = t(`payouts.origin.${payout.origin}`, {
+        itinerary: payout.itineraryTitle,
+        price: format.money(payout.priceCents),
+        total: format.money(payout.totalCents),
+        refund: format.money(payout.refundCents),
+    });
+
+    return (
+        <Panel>
+            <TripAmount owed={payout}>
+                <StatusLabel tone={TONES[status]} label={t(`payouts.status.${status}`)} />
+            </TripAmount>
+            <Text selectable variant="bodyMedium">
+                {lines(
+                    origin,
+                    payout.reversedCents > 0 && t("payouts.reversed", { reversed: format.money(payout.reversedCents) }),
+                    paidAt && t("payouts.paidAt", { when: format.instant(paidAt), reference })
+                )}
+            </Text>
+        </Panel>
+    );
+}
+
+export function MyPayoutsScreen({ navigation }: RouteProps<"MyPayouts">): ReactElement {
+    const { t } = useTranslation();
     const query = fleetApi.useMyPayoutPagesInfiniteQuery();
 
     return (
@@ -38,18 +65,7 @@ export function MyPayoutsScreen({ navigation }: RouteProps<"MyPayouts">): ReactE
                 query={query}
                 empty={<EmptyState icon="cash" title={t("payouts.empty")} text={t("payouts.emptyText")} />}
             >
-                {({ status, paidAt, reference, ...owed }: Payout) => (
-                    <Panel>
-                        <TripAmount owed={owed}>
-                            <StatusLabel tone={TONES[status]} label={t(`payouts.status.${status}`)} />
-                        </TripAmount>
-                        {paidAt && (
-                            <Text selectable variant="bodyMedium">
-                                {t("payouts.paidAt", { when: format.instant(paidAt), reference })}
-                            </Text>
-                        )}
-                    </Panel>
-                )}
+                {(payout: Payout) => <PayoutRow payout={payout} />}
             </PagedList>
         </Screen>
     );

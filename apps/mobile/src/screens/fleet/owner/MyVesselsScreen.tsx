@@ -25,7 +25,7 @@ function OwnVessel({ vessel }: { vessel: FleetVessel }): ReactElement {
     return (
         <Panel role="group" aria-label={vessel.name}>
             <VesselSummary vessel={vessel}>
-                <VesselStatusLabel status={status} />
+                <VesselStatusLabel status={status} awaitsReview={vessel.awaitsReview} />
             </VesselSummary>
             {status === "pending_review" ? (
                 <QuietText>{t("myVessels.pending")}</QuietText>

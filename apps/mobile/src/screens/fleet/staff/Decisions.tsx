@@ -4,13 +4,14 @@ import {
     useSuspendVesselMutation,
     type VesselFile,
 } from "@boat-rental/api";
-import { MAX_PARAGRAPH_LENGTH, STAFF_DECISIONS, type StaffDecision } from "@boat-rental/core";
+import { MAX_PARAGRAPH_LENGTH, statusAfterDecision, type StaffDecision } from "@boat-rental/core";
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "../../../components/Button";
 import { ErrorNotice } from "../../../components/ErrorNotice";
+import { QuietText } from "../../../components/QuietText";
 import { useNotify } from "../../../components/SnackbarHost";
 import { layout } from "../layout";
 import { TextDialog } from "./TextDialog";
@@ -25,7 +26,7 @@ export function Decisions({ vessel }: { vessel: VesselFile }): ReactElement {
     const [reinstate, reinstating] = useReinstateVesselMutation();
     const [explaining, setExplaining] = useState<"reject" | "suspend" | null>(null);
     const [error, setError] = useState<unknown>(null);
-    const isOpen = (decision: StaffDecision): boolean => STAFF_DECISIONS[decision].from.includes(vessel.status);
+    const isOpen = (decision: StaffDecision): boolean => statusAfterDecision(vessel, decision) !== null;
 
     const decide = async (decision: StaffDecision, reason?: string): Promise<void> => {
         setError(null);
@@ -33,14 +34,18 @@ export function Decisions({ vessel }: { vessel: VesselFile }): ReactElement {
         const body = { reason, expectedRevision: vessel.revision };
         if (decision === "approve" || decision === "reject") await review({ id, body: { ...body, decision } }).unwrap();
         else await (decision === "suspend" ? suspend : reinstate)({ id, body }).unwrap();
-        notify(t(`review.${decision}.done`));
-        // After a suspension, the confirmed bookings remain to be settled from this screen.
-        if (decision !== "suspend") navigation.dispatch(StackActions.popTo("ReviewQueue"));
+        const isStillToReview = statusAfterDecision(vessel, decision) === "pending_review";
+        const leavesTrips = (decision === "suspend" || decision === "reject") && vessel.openTrips.length > 0;
+        const done = t(isStillToReview ? "review.reinstate.toReview" : `review.${decision}.done`);
+        notify(leavesTrips ? `${done} ${t("review.checkBookings")}` : done);
+        // What is left to do is done from this screen.
+        if (!isStillToReview && !leavesTrips) navigation.dispatch(StackActions.popTo("ReviewQueue"));
     };
 
     return (
         <>
             <ErrorNotice error={error} />
+            {isOpen("reinstate") && vessel.awaitsReview && <QuietText>{t("review.reinstate.hint")}</QuietText>}
             <View style={layout.spread}>
                 {(["suspend", "reject"] as const).filter(isOpen).map((decision) => (
                     <Button
@@ -66,7 +71,9 @@ export function Decisions({ vessel }: { vessel: VesselFile }): ReactElement {
                     destructive
                     multiline
                     title={t(`review.${explaining}.action`)}
-                    text={t(`review.${explaining}.text`)}
+                    text={[t(`review.${explaining}.text`), vessel.openTrips.length > 0 && t("review.bookingsText")]
+                        .filter(Boolean)
+                        .join(" ")}
                     label={t("review.reason")}
                     maxLength={MAX_PARAGRAPH_LENGTH}
                     send={(reason) => decide(explaining, reason)}

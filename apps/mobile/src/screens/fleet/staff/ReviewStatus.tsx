@@ -8,11 +8,16 @@ import { useServerNow } from "../../../hooks/useServerNow";
 import { VesselStatusLabel } from "../VesselSummary";
 
 /** How long a vessel has waited for review or, when it is not waiting, its status. */
-export function ReviewStatus({ status, submittedAt }: Pick<FleetVessel, "status" | "submittedAt">): ReactElement {
+export function ReviewStatus({
+    status,
+    awaitsReview,
+    submittedAt,
+}: Pick<FleetVessel, "status" | "awaitsReview" | "submittedAt">): ReactElement {
     const { t } = useTranslation();
     const format = useFormat();
     const now = useServerNow();
-    if (status !== "pending_review" || !submittedAt) return <VesselStatusLabel status={status} />;
+    if (status !== "pending_review" || !submittedAt)
+        return <VesselStatusLabel status={status} awaitsReview={awaitsReview} />;
 
     const since = Date.parse(submittedAt);
     const waited = Math.max(0, now - since);

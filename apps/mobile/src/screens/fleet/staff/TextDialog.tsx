@@ -22,7 +22,7 @@ interface TextDialogProps {
 export function TextDialog({ label, maxLength, multiline, send, onClose, ...dialog }: TextDialogProps): ReactElement {
     const form = useForm({
         defaultValues: { typed: "" },
-        resolver: yupResolver(object({ typed: requiredText(maxLength) })),
+        resolver: yupResolver(object({ typed: requiredText(maxLength, multiline) })),
     });
     const { submit, submitting, error } = useSubmit(form, ({ typed }) => send(typed).then(onClose));
 

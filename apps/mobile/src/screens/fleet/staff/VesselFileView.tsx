@@ -12,8 +12,8 @@ import { useFormat } from "../../../hooks/useFormat";
 import { radius } from "../../../theme";
 import { OpenDocumentButton } from "../files/OpenDocumentButton";
 import { layout } from "../layout";
-
-const lines = (...parts: (string | null)[]): string => parts.filter(Boolean).join("\n");
+import { lines } from "../lines";
+import { ItineraryFacts } from "./ItineraryFacts";
 
 function Document({ document }: { document: VesselFile["documents"][number] }): ReactElement {
     const { t } = useTranslation();
@@ -48,9 +48,11 @@ export function VesselFileView({ vessel }: { vessel: VesselFile }): ReactElement
     const { owner, marina } = vessel;
     const facts = [
         t(`vesselType.${vessel.type}`),
+        vessel.style && t(`vesselStyle.${vessel.style}`),
         t("wizard.details.feet", { feet: format.decimal(vessel.lengthFt) }),
         t("common.people", { count: vessel.capacity }),
-    ];
+        vessel.cabins && t("cabins", { count: vessel.cabins }),
+    ].filter(Boolean);
 
     return (
         <>
@@ -58,7 +60,10 @@ export function VesselFileView({ vessel }: { vessel: VesselFile }): ReactElement
                 <InfoRow
                     icon="sail-boat"
                     title={facts.join(" · ")}
-                    detail={format.list(vessel.amenities.map((amenity) => t(`amenity.${amenity}`)))}
+                    detail={lines(
+                        format.list(vessel.amenities.map((amenity) => t(`amenity.${amenity}`))),
+                        vessel.description
+                    )}
                 />
                 <InfoRow
                     icon="account-outline"
@@ -72,7 +77,11 @@ export function VesselFileView({ vessel }: { vessel: VesselFile }): ReactElement
                 <InfoRow
                     icon="ship-wheel"
                     title={t("review.skipper", { name: vessel.skipperName })}
-                    detail={vessel.skipperLicense}
+                    detail={lines(
+                        vessel.skipperLicense,
+                        vessel.contactPhone && t("review.contactPhone", { phone: formatMobile(vessel.contactPhone) }),
+                        vessel.boardingNote
+                    )}
                 />
             </Section>
             <Section title={t("wizard.documents.title")}>
@@ -82,17 +91,7 @@ export function VesselFileView({ vessel }: { vessel: VesselFile }): ReactElement
             </Section>
             <Section title={t("wizard.itineraries.title")}>
                 {vessel.itineraries.map((itinerary) => (
-                    <InfoRow
-                        key={itinerary.id}
-                        icon="map-marker-path"
-                        title={`${itinerary.title} · ${format.money(itinerary.priceCents)}`}
-                        detail={lines(
-                            format.list(itinerary.occasions.map((occasion) => t(`occasion.${occasion}`))),
-                            `${format.hours(itinerary.durationHours)} · ${format.list(itinerary.startTimes)}`,
-                            format.list(itinerary.stops),
-                            itinerary.description
-                        )}
-                    />
+                    <ItineraryFacts key={itinerary.id} itinerary={itinerary} marina={marina} />
                 ))}
             </Section>
             <Section
@@ -117,6 +116,18 @@ export function VesselFileView({ vessel }: { vessel: VesselFile }): ReactElement
                     />
                 ))}
             </Section>
+            {vessel.history.length > 0 && (
+                <Section title={t("review.history")}>
+                    {vessel.history.map(({ kind, at, actorName }, index) => (
+                        <InfoRow
+                            key={index}
+                            icon="history"
+                            title={t(`review.event.${kind}`)}
+                            detail={`${actorName ?? t("review.staff")} · ${format.instant(at)}`}
+                        />
+                    ))}
+                </Section>
+            )}
         </>
     );
 }

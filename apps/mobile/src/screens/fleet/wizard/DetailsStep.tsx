@@ -1,4 +1,4 @@
-import { AMENITIES, MAX_CAPACITY, readLengthFt, VESSEL_TYPES } from "@boat-rental/core";
+import { AMENITIES, MAX_CABINS, MAX_CAPACITY, readLengthFt, VESSEL_STYLES, VESSEL_TYPES } from "@boat-rental/core";
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -7,6 +7,7 @@ import { FormChoice } from "../../../components/form/Choice";
 import { FormStepper } from "../../../components/form/Stepper";
 import { FormTextField } from "../../../components/form/TextField";
 import { useFormat } from "../../../hooks/useFormat";
+import { FormOptionalChoice } from "./FormOptionalChoice";
 import type { StepProps } from "./steps";
 
 export function DetailsStep({ control }: StepProps): ReactElement {
@@ -23,6 +24,12 @@ export function DetailsStep({ control }: StepProps): ReactElement {
                 label={t("wizard.details.type")}
                 options={VESSEL_TYPES.map((value) => ({ value, label: t(`vesselType.${value}`) }))}
             />
+            <FormOptionalChoice
+                control={control}
+                name="style"
+                label={t("wizard.details.style")}
+                options={VESSEL_STYLES.map((value) => ({ value, label: t(`vesselStyle.${value}`) }))}
+            />
             <FormTextField
                 control={control}
                 name="lengthFt"
@@ -38,6 +45,14 @@ export function DetailsStep({ control }: StepProps): ReactElement {
                 min={1}
                 max={MAX_CAPACITY}
             />
+            <FormStepper
+                control={control}
+                name="cabins"
+                label={t("wizard.details.cabins")}
+                hint={t("wizard.details.cabinsHint")}
+                min={0}
+                max={MAX_CABINS}
+            />
             <FormChoice
                 multiple
                 control={control}
@@ -48,6 +63,13 @@ export function DetailsStep({ control }: StepProps): ReactElement {
                     label: t(`amenity.${value}`),
                     icon: AMENITY_ICONS[value],
                 }))}
+            />
+            <FormTextField
+                multiline
+                control={control}
+                name="description"
+                label={t("wizard.details.description")}
+                hint={t("wizard.details.descriptionHint")}
             />
         </>
     );

@@ -1,5 +1,4 @@
-import { draftFileAdded, useAppDispatch, type DraftFile, type FileSlot } from "@boat-rental/redux";
-import { randomUUID } from "expo-crypto";
+import { useAppDispatch, type FileSlot } from "@boat-rental/redux";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Linking, View } from "react-native";
@@ -7,7 +6,7 @@ import { Button } from "../../../components/Button";
 import { Notice } from "../../../components/Notice";
 import { useErrorText } from "../../../hooks/useErrorText";
 import { chooseDocument, choosePictures, takePicture, type Picking } from "../files/pickers";
-import { sendDraftFile } from "../files/upload";
+import { addPickedFile } from "../files/upload";
 import { layout } from "../layout";
 
 interface FilePickerProps {
@@ -28,13 +27,10 @@ export function FilePicker({ draftId, slot, room }: FilePickerProps): ReactEleme
         const picking = room > 0 ? await pick() : "too_many_photos";
         if (typeof picking === "string") return setProblem(picking);
         setProblem(picking.length > room ? "too_many_photos" : null);
-        for (const picked of picking.slice(0, room)) {
-            const file: DraftFile = { key: randomUUID(), slot, picked };
-            dispatch(draftFileAdded({ draftId, file }));
-            dispatch(sendDraftFile(draftId, file));
-        }
+        for (const picked of picking.slice(0, room)) dispatch(addPickedFile(draftId, slot, picked));
     };
 
+    const isMended = problem === "too_many_photos" && room > 0;
     const sources = [
         ...(slot === "photo" ? [] : [{ name: "file", pick: chooseDocument } as const]),
         { name: "gallery", pick: () => choosePictures(room) },
@@ -54,9 +50,9 @@ export function FilePicker({ draftId, slot, room }: FilePickerProps): ReactEleme
                     />
                 ))}
             </View>
-            {problem && (
+            {problem && !isMended && (
                 <Notice tone="error" text={errorText(problem)}>
-                    {problem.endsWith("_denied") && (
+                    {problem === "camera_denied" && (
                         <Button label={t("wizard.files.settings")} onPress={() => Linking.openSettings()} />
                     )}
                 </Notice>

@@ -20,7 +20,8 @@ export function FileStatus({ draftId, file }: { draftId: string; file: DraftFile
         <View style={[layout.fill, layout.lines]}>
             {file.picked?.name ? <QuietText numberOfLines={1}>{file.picked.name}</QuietText> : null}
             {error ? (
-                <FieldMessage error={errorText(error)} />
+                // As a failed call's, so that a code without words of its own blames us and not the field.
+                <FieldMessage error={errorText({ status: null, code: error })} />
             ) : (
                 <StatusLabel
                     tone={file.upload ? "paid" : "waiting"}

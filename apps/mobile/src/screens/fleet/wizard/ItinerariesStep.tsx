@@ -1,9 +1,9 @@
 import {
+    INCLUSION_ITEMS,
+    INCLUSION_TERMS,
     MAX_ITINERARIES,
     OCCASIONS,
-    quote,
     readDurationHours,
-    readItineraryPrice,
     readStartTimes,
 } from "@boat-rental/core";
 import { useState, type ReactElement } from "react";
@@ -15,31 +15,26 @@ import { ConfirmDialog } from "../../../components/ConfirmDialog";
 import { FormChoice } from "../../../components/form/Choice";
 import { FormTextField } from "../../../components/form/TextField";
 import { Panel } from "../../../components/Panel";
+import { Section } from "../../../components/Section";
 import { useFormat } from "../../../hooks/useFormat";
+import { useStartTimes } from "../useStartTimes";
 import { BLANK_ITINERARY } from "./draft-form";
+import { FormOptionalChoice } from "./FormOptionalChoice";
+import { PriceFields, type ItineraryProps } from "./PriceFields";
 import type { StepProps } from "./steps";
 
 /** Each figure is echoed as it was understood. */
-function ItineraryFields({ control, index }: Pick<StepProps, "control"> & { index: number }): ReactElement {
+function ItineraryFields({ control, path, marina }: ItineraryProps & Pick<StepProps, "marina">): ReactElement {
     const { t } = useTranslation();
     const format = useFormat();
-    const path = `itineraries.${index}` as const;
+    const wordTimes = useStartTimes(marina);
     const typed = useWatch({ control, name: path }) ?? BLANK_ITINERARY;
     const hours = readDurationHours(typed.durationHours);
     const times = readStartTimes(typed.startTimes);
-    const cents = readItineraryPrice(typed.price);
-    const amounts = cents && { price: format.money(cents), total: format.money(quote(cents).totalCents) };
 
     return (
         <>
             <FormTextField control={control} name={`${path}.title`} label={t("wizard.itineraries.name")} />
-            <FormTextField
-                control={control}
-                name={`${path}.price`}
-                label={t("wizard.itineraries.price")}
-                hint={amounts ? t("wizard.itineraries.priceEcho", amounts) : t("wizard.itineraries.priceHint")}
-                inputMode="decimal"
-            />
             <FormTextField
                 control={control}
                 name={`${path}.durationHours`}
@@ -51,11 +46,7 @@ function ItineraryFields({ control, index }: Pick<StepProps, "control"> & { inde
                 control={control}
                 name={`${path}.startTimes`}
                 label={t("wizard.itineraries.startTimes")}
-                hint={
-                    times
-                        ? `${format.list(times)}, ${t("common.brasiliaTime")}`
-                        : t("wizard.itineraries.startTimesHint")
-                }
+                hint={times ? wordTimes(times) : t("wizard.itineraries.startTimesHint")}
                 keyboardType="numbers-and-punctuation"
             />
             <FormChoice
@@ -72,11 +63,25 @@ function ItineraryFields({ control, index }: Pick<StepProps, "control"> & { inde
                 name={`${path}.description`}
                 label={t("wizard.itineraries.description")}
             />
+            <Section title={t("wizard.itineraries.prices")}>
+                <PriceFields control={control} path={path} />
+            </Section>
+            <Section title={t("inclusion.title")} hint={t("wizard.inclusions.hint")}>
+                {INCLUSION_ITEMS.map((item) => (
+                    <FormOptionalChoice
+                        key={item}
+                        control={control}
+                        name={`${path}.inclusions.${item}`}
+                        label={t(`inclusion.item.${item}`)}
+                        options={INCLUSION_TERMS.map((value) => ({ value, label: t(`wizard.inclusions.${value}`) }))}
+                    />
+                ))}
+            </Section>
         </>
     );
 }
 
-export function ItinerariesStep({ control }: StepProps): ReactElement {
+export function ItinerariesStep({ control, marina }: StepProps): ReactElement {
     const { t } = useTranslation();
     const { fields, append, remove } = useFieldArray({ control, name: "itineraries" });
     const [removing, setRemoving] = useState<number | null>(null);
@@ -87,7 +92,7 @@ export function ItinerariesStep({ control }: StepProps): ReactElement {
             {fields.map(({ id }, index) => (
                 <Panel key={id} role="group" aria-label={nameOf(index)}>
                     <Text variant="titleMedium">{nameOf(index)}</Text>
-                    <ItineraryFields control={control} index={index} />
+                    <ItineraryFields control={control} path={`itineraries.${index}`} marina={marina} />
                     {fields.length > 1 && (
                         <Button kind="text" label={t("wizard.itineraries.remove")} onPress={() => setRemoving(index)} />
                     )}

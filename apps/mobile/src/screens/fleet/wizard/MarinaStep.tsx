@@ -1,10 +1,12 @@
 import { useListMarinasQuery } from "@boat-rental/api";
 import { cityKey } from "@boat-rental/core";
+import { readCoordinates } from "@boat-rental/core/coordinates";
 import { useState, type ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { FormChoice } from "../../../components/form/Choice";
 import { FormTextField, TextField } from "../../../components/form/TextField";
+import { Notice } from "../../../components/Notice";
 import { QueryView } from "../../../components/QueryView";
 import type { StepProps } from "./steps";
 
@@ -47,8 +49,9 @@ function ListedMarinas({ control }: StepProps): ReactElement {
     );
 }
 
-function NewMarina({ control }: StepProps): ReactElement {
+function NewMarina({ control, marina }: StepProps): ReactElement {
     const { t } = useTranslation();
+    const position = readCoordinates(useWatch({ control, name: "newMarina.coordinates" }));
     return (
         <>
             {(["name", "address", "city"] as const).map((field) => (
@@ -67,12 +70,16 @@ function NewMarina({ control }: StepProps): ReactElement {
                 autoCapitalize="characters"
                 autoCorrect={false}
             />
+            {marina?.listed && (
+                <Notice text={t("wizard.marina.known", { name: marina.name, address: marina.address })} />
+            )}
             <FormTextField
                 control={control}
                 name="newMarina.coordinates"
                 label={t("wizard.marina.coordinates")}
-                hint={t("wizard.marina.coordinatesHint")}
-                keyboardType="numbers-and-punctuation"
+                hint={position ? t("wizard.marina.coordinatesEcho", position) : t("wizard.marina.coordinatesHint")}
+                autoCapitalize="characters"
+                autoCorrect={false}
             />
         </>
     );

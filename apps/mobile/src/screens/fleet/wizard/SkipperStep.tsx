@@ -20,6 +20,20 @@ export function SkipperStep({ control }: StepProps): ReactElement {
                 autoCapitalize="characters"
                 autoCorrect={false}
             />
+            <FormTextField
+                control={control}
+                name="contactPhone"
+                label={t("wizard.skipper.phone")}
+                hint={t("wizard.skipper.phoneHint")}
+                inputMode="tel"
+            />
+            <FormTextField
+                multiline
+                control={control}
+                name="boardingNote"
+                label={t("wizard.skipper.note")}
+                hint={t("wizard.skipper.noteHint")}
+            />
         </>
     );
 }

@@ -6,10 +6,10 @@ import { useTranslation } from "react-i18next";
 import { QueryPlaceholder } from "../../../components/QueryView";
 import { Screen } from "../../../components/Screen";
 import type { RouteProps } from "../../../navigation/types";
-import { startDraft } from "./draft-form";
+import { openDraft } from "./open-draft";
 import { Wizard } from "./Wizard";
 
-/** Opens the stored draft, or starts one. */
+/** Opens the stored draft, or starts one. Each later reading of the vessel is merged into it. */
 export function VesselWizardScreen({ route }: RouteProps<"VesselWizard">): ReactElement {
     const { t } = useTranslation();
     const dispatch = useAppDispatch();
@@ -21,11 +21,14 @@ export function VesselWizardScreen({ route }: RouteProps<"VesselWizard">): React
     const isLoaded = !vesselId || vessel !== undefined;
 
     useEffect(() => {
-        if (isLoaded) dispatch(draftOpened({ draftId, fresh: startDraft(vessel) }));
+        if (!isLoaded) return;
+        dispatch((_, getState) =>
+            dispatch(draftOpened({ draftId, draft: openDraft(selectDraft(getState(), draftId), vessel) }))
+        );
     }, [dispatch, draftId, isLoaded, vessel]);
 
     const title = t(vesselId ? "wizard.editTitle" : "myVessels.add");
-    if (draft && isLoaded)
+    if (draft?.base && isLoaded)
         return <Wizard key={draft.key} title={title} draftId={draftId} draft={draft} vessel={vessel} />;
     return (
         <Screen title={title}>

@@ -23,9 +23,12 @@ import { DocumentsStep } from "./DocumentsStep";
 import { formOf } from "./draft-form";
 import { ItinerariesStep } from "./ItinerariesStep";
 import { MarinaStep } from "./MarinaStep";
+import { MoveDialog } from "./MoveDialog";
+import { OvertakenNotice } from "./OvertakenNotice";
 import { PhotosStep } from "./PhotosStep";
 import { SkipperStep } from "./SkipperStep";
 import { STEPS, type Step, type StepProps } from "./steps";
+import { useChosenMarina } from "./useChosenMarina";
 import { useWizard } from "./useWizard";
 
 const VIEWS: Record<Step["name"], ComponentType<StepProps>> = {
@@ -57,14 +60,17 @@ export function Wizard({ title, draftId, draft, vessel }: WizardProps): ReactEle
         navigation.dispatch(StackActions.popTo("MyVessels"));
         dispatch(draftClosed({ draftId }));
     };
-    const wizard = useWizard(draftId, draft, ({ status }) => {
-        notify(t(status === "pending_review" ? "wizard.submitted" : "wizard.saved"));
+    const wizard = useWizard(draftId, draft, ({ awaitsReview }) => {
+        notify(t(awaitsReview ? "wizard.submitted" : "wizard.saved"));
         close();
     });
 
     const { name } = wizard.step;
     const StepView = VIEWS[name];
-    const goesToReview = !vessel || savingAsksForReview(vessel, formOf(draft.values, draft.files));
+    const marina = useChosenMarina(draft.values, vessel);
+    const addsMarina = draft.values.marinaSource === "new" && !marina?.listed;
+    const goesToReview = !vessel || savingAsksForReview(vessel, { ...formOf(draft.values, draft.files), addsMarina });
+    const leavesSearch = goesToReview && vessel?.status === "approved" ? t("wizard.leavesSearch") : undefined;
     const canSave = vessel !== undefined || draft.step === STEPS.length - 1;
     const saveLabel = t(goesToReview ? "wizard.submit" : "wizard.save");
 
@@ -72,7 +78,7 @@ export function Wizard({ title, draftId, draft, vessel }: WizardProps): ReactEle
         <>
             <FieldMessage
                 error={wizard.hindrance && errorText(wizard.hindrance)}
-                hint={goesToReview && vessel?.status === "approved" ? t("wizard.leavesSearch") : undefined}
+                hint={vessel?.status === "suspended" ? t("wizard.staysSuspended") : leavesSearch}
             />
             <ErrorNotice error={wizard.saveError} onRetry={wizard.save} />
             <View style={layout.spread}>
@@ -96,6 +102,7 @@ export function Wizard({ title, draftId, draft, vessel }: WizardProps): ReactEle
     return (
         // The key starts each step at the top.
         <Screen key={vessel ? undefined : name} title={title} actions={draft.isTouched && discard} footer={footer}>
+            <OvertakenNotice draft={draft} />
             <StaffReason reason={vessel?.rejectReason ?? null} />
             {vessel ? (
                 <Choice
@@ -110,9 +117,10 @@ export function Wizard({ title, draftId, draft, vessel }: WizardProps): ReactEle
             )}
             <Section title={t(`wizard.${name}.title`)} hint={t(`wizard.${name}.hint`)}>
                 <View style={layout.stack}>
-                    <StepView control={wizard.control} draftId={draftId} files={draft.files} />
+                    <StepView control={wizard.control} draftId={draftId} files={draft.files} marina={marina} />
                 </View>
             </Section>
+            {vessel && wizard.move && <MoveDialog vessel={vessel} {...wizard.move} />}
             <ConfirmDialog
                 visible={discarding}
                 destructive

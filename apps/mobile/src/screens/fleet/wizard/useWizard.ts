@@ -9,12 +9,12 @@ import {
     type VesselValues,
 } from "@boat-rental/redux";
 import { yupResolver } from "@hookform/resolvers/yup";
-import { useEffect, useState } from "react";
-import { useForm, type Control, type FieldPath } from "react-hook-form";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { useForm, type Control, type FieldError, type FieldPath } from "react-hook-form";
 import { useSubmit } from "../../../hooks/useSubmit";
 import { isSending } from "../files/upload";
 import { fileAt, formOf } from "./draft-form";
-import { STEPS, type Step } from "./steps";
+import { stepOf, STEPS, type Step } from "./steps";
 import { vesselSchema } from "./vessel-schema";
 
 interface Wizard {
@@ -28,6 +28,24 @@ interface Wizard {
     next: () => Promise<void>;
     /** Saves, or shows the first step that needs mending. */
     save: () => Promise<void>;
+    /** Set while a move to another marina waits for the owner to see the trips that stay. */
+    move: { confirm: (tripIds: string[]) => void; dismiss: () => void } | null;
+}
+
+/** These show in a place of their own. */
+const SHOWN_ELSEWHERE = ["upload_missing", "trips_left_behind"];
+
+/** The fields with these errors take no focus, so they may be out of view. */
+const REPEATED_IN_FOOTER = ["seasons_overlap", "season_needed", "choose_an_occasion"];
+
+type Fault = Partial<FieldError> & { path: FieldPath<VesselValues> };
+
+function faultsIn(errors: object, above = ""): Fault[] {
+    return Object.entries(errors).flatMap(([key, error]) => {
+        if (!error) return [];
+        const path = above + key;
+        return typeof error.message === "string" ? [{ ...error, path }] : faultsIn(error, `${path}.`);
+    });
 }
 
 export function useWizard(draftId: string, draft: VesselDraft, onSaved: (vessel: VesselFile) => void): Wizard {
@@ -36,22 +54,11 @@ export function useWizard(draftId: string, draft: VesselDraft, onSaved: (vessel:
     const [editVessel] = useEditVesselMutation();
     const [heldAt, setHeldAt] = useState<Step | null>(null);
     const [waitsForFiles, setWaitsForFiles] = useState(false);
+    const [errorSetAside, setErrorAside] = useState<unknown>(null);
+    const seenTripIds = useRef<string[]>([]);
     const form = useForm<VesselValues>({ defaultValues: draft.values, resolver: yupResolver(vesselSchema) });
     const { files } = draft;
     const step = STEPS[draft.step] ?? STEPS[0];
-
-    useEffect(
-        () =>
-            form.subscribe({
-                formState: { values: true },
-                callback({ values, name }) {
-                    dispatch(draftTyped({ draftId, values }));
-                    const field = name as FieldPath<VesselValues> | undefined;
-                    if (field && form.getFieldState(field).invalid) void form.trigger(field);
-                },
-            }),
-        [dispatch, draftId, form]
-    );
 
     const goTo = (index: number): void => void dispatch(draftStepChanged({ draftId, step: index }));
 
@@ -72,10 +79,7 @@ export function useWizard(draftId: string, draft: VesselDraft, onSaved: (vessel:
         for (const [field, error] of Object.entries(toApiError(failure).fields ?? {})) {
             const file = fileAt(field, files);
             if (file) dispatch(draftFileChanged({ draftId, file: { ...file, upload: undefined, error } }));
-            const slotStep = file && (file.slot === "photo" ? "photos" : "documents");
-            const atFault = STEPS.find(
-                ({ name, fields }) => name === slotStep || fields.some((one) => one === field.split(".")[0])
-            );
+            const atFault = stepOf(field);
             if (atFault) holdAt(atFault);
         }
         throw failure;
@@ -86,22 +90,51 @@ export function useWizard(draftId: string, draft: VesselDraft, onSaved: (vessel:
         const request =
             draftId === NEW_VESSEL
                 ? submitVessel({ "idempotency-key": draft.key, vesselFormInput })
-                : editVessel({ id: draftId, vesselFormInput });
+                : editVessel({
+                      id: draftId,
+                      vesselFormInput: {
+                          ...vesselFormInput,
+                          expectedRevision: draft.revision,
+                          seenTripIds: seenTripIds.current,
+                      },
+                  });
         return request.unwrap().then(onSaved, showRefusal);
     });
 
-    const { errors } = form.formState;
-    const stepError =
-        step.fileError?.(files) ?? (step.fields.some((field) => errors[field]) ? "mend_fields" : undefined);
+    const faults = faultsIn(form.formState.errors);
+    const onTyped = useEffectEvent((values: VesselValues, name?: string) => {
+        dispatch(draftTyped({ draftId, values }));
+        setErrorAside(error);
+        // One field can mend another, as a duration does a start time. The server's word stands until its field changes.
+        const doubtful = faults.filter(({ path, type }) => type !== undefined || path === name).map(({ path }) => path);
+        if (doubtful.length > 0) void form.trigger(doubtful);
+    });
+    useEffect(
+        () => form.subscribe({ formState: { values: true }, callback: ({ values, name }) => onTyped(values, name) }),
+        [form]
+    );
+
+    const codes = faults.filter(({ path }) => stepOf(path) === step).map(({ message = "" }) => message);
+    const fieldError =
+        codes.length > 0 ? (codes.find((code) => REPEATED_IN_FOOTER.includes(code)) ?? "mend_fields") : undefined;
+    const stepError = step.fileError?.(files) ?? fieldError;
+    const refusal = error && error !== errorSetAside ? toApiError(error).code : null;
     const waiting = waitsForFiles && files.some(isSending) ? "still_sending" : undefined;
+    const move = {
+        confirm(tripIds: string[]): void {
+            seenTripIds.current = tripIds;
+            submit();
+        },
+        dismiss: (): void => setErrorAside(error),
+    };
 
     return {
         control: form.control,
         step,
         hindrance: (heldAt === step ? stepError : undefined) ?? waiting,
         saving: submitting,
-        // A missing file shows its own error.
-        saveError: toApiError(error).code === "upload_missing" ? null : error,
+        saveError: refusal && !SHOWN_ELSEWHERE.includes(refusal) ? error : null,
+        move: refusal === "trips_left_behind" ? move : null,
         goTo,
         async next() {
             if (await passes(step)) goTo(draft.step + 1);

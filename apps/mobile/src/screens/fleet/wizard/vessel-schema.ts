@@ -2,6 +2,8 @@ import {
     AMENITIES,
     fitsOneDay,
     MAX_ADDRESS_LENGTH,
+    INCLUSION_TERMS,
+    MAX_CABINS,
     MAX_CAPACITY,
     MAX_LABEL_LENGTH,
     MAX_NAME_LENGTH,
@@ -14,19 +16,36 @@ import {
     readLengthFt,
     readStartTimes,
     readState,
+    seasonProblems,
+    VESSEL_STYLES,
     VESSEL_TYPES,
 } from "@boat-rental/core";
 import { readCoordinates } from "@boat-rental/core/coordinates";
 import type { VesselValues } from "@boat-rental/redux";
 import { array, mixed, number, object, string, type ObjectSchema } from "yup";
-import { readableBy } from "../../../components/form/person-rules";
-import { optionalText, requiredText } from "../text-rules";
+import { personRules, readableBy } from "../../../components/form/person-rules";
+import { optionalLines, requiredText } from "../text-rules";
 import { stopsOf } from "./draft-form";
+
+const price = readableBy(readItineraryPrice, "invalid_price");
+const isBlank = (typed?: string): boolean => !typed?.trim();
+
+const seasons = array(object({ from: string().defined(), to: string().defined(), price }))
+    .defined()
+    .test("seasons", (all, { path, createError }) => {
+        const problem = seasonProblems(all)[0];
+        // One control holds both dates.
+        return !problem || createError({ path: `${path}[${problem.index}].from`, message: problem.code });
+    });
+
+const term = string()
+    .oneOf([...INCLUSION_TERMS, ""] as const)
+    .defined();
 
 const itinerary = object({
     savedId: string().nullable().defined(),
     title: requiredText(MAX_TITLE_LENGTH),
-    description: optionalText(MAX_PARAGRAPH_LENGTH),
+    description: optionalLines(MAX_PARAGRAPH_LENGTH),
     stops: string()
         .defined()
         .test("stops", "invalid_stops", (typed) => {
@@ -43,7 +62,22 @@ const itinerary = object({
         }
     ),
     occasions: array(string().oneOf(OCCASIONS).required()).defined().min(1, "choose_an_occasion"),
-    price: readableBy(readItineraryPrice, "invalid_price"),
+    runs: string()
+        .oneOf(["all_year", "in_seasons"] as const)
+        .required()
+        .test("seasons", "season_needed", (runs, { parent }) => runs === "all_year" || parent.seasons.length > 0),
+    price: string()
+        .defined()
+        .when("runs", ([runs], hidden) => (runs === "all_year" ? price : hidden)),
+    weekendPrice: string()
+        .defined()
+        .test(
+            "price",
+            "invalid_price",
+            (typed, { parent }) => parent.runs === "in_seasons" || isBlank(typed) || readItineraryPrice(typed) !== null
+        ),
+    seasons,
+    inclusions: object({ fuel: term, ice: term, charcoal: term, drinks: term, food: term, cleaning: term }),
 });
 
 const newMarina = object({
@@ -56,7 +90,12 @@ const newMarina = object({
 
 export const vesselSchema: ObjectSchema<VesselValues> = object({
     name: requiredText(MAX_TITLE_LENGTH),
+    description: optionalLines(MAX_PARAGRAPH_LENGTH),
     type: string().oneOf(VESSEL_TYPES).required(),
+    style: string()
+        .oneOf([...VESSEL_STYLES, ""] as const)
+        .defined(),
+    cabins: number().required().max(MAX_CABINS, "too_large"),
     lengthFt: readableBy(readLengthFt, "invalid_length"),
     capacity: number().required().min(1, "invalid_capacity").max(MAX_CAPACITY, "invalid_capacity"),
     amenities: array(string().oneOf(AMENITIES).required()).defined(),
@@ -70,4 +109,8 @@ export const vesselSchema: ObjectSchema<VesselValues> = object({
     itineraries: array(itinerary).defined(),
     skipperName: requiredText(MAX_NAME_LENGTH),
     skipperLicense: requiredText(MAX_LABEL_LENGTH),
+    contactPhone: string()
+        .defined()
+        .test("phone", "invalid_mobile", (typed) => isBlank(typed) || personRules.phone.isValid(typed)),
+    boardingNote: optionalLines(MAX_PARAGRAPH_LENGTH),
 });
