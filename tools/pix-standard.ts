@@ -29,7 +29,7 @@ clock.stopAt(EXAMPLE_TIME);
 interface Example {
     status?: string;
     location?: string;
-    pix?: { valor: string }[];
+    pix?: { valor: string; txid: string }[];
 }
 
 function keyOf(paymentId: string): ChargeKey {
@@ -102,6 +102,13 @@ const CALLS: Record<string, Call> = {
     "PATCH /cob/:txid": { make: openAndCancel, reads: () => "open", survives: { 400: "open" } },
     "PUT /pix/:e2eid/devolucao/:id": { make: payAndRefund, reads: refundStateIn },
     "GET /pix/:e2eid/devolucao/:id": { make: refundAfterRefusal, reads: refundStateIn },
+    "GET /pix": {
+        make: async (bank) =>
+            (await bank.gateway().listReceipts(new Date(0), new Date(EXAMPLE_TIME))).map(({ paymentId }) =>
+                toBankId(paymentId)
+            ),
+        reads: ({ pix = [] }) => [...new Set(pix.map(({ txid }) => txid))],
+    },
     "PUT /webhook/:chave": { make: (bank) => bank.gateway().registerWebhook(WEBHOOK_URL), reads: () => undefined },
 };
 

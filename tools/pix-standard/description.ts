@@ -13,10 +13,14 @@ export interface Operation {
     answers: Map<number, { schema: object | undefined; examples: object[] }>;
 }
 
-/** The published file has a pattern between slashes, patterns without anchors, and a "URI" without a scheme. */
+/**
+ * The published file has a pattern between slashes, patterns without anchors, a "URI" without a scheme, and a list of
+ * transfers that requires `cobs`.
+ */
 function mendDefects(key: unknown, value: unknown): unknown {
     if (key === "pattern" && typeof value === "string") return `^(?:${value.replace(/^\/(.*)\/$/, "$1")})$`;
     if (key === "location" && typeof value === "object") return { ...value, format: undefined };
+    if (key === "PixConsultados" && typeof value === "object") return { ...value, required: ["parametros", "pix"] };
     return value;
 }
 
@@ -37,7 +41,7 @@ export class Description {
         const parameters = (path?.parameters ?? []).map((parameter) => this.follow(parameter));
         const answers = Object.entries(operation.responses).map(([status, answer]) => {
             const [media] = Object.values<Content[string]>(this.follow(answer).content ?? {});
-            const examples = Object.values(media?.examples ?? {}).map((example) => this.follow(example).value);
+            const examples = Object.values(media?.examples ?? {}).map((example) => this.valueOf(example));
             return [Number(status), { schema: media?.schema, examples }] as const;
         });
         return {
@@ -59,6 +63,13 @@ export class Description {
         if (!schema) return value === undefined ? null : "the standard defines none";
         const fits = this.ajv.compile({ ...schema, components: { schemas: this.document.components?.schemas } });
         return fits(value) ? null : this.ajv.errorsText(fits.errors);
+    }
+
+    /** An example list names its items by reference. */
+    private valueOf(example: OpenAPIV3.ExampleObject | OpenAPIV3.ReferenceObject): object {
+        return JSON.parse(JSON.stringify(this.follow(example).value), (_key, value) =>
+            value?.allOf ? this.valueOf(value.allOf[0]) : value
+        );
     }
 
     private follow<Part extends object>(part: Part | OpenAPIV3.ReferenceObject): Part {

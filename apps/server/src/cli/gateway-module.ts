@@ -18,6 +18,7 @@ const Gateway = z.object(
         cancelCharge: Call,
         refund: Call,
         resolveCallback: Call,
+        listReceipts: Call.optional(),
     },
     "must be an object"
 );

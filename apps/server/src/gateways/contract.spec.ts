@@ -215,6 +215,15 @@ describe.each(RIGS)("$name, paying by $method", ({ method, refundDays, start }) 
         expect((await gateway.readCharge(key())).returns).toEqual(returns);
     });
 
+    test("a period's receipts are its paid charges, less what went back", async () => {
+        await openAndPay();
+        await rig.reverse(paymentId);
+        const receiptsOfDay = (day: number) =>
+            gateway.listReceipts(new Date(START + (day - 0.5) * DAY_MS), new Date(START + (day + 0.5) * DAY_MS));
+        expect(await receiptsOfDay(0)).toContainEqual({ paymentId, heldCents: 23_304 });
+        expect(await receiptsOfDay(1)).toEqual([]);
+    });
+
     test("an unpaid or missing charge cannot be refunded", async () => {
         expect(await refundToItsEnd(100)).toBe("impossible");
         await open();

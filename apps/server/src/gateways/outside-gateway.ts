@@ -36,6 +36,7 @@ const Refund = z.object({
     providerRef: Reference.nullable(),
     lastWord: z.string(),
 });
+const Receipts = z.array(z.object({ paymentId: z.guid(), heldCents: z.int() }));
 const Subjects = z.array(z.union([z.object({ paymentId: z.string() }), z.object({ providerRef: z.string() })]));
 
 /**
@@ -77,5 +78,8 @@ export function heldToInterface(gateway: PaymentGateway, timeoutMs = TIMEOUT_MS)
         refund: (request) => checked("refund", Refund, () => gateway.refund(request)),
         resolveCallback: (callback) =>
             checked("resolveCallback", Subjects.nullable(), () => gateway.resolveCallback(callback)),
+        ...(gateway.listReceipts && {
+            listReceipts: (from, until) => checked("listReceipts", Receipts, () => gateway.listReceipts?.(from, until)),
+        }),
     };
 }

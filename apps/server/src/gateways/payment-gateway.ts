@@ -85,6 +85,12 @@ export interface RefundState {
     lastWord: string;
 }
 
+export interface Receipt {
+    paymentId: string;
+    /** What came in, less what went back or is on its way back. */
+    heldCents: number;
+}
+
 export interface GatewayCallback {
     headers: Record<string, string | string[] | undefined>;
     /** The exact text, as a signature needs it. */
@@ -111,6 +117,8 @@ export interface PaymentGateway {
     refund(request: RefundRequest): Promise<RefundState>;
     /** What a callback is about, or null when it is not the gateway's. A hint: only a read is believed. */
     resolveCallback(callback: GatewayCallback): Promise<CallbackSubject[] | null>;
+    /** The charges paid in a period. With it, the audit finds money whose booking was lost in a restore. */
+    listReceipts?(from: Date, until: Date): Promise<Receipt[]>;
 }
 
 /** The default export of the module that `GATEWAY_MODULE` names. It reads its own settings, and throws on a bad one. */

@@ -104,6 +104,12 @@ const createGateway: GatewayFactory = ({ ACQUIRER_URL, ACQUIRER_KEY }) => {
             const event = /^event_\w+$/.test(body) ? await find<{ saleId: string }>(`/events/${body}`) : null;
             return event && [{ providerRef: event.saleId }];
         },
+
+        async listReceipts(from, until) {
+            const path = `/captures?from=${from.getTime()}&until=${until.getTime()}`;
+            const captures = await call<{ merchantKey: string; balance: number }[]>(path);
+            return captures.map(({ merchantKey, balance }) => ({ paymentId: merchantKey, heldCents: balance }));
+        },
     };
 };
 

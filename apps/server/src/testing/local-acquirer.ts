@@ -75,6 +75,11 @@ export async function startLocalAcquirer(clock: Clock = systemClock) {
         sale.credits.push({ ...body, id: newId("credit"), kind: "refund", state: "queued" });
         return sale.credits.at(-1);
     });
+    app.get<{ Querystring: { from: string; until: string } }>("/api/captures", ({ query }) =>
+        [...sales.values()]
+            .filter(({ capturedAt }) => capturedAt >= Number(query.from) && capturedAt <= Number(query.until))
+            .map((sale) => ({ merchantKey: sale.merchantKey, balance: left(sale) }))
+    );
     app.get<{ Params: Credit }>("/api/credits/:id", ({ params }) => {
         return [...sales.values()].flatMap(({ credits }) => credits).find(({ id }) => id === params.id) ?? missing;
     });

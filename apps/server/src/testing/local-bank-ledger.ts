@@ -126,6 +126,19 @@ export class BankLedger {
         return [...this.charges.values()].flatMap((charge) => charge.pix ?? []);
     }
 
+    /** Its pages are short, so that a few transfers fill several. */
+    listTransfers({ inicio = "", fim = "", "paginacao.paginaAtual": page = "0" }: Record<string, string>): BankAnswer {
+        const all = this.transfers().filter(({ horario }) => horario >= inicio && horario <= fim);
+        const paginacao = {
+            paginaAtual: Number(page),
+            itensPorPagina: 2,
+            quantidadeDePaginas: Math.max(1, Math.ceil(all.length / 2)),
+            quantidadeTotalDeItens: all.length,
+        };
+        const pix = all.slice(Number(page) * 2).slice(0, 2);
+        return { status: 200, body: { parametros: { inicio, fim, paginacao }, pix } };
+    }
+
     refunds() {
         return this.transfers().flatMap((transfer) => transfer.devolucoes ?? []);
     }

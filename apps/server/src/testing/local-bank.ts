@@ -75,17 +75,17 @@ export async function startLocalBank(clock: Clock = systemClock, kind: BankKind 
     function serve(
         method: string,
         route: string,
-        handle: (params: Params, body: Body, headers: FastifyRequest["headers"]) => BankAnswer
+        handle: (params: Params, body: Body, request: BankRequest) => BankAnswer
     ) {
         async function handler(request: BankRequest, reply: FastifyReply) {
-            const { params, body, headers } = request;
+            const { params, body } = request;
             const fault = faults.find(({ call, times = 1 }) => times > 0 && call.test(`${method} ${route}`));
             if (fault) fault.times = (fault.times ?? 1) - 1;
             await fault?.meanwhile?.();
             if (fault?.delayMs) await sleep(fault.delayMs);
             const standard =
                 fault?.answer ??
-                (mayCall(route, request) ? handle(params, body, headers) : problem(401, "AcessoNegado"));
+                (mayCall(route, request) ? handle(params, body, request) : problem(401, "AcessoNegado"));
             const answer = habits.namesErrors ? withNamedError(standard) : standard;
             traffic.push({ method, route, params: { ...params }, body, answer: structuredClone(answer) });
             if (fault?.losesAnswer) return reply.hijack().raw.destroy();
@@ -95,7 +95,7 @@ export async function startLocalBank(clock: Clock = systemClock, kind: BankKind 
         app.route({ method, url: `/v2${route}`, handler });
     }
 
-    serve("POST", "/token", (_params, form, { authorization, "content-type": format = "" }) => {
+    serve("POST", "/token", (_params, form, { headers: { authorization, "content-type": format = "" } }) => {
         if (format.includes("json") !== Boolean(habits.wantsJsonForToken)) return problem(400, "RequisicaoInvalida");
         const isClient = habits.hasNoSecret
             ? !authorization && form.client_id === CLIENT.clientId
@@ -109,9 +109,10 @@ export async function startLocalBank(clock: Clock = systemClock, kind: BankKind 
     serve("GET", "/cob/:txid", ({ txid }) => ledger.readCharge(txid));
     serve("PUT", "/cob/:txid", ({ txid }, body) => ledger.putCharge(txid, body));
     serve("PATCH", "/cob/:txid", ({ txid }, body) => ledger.patchCharge(txid, body));
+    serve("GET", "/pix", (_params, _body, { query }) => ledger.listTransfers(query));
     serve("GET", "/pix/:e2eid/devolucao/:id", ({ e2eid, id }) => ledger.readRefund(e2eid, id));
     serve("PUT", "/pix/:e2eid/devolucao/:id", ({ e2eid, id }, body) => ledger.putRefund(e2eid, id, body));
-    serve("PUT", "/webhook/:chave", ({ chave }, { webhookUrl }, headers) => {
+    serve("PUT", "/webhook/:chave", ({ chave }, { webhookUrl }, { headers }) => {
         const lacksHeader = habits.webhookHeader && headers[habits.webhookHeader] !== "true";
         if (chave !== PIX_KEY || lacksHeader) return problem(400, "WebhookOperacaoInvalida");
         webhook.url = webhookUrl;

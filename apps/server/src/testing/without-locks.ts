@@ -1,15 +1,13 @@
-// Loaded into a server process to take its locks away, so that the race tests can show that they notice.
-import { setTimeout as sleep } from "node:timers/promises";
+// Takes the server's locks away while WITHOUT_LOCKS is set, so that the race tests can show that they notice.
+// It changes nothing else, timing included. Load it before the first connection is made.
 import pg from "pg";
 
 const query = pg.Client.prototype.query;
 
 pg.Client.prototype.query = function (config, ...rest) {
-    if (!config.text) return query.call(this, config, ...rest);
+    if (!config.text || !process.env.WITHOUT_LOCKS) return query.call(this, config, ...rest);
     const text = config.text
         .replace(/pg_advisory_xact_lock\((\$\d), hashtext\((\$\d)\)\)/g, "$1::int, $2::text")
-        .replace(/(from bookings b where [^]*)for update( skip locked)?/, "$1");
-    const run = () => query.call(this, { ...config, text }, ...rest);
-    // A pause between reading and writing makes the two sides of a race overlap every time.
-    return /^(update|insert into) "(bookings|booking_activity)"/.test(text) ? sleep(150).then(run) : run();
+        .replace(/(from "?bookings"? [^]*)for (no key )?update( of "?b"?)?( skip locked)?/, "$1");
+    return query.call(this, text === config.text ? config : { ...config, text, name: undefined }, ...rest);
 };

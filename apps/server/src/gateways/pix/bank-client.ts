@@ -99,7 +99,7 @@ export class BankClient {
         data?: object
     ): Promise<Body> {
         // The rest of a path is an id or the Pix key, which may be a CPF.
-        const call = `${method} /${path.split("/")[1]}`;
+        const call = `${method} /${path.split(/[/?]/)[1]}`;
         const sendWith = (token: string): Promise<AxiosResponse> =>
             this.send(call, { method, url: path, data, headers: { authorization: `Bearer ${token}` } });
 

@@ -55,4 +55,9 @@ export const BankCharge = z.object({
 });
 export type BankCharge = z.infer<typeof BankCharge>;
 
+export const TransferPage = z.object({
+    parametros: z.object({ paginacao: z.object({ quantidadeDePaginas: z.coerce.number() }) }),
+    pix: z.array(Transfer.extend({ txid: z.string().catch("") })).nullish(),
+});
+
 export const Callback = z.object({ pix: z.array(z.object({ txid: z.string().catch("") })).default([]) });

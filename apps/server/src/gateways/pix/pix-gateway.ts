@@ -10,12 +10,13 @@ import type {
     GatewayCallback,
     OpenedCharge,
     PaymentGateway,
+    Receipt,
     RefundRequest,
     RefundState,
 } from "../payment-gateway";
 import { BankError, isRefusal, type BankClient } from "./bank-client";
-import { BankCharge, Callback, fromBankId, toAmount, toBankId } from "./messages";
-import { refundTransfers, returnsOf } from "./pix-refunds";
+import { BankCharge, Callback, fromBankId, toAmount, toBankId, TransferPage } from "./messages";
+import { refundTransfers, returnsOf, roomIn } from "./pix-refunds";
 
 export interface PixReceiver {
     key: string;
@@ -80,6 +81,21 @@ export class PixGateway implements PaymentGateway {
         } catch {
             return null;
         }
+    }
+
+    async listReceipts(from: Date, until: Date): Promise<Receipt[]> {
+        const held = new Map<string, number>();
+        const period = { inicio: from.toISOString(), fim: until.toISOString() };
+        for (let page = 0, pages = 1; page < pages; page++) {
+            const query = new URLSearchParams({ ...period, "paginacao.paginaAtual": String(page) });
+            const { parametros, pix } = await this.bank.call("GET", `/pix?${query}`, TransferPage);
+            pages = parametros.paginacao.quantidadeDePaginas;
+            for (const transfer of pix ?? []) {
+                const paymentId = fromBankId(transfer.txid);
+                if (paymentId) held.set(paymentId, (held.get(paymentId) ?? 0) + roomIn(transfer));
+            }
+        }
+        return [...held].map(([paymentId, heldCents]) => ({ paymentId, heldCents }));
     }
 
     /** The bank adds `/pix` to this address when it calls. */

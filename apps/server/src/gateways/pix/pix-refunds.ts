@@ -13,7 +13,7 @@ const OUR_ID_LENGTH = 32;
 const stands = ({ status }: BankRefund): boolean => status !== "NAO_REALIZADO";
 const isUnderWay = ({ status }: BankRefund): boolean => status === "EM_PROCESSAMENTO";
 const total = (refunds: BankRefund[]): number => sumCents(refunds.map(({ valor }) => valor));
-const roomIn = ({ valor, devolucoes }: Transfer): number => valor - total(devolucoes.filter(stands));
+export const roomIn = ({ valor, devolucoes }: Transfer): number => valor - total(devolucoes.filter(stands));
 
 /** Null for a refund that the bank made by itself, or that someone made in its app. */
 function ourIdOf({ id }: BankRefund): string | null {
