@@ -1,16 +1,47 @@
-import { gzipSync } from "node:zlib";
 import { expect } from "./support";
 import { button, test } from "./support/organiser";
 
-test("the first screen's JavaScript is at most 600 KB with gzip", async ({ page, organiser }) => {
-    const scripts = [];
-    page.on("response", (response) => {
-        if (response.request().resourceType() === "script") scripts.push(response.body());
-    });
-    await organiser.open();
-    await expect(button(page, /^Where/)).toBeVisible();
+test("the page paints its splash without any script", async ({ page }) => {
+    await page.route("**/*.js", (route) => route.abort());
+    await page.goto("/app/");
+    await expect(page.locator("#splash svg")).toBeInViewport();
+    await page.waitForFunction(() => performance.getEntriesByName("first-contentful-paint").length);
+});
 
-    const bytes = (await Promise.all(scripts)).reduce((sum, script) => sum + gzipSync(script).length, 0);
-    expect(bytes).toBeGreaterThan(0);
-    expect(bytes).toBeLessThanOrEqual(600_000);
+test("Explore shows boats with at most 400 KB of JavaScript, and without its fonts", async ({ page, organiser }) => {
+    const scripts = [];
+    // Only English may join the page's own scripts: the rest never comes.
+    await page.route(/\/(__common|screens|live-updates)-\w+\.js$/, (route) => route.abort());
+    page.on("response", (response) => {
+        if (response.request().resourceType() === "script") scripts.push(response.headers());
+    });
+    await page.route("**/*.ttf", (route) => route.abort());
+    await organiser.open();
+    await expect(page.getByRole("link", { name: /R\$/ }).first()).toBeVisible();
+    await expect(page.locator("#splash")).toHaveCount(0);
+
+    expect(new Set(scripts.map((headers) => headers["content-encoding"]))).toEqual(new Set(["br"]));
+    expect(scripts.reduce((sum, headers) => sum + Number(headers["content-length"]), 0)).toBeLessThanOrEqual(400_000);
+});
+
+test("Explore's first search leaves before anything is drawn", async ({ page, organiser }) => {
+    // Nothing is drawn until the language has come.
+    let release;
+    const released = new Promise((resolve) => (release = resolve));
+    await page.route(/\/en-\w+\.js$/, (route) => released.then(() => route.continue()));
+    const search = page.waitForRequest(/\/vessels(\?|$)/);
+    const opening = organiser.open();
+    await search;
+    await expect(page.locator("#splash")).toBeVisible();
+    release();
+    await opening;
+});
+
+test("a part that failed to download opens on Retry", async ({ page, organiser }) => {
+    await page.route(/__common/, (route) => route.abort());
+    await organiser.open("profile");
+    await expect(button(page, "Retry")).toBeVisible();
+    await page.unrouteAll();
+    await button(page, "Retry").click();
+    await expect(button(page, "Sign out")).toBeVisible();
 });

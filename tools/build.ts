@@ -3,9 +3,10 @@ import { execSync } from "node:child_process";
 import { createHash } from "node:crypto";
 import { cpSync, existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { join, resolve } from "node:path";
-import { brotliCompressSync, constants, gzipSync } from "node:zlib";
+import { brotliCompressSync, gzipSync } from "node:zlib";
 import { filesUnder, NOT_SOURCE } from "./source-files";
-import { writeIconsInUse } from "./web-icons";
+import { finishWebPage } from "./web-page";
+import { writeWebTwins } from "./web-twins";
 
 const STAMPS = "node_modules/.cache/boat-rental";
 
@@ -16,7 +17,7 @@ async function buildIfChanged(
     build: () => Promise<void> | void
 ): Promise<void> {
     const hash = createHash("sha256");
-    for (const file of [...sources, "libs", "pnpm-lock.yaml", "tools/build.ts", "tools/web-icons.ts"].flatMap((path) =>
+    for (const file of [...sources, "libs", "pnpm-lock.yaml", "tools/build.ts"].flatMap((path) =>
         filesUnder(path, NOT_SOURCE)
     )) {
         hash.update(file).update(readFileSync(file));
@@ -59,7 +60,7 @@ async function buildWebApp(): Promise<void> {
     // The web build calls the server that it came from, whatever address is set for the phone builds.
     const env = {
         ...process.env,
-        WEB_ICONS: await writeIconsInUse(),
+        WEB_TWINS: await writeWebTwins(),
         EXPO_PUBLIC_API_URL: "",
         EXPO_OFFLINE: "1",
         EXPO_NO_TELEMETRY: "1",
@@ -72,13 +73,19 @@ async function buildWebApp(): Promise<void> {
     });
     rmSync("dist/app", { recursive: true, force: true });
     cpSync(resolve("apps/mobile/dist/web"), "dist/app", { recursive: true });
-    for (const file of filesUnder("dist/app").filter((path) => /\.(js|ttf)$/.test(path))) {
+    finishWebPage("dist/app");
+    for (const file of filesUnder("dist/app").filter((path) => /\.(js|ttf|html)$/.test(path))) {
         const content = readFileSync(file);
         writeFileSync(`${file}.gz`, gzipSync(content, { level: 9 }));
-        writeFileSync(`${file}.br`, brotliCompressSync(content, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }));
+        writeFileSync(`${file}.br`, brotliCompressSync(content));
     }
 }
 
 await buildIfChanged("server", ["apps/server"], "dist/boat-rental.mjs", buildServer);
 if (!process.argv.includes("--server-only"))
-    await buildIfChanged("app", ["apps/mobile"], "dist/app/index.html", buildWebApp);
+    await buildIfChanged(
+        "app",
+        ["apps/mobile", "tools/web-page.ts", "tools/web-twins.ts", "tools/app-art"],
+        "dist/app/index.html",
+        buildWebApp
+    );

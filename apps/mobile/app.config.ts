@@ -3,6 +3,7 @@ import { version } from "./package.json";
 
 const APP_ID = process.env.APP_ID ?? "br.com.abordo.app";
 const DEEP_SEA = "#08304F";
+const LETTERING = "@expo-google-fonts/barlow-semi-condensed/600SemiBold/BarlowSemiCondensed_600SemiBold.ttf";
 const mapsKey = process.env.GOOGLE_MAPS_API_KEY || undefined;
 
 const config: ExpoConfig = {
@@ -34,6 +35,7 @@ const config: ExpoConfig = {
     extra: { hasMapsKey: mapsKey !== undefined },
     plugins: [
         ["expo-splash-screen", { image: "./assets/splash-icon.png", imageWidth: 200, backgroundColor: DEEP_SEA }],
+        ["expo-font", { fonts: [LETTERING] }],
         ["expo-localization", { supportedLocales: ["pt-BR", "en"] }],
         [
             "expo-location",
@@ -41,7 +43,8 @@ const config: ExpoConfig = {
                 locationWhenInUsePermission: "Usamos sua localização para mostrar os barcos da cidade mais próxima.",
                 locationAlwaysAndWhenInUsePermission: false,
                 locationAlwaysPermission: false,
-                motionUsagePermission: false,
+                // The module links Apple's motion framework, and the App Store refuses that without a purpose text.
+                motionUsagePermission: "O A Bordo não lê nem guarda seus dados de movimento.",
             },
         ],
         [

@@ -1,12 +1,14 @@
 import { DarkTheme, DefaultTheme, type Theme as NavigationTheme } from "@react-navigation/native";
-import type { TextStyle } from "react-native";
+import { Platform, type TextStyle } from "react-native";
 import { MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from "react-native-paper";
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radius = { control: 10, panel: 14 } as const;
 export const TOUCH_TARGET = 44;
 export const MAX_COLUMN_WIDTH = 560;
-export const DISPLAY_FONT = "BarlowSemiCondensed_600SemiBold";
+/** iOS knows a built-in font by its PostScript name, and Android by its file's. */
+export const DISPLAY_FACE = Platform.OS === "ios" ? "BarlowSemiCondensed-SemiBold" : "BarlowSemiCondensed_600SemiBold";
+export const DISPLAY_FONT = Platform.OS === "web" ? `${DISPLAY_FACE}, system-ui, sans-serif` : DISPLAY_FACE;
 
 /** For amounts and countdowns, so that digits keep their place. */
 export const tabular: TextStyle = { fontVariant: ["tabular-nums"] };

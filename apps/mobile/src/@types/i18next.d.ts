@@ -1,7 +1,7 @@
-import type { Messages } from "@boat-rental/translations";
+import type { Messages, ServerSection } from "@boat-rental/translations";
 
 declare module "i18next" {
     interface CustomTypeOptions {
-        resources: { translation: Messages };
+        resources: { translation: Omit<Messages, ServerSection> };
     }
 }

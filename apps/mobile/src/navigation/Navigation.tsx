@@ -1,18 +1,19 @@
 import { selectIsSignedIn, useAppSelector } from "@boat-rental/redux";
-import { NavigationContainer, useNavigationContainerRef, type NavigationState } from "@react-navigation/native";
+import { NavigationContainer, useNavigationContainerRef } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useEffect, useRef, useState, type ComponentType, type ReactElement } from "react";
 import { raiseTapShield } from "../components/TapShield";
+import { preloadTheRest } from "../later/later";
 import { useAppTheme } from "../theme";
 import { useReturnAfterSignIn } from "./interruption";
-import { preloadScreens } from "./lazy-screens";
-import { createLinking, signedInRoutes, signedOutRoutes } from "./routes";
+import { createLinking } from "./links";
+import { signedInRoutes, signedOutRoutes } from "./routes";
 import { Tabs } from "./Tabs";
 import type { RootParams } from "./types";
 
 const Stack = createNativeStackNavigator<RootParams>();
 
-/** By then the first screen has its pictures, which the download would otherwise slow. */
+/** By then Explore has its pictures, which the download would otherwise slow. */
 const PRELOAD_AFTER_MS = 2500;
 
 const documentTitle = {
@@ -22,30 +23,30 @@ const documentTitle = {
 export function Navigation(): ReactElement {
     const theme = useAppTheme();
     const isSignedIn = useAppSelector(selectIsSignedIn);
-    const [linking] = useState(createLinking);
     const navigation = useNavigationContainerRef<RootParams>();
+    const [linking] = useState(() => createLinking(navigation.getRootState));
     const returnAfterSignIn = useReturnAfterSignIn(navigation);
     const screenInFront = useRef<string>(undefined);
 
-    const noteScreenInFront = (state?: NavigationState): boolean => {
+    const onNavigated = (): void => {
+        const stack = navigation.getRootState();
         const before = screenInFront.current;
-        screenInFront.current = state?.routes[state.index]?.key;
-        return before !== screenInFront.current;
+        screenInFront.current = stack?.routes[stack.index]?.key;
+        if (before && before !== screenInFront.current) raiseTapShield();
+        if (navigation.getCurrentRoute()?.name !== "Explore") preloadTheRest();
+        returnAfterSignIn();
     };
 
     useEffect(() => {
-        const timer = setTimeout(preloadScreens, PRELOAD_AFTER_MS);
+        const timer = setTimeout(preloadTheRest, PRELOAD_AFTER_MS);
         return () => clearTimeout(timer);
     }, []);
 
     return (
         <NavigationContainer
             ref={navigation}
-            onReady={() => noteScreenInFront(navigation.getRootState())}
-            onStateChange={(state) => {
-                if (noteScreenInFront(state)) raiseTapShield();
-                returnAfterSignIn();
-            }}
+            onReady={onNavigated}
+            onStateChange={onNavigated}
             theme={theme.navigation}
             linking={linking}
             documentTitle={documentTitle}

@@ -1,34 +1,27 @@
 import { useEffect, useState, type ComponentType, type ReactElement } from "react";
 import { ErrorState, LoadingState } from "../components/QueryView";
 import { Screen } from "../components/Screen";
+import { later } from "../later/later";
 
-const preloads: (() => Promise<unknown>)[] = [];
-
-/** Loads the areas that most people go on to, so that they open at once, and open when the signal has gone. */
-export async function preloadScreens(): Promise<void> {
-    // A screen whose area fails to come asks again when it is opened.
-    for (const preload of preloads) await preload().catch(() => {});
+interface LazyScreens<Screens> {
+    <Name extends keyof Screens>(name: Name): Screens[Name];
+    load: () => Promise<Screens>;
 }
 
-/**
- * Keeps an area's screens out of the app's start: the web build downloads them later, and a phone runs them later.
- * Unlike React.lazy, it can try again after a download fails.
- */
+/** An area's screens, loaded when one is opened. Unlike React.lazy, it can try again after a download fails. */
 export function lazyScreens<Screens>(
-    load: () => Promise<Screens>,
-    { preload = false } = {}
-): <Name extends keyof Screens>(name: Name) => Screens[Name] {
-    let loaded: Screens | undefined;
-    const fetchScreens = async (): Promise<Screens> => (loaded ??= await load());
-    if (preload) preloads.push(fetchScreens);
+    importScreens: () => Promise<Screens>,
+    options?: { preload: boolean }
+): LazyScreens<Screens> {
+    const area = later(importScreens, options);
 
-    return (name) => {
+    function screen<Name extends keyof Screens>(name: Name): Screens[Name] {
         function LazyScreen(props: object): ReactElement {
-            const [screens, setScreens] = useState(loaded);
+            const [screens, setScreens] = useState(area.part);
             const [failed, setFailed] = useState(false);
             useEffect(() => {
                 if (screens || failed) return;
-                fetchScreens().then(setScreens, () => setFailed(true));
+                area.load().then(setScreens, () => setFailed(true));
             }, [screens, failed]);
 
             const Loaded = screens?.[name] as ComponentType | undefined;
@@ -39,6 +32,7 @@ export function lazyScreens<Screens>(
                 </Screen>
             );
         }
-        return LazyScreen as Screens[typeof name];
-    };
+        return LazyScreen as Screens[Name];
+    }
+    return Object.assign(screen, { load: area.load });
 }

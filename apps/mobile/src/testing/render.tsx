@@ -7,7 +7,7 @@ import { act, render } from "@testing-library/react-native";
 import { View } from "react-native";
 import { Provider } from "react-redux";
 import { AppFrame } from "../components/AppFrame";
-import { i18n } from "../i18n";
+import { speak } from "../i18n";
 import { signedInRoutes, signedOutRoutes } from "../navigation/routes";
 
 export const NOW = "2027-03-01T09:00:00-03:00";
@@ -37,7 +37,7 @@ const Stack = createNativeStackNavigator();
  */
 export async function renderScreen(Component, { params = undefined, replies = {}, user = USER, language = "en" } = {}) {
     jest.setSystemTime(new Date(NOW));
-    await i18n.changeLanguage(language);
+    await speak(language);
 
     const requests = [];
     const http = createHttpClient("", async (config) => {

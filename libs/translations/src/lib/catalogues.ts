@@ -1,13 +1,12 @@
 import type { Language } from "@boat-rental/core";
-import en from "./en";
+import { english } from "./english";
 import ptBR from "./pt-BR";
 
 export type Messages = typeof ptBR;
 
-/** Typed so that a key missing from English fails the type check. */
 export const catalogues: Record<Language, { translation: Messages }> = {
     "pt-BR": { translation: ptBR },
-    en: { translation: en },
+    en: english,
 };
 
 /** Fills a message's `{{blanks}}`, for places where a call to i18next would cost too much. */

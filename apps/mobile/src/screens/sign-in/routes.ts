@@ -1,7 +1,6 @@
+import { lazyScreens } from "../../navigation/lazy-screens";
 import type { Routes } from "../../navigation/types";
 import { TermsPage } from "../account/routes";
-import { SignInScreen } from "./SignInScreen";
-import { SignUpScreen } from "./SignUpScreen";
 
 export type SignInParams = { SignIn: undefined; SignUp: undefined; SignUpTerms: undefined };
 
@@ -9,8 +8,12 @@ declare module "../../navigation/types" {
     interface AreaParams extends SignInParams {}
 }
 
+const screen = lazyScreens(() => import("./screens"), { preload: true });
+
+export const loadSignIn = screen.load;
+
 export const signInRoutes: Routes<SignInParams> = {
-    SignIn: { component: SignInScreen, path: "sign-in" },
-    SignUp: { component: SignUpScreen, path: "sign-up" },
+    SignIn: { component: screen("SignInScreen"), path: "sign-in" },
+    SignUp: { component: screen("SignUpScreen"), path: "sign-up" },
     SignUpTerms: { component: TermsPage, path: "sign-up/terms" },
 };

@@ -1,0 +1,8 @@
+import ptBR from "./pt-BR";
+
+/** A browser downloads English only when it is asked for. */
+export const english = { translation: ptBR };
+
+export async function loadEnglish(): Promise<void> {
+    english.translation = (await import("./en")).default;
+}
