@@ -1,5 +1,5 @@
 import { selectIsSignedIn, useAppSelector } from "@boat-rental/redux";
-import { NavigationContainer, useNavigationContainerRef } from "@react-navigation/native";
+import { NavigationContainer, createNavigationContainerRef } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useEffect, useRef, useState, type ComponentType, type ReactElement } from "react";
 import { raiseTapShield } from "../components/TapShield";
@@ -12,6 +12,7 @@ import { Tabs } from "./Tabs";
 import type { RootParams } from "./types";
 
 const Stack = createNativeStackNavigator<RootParams>();
+const navigation = createNavigationContainerRef<RootParams>();
 
 /** By then Explore has its pictures, which the download would otherwise slow. */
 const PRELOAD_AFTER_MS = 2500;
@@ -23,7 +24,6 @@ const documentTitle = {
 export function Navigation(): ReactElement {
     const theme = useAppTheme();
     const isSignedIn = useAppSelector(selectIsSignedIn);
-    const navigation = useNavigationContainerRef<RootParams>();
     const [linking] = useState(() => createLinking(navigation.getRootState));
     const returnAfterSignIn = useReturnAfterSignIn(navigation);
     const screenInFront = useRef<string>(undefined);
