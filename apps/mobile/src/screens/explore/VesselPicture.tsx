@@ -1,46 +1,59 @@
+import { sizedPhoto, type PhotoShape } from "@boat-rental/core";
 import { selectIsOffline, useAppSelector } from "@boat-rental/redux";
-import { Image } from "expo-image";
-import { useState, type ReactElement } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { Icon } from "../../components/Icon";
 import { useAppTheme } from "../../theme";
+import { Photo, type PhotoProps } from "./Photo";
 
-interface VesselPictureProps {
+interface VesselPictureProps extends Pick<PhotoProps, "urgent" | "onLoad"> {
     url: string | null | undefined;
-    /** A smaller copy that is probably cached: it shows while `url` loads, or cannot. */
-    previewUrl?: string;
+    shape: PhotoShape;
+    /** A size that the device already has: it shows while `shape` loads, or cannot. */
+    cachedShape?: PhotoShape;
     /** Left out, the picture is decoration. */
     label?: string;
     style?: StyleProp<ViewStyle>;
+    /** Lies over the picture. */
+    children?: ReactNode;
 }
 
-/** One that failed to load is mounted afresh when the connection returns, which asks for it again. */
-function Layer({ url }: { url: string }): ReactElement {
+/** A picture that failed to load is asked for again when the connection comes or goes. */
+function FailedPhoto({ url }: { url: string }): ReactElement | null {
     const isOffline = useAppSelector(selectIsOffline);
-    const [failedUrl, setFailedUrl] = useState<string | null>(null);
-    return (
-        <Image
-            key={String(isOffline && failedUrl === url)}
-            source={url}
-            recyclingKey={url}
-            accessibilityLabel=""
-            onError={() => setFailedUrl(url)}
-            style={StyleSheet.absoluteFill}
-        />
-    );
+    const [failedOffline, setFailedOffline] = useState(isOffline);
+    return failedOffline === isOffline ? null : <Photo url={url} onError={() => setFailedOffline(isOffline)} />;
 }
 
 /** A 3:2 frame that holds its place, and shows a boat sign where there is no picture. */
-export function VesselPicture({ url, previewUrl, label, style }: VesselPictureProps): ReactElement {
+export function VesselPicture(props: VesselPictureProps): ReactElement {
+    const { url, shape, cachedShape = shape, label, urgent, onLoad, style, children } = props;
     const { colors } = useAppTheme();
+    const [failed, setFailed] = useState<string[]>([]);
+    const layers = url ? [...new Set([sizedPhoto(url, cachedShape), sizedPhoto(url, shape)])] : [];
+
     return (
         <View
             {...(label && { accessible: true, role: "img", "aria-label": label })}
             style={[styles.frame, { backgroundColor: colors.surfaceVariant }, style]}
         >
-            <Icon name="sail-boat" size={28} color={colors.outline} />
-            {previewUrl ? <Layer url={previewUrl} /> : null}
-            {url ? <Layer url={url} /> : null}
+            {layers.every((layer) => failed.includes(layer)) && (
+                <Icon name="sail-boat" size={28} color={colors.outline} />
+            )}
+            {layers.map((layer, index) =>
+                failed.includes(layer) ? (
+                    <FailedPhoto key={layer} url={layer} />
+                ) : (
+                    <Photo
+                        key={index}
+                        url={layer}
+                        urgent={urgent}
+                        onLoad={index === layers.length - 1 ? onLoad : undefined}
+                        onError={() => setFailed((others) => [...others, layer])}
+                    />
+                )
+            )}
+            {children}
         </View>
     );
 }

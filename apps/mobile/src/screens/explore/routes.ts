@@ -1,11 +1,12 @@
-import type { Occasion } from "@boat-rental/core";
+import type { TripWish } from "@boat-rental/core";
 import type { Routes } from "../../navigation/types";
-import { VesselDetailScreen } from "./vessel/VesselDetailScreen";
+import { SavedBoatsScreen, VesselDetailScreen } from "./later";
 
 export { ExploreTab } from "./ExploreTab";
 
 export type ExploreParams = {
-    VesselDetail: { vesselId: string; itineraryId?: string; date?: string; partySize?: number; occasion?: Occasion };
+    VesselDetail: TripWish & { vesselId: string };
+    SavedBoats: undefined;
 };
 
 declare module "../../navigation/types" {
@@ -14,4 +15,5 @@ declare module "../../navigation/types" {
 
 export const exploreRoutes: Routes<ExploreParams> = {
     VesselDetail: { component: VesselDetailScreen, path: "boats/:vesselId", parse: { partySize: Number } },
+    SavedBoats: { component: SavedBoatsScreen, path: "saved" },
 };

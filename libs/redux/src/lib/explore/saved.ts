@@ -1,12 +1,19 @@
 import { generatedApi, type Capabilities, type Marina, type MarinaPin, type Vessel } from "@boat-rental/api";
-import { createSlice } from "@reduxjs/toolkit";
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { endsSession } from "../session";
 import type { RootState } from "../store";
 import { searchKey, type SearchFilters } from "./filters";
-import { joinPages, vesselPagesApi, type SearchResults } from "./vessel-pages";
+import type { SearchResults } from "./vessel-pages";
 
 /** Together about half a megabyte when full. Android cannot read back a stored value above 2 MB. */
-export const SAVED_LIMITS = { searches: 8, vesselsPerSearch: 40, pinSets: 2, vessels: 20, marinas: 300 } as const;
+export const SAVED_LIMITS = {
+    searches: 8,
+    partySizesPerSearch: 3,
+    vesselsPerSearch: 40,
+    pinSets: 2,
+    vessels: 20,
+    marinas: 300,
+} as const;
 
 export interface SavedAnswer<Answer> {
     filters: SearchFilters;
@@ -29,21 +36,30 @@ function withNewest<Entry>(entries: Entry[], newest: Entry, keyOf: (entry: Entry
 }
 
 const keyOfAnswer = ({ filters }: SavedAnswer<unknown>): string => searchKey(filters);
+const keyForAnyParty = ({ filters }: SavedAnswer<unknown>): string => searchKey({ ...filters, partySize: undefined });
 
 const { getCapabilities, getVessel, listMarinaPins, listMarinas } = generatedApi.endpoints;
 
-export const savedReducer = createSlice({
+const savedSlice = createSlice({
     name: "saved",
     initialState,
-    reducers: {},
+    reducers: {
+        /** For a search that the renter has before them. One passed through on the way to another is never saved. */
+        searchShown(state, { payload: { filters, answer } }: PayloadAction<SavedAnswer<SearchResults>>): void {
+            const search = {
+                filters,
+                answer: { ...answer, items: answer.items.slice(0, SAVED_LIMITS.vesselsPerSearch) },
+            };
+            const searches = withNewest(state.searches, search, keyOfAnswer, Infinity);
+            // Trying one headcount after another must not push out the other searches.
+            const surplus = searches
+                .filter((other) => keyForAnyParty(other) === keyForAnyParty(search))
+                .slice(SAVED_LIMITS.partySizesPerSearch);
+            state.searches = searches.filter((other) => !surplus.includes(other)).slice(0, SAVED_LIMITS.searches);
+        },
+    },
     extraReducers(builder): void {
         builder
-            .addMatcher(vesselPagesApi.endpoints.vesselPages.matchFulfilled, (state, { payload, meta }) => {
-                const { items, ...counts } = joinPages(payload.pages);
-                const answer = { ...counts, items: items.slice(0, SAVED_LIMITS.vesselsPerSearch) };
-                const search = { filters: meta.arg.originalArgs, answer };
-                state.searches = withNewest(state.searches, search, keyOfAnswer, SAVED_LIMITS.searches);
-            })
             .addMatcher(listMarinaPins.matchFulfilled, (state, { payload, meta }) => {
                 const pins = { filters: meta.arg.originalArgs, answer: payload.items.slice(0, SAVED_LIMITS.marinas) };
                 state.pinSets = withNewest(state.pinSets, pins, keyOfAnswer, SAVED_LIMITS.pinSets);
@@ -63,7 +79,10 @@ export const savedReducer = createSlice({
             })
             .addMatcher(endsSession, () => initialState);
     },
-}).reducer;
+});
+
+export const savedReducer = savedSlice.reducer;
+export const { searchShown } = savedSlice.actions;
 
 export const selectSaved = (state: RootState): SavedCatalogue => state.explore.saved;
 

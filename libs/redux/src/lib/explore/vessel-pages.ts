@@ -1,4 +1,5 @@
-import { generatedApi, type SearchPage } from "@boat-rental/api";
+import { generatedApi, type SearchPage, type VesselCard } from "@boat-rental/api";
+import type { RootState } from "../store";
 import type { SearchFilters } from "./filters";
 
 export const vesselPagesApi = generatedApi.injectEndpoints({
@@ -10,8 +11,8 @@ export const vesselPagesApi = generatedApi.injectEndpoints({
             }),
             infiniteQueryOptions: { initialPageParam: "", getNextPageParam: (page) => page.nextCursor },
             providesTags: (_pages, _error, { date }) => (date ? ["catalogue", "bookings"] : ["catalogue"]),
-            // Going back to a search would otherwise fetch every page that it once reached.
-            keepUnusedDataFor: 0,
+            // Long enough for a search that was read ahead to be asked for.
+            keepUnusedDataFor: 300,
         }),
     }),
 });
@@ -25,4 +26,11 @@ export function joinPages(pages: readonly SearchPage[]): SearchResults {
     const { total, occasionCounts, nearestFreeDates } = pages[0] ?? {};
     const byId = new Map(pages.flatMap((page) => page.items).map((vessel) => [vessel.id, vessel]));
     return { items: [...byId.values()], total, occasionCounts, nearestFreeDates };
+}
+
+/** A vessel's card in the search on show, from which its own page is drawn until the rest of it comes. */
+export function selectListedCard(state: RootState, vesselId: string): VesselCard | undefined {
+    const { data } = vesselPagesApi.endpoints.vesselPages.select(state.explore.filters)(state);
+    const cards = data ? joinPages(data.pages).items : state.explore.saved.searches[0]?.answer.items;
+    return cards?.find(({ id }) => id === vesselId);
 }

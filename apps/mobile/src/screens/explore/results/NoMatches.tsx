@@ -1,4 +1,4 @@
-import { filtersChanged, filtersReplaced, useAppDispatch } from "@boat-rental/redux";
+import { filtersChanged, filtersReplaced, useAppDispatch, type SearchFilters } from "@boat-rental/redux";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -10,15 +10,16 @@ import { useFormat } from "../../../hooks/useFormat";
 import { space } from "../../../theme";
 
 interface NoMatchesProps {
-    date?: string;
+    filters: SearchFilters;
     /** Given when only the date is in the way. */
     nearestFreeDates?: string[];
 }
 
-export function NoMatches({ date, nearestFreeDates = [] }: NoMatchesProps): ReactElement {
+export function NoMatches({ filters, nearestFreeDates = [] }: NoMatchesProps): ReactElement {
     const { t } = useTranslation();
     const format = useFormat();
     const dispatch = useAppDispatch();
+    const { date, dateTo } = filters;
     const offersDates = date !== undefined && nearestFreeDates.length > 0;
 
     return (
@@ -26,7 +27,11 @@ export function NoMatches({ date, nearestFreeDates = [] }: NoMatchesProps): Reac
             picture={offersDates ? undefined : emptySearch}
             icon="calendar-search"
             title={t("explore.empty.title")}
-            text={offersDates ? t("explore.empty.nearDates", { date: format.date(date) }) : t("explore.empty.text")}
+            text={
+                offersDates
+                    ? t("explore.empty.nearDates", { date: format.dateRange(date, dateTo ?? date) })
+                    : t("explore.empty.text")
+            }
         >
             {offersDates && (
                 <View style={styles.dates}>

@@ -15,14 +15,15 @@ import { Button } from "../../../components/Button";
 import { EmptyState } from "../../../components/EmptyState";
 import { ErrorState, LoadingState } from "../../../components/QueryView";
 import { space } from "../../../theme";
-import { useAnswers } from "../search/useAnswers";
+import { dotted } from "../pitch";
+import { useSearchWords } from "../search/useSearchWords";
 import { useBookableDates } from "../useFilters";
 
 /** In place of results that neither the server nor the device has. Offline, it offers the searches that were saved. */
 export function Unanswered({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactElement {
     const { t } = useTranslation();
     const dispatch = useAppDispatch();
-    const answersOf = useAnswers();
+    const wordsOf = useSearchWords();
     const { firstDate } = useBookableDates();
     const isOffline = useAppSelector(selectIsOffline);
     const { searches } = useAppSelector(selectSaved);
@@ -30,20 +31,17 @@ export function Unanswered({ error, onRetry }: { error: unknown; onRetry: () => 
     if (!isOffline) return error ? <ErrorState error={error} onRetry={onRetry} /> : <LoadingState />;
 
     const describe = (filters: SearchFilters): string => {
-        const { occasion, type, sizeBand, sort } = filters;
-        const { place, date, party } = answersOf(filters);
+        const { occasion, sort } = filters;
+        const { place, date, party, boat } = wordsOf(filters);
         return (
-            [
+            dotted(
                 occasion && t(`occasion.${occasion}`),
                 place,
                 date,
                 party,
-                type && t(`vesselType.${type}`),
-                sizeBand && t(`explore.sizeName.${sizeBand}`),
-                sort && t(`explore.sort.${sort}`),
-            ]
-                .filter(Boolean)
-                .join(" · ") || t("explore.search.any.place")
+                ...boat,
+                sort && t(`explore.sort.${sort}`)
+            ) || t("explore.search.any.place")
         );
     };
     const usable = searches.filter(({ filters, answer }) => answer.total && (filters.date ?? firstDate) >= firstDate);

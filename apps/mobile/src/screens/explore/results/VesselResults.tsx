@@ -1,111 +1,118 @@
 import type { VesselCard } from "@boat-rental/api";
-import { searchKey, selectIsOffline, useAppSelector, type SearchFilters } from "@boat-rental/redux";
+import { searchKey, selectIsOffline, useAppSelector } from "@boat-rental/redux";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
+import { useCallback, useLayoutEffect, useMemo, useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-
 import { LoadingState } from "../../../components/QueryView";
 import { QuietText } from "../../../components/QuietText";
-import { space } from "../../../theme";
-import { DemoNote } from "../DemoNote";
 import { StaleNotice } from "../../../components/StaleNotice";
+import { useFormat } from "../../../hooks/useFormat";
+import { space, useAppTheme } from "../../../theme";
+import { DemoNote } from "../DemoNote";
+import { experienceOf } from "../experiences";
+import { offerOfCard } from "../pitch";
+import { OccasionEntries } from "../search/OccasionEntries";
 import { useServerTraits } from "../useCatalogue";
+import type { SearchControl } from "../useFilters";
 import { NoMatches } from "./NoMatches";
 import { ResultsHeading } from "./ResultsHeading";
 import { Unanswered } from "./Unanswered";
 import type { VesselSearch } from "./useVesselSearch";
-import { VesselTile } from "./VesselTile";
 
-interface VesselResultsProps {
-    filters: SearchFilters;
-    search: VesselSearch;
-    /** Scrolls away above the first boat. */
-    children: ReactNode;
-}
+/** About one boat beyond each edge. Each that is drawn fetches its picture, at the cost of those in view. */
+const DRAW_DISTANCE = 200;
 
-const idOf = ({ id }: VesselCard): string => id;
-/** A boat that two searches share would otherwise hold the list at its own position. */
-const NO_ANCHORING = { disabled: true };
-
-export function VesselResults({ filters, search, children }: VesselResultsProps): ReactElement {
+export function VesselResults({ control, search }: { control: SearchControl; search: VesselSearch }): ReactElement {
     const { t } = useTranslation();
-    const { results, error, isBare, isFetching, refetch } = search;
-    const { occasion, date, partySize } = filters;
+    const { colors } = useAppTheme();
+    const format = useFormat();
+    const { filters } = control;
+    const { results, occasionCounts, error, isBare, isChecking, retry } = search;
+    const { occasion, partySize } = filters;
     const { takesCards } = useServerTraits();
     const isOffline = useAppSelector(selectIsOffline);
     const [refreshing, setRefreshing] = useState(false);
     const list = useRef<FlashListRef<VesselCard>>(null);
+    const { Lead, Tile, shape } = experienceOf(occasion);
 
     const key = searchKey(filters);
-    const shownKey = useRef(key);
-    useEffect(() => {
-        if (shownKey.current !== key) list.current?.scrollToOffset({ offset: 0, animated: false });
-        shownKey.current = key;
-    }, [key]);
+    useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [key]);
+    // The list holds on to the boat in view when others come or go. A boat that two searches share must not hold it.
+    const keyOf = useCallback(({ id }: VesselCard) => key + id, [key]);
 
-    // On a short screen, what to do about an empty list would lie below the posters, out of sight.
+    // On a short screen, what to do about an empty list would lie below the controls, out of sight.
     const headerHeight = useRef(0);
     const showWayOut = (): void => {
         if (isBare) list.current?.scrollToOffset({ offset: headerHeight.current, animated: false });
     };
 
     const renderTile = useCallback(
-        ({ item }: { item: VesselCard }) => (
-            <VesselTile vessel={item} occasion={occasion} date={date} partySize={partySize} takesCards={takesCards} />
+        ({ item, index }: { item: VesselCard; index: number }) => (
+            <Tile
+                offer={offerOfCard(item, { occasion, partySize })}
+                wording={{ t, format }}
+                shape={shape}
+                takesCards={takesCards}
+                isFirst={index === 0}
+            />
         ),
-        [occasion, date, partySize, takesCards]
+        [Tile, shape, occasion, partySize, takesCards, t, format]
     );
-    const refresh = (): void => {
+    const pull = (): void => {
         setRefreshing(true);
-        void refetch().finally(() => setRefreshing(false));
+        void search.refresh().finally(() => setRefreshing(false));
     };
 
     const total = results?.total ?? 0;
     const hasMore = results !== undefined && results.items.length < total;
-    const failure = <StaleNotice error={error} onRetry={refetch} />;
+    const failure = total > 0 && error !== undefined && <StaleNotice error={error} onRetry={retry} />;
+    // Each page and each refresh redraws the list: these parts are redrawn only when they change.
+    const entries = useMemo(() => <OccasionEntries {...control} counts={occasionCounts} />, [control, occasionCounts]);
+    const lead = useMemo(() => <Lead {...control} />, [Lead, control]);
+    const heading = useMemo(
+        () => <ResultsHeading {...control} total={total} isChecking={isChecking} />,
+        [control, total, isChecking]
+    );
 
     return (
         <FlashList
             ref={list}
             testID="vessel-results"
+            style={{ backgroundColor: colors.background }}
             data={results?.items}
-            keyExtractor={idOf}
+            keyExtractor={keyOf}
             renderItem={renderTile}
-            maintainVisibleContentPosition={NO_ANCHORING}
-            drawDistance={700}
+            drawDistance={DRAW_DISTANCE}
             onContentSizeChange={showWayOut}
             onEndReached={search.loadMore}
-            onEndReachedThreshold={3}
+            onEndReachedThreshold={4}
             refreshing={refreshing}
-            onRefresh={refresh}
+            onRefresh={pull}
             ListHeaderComponent={
                 <View
                     style={styles.header}
                     onLayout={({ nativeEvent }) => (headerHeight.current = nativeEvent.layout.height)}
                 >
-                    {children}
-                    {total > 0 && (
-                        <View style={styles.summary}>
-                            <ResultsHeading filters={filters} total={total} isChecking={search.isChecking} />
-                            {failure}
-                        </View>
-                    )}
+                    {entries}
+                    {lead}
+                    {heading}
+                    {failure && <View style={styles.gutter}>{failure}</View>}
                 </View>
             }
             ListEmptyComponent={
                 results && !error ? (
-                    <NoMatches date={date} nearestFreeDates={results.nearestFreeDates} />
+                    <NoMatches filters={filters} nearestFreeDates={results.nearestFreeDates} />
                 ) : (
-                    <Unanswered error={error} onRetry={refetch} />
+                    <Unanswered error={error} onRetry={retry} />
                 )
             }
             ListFooterComponent={
                 total > 0 ? (
-                    <View style={styles.footer}>
-                        {hasMore && isFetching && <LoadingState />}
+                    <View style={[styles.gutter, styles.footer]}>
+                        {search.isLoadingMore && <LoadingState />}
                         {hasMore && (isOffline ? <QuietText>{t("explore.moreWhenOnline")}</QuietText> : failure)}
-                        <DemoNote />
+                        {!hasMore && <DemoNote />}
                     </View>
                 ) : null
             }
@@ -114,7 +121,7 @@ export function VesselResults({ filters, search, children }: VesselResultsProps)
 }
 
 const styles = StyleSheet.create({
-    header: { paddingTop: space.sm, paddingBottom: space.md },
-    summary: { gap: space.md, paddingHorizontal: space.lg, paddingTop: space.lg },
-    footer: { gap: space.lg, paddingHorizontal: space.lg, paddingBottom: space.xl },
+    header: { gap: space.md, paddingVertical: space.sm },
+    gutter: { paddingHorizontal: space.lg },
+    footer: { gap: space.lg, paddingBottom: space.xl },
 });

@@ -1,24 +1,28 @@
 import type { OccasionCounts } from "@boat-rental/api";
-import { OCCASIONS } from "@boat-rental/core";
+import { OCCASIONS, type Occasion } from "@boat-rental/core";
 import { Image } from "expo-image";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Text } from "react-native-paper";
+import celebration from "../../../../assets/occasion-celebration.webp";
+import leisure from "../../../../assets/occasion-leisure.webp";
+import luxury from "../../../../assets/occasion-luxury.webp";
 import { Icon } from "../../../components/Icon";
 import { MAX_COLUMN_WIDTH, pressedLook, radius, space, useAppTheme } from "../../../theme";
-import { EXPERIENCES } from "../occasions";
-import { useFilters } from "../useFilters";
+import type { SearchControl } from "../useFilters";
 
-/** On a narrow phone, "Comemorações" needs more than its third of the row. */
-const LONG_NAME_WIDTH = 108;
+const POSTERS: Record<Occasion, number> = { celebration, leisure, luxury };
 
-/** Three posters. Pressing the chosen one again goes back to all boats. */
-export function OccasionEntries({ counts }: { counts?: OccasionCounts }): ReactElement {
+/** Three posters, which shrink to a row of names once one is chosen. Pressing that one again goes back to all boats. */
+export function OccasionEntries({
+    filters,
+    onChange,
+    counts,
+}: SearchControl & { counts?: OccasionCounts }): ReactElement {
     const { t } = useTranslation();
     const { colors } = useAppTheme();
-    const [filters, change] = useFilters();
-    const posterHeight = Math.min(useWindowDimensions().width, MAX_COLUMN_WIDTH) * 0.29;
+    const posterHeight = Math.min(useWindowDimensions().width, MAX_COLUMN_WIDTH) * 0.25;
 
     return (
         <View role="group" aria-label={t("explore.occasions")} style={styles.row}>
@@ -33,25 +37,31 @@ export function OccasionEntries({ counts }: { counts?: OccasionCounts }): ReactE
                         role="checkbox"
                         aria-checked={chosen}
                         aria-label={count ? `${name}, ${count}` : name}
-                        onPress={() => change({ occasion: chosen ? undefined : occasion, sort: undefined })}
+                        onPress={() => onChange({ occasion: chosen ? undefined : occasion, sort: undefined })}
                         style={({ pressed }) => [
                             styles.entry,
-                            occasion === "celebration" && { minWidth: LONG_NAME_WIDTH },
-                            { backgroundColor: chosen ? colors.primary : colors.surface },
+                            filters.occasion ? styles.folded : styles.poster,
+                            occasion === "celebration" && styles.longName,
+                            chosen
+                                ? { backgroundColor: colors.primary, borderColor: colors.primary }
+                                : { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
                             pressed && pressedLook,
                         ]}
                     >
-                        <Image
-                            source={EXPERIENCES[occasion].poster}
-                            accessibilityLabel=""
-                            style={{ height: posterHeight }}
-                        />
+                        {!filters.occasion && (
+                            <Image
+                                source={POSTERS[occasion]}
+                                accessibilityLabel=""
+                                priority="low"
+                                style={{ height: posterHeight }}
+                            />
+                        )}
                         <View style={styles.words}>
                             <Text
                                 variant="titleLarge"
                                 numberOfLines={1}
                                 adjustsFontSizeToFit
-                                style={{ color: ink, fontSize: 16, lineHeight: 20 }}
+                                style={[styles.name, { color: ink }]}
                             >
                                 {name}
                             </Text>
@@ -59,19 +69,7 @@ export function OccasionEntries({ counts }: { counts?: OccasionCounts }): ReactE
                                 {count ?? "\u00a0"}
                             </Text>
                         </View>
-                        <View
-                            style={[
-                                styles.frame,
-                                chosen
-                                    ? { borderColor: colors.primary, borderWidth: 3 }
-                                    : { borderColor: colors.outlineVariant },
-                            ]}
-                        />
-                        {chosen && (
-                            <View style={[styles.mark, { backgroundColor: colors.primary }]}>
-                                <Icon name="check-bold" size={16} color={ink} />
-                            </View>
-                        )}
+                        {chosen && <Icon name="close" size={16} color={ink} />}
                     </Pressable>
                 );
             })}
@@ -81,9 +79,19 @@ export function OccasionEntries({ counts }: { counts?: OccasionCounts }): ReactE
 
 const styles = StyleSheet.create({
     row: { flexDirection: "row", gap: space.sm, paddingHorizontal: space.lg },
-    entry: { flex: 1, borderRadius: radius.panel, overflow: "hidden" },
-
-    words: { alignItems: "center", paddingTop: 6, paddingBottom: space.sm, paddingHorizontal: 2 },
-    frame: { position: "absolute", inset: 0, borderWidth: 1, borderRadius: radius.panel },
-    mark: { position: "absolute", top: 0, end: 0, padding: 6, borderBottomStartRadius: radius.control },
+    entry: { borderWidth: 1, overflow: "hidden" },
+    poster: { flex: 1, borderRadius: radius.panel },
+    folded: {
+        flexGrow: 1,
+        flexShrink: 1,
+        flexDirection: "row",
+        alignItems: "center",
+        justifyContent: "center",
+        gap: space.xs,
+        borderRadius: radius.control,
+    },
+    // On a narrow phone, "Comemorações" needs more than its third of the row.
+    longName: { minWidth: 108 },
+    words: { flexShrink: 1, alignItems: "center", paddingVertical: space.xs, paddingHorizontal: 2 },
+    name: { fontSize: 16, lineHeight: 20 },
 });

@@ -4,18 +4,16 @@ import { Pressable, StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { QuietText } from "../../../components/QuietText";
 import { pressedLook, radius, space, useAppTheme } from "../../../theme";
-import type { Question } from "../occasions";
-import { useFilters } from "../useFilters";
-import { useAnswers } from "./useAnswers";
+import type { Question, SearchControl } from "../useFilters";
+import { useSearchWords } from "./useSearchWords";
 
 const QUESTIONS: Question[] = ["place", "date", "party"];
 
 /** Where, when and how many: stays in view above the results. */
-export function SearchBar({ onAsk }: { onAsk: (question: Question) => void }): ReactElement {
+export function SearchBar({ filters, onOpen }: SearchControl): ReactElement {
     const { t } = useTranslation();
     const { colors } = useAppTheme();
-    const [filters] = useFilters();
-    const answers = { ...useAnswers()(filters), party: filters.partySize?.toString() };
+    const answers = { ...useSearchWords()(filters), party: filters.partySize?.toString() };
 
     return (
         <View style={[styles.bar, { backgroundColor: colors.surface, borderColor: colors.outline }]}>
@@ -28,7 +26,7 @@ export function SearchBar({ onAsk }: { onAsk: (question: Question) => void }): R
                         key={question}
                         role="button"
                         aria-label={`${label}: ${shown}`}
-                        onPress={() => onAsk(question)}
+                        onPress={() => onOpen(question)}
                         style={({ pressed }) => [
                             styles.part,
                             question === "place"
@@ -59,9 +57,8 @@ const styles = StyleSheet.create({
     bar: {
         flexDirection: "row",
         marginHorizontal: space.lg,
-        marginTop: space.xs,
         marginBottom: space.sm,
-        paddingVertical: space.xs,
+        paddingVertical: 2,
         borderWidth: 1,
         borderRadius: radius.panel,
     },

@@ -1,31 +1,22 @@
-import type { Itinerary, Vessel } from "@boat-rental/api";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/Button";
 import { PriceBar } from "../../../components/PriceBar";
 import { useFormat } from "../../../hooks/useFormat";
-import { stressedPrice } from "../pitch";
-import { useServerTraits } from "../useCatalogue";
+import { dotted, type Offer } from "../pitch";
 import type { TripPlan } from "./useTripPlan";
 
-interface BookBarProps {
-    vessel: Vessel;
-    plan: TripPlan & { itinerary: Itinerary };
-    onBook: () => void;
-}
-
-export function BookBar({ vessel, plan, onBook }: BookBarProps): ReactElement {
+export function BookBar({ offer, plan, onBook }: { offer: Offer; plan?: TripPlan; onBook: () => void }): ReactElement {
     const { t } = useTranslation();
     const format = useFormat();
-    const { takesCards } = useServerTraits();
-    const stressed = stressedPrice({ ...plan, vessel, takesCards }, t, format);
-    const caption = [
-        stressed && `${stressed.amount} ${stressed.terms}`,
-        [plan.date && format.date(plan.date), t("vessel.price.withFee")].filter(Boolean).join(" · "),
-    ];
+    const date = offer.date && format.date(offer.date);
+    const day = date && plan?.changed.includes("date") ? t("vessel.changed.inBar", { date }) : date;
 
     return (
-        <PriceBar price={format.money(plan.itinerary.totalCents, "short")} caption={caption.filter(Boolean).join("\n")}>
+        <PriceBar
+            price={format.money(offer.totalCents, "short")}
+            caption={dotted(offer.isFrom ? t("vessel.price.lowest") : day, t("vessel.price.withFee"))}
+        >
             <Button kind="main" label={t("vessel.book")} onPress={onBook} />
         </PriceBar>
     );

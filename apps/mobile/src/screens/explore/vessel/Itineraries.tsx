@@ -1,18 +1,15 @@
-import type { Itinerary, Vessel } from "@boat-rental/api";
-import { OCCASIONS, type Occasion } from "@boat-rental/core";
+import type { Itinerary } from "@boat-rental/api";
+import { dateOf, MINUTE_MS, OCCASIONS, offersOn, pricesOf, type Occasion } from "@boat-rental/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Choice } from "../../../components/form/Choice";
+import { Choice, type ChoiceOption } from "../../../components/form/Choice";
 import { Section } from "../../../components/Section";
+import { useBothClocks } from "../../../hooks/useBothClocks";
 import { useFormat } from "../../../hooks/useFormat";
+import { useServerNow } from "../../../hooks/useServerNow";
 import { ItineraryRoute } from "./ItineraryRoute";
-
-interface ItinerariesProps {
-    vessel: Vessel;
-    chosen: Itinerary;
-    occasion?: Occasion;
-    onChoose: (itineraryId: string) => void;
-}
+import type { TripPlan } from "./useTripPlan";
+import { useWishChange } from "./useWishChange";
 
 interface Group {
     occasions: Occasion[];
@@ -32,9 +29,41 @@ function groupByOccasion(itineraries: readonly Itinerary[], wanted?: Occasion): 
     return [...groups.values()].sort((a, b) => rank(a) - rank(b));
 }
 
-export function Itineraries({ vessel, chosen, occasion, onChoose }: ItinerariesProps): ReactElement {
+/** Each at its price for the chosen day. Picking one that does not run then lets go of the day. */
+export function Itineraries({ plan }: { plan: TripPlan }): ReactElement {
     const { t } = useTranslation();
     const format = useFormat();
+    const now = useServerNow(MINUTE_MS);
+    const changeWish = useWishChange();
+    const { vessel, itinerary: chosen, occasion, date } = plan;
+    const bothClocks = useBothClocks(vessel.marina);
+    const dayOffers = date ? offersOn(vessel.itineraries, date, now) : [];
+    const offerOf = (id: string): (typeof dayOffers)[number] | undefined =>
+        dayOffers.find(({ itinerary }) => itinerary.id === id);
+
+    const optionOf = (itinerary: Itinerary): ChoiceOption<string> => {
+        const { id, title, durationHours, tariff } = itinerary;
+        const dayOffer = offerOf(id);
+        const { totalCents, startTimes } = dayOffer ?? itinerary;
+        const amount = format.money(totalCents, "short");
+        const schedule = t("vessel.schedule", {
+            hours: format.hours(durationHours),
+            times: format.list(startTimes.map((time) => bothClocks(time) ?? time)),
+            count: startTimes.length,
+        });
+        const seasons = tariff.seasons
+            .filter(({ to }) => to >= dateOf(now))
+            .map(({ from, to }) => format.dateRange(from, to));
+        const limit = tariff.seasonalOnly
+            ? t("vessel.onlyOn", { days: format.list(seasons) })
+            : date && !dayOffer && t("vessel.notOn", { date: format.date(date) });
+        return {
+            value: id,
+            label: title,
+            amount: !dayOffer && pricesOf(tariff).length > 1 ? `${t("vessel.price.from")} ${amount}` : amount,
+            detail: limit ? `${schedule}\n${limit}` : schedule,
+        };
+    };
 
     return (
         <Section title={t("vessel.itineraries")} hint={t("vessel.itinerariesHint")}>
@@ -43,18 +72,9 @@ export function Itineraries({ vessel, chosen, occasion, onChoose }: ItinerariesP
                     key={occasions.join()}
                     label={format.list(occasions.map((name) => t(`occasion.${name}`)))}
                     look="cards"
-                    options={itineraries.map(({ id, title, totalCents, durationHours, startTimes }) => ({
-                        value: id,
-                        label: title,
-                        amount: format.money(totalCents, "short"),
-                        detail: t("vessel.schedule", {
-                            hours: format.hours(durationHours),
-                            times: format.list(startTimes),
-                            count: startTimes.length,
-                        }),
-                    }))}
+                    options={itineraries.map(optionOf)}
                     value={chosen.id}
-                    onChange={onChoose}
+                    onChange={(itineraryId) => changeWish({ itineraryId, date: offerOf(itineraryId)?.date })}
                 />
             ))}
             <ItineraryRoute itinerary={chosen} marinaName={vessel.marina.name} />

@@ -1,32 +1,28 @@
-import { toApiError, useGetVesselQuery } from "@boat-rental/api";
-import { selectSaved, useAppSelector } from "@boat-rental/redux";
+import { selectListedCard, useAppSelector } from "@boat-rental/redux";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/Button";
 import { EmptyState } from "../../../components/EmptyState";
 import { QueryPlaceholder } from "../../../components/QueryView";
 import { Screen } from "../../../components/Screen";
-import { StaleNotice } from "../../../components/StaleNotice";
 import type { RouteProps } from "../../../navigation/types";
+import { offerOfCard } from "../pitch";
+import { knownOccasion, useTripPlan } from "./useTripPlan";
 import { VesselPage } from "./VesselPage";
 
-/** Unlisted since, or named by a damaged link. */
-const GONE_STATUSES: unknown[] = [404, 422];
-
+/** The choices live in the route's params, so a reload or a copied address keeps them. */
 export function VesselDetailScreen({ route, navigation }: RouteProps<"VesselDetail">): ReactElement {
     const { t } = useTranslation();
-    const { vesselId } = route.params;
-    const query = useGetVesselQuery({ id: vesselId });
-    const saved = useAppSelector((state) => selectSaved(state).vessels.find(({ id }) => id === vesselId));
-    const vessel = query.currentData ?? saved;
-    const isGone = query.isError && GONE_STATUSES.includes(toApiError(query.error).status);
+    const { vesselId, ...wish } = route.params;
+    const { query, plan, isGone } = useTripPlan(vesselId, wish);
+    // The card that was tapped has all that the first screenful shows, so the tap waits for no request.
+    const card = useAppSelector((state) => selectListedCard(state, vesselId));
+    const isSameOffer = card && card.itinerary.id === wish.itineraryId && card.date === wish.date;
+    const offer =
+        plan ?? (isSameOffer && offerOfCard(card, { partySize: wish.partySize, occasion: knownOccasion(wish) }));
 
-    if (vessel && !isGone) {
-        return (
-            <VesselPage vessel={vessel} params={route.params} navigation={navigation}>
-                <StaleNotice error={query.error} onRetry={query.refetch} />
-            </VesselPage>
-        );
+    if (offer && !isGone) {
+        return <VesselPage offer={offer} plan={plan} query={query} wish={wish} wasListed={Boolean(card)} />;
     }
     return (
         <Screen title={t("vessel.title")}>

@@ -1,51 +1,66 @@
-import { useGetFreeDatesQuery, type Itinerary, type Vessel } from "@boat-rental/api";
-import { instantOf, isCalendarDate, OCCASIONS, type Occasion } from "@boat-rental/core";
-import { skipToken } from "@reduxjs/toolkit/query";
-import { openTimesOn } from "../../../components/calendar/open-times";
+import { toApiError, useGetVesselQuery, type Itinerary, type Vessel } from "@boat-rental/api";
+import { isCalendarDate, nearestOffer, OCCASIONS, pricesOf, type TripWish, type TrueOffer } from "@boat-rental/core";
+import { selectSaved, useAppSelector } from "@boat-rental/redux";
+import { useFreeDays } from "../../../components/calendar/useFreeDays";
+import { useRefreshOnReturn } from "../../../hooks/useRefreshOnReturn";
 import { useServerNow } from "../../../hooks/useServerNow";
-import type { ExploreParams } from "../routes";
+import type { QueryState } from "../../../components/QueryView";
+import type { Offer } from "../pitch";
 
-/** What the renter has settled so far. All of it goes on to Booking. */
-export interface TripPlan {
-    itinerary?: Itinerary;
-    occasion?: Occasion;
-    partySize?: number;
-    date?: string;
-    /** The server has said that the date is free. */
-    isDateFree: boolean;
-    /** A date that was asked for and cannot be booked. */
-    refusedDate?: string;
-    /** The itinerary's first start on that date that can still be booked. */
-    firstStartOn: (date: string) => number | undefined;
+/** The nearest true offer to what the renter came with. All of it goes on to Booking. */
+export interface TripPlan extends Offer, Pick<TrueOffer<Itinerary>, "startTimes" | "changed"> {
+    vessel: Vessel;
+    itinerary: Itinerary;
+    wish: TripWish;
+    /** Left out until the server has said which days are free. */
+    freeDays?: string[];
+    /** What the same wish would get on another day. */
+    offerOn: (date: string) => TrueOffer<Itinerary> | undefined;
 }
 
-/** The params may come from an old or edited link, so each is checked against the vessel. */
-export function useTripPlan(vessel: Vessel, params: ExploreParams["VesselDetail"]): TripPlan {
-    const now = useServerNow();
-    const occasion = OCCASIONS.find((known) => known === params.occasion);
-    const suited = vessel.itineraries.filter(({ occasions }) => occasion && occasions.includes(occasion));
-    const [cheapest] = [...(suited.length > 0 ? suited : vessel.itineraries)].sort(
-        (a, b) => a.totalCents - b.totalCents
+interface PlannedBoat {
+    query: QueryState<Vessel>;
+    plan?: TripPlan;
+    /** Unlisted since, left without a trip to offer, or named by a damaged link. */
+    isGone: boolean;
+}
+
+const GONE_STATUSES: unknown[] = [404, 422];
+const TICK_MS = 60_000;
+
+export const knownOccasion = (wish: TripWish): Offer["occasion"] => OCCASIONS.find((known) => known === wish.occasion);
+
+/** Reads a boat and its free days, again whenever the screen comes back into view, and holds the wish against them. */
+export function useTripPlan(vesselId: string, wish: TripWish): PlannedBoat {
+    const now = useServerNow(TICK_MS);
+    const query = useGetVesselQuery({ id: vesselId });
+    const free = useFreeDays(vesselId);
+    useRefreshOnReturn(() => [query.refetch(), free.refetch()]);
+    const vessel = useAppSelector(
+        (state) => query.currentData ?? selectSaved(state).vessels.find(({ id }) => id === vesselId)
     );
-    const itinerary = vessel.itineraries.find(({ id }) => id === params.itineraryId) ?? cheapest;
 
-    const firstStartOn: TripPlan["firstStartOn"] = (date) => {
-        const time = itinerary && openTimesOn(itinerary, date, now)[0];
-        return time ? instantOf(date, time) : undefined;
+    const wasRefused = query.isError && GONE_STATUSES.includes(toApiError(query.error).status);
+    if (!vessel || wasRefused) return { query, isGone: wasRefused };
+
+    const freeDays = free.currentData;
+    // No answer is not "taken": until one comes, a real date stands, and nothing calls it free.
+    const presumed = wish.date && isCalendarDate(wish.date) ? [wish.date] : [];
+    const offer = nearestOffer(vessel, freeDays ?? presumed, wish, now);
+    if (!offer) return { query, isGone: true };
+
+    const plan: TripPlan = {
+        ...offer,
+        vessel,
+        wish,
+        freeDays,
+        occasion: knownOccasion(wish),
+        isFrom: !offer.date && pricesOf(offer.itinerary.tariff).length > 1,
+        changed: offer.changed.filter((part) => part !== "date" || freeDays || free.error),
+        offerOn(date) {
+            const other = freeDays?.includes(date) ? nearestOffer(vessel, [date], { ...wish, date }, now) : undefined;
+            return other?.date ? other : undefined;
+        },
     };
-
-    const asked = params.date && isCalendarDate(params.date) ? params.date : undefined;
-    const free = useGetFreeDatesQuery(asked ? { id: vessel.id, from: asked, to: asked } : skipToken).currentData;
-    const isRefused = asked !== undefined && (free?.dates.length === 0 || firstStartOn(asked) === undefined);
-    const { partySize = 0 } = params;
-
-    return {
-        itinerary,
-        occasion,
-        partySize: Number.isInteger(partySize) && partySize > 0 ? partySize : undefined,
-        date: isRefused ? undefined : asked,
-        isDateFree: free !== undefined && !isRefused,
-        refusedDate: isRefused ? asked : undefined,
-        firstStartOn,
-    };
+    return { query, plan, isGone: false };
 }

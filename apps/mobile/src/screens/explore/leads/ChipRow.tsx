@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement } from "react";
 import { ScrollView, StyleSheet } from "react-native";
-import { space } from "../../../theme";
+import { space, TOUCH_TARGET } from "../../../theme";
 
 /** One line of chips that scrolls sideways, out to the edges of its parent. */
 export function ChipRow({ children }: PropsWithChildren): ReactElement {
@@ -17,6 +17,7 @@ export function ChipRow({ children }: PropsWithChildren): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    row: { flexGrow: 0, flexShrink: 0 },
+    // It holds its place while its chips are on their way.
+    row: { flexGrow: 0, flexShrink: 0, minHeight: TOUCH_TARGET },
     chips: { gap: space.sm, paddingHorizontal: space.lg },
 });

@@ -1,13 +1,10 @@
 import { SEARCH_SORTS, SIZE_BANDS, VESSEL_TYPES } from "@boat-rental/core";
 import type { SearchFilters } from "@boat-rental/redux";
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { DayLook } from "../../../components/calendar/CalendarDay";
-import { MonthCalendar, monthOf } from "../../../components/calendar/MonthCalendar";
 import { Choice } from "../../../components/form/Choice";
 import { Stepper } from "../../../components/form/Stepper";
-import { useBookableDates } from "../useFilters";
-import { COMMON_PARTY_SIZES } from "./suggestions";
+import { MUST_HAVE_ICONS, MUST_HAVES, nameOfMustHave, requiredBy, toggling } from "../search/must-haves";
 
 export interface PickerProps {
     filters: SearchFilters;
@@ -16,28 +13,8 @@ export interface PickerProps {
 
 /** The most that the stepper's three digits hold. */
 const LARGEST_PARTY = 999;
+const COMMON_PARTY_SIZES = [2, 4, 6, 8, 10, 12, 15, 20, 25, 30];
 const ANY = "any";
-
-export function DatePicker({ filters, onChange }: PickerProps): ReactElement {
-    const { t } = useTranslation();
-    const { firstDate, lastDate } = useBookableDates();
-    const [month, setMonth] = useState(monthOf(filters.date ?? firstDate));
-    const lookOf = (date: string): DayLook =>
-        date === filters.date
-            ? { selected: true, note: t("calendar.selected") }
-            : { disabled: date < firstDate || date > lastDate };
-
-    return (
-        <MonthCalendar
-            month={month}
-            onMonthChange={setMonth}
-            firstDate={firstDate}
-            lastDate={lastDate}
-            lookOf={lookOf}
-            onDayPress={(date) => onChange({ date })}
-        />
-    );
-}
 
 export function PartyPicker({ filters, onChange }: PickerProps): ReactElement {
     const { t } = useTranslation();
@@ -68,6 +45,17 @@ export function BoatPicker({ filters, onChange }: PickerProps): ReactElement {
     const any = { value: ANY, label: t("explore.filters.any") } as const;
     return (
         <>
+            <Choice
+                label={t("explore.filters.mustHave")}
+                multiple
+                options={MUST_HAVES.map((value) => ({
+                    value,
+                    label: nameOfMustHave(value, t),
+                    icon: MUST_HAVE_ICONS[value],
+                }))}
+                value={requiredBy(filters)}
+                onChange={(mustHave) => onChange(toggling(mustHave, filters))}
+            />
             <Choice
                 label={t("explore.filters.type")}
                 options={[any, ...VESSEL_TYPES.map((value) => ({ value, label: t(`vesselType.${value}`) }))]}

@@ -1,31 +1,26 @@
-import type { SearchFilters } from "@boat-rental/redux";
+import { ANY_DAY, type SearchFilters } from "@boat-rental/redux";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../../components/Button";
 import { Sheet } from "../../../components/Sheet";
 import { space } from "../../../theme";
-import type { Question } from "../occasions";
-import { useFilters } from "../useFilters";
-import { BoatPicker, DatePicker, PartyPicker, SortPicker } from "./pickers";
+import { useFilters, type SheetName } from "../useFilters";
+import { DatePicker } from "./DatePicker";
+import { BoatPicker, PartyPicker, SortPicker } from "./pickers";
 import { PlacePicker } from "./PlacePicker";
-import type { NearMe } from "./useNearMe";
-
-export type SheetName = Question | "filters" | "sort";
 
 interface SearchSheetsProps {
-    open: SheetName | null;
+    open: SheetName;
     /** How many boats the filters match, once known. */
     total?: number;
-    nearMe: NearMe;
     onClose: () => void;
 }
 
 /** Every choice applies at once, so closing a sheet never loses one. A sheet with one choice closes with it. */
-export function SearchSheets({ open, total, nearMe, onClose }: SearchSheetsProps): ReactElement | null {
+export function SearchSheets({ open, total, onClose }: SearchSheetsProps): ReactElement {
     const { t } = useTranslation();
     const [filters, change] = useFilters();
-    if (!open) return null;
 
     const pick = (answer: SearchFilters): void => {
         change(answer);
@@ -42,16 +37,18 @@ export function SearchSheets({ open, total, nearMe, onClose }: SearchSheetsProps
             />
         </View>
     );
+    const place = {
+        title: t("explore.ask.place"),
+        body: <PlacePicker filters={filters} onChange={pick} locates={open === "nearMe"} />,
+        footer: null,
+    };
     const { title, body, footer } = {
-        place: {
-            title: t("explore.ask.place"),
-            body: <PlacePicker filters={filters} onChange={pick} nearMe={nearMe} />,
-            footer: null,
-        },
+        place,
+        nearMe: place,
         date: {
             title: t("explore.ask.date"),
             body: <DatePicker filters={filters} onChange={pick} />,
-            footer: <Button label={t("explore.search.any.date")} onPress={() => pick({ date: undefined })} />,
+            footer: <Button label={t("explore.search.any.date")} onPress={() => pick(ANY_DAY)} />,
         },
         party: {
             title: t("explore.ask.party"),
@@ -61,7 +58,12 @@ export function SearchSheets({ open, total, nearMe, onClose }: SearchSheetsProps
         filters: {
             title: t("explore.filters.title"),
             body: <BoatPicker filters={filters} onChange={change} />,
-            footer: clearOrShow({ type: undefined, sizeBand: undefined }),
+            footer: clearOrShow({
+                type: undefined,
+                sizeBand: undefined,
+                amenities: undefined,
+                fuelIncluded: undefined,
+            }),
         },
         sort: { title: t("explore.sort.title"), body: <SortPicker filters={filters} onChange={pick} />, footer: null },
     }[open];
