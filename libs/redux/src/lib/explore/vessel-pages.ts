@@ -30,7 +30,9 @@ export function joinPages(pages: readonly SearchPage[]): SearchResults {
 
 /** A vessel's card in the search on show, from which its own page is drawn until the rest of it comes. */
 export function selectListedCard(state: RootState, vesselId: string): VesselCard | undefined {
-    const { data } = vesselPagesApi.endpoints.vesselPages.select(state.explore.filters)(state);
+    const selectPages = vesselPagesApi.endpoints.vesselPages.select(state.explore.filters);
+    // The store's type comes from the API before its tags were declared.
+    const { data } = selectPages(state as unknown as Parameters<typeof selectPages>[0]);
     const cards = data ? joinPages(data.pages).items : state.explore.saved.searches[0]?.answer.items;
     return cards?.find(({ id }) => id === vesselId);
 }

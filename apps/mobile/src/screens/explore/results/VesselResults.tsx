@@ -37,7 +37,11 @@ export function VesselResults({ control, search }: { control: SearchControl; sea
     const { Lead, Tile, shape } = experienceOf(occasion);
 
     const key = searchKey(filters);
-    useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [key]);
+    const shownKey = useRef(key);
+    useLayoutEffect(() => {
+        if (shownKey.current !== key) list.current?.scrollToOffset({ offset: 0, animated: false });
+        shownKey.current = key;
+    }, [key]);
     // The list holds on to the boat in view when others come or go. A boat that two searches share must not hold it.
     const keyOf = useCallback(({ id }: VesselCard) => key + id, [key]);
 
