@@ -20,13 +20,22 @@ export const PORTO_VELEIRO = {
 
 function itinerary(id, title, priceCents, occasions) {
     const schedule = { stops: ["Lagoa Azul", "Botinas"], durationHours: 4.5, startTimes: ["09:00", "13:00"] };
-    return { id, title, description: "", priceCents, totalCents: (priceCents * 11) / 10, occasions, ...schedule };
+    const prices = {
+        priceCents,
+        totalCents: (priceCents * 11) / 10,
+        seasonalOnly: false,
+        tariff: { priceCents, weekendPriceCents: null, seasons: [], seasonalOnly: false },
+    };
+    return { id, title, description: "", occasions, inclusions: {}, ...prices, ...schedule };
 }
 
 export const BOAT = {
     id: "boat-1",
     name: "Brisa",
     type: "speedboat",
+    style: null,
+    cabins: null,
+    description: "",
     lengthFt: 32.5,
     sizeBand: "medium",
     capacity: 12,
@@ -43,7 +52,7 @@ export const BOAT = {
 };
 
 export function searchPage(names = [BOAT.name], rest = {}) {
-    const card = { ...BOAT, coverFullUrl: BOAT.photoUrls[0], itinerary: BOAT.itineraries[1], fromTotalCents: 220_000 };
+    const card = { ...BOAT, priceVaries: false, itinerary: BOAT.itineraries[1], fromTotalCents: 220_000 };
     return {
         items: names.map((name, index) => ({ ...card, name, id: index === 0 ? BOAT.id : name })),
         nextCursor: null,
@@ -63,7 +72,17 @@ export const CATALOGUE_REPLIES = {
             { marina: PORTO_VELEIRO, count: 1, fromTotalCents: 250_050 },
         ],
     },
-    "GET /vessels": searchPage(),
+    "GET /suggestions": {
+        cities: [VEROLME, PORTO_VELEIRO].map(({ city, state, lat, lng }) => ({ city, state, lat, lng, count: 1 })),
+        periods: [
+            { name: "next_weekend", from: "2027-03-13", to: "2027-03-14", pastMidnight: false },
+            { name: "reveillon", from: "2027-12-31", to: "2027-12-31", pastMidnight: true },
+        ],
+    },
+    "GET /vessels": ({ params: { date } }) => ({
+        ...searchPage(),
+        items: searchPage().items.map((card) => ({ ...card, date })),
+    }),
     [`GET /vessels/${BOAT.id}`]: BOAT,
     [`GET /vessels/${BOAT.id}/free-dates`]: ({ params: { from = "", to = "9" } }) => ({
         dates: ["2027-03-13", "2027-03-20"].filter((date) => date >= from && date <= to),

@@ -1,21 +1,22 @@
 import { sizedPhoto, type PhotoShape } from "@boat-rental/core";
 import { selectIsOffline, useAppSelector } from "@boat-rental/redux";
-import { useState, type ReactElement, type ReactNode } from "react";
+import { useState, type ReactElement } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { Icon } from "../../components/Icon";
 import { useAppTheme } from "../../theme";
 import { Photo, type PhotoProps } from "./Photo";
 
-interface VesselPictureProps extends Pick<PhotoProps, "urgent" | "onLoad"> {
-    url: string | null | undefined;
+interface VesselPictureProps extends Pick<PhotoProps, "urgent"> {
+    /** Null for a boat without a picture. Left out, the frame waits empty. */
+    url?: string | null;
     shape: PhotoShape;
     /** A size that the device already has: it shows while `shape` loads, or cannot. */
     cachedShape?: PhotoShape;
     /** Left out, the picture is decoration. */
     label?: string;
     style?: StyleProp<ViewStyle>;
-    /** Lies over the picture. */
-    children?: ReactNode;
+    /** The picture has loaded, or failed to. */
+    onSettled?: () => void;
 }
 
 /** A picture that failed to load is asked for again when the connection comes or goes. */
@@ -27,7 +28,7 @@ function FailedPhoto({ url }: { url: string }): ReactElement | null {
 
 /** A 3:2 frame that holds its place, and shows a boat sign where there is no picture. */
 export function VesselPicture(props: VesselPictureProps): ReactElement {
-    const { url, shape, cachedShape = shape, label, urgent, onLoad, style, children } = props;
+    const { url, shape, cachedShape = shape, label, urgent, onSettled, style } = props;
     const { colors } = useAppTheme();
     const [failed, setFailed] = useState<string[]>([]);
     const layers = url ? [...new Set([sizedPhoto(url, cachedShape), sizedPhoto(url, shape)])] : [];
@@ -37,7 +38,7 @@ export function VesselPicture(props: VesselPictureProps): ReactElement {
             {...(label && { accessible: true, role: "img", "aria-label": label })}
             style={[styles.frame, { backgroundColor: colors.surfaceVariant }, style]}
         >
-            {layers.every((layer) => failed.includes(layer)) && (
+            {url !== undefined && layers.every((layer) => failed.includes(layer)) && (
                 <Icon name="sail-boat" size={28} color={colors.outline} />
             )}
             {layers.map((layer, index) =>
@@ -48,12 +49,14 @@ export function VesselPicture(props: VesselPictureProps): ReactElement {
                         key={index}
                         url={layer}
                         urgent={urgent}
-                        onLoad={index === layers.length - 1 ? onLoad : undefined}
-                        onError={() => setFailed((others) => [...others, layer])}
+                        onLoad={index === layers.length - 1 ? onSettled : undefined}
+                        onError={() => {
+                            setFailed((others) => [...others, layer]);
+                            onSettled?.();
+                        }}
                     />
                 )
             )}
-            {children}
         </View>
     );
 }

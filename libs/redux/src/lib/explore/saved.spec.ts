@@ -2,8 +2,8 @@ import { createHttpClient, generatedApi } from "@boat-rental/api";
 import { expect, it } from "vitest";
 import { signedOut } from "../session";
 import { createAppStore } from "../store";
-import { filtersChanged, selectStoredFilters } from "./filters";
-import { findSaved, SAVED_LIMITS, selectSaved } from "./saved";
+import { filtersChanged, selectStoredFilters, withoutPastDays } from "./filters";
+import { findSaved, SAVED_LIMITS, searchShown, selectSaved } from "./saved";
 import { joinPages, vesselPagesApi } from "./vessel-pages";
 
 const range = (count, from = 0) => Array.from({ length: count }, (_, index) => from + index);
@@ -21,17 +21,38 @@ function openStore(gone = new Set()) {
     return {
         store,
         saved: () => selectSaved(store.getState()),
-        search: (filters, options) => store.dispatch(vesselPagesApi.endpoints.vesselPages.initiate(filters, options)),
+        async search(filters, options) {
+            const { data } = await store.dispatch(vesselPagesApi.endpoints.vesselPages.initiate(filters, options));
+            store.dispatch(searchShown({ filters, answer: joinPages(data.pages) }));
+        },
         open: (id) => store.dispatch(generatedApi.endpoints.getVessel.initiate({ id }, { forceRefetch: true })),
     };
 }
 
 it("keeps only the latest searches", async () => {
     const { search, saved } = openStore();
-    for (const partySize of range(30, 1)) await search({ partySize });
-    expect(saved().searches.map(({ filters }) => filters.partySize)).toEqual(
-        range(SAVED_LIMITS.searches).map((age) => 30 - age)
+    for (const n of range(30, 1)) await search({ city: `City ${n}` });
+    expect(saved().searches.map(({ filters }) => filters.city)).toEqual(
+        range(SAVED_LIMITS.searches).map((age) => `City ${30 - age}`)
     );
+});
+
+it("lets no run of headcounts push out the other searches", async () => {
+    const { search, saved } = openStore();
+    await search({ city: "Paraty" });
+    for (const partySize of range(8, 7)) await search({ partySize });
+    expect(saved().searches.map(({ filters }) => filters)).toEqual([
+        { partySize: 14 },
+        { partySize: 13 },
+        { partySize: 12 },
+        { city: "Paraty" },
+    ]);
+});
+
+it("trims a range that has begun, and drops days that are over", () => {
+    const weekend = { city: "Paraty", date: "2027-03-13", dateTo: "2027-03-14" };
+    expect(withoutPastDays(weekend, "2027-03-14")).toEqual({ ...weekend, date: "2027-03-14" });
+    expect(withoutPastDays(weekend, "2027-03-15")).toEqual({ city: "Paraty" });
 });
 
 it("keeps only the top of a long search, with its true total", async () => {

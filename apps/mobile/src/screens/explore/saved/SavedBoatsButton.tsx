@@ -15,7 +15,7 @@ export function SavedBoatsButton(): ReactElement {
         <IconButton icon="heart-outline" label={t("savedBoats.title")} onPress={open} />
     ) : (
         <Button
-            kind="tonal"
+            kind="text"
             icon="heart"
             label={String(count)}
             accessibilityLabel={`${t("savedBoats.title")}: ${count}`}

@@ -37,18 +37,16 @@ export function DatePicker({ filters, onChange }: PickerProps): ReactElement {
 
     return (
         <>
-            {periods?.length !== 0 && (
-                <View style={styles.edgeToEdge}>
-                    <ChipRow>
-                        <PeriodChips
-                            periods={periods}
-                            first={[...WEEKENDS, ...GREAT_PARTIES]}
-                            filters={filters}
-                            onChange={onChange}
-                        />
-                    </ChipRow>
-                </View>
-            )}
+            <View style={styles.periods}>
+                {[true, false].map((areWeekends) => {
+                    const row = periods?.filter(({ name }) => WEEKENDS.includes(name) === areWeekends);
+                    return row?.length === 0 ? null : (
+                        <ChipRow key={String(areWeekends)}>
+                            <PeriodChips periods={row} first={GREAT_PARTIES} filters={filters} onChange={onChange} />
+                        </ChipRow>
+                    );
+                })}
+            </View>
             <Choice
                 label={t("explore.dates.span")}
                 hideLabel
@@ -75,7 +73,7 @@ export function DatePicker({ filters, onChange }: PickerProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    edgeToEdge: { marginHorizontal: -space.lg },
+    periods: { gap: space.sm, marginHorizontal: -space.lg },
     // Six weeks high, so that the arrows stay under the finger from one month to the next.
     calendar: { minHeight: 360 },
 });

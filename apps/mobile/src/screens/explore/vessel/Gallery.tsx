@@ -49,7 +49,7 @@ export function Gallery({ name, urls, cachedShape, isGrand }: GalleryProps): Rea
                         shape="large"
                         cachedShape={index === 0 ? cachedShape : "thumb"}
                         urgent={index === shown}
-                        onLoad={() => setHasCover(true)}
+                        onSettled={() => setHasCover(true)}
                         label={labelOf(index)}
                         style={frame}
                     />

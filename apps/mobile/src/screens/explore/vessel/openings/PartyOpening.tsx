@@ -22,7 +22,7 @@ export function PartyOpening({ offer, typedSize }: { offer: Offer; typedSize?: n
     return (
         <Panel>
             <Stepper
-                label={t("explore.ask.party")}
+                label={t("explore.search.party")}
                 min={1}
                 max={capacity}
                 value={typedSize ?? capacity}
