@@ -12,7 +12,8 @@ test("with a key, the map pins each marina with its count and lowest price, and 
     const { requests } = await renderScreen(ExploreScreen, { replies: CATALOGUE_REPLIES });
     await press("checkbox", /^Leisure/);
     await press("button", "Map");
-    expect(requests.at(-1)).toMatchObject({ route: "GET /marinas/pins", params: { occasion: "leisure" } });
+    await settle();
+    expect(requests.findLast(({ route }) => route === "GET /marinas/pins").params).toEqual({ occasion: "leisure" });
     expect(markerOf(VEROLME).props.coordinate).toEqual({ latitude: -22.993, longitude: -44.246 });
     expect(screen.getByText("3 boats · R$1,100")).toBeOnTheScreen();
     expect(screen.getByText("1 boat · R$2,500.50")).toBeOnTheScreen();
@@ -26,5 +27,6 @@ test("with a key, the map pins each marina with its count and lowest price, and 
     });
 
     await press("link", /Brisa/);
+    await settle();
     expect(markerOf(VEROLME).props.coordinate).toEqual({ latitude: -22.993, longitude: -44.246 });
 });
