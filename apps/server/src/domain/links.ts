@@ -1,5 +1,5 @@
-export const PHOTO_SIZES = ["card", "full"] as const;
-export type PhotoSize = (typeof PHOTO_SIZES)[number];
+/** The JPEG sizes. `sizedPhoto` gives the WebP ones. */
+export type PhotoSize = "card" | "full";
 
 export function payLinkUrl(publicUrl: string, token: string): string {
     return `${publicUrl}/pay/${token}`;

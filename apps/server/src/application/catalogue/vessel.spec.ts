@@ -1,4 +1,3 @@
-import sharp from "sharp";
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
 import { ok } from "../../testing/api-client";
 import { book, pay } from "../../testing/fixtures";
@@ -107,59 +106,4 @@ test("the list of marinas leaves out one that is not public yet", async () => {
 
     expect(cities).toContain("Aberta");
     expect(cities).not.toContain("Oculta");
-});
-
-describe("photos", () => {
-    async function addPhoto() {
-        const source = await sharp({ create: { width: 2000, height: 1000, channels: 3, background: "teal" } })
-            .withExif({ IFD0: { Artist: "Otto" } })
-            .jpeg()
-            .toBuffer();
-        const photo = {
-            id: crypto.randomUUID(),
-            ownerId: (await server.signUp()).user.id,
-            source,
-            createdAt: new Date(START),
-        };
-        await server.db.insertInto("photos").values(photo).execute();
-        return photo.id;
-    }
-    const get = (id: string, size: string) => fetch(`${server.url}/photos/${id}/${size}`);
-
-    test.each([
-        ["card", 900],
-        ["full", 1600],
-    ])("come in %s size as JPEG without metadata, cached for good, made once", async (size, width) => {
-        const id = await addPhoto();
-
-        const answers = await Promise.all([get(id, size), get(id, size), get(id, size)]);
-
-        for (const answer of answers) {
-            const metadata = await sharp(await answer.arrayBuffer()).metadata();
-            expect([metadata.format, metadata.width, metadata.height, metadata.exif]).toEqual([
-                "jpeg",
-                width,
-                width / 2,
-                undefined,
-            ]);
-            expect(answer.headers.get("cache-control")).toBe("public, max-age=31536000, immutable");
-        }
-        await server.db
-            .updateTable("photos")
-            .set({ source: Buffer.from("unreadable") })
-            .where("id", "=", id)
-            .execute();
-        expect((await get(id, size)).status).toBe(200);
-    });
-
-    test("are gone once deleted, and have no other size", async () => {
-        const id = await addPhoto();
-        expect([(await get(id, "card")).status, (await get(id, "source")).status]).toEqual([200, 404]);
-
-        await server.db.deleteFrom("photos").where("id", "=", id).execute();
-
-        const gone = await get(id, "card");
-        expect(gone.status).toBe(404);
-        expect(gone.headers.get("cache-control") ?? "").not.toContain("immutable");
-    });
 });

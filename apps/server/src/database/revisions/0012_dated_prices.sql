@@ -16,3 +16,6 @@ alter table vessels
     -- These two are shown only around a confirmed trip.
     add contact_phone text,
     add boarding_note text not null default '';
+
+-- Renditions are WebP too, from now on.
+alter table photo_renditions rename jpeg to content;

@@ -25,7 +25,7 @@ export interface PhotosTable {
 export interface PhotoRenditionsTable {
     photoId: string;
     size: string;
-    jpeg: Buffer;
+    content: Buffer;
 }
 
 export interface VesselsTable {

@@ -22,6 +22,7 @@ function asset(type: string, extension: string, text: string): { path: string; t
 /** Files of their own, so that a browser keeps them and each page has only its words to compress. */
 export const ASSETS = {
     style: asset("text/css", "css", ["icons.css", "theme.css", "ticket.css", "controls.css"].map(read).join("")),
+    boatStyle: asset("text/css", "css", read("boat-pages.css")),
     script: asset(
         "text/javascript",
         "js",

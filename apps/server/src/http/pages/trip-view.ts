@@ -1,4 +1,4 @@
-import { firstName } from "@boat-rental/core";
+import { firstName, sizedPhoto } from "@boat-rental/core";
 import type { BookingRecord, ShareRecord } from "../../application/bookings/record";
 import { paidShareCount, tripState, type TripState } from "../../application/payments/link-stage";
 import { photoUrl } from "../../domain/links";
@@ -39,7 +39,7 @@ export function tripView(booking: BookingRecord, publicUrl: string, now: number)
         organiser: firstName(booking.renterName) || t("pages.unnamedOrganiser"),
         vessel: booking.vesselName,
         itinerary: booking.itineraryTitle,
-        photo: coverPhotoId && photoUrl("", coverPhotoId, "card"),
+        photo: coverPhotoId && sizedPhoto(photoUrl("", coverPhotoId, "card"), "card"),
         previewPhoto: coverPhotoId && photoUrl(publicUrl, coverPhotoId, "card"),
         date: words.date(booking.date, "long"),
         shortDate: words.date(booking.date),

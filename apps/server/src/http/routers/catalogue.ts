@@ -8,10 +8,10 @@ import { suggest } from "../../application/catalogue/suggestions";
 import { readVessel } from "../../application/catalogue/vessel";
 import type { Context } from "../../application/context";
 import { IdParams } from "../../domain/fields";
-import { PHOTO_SIZES } from "../../domain/links";
 import { Marina } from "../../domain/marinas";
 import { FreeDatesQuery, VesselFilters, VesselQuery, VesselSearch } from "../../domain/vessel-queries";
 import { FreeDates, MarinaPin, SearchPage, Suggestions, Vessel } from "../../domain/vessels";
+import { boatPages } from "../boat-pages/routes";
 import type { App } from "../router";
 import { searchPageWriter, writePins } from "../search-page";
 
@@ -25,6 +25,7 @@ export function catalogueRoutes(app: App, context: Context): void {
     const mirror = new CatalogueMirror(context);
     const writePage = searchPageWriter(context.publicUrl);
     app.addHook("onListen", () => mirror.catchUp());
+    void app.register((scope: App) => boatPages(scope, mirror));
 
     app.get(
         "/marinas",
@@ -122,10 +123,10 @@ export function catalogueRoutes(app: App, context: Context): void {
 
     app.get(
         "/photos/:id/:size",
-        { config, schema: { hide: true, params: IdParams.extend({ size: z.enum(PHOTO_SIZES) }) } },
+        { config, schema: { hide: true, params: IdParams.extend({ size: z.string() }) } },
         async ({ params }, reply) => {
-            const jpeg = await readPhoto(context, params.id, params.size);
-            return reply.type("image/jpeg").header("cache-control", "public, max-age=31536000, immutable").send(jpeg);
+            const { type, content } = await readPhoto(context, params.id, params.size);
+            return reply.type(type).header("cache-control", "public, max-age=31536000, immutable").send(content);
         }
     );
 }
