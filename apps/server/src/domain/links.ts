@@ -16,3 +16,11 @@ export function groupLinkUrl(publicUrl: string, token: string): string {
 export function photoUrl(publicUrl: string, photoId: string, size: PhotoSize): string {
     return `${publicUrl}/photos/${photoId}/${size}`;
 }
+
+export function calendarUrl(publicUrl: string, token: string): string {
+    return `${payLinkUrl(publicUrl, token)}/trip.ics`;
+}
+
+export function receiptUrl(publicUrl: string, token: string): string {
+    return `${payLinkUrl(publicUrl, token)}/receipt`;
+}

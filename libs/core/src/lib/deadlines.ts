@@ -1,4 +1,4 @@
-import { addMonths, dateOf, HOUR_MS, MINUTE_MS } from "./calendar";
+import { addMonths, dateOf, DAY_MS, HOUR_MS, MINUTE_MS } from "./calendar";
 import { MIN_SHARES } from "./pricing";
 import type { PaymentMode } from "./vocabulary";
 
@@ -9,6 +9,9 @@ export const GROUP_HOLD_HOURS = 48;
 export const GROUP_CUTOFF_HOURS = 72;
 export const GROUP_NOTICE_HOURS = 96;
 export const MAX_UNPAID_HOLDS = 3;
+export const MAX_WASTED_HOLDS = 3;
+export const CHECKING_HOURS = 6;
+export const STUCK_REFUND_HOURS = 24;
 
 export interface BookableWindow {
     earliestStart: number;
@@ -46,4 +49,31 @@ export function holdDeadline(mode: PaymentMode, startsAt: number, now: number): 
 
 export function hasLapsed(deadline: number, now: number): boolean {
     return now >= deadline;
+}
+
+/** How long a lapsed hold may wait for the gateway's answers. */
+export function checkingDeadline(hold: { holdUntil: number; startsAt: number }): number {
+    return Math.min(hold.holdUntil + CHECKING_HOURS * HOUR_MS, hold.startsAt);
+}
+
+/** An account's earlier hold of the same vessel and date, which lapsed or which it cancelled, with nothing paid. */
+export interface WastedHold {
+    paymentMode: PaymentMode;
+    holdUntil: number;
+    endedAt: number;
+}
+
+export type HoldTerms =
+    | { holdUntil: number }
+    | { refusal: "group_hold_used" }
+    | { refusal: "hold_cooldown"; retryAt: number };
+
+/** Holding a date is free, so booking it over and over must not keep it from others. */
+export function holdTerms(mode: PaymentMode, startsAt: number, wasted: readonly WastedHold[], now: number): HoldTerms {
+    const inherited = mode === "group" ? wasted.filter((hold) => hold.paymentMode === "group") : [];
+    const holdUntil = Math.min(holdDeadline(mode, startsAt, now), ...inherited.map((hold) => hold.holdUntil));
+    if (hasLapsed(holdUntil, now)) return { refusal: "group_hold_used" };
+
+    const retryAt = Math.max(...wasted.map((hold) => hold.endedAt)) + DAY_MS;
+    return wasted.length >= MAX_WASTED_HOLDS && now < retryAt ? { refusal: "hold_cooldown", retryAt } : { holdUntil };
 }

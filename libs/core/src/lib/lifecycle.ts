@@ -1,11 +1,17 @@
 import type { BookingStatus } from "./vocabulary";
 
-export type BookingStep = "pay_in_full" | "lapse" | "move" | "cancel" | "cancel_as_staff" | "finish";
+export type BookingStep = "pay_in_full" | "lapse" | "move" | "postpone" | "cancel" | "cancel_as_staff" | "finish";
 
 /** Every way a booking can change. A step missing from a row is not allowed in that status. */
 export const TRANSITIONS: Record<BookingStatus, Partial<Record<BookingStep, BookingStatus>>> = {
     pending_payment: { pay_in_full: "confirmed", lapse: "expired", cancel: "cancelled", cancel_as_staff: "cancelled" },
-    confirmed: { move: "confirmed", finish: "completed", cancel: "cancelled", cancel_as_staff: "cancelled" },
+    confirmed: {
+        move: "confirmed",
+        postpone: "confirmed",
+        finish: "completed",
+        cancel: "cancelled",
+        cancel_as_staff: "cancelled",
+    },
     completed: { cancel_as_staff: "cancelled" },
     cancelled: {},
     expired: {},

@@ -31,6 +31,16 @@ export function splitInProportion(cents: number, weights: readonly number[]): nu
     return parts.map((part) => part.cents);
 }
 
+/** Meets each claim in turn, until the cents run out. */
+export function fillInOrder(cents: number, claims: readonly number[]): number[] {
+    let left = cents;
+    return claims.map((claim) => {
+        const part = Math.min(left, claim);
+        left -= part;
+        return part;
+    });
+}
+
 const twoDecimals = { minimumFractionDigits: 2, maximumFractionDigits: 2 };
 const MONEY_FORMATS: Record<Language, { symbol: string; digits: Intl.NumberFormat }> = {
     "pt-BR": { symbol: "R$\u00a0", digits: new Intl.NumberFormat("pt-BR", twoDecimals) },

@@ -8,6 +8,7 @@ export const MIN_INSTALLMENT_CENTS = 50_00;
 export const MAX_INSTALLMENTS = 12;
 export const MIN_SHARES = 2;
 export const MAX_SHARES = 20;
+export const MAX_GROUP_CHANGES = 10;
 
 export interface Quote {
     priceCents: number;

@@ -1,14 +1,24 @@
-import { HOUR_MS } from "./calendar";
+import { DAY_MS, HOUR_MS } from "./calendar";
 import { canTake, type BookingStep } from "./lifecycle";
-import type { BookingStatus, Canceller } from "./vocabulary";
+import type { BookingStatus, Canceller, Role } from "./vocabulary";
 
 export const FULL_REFUND_HOURS = 168;
 export const HALF_REFUND_HOURS = 48;
 export const DATE_CHANGE_HOURS = 72;
+export const POSTPONE_DAYS = 14;
+export const MAX_CALL_OFF_NOTE_LENGTH = 300;
 
 interface Trip {
     status: BookingStatus;
     startsAt: number;
+    /** Set while a postponed trip has no date, when `startsAt` no longer counts. */
+    postponedUntil?: number | null;
+    /** Staff have suspended or rejected the vessel. */
+    vesselWithdrawn?: boolean;
+}
+
+export function hasStarted(trip: Trip, now: number): boolean {
+    return !trip.postponedUntil && now >= trip.startsAt;
 }
 
 export interface PolicyDeadlines {
@@ -27,10 +37,30 @@ export function policyDeadlines(startsAt: number): PolicyDeadlines {
     };
 }
 
+/** What sets a renter's refund. All but `tier` return everything. */
+export const REFUND_BASES = ["tier", "unconfirmed", "postponed", "withdrawn"] as const;
+export type RefundBasis = (typeof REFUND_BASES)[number];
+
+export function refundBasis(trip: Trip): RefundBasis {
+    if (trip.status === "pending_payment") return "unconfirmed";
+    if (trip.postponedUntil) return "postponed";
+    return trip.vesselWithdrawn ? "withdrawn" : "tier";
+}
+
 export function refundPercent(trip: Trip, by: Canceller, now: number): 100 | 50 | 0 {
     const { fullRefundBefore, halfRefundUntil } = policyDeadlines(trip.startsAt);
-    if (by !== "renter" || trip.status === "pending_payment" || now < fullRefundBefore) return 100;
+    if (by !== "renter" || refundBasis(trip) !== "tier" || now < fullRefundBefore) return 100;
     return now <= halfRefundUntil ? 50 : 0;
+}
+
+/** In what capacity someone may call a trip off. Staff never act as staff on their own booking or vessel. */
+export function roleToward(
+    person: { userId: string; roles: readonly Role[] },
+    booking: { renterId: string; ownerId: string }
+): "owner" | "staff" | "own_booking" | null {
+    if (person.userId === booking.ownerId) return "owner";
+    if (!person.roles.includes("staff")) return null;
+    return person.userId === booking.renterId ? "own_booking" : "staff";
 }
 
 export function cancelStep(by: Canceller): BookingStep {
@@ -42,7 +72,18 @@ export type CancelRefusal = (typeof CANCEL_REFUSALS)[number];
 
 export function cancelRefusal(trip: Trip, by: Canceller, now: number): CancelRefusal | null {
     if (!canTake(trip.status, cancelStep(by))) return "booking_closed";
-    return by !== "staff" && now >= trip.startsAt ? "trip_started" : null;
+    return by !== "staff" && hasStarted(trip, now) ? "trip_started" : null;
+}
+
+export type PostponeRefusal = CancelRefusal | "not_confirmed" | "already_postponed";
+
+export function postponeRefusal(trip: Trip, by: Canceller, now: number): PostponeRefusal | null {
+    if (!canTake(trip.status, "postpone")) return notConfirmed(trip);
+    return trip.postponedUntil ? "already_postponed" : cancelRefusal(trip, by, now);
+}
+
+function notConfirmed({ status }: Trip): "not_confirmed" | "booking_closed" {
+    return status === "pending_payment" ? "not_confirmed" : "booking_closed";
 }
 
 export const DATE_CHANGE_REFUSALS = [
@@ -57,15 +98,28 @@ export type DateChangeRefusal = (typeof DATE_CHANGE_REFUSALS)[number];
 
 interface MovableTrip extends Trip {
     wasMoved: boolean;
-    bookedPriceCents: number;
-    /** Null once the itinerary or its vessel is off sale. A vessel that only awaits a new review still counts. */
-    currentPriceCents: number | null;
+    itineraryIsActive: boolean;
 }
 
+/** Why no date at all can be picked. The day that is picked must also pass `acceptsDatePrice`. */
 export function dateChangeRefusal(trip: MovableTrip, now: number): DateChangeRefusal | null {
-    if (!canTake(trip.status, "move")) return trip.status === "pending_payment" ? "not_confirmed" : "booking_closed";
-    if (trip.wasMoved) return "date_change_used";
-    if (now >= policyDeadlines(trip.startsAt).dateChangeBefore) return "date_change_too_late";
-    if (trip.currentPriceCents === null) return "date_change_not_offered";
-    return trip.currentPriceCents === trip.bookedPriceCents ? null : "date_change_price_differs";
+    if (!canTake(trip.status, "move")) return notConfirmed(trip);
+    if (trip.postponedUntil) {
+        if (now >= trip.postponedUntil) return "booking_closed";
+    } else {
+        if (trip.wasMoved) return "date_change_used";
+        if (now >= policyDeadlines(trip.startsAt).dateChangeBefore) return "date_change_too_late";
+    }
+    return trip.itineraryIsActive && !trip.vesselWithdrawn ? null : "date_change_not_offered";
+}
+
+/** The free change keeps the price. A postponed trip may also take a cheaper day. */
+export function acceptsDatePrice(trip: { priceCents: number; isPostponed: boolean }, datePriceCents: number): boolean {
+    return trip.isPostponed ? datePriceCents <= trip.priceCents : datePriceCents === trip.priceCents;
+}
+
+/** Renter and owner can reach each other from confirmation until a day after the trip. */
+export function showsContact(trip: Trip & { endsAt: number }, now: number): boolean {
+    if (trip.status !== "confirmed" && trip.status !== "completed") return false;
+    return Boolean(trip.postponedUntil) || now < trip.endsAt + DAY_MS;
 }

@@ -52,9 +52,40 @@ export type PaymentStatus = (typeof PAYMENT_STATUSES)[number];
 export const REFUND_STATUSES = ["pending", "succeeded", "manual"] as const;
 export type RefundStatus = (typeof REFUND_STATUSES)[number];
 
-/** `surplus` is money that never counted: a duplicate, a late payment or an overlap. */
-export const REFUND_CAUSES = ["surplus", "expiry", "cancellation"] as const;
+/** `surplus` is money that never counted. `reversal` is money that the gateway returned without our asking. */
+export const REFUND_CAUSES = ["surplus", "expiry", "cancellation", "group_change", "reversal"] as const;
 export type RefundCause = (typeof REFUND_CAUSES)[number];
+
+/** Why a payment, or a part of it, never counted. `heard_late` was paid in time, and learned of after the end. */
+export const SURPLUS_REASONS = ["overlap", "duplicate", "late", "heard_late", "short", "share_removed"] as const;
+export type SurplusReason = (typeof SURPLUS_REASONS)[number];
+
+/** `checking` is a hold past its deadline, which keeps its date until the gateway's answers are in. */
+export const TRIP_STAGES = [
+    "collecting",
+    "checking",
+    "confirmed",
+    "postponed",
+    "completed",
+    "cancelled",
+    "expired",
+] as const;
+export type TripStage = (typeof TRIP_STAGES)[number];
+
+/** Where a share, or the renter's own link, stands. */
+export const PAY_STAGES = [
+    "to_pay",
+    "pix_open",
+    "card_open",
+    "under_review",
+    "checking",
+    "declined",
+    "paid",
+    "refunding",
+    "refunded",
+    "closed",
+] as const;
+export type PayStage = (typeof PAY_STAGES)[number];
 
 export const PAYOUT_STATUSES = ["due", "paid", "void"] as const;
 export type PayoutStatus = (typeof PAYOUT_STATUSES)[number];
@@ -63,8 +94,15 @@ export const CANCELLERS = ["renter", "owner", "staff"] as const;
 export type Canceller = (typeof CANCELLERS)[number];
 
 /** Why an owner or staff called a trip off. */
-export const CALL_OFF_REASONS = ["weather", "breakdown", "no_show", "vessel_suspended"] as const;
+export const CALL_OFF_REASONS = ["weather", "breakdown", "no_show", "vessel_suspended", "other"] as const;
 export type CallOffReason = (typeof CALL_OFF_REASONS)[number];
+
+/** The reasons that keep the boat in port: the date becomes a block, and the trip may be postponed. */
+export const POSTPONE_REASONS = ["weather", "breakdown"] as const;
+export type PostponeReason = (typeof POSTPONE_REASONS)[number];
+
+export const ACTOR_ROLES = [...CANCELLERS, "payer", "gateway", "system"] as const;
+export type ActorRole = (typeof ACTOR_ROLES)[number];
 
 /** Socket.IO events. `booking:updated` covers what the other four do not: a new date, a failed attempt, a refund. */
 export const LIVE_EVENTS = [
@@ -97,5 +135,19 @@ export const ACTIVITY_KINDS = [
     "expired",
     "completed",
     "refund_returned",
+    "reversal",
+    "group_changed",
+    "share_added",
+    "share_removed",
+    "share_renamed",
+    "party_changed",
+    "mode_changed",
+    "postponed",
+    "rescheduled",
+    "vessel_withdrawn",
 ] as const;
 export type ActivityKind = (typeof ACTIVITY_KINDS)[number];
+
+/** Entries that only staff see. */
+export const STAFF_ACTIVITY_KINDS = ["payout_paid", "statement_checked"] as const;
+export type HistoryKind = ActivityKind | (typeof STAFF_ACTIVITY_KINDS)[number];

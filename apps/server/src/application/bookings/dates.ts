@@ -1,10 +1,11 @@
-import { hasLapsed, MAX_NOTICE_MONTHS, MIN_NOTICE_HOURS, startRefusal } from "@boat-rental/core";
-import { conflict, invalid } from "../../domain/errors";
-import type { Context } from "../context";
-import { inTransaction, type Work } from "../transaction";
-import { settleLapsedHolds } from "./expiry";
+import { hasLapsed } from "@boat-rental/core";
+import { conflict, notFound } from "../../domain/errors";
+import { lockVessel } from "../locks";
+import type { Work } from "../transaction";
+import { lockBooking, type BookingFilter, type BookingRecord } from "./record";
 
-class LapsedHoldInTheWay extends Error {
+/** `inDateTransaction` catches it, settles the hold, and runs again. */
+export class LapsedHoldInTheWay extends Error {
     constructor(readonly bookingId: string) {
         super("A lapsed hold has to be settled first");
     }
@@ -16,22 +17,12 @@ export interface DateHolder {
     holdUntil: Date | null;
 }
 
-/**
- * A transaction that may take a date. Settling a lapsed hold calls the gateway, which no transaction may do, so
- * meeting one rolls back, settles it and runs again.
- */
-export async function inDateTransaction<Result>(
-    context: Context,
-    run: (work: Work) => Promise<Result>
-): Promise<Result> {
-    for (;;) {
-        try {
-            return await inTransaction(context, run);
-        } catch (error) {
-            if (!(error instanceof LapsedHoldInTheWay)) throw error;
-            await settleLapsedHolds(context, [error.bookingId], "wait");
-        }
-    }
+/** For a change that may take or free a date, or that relies on the vessel's capacity or prices. */
+export async function lockVesselAndBooking(work: Work, filter: BookingFilter): Promise<BookingRecord> {
+    const found = await work.db.selectFrom("bookings as b").select("vesselId").where(filter).executeTakeFirst();
+    if (!found) throw notFound("booking");
+    await lockVessel(work, found.vesselId);
+    return lockBooking(work, filter);
 }
 
 export function findDateHolder(work: Work, vesselId: string, date: string): Promise<DateHolder | undefined> {
@@ -43,22 +34,17 @@ export function findDateHolder(work: Work, vesselId: string, date: string): Prom
         .executeTakeFirst();
 }
 
-/** Call it in a date transaction, on a holder that was read under the vessel's lock. */
-export function requireNoHolder(work: Work, holder: DateHolder | undefined): void {
-    if (!holder) return;
-    if (holder.bookingId && holder.holdUntil && hasLapsed(holder.holdUntil.getTime(), work.now())) {
-        throw new LapsedHoldInTheWay(holder.bookingId);
-    }
-    throw conflict("date_taken", "This boat is not free on that date.", { fields: { date: "date_taken" } });
+export function isLapsedHold({ holdUntil }: DateHolder, now: number): boolean {
+    return holdUntil !== null && hasLapsed(holdUntil.getTime(), now);
 }
 
-export function requireBookableStart(startsAt: number, now: number): void {
-    const refusal = startRefusal(startsAt, now);
-    if (refusal) {
-        throw invalid(
-            "date",
-            refusal,
-            `A trip starts between ${MIN_NOTICE_HOURS} hours and ${MAX_NOTICE_MONTHS} months from now.`
-        );
-    }
+/** Call it in a date transaction, on a holder that was read under the vessel's lock. */
+export function requireNoHolder(work: Pick<Work, "now">, holder?: DateHolder & { isCallersOwn?: boolean }): void {
+    if (!holder) return;
+    const { bookingId, isCallersOwn } = holder;
+    if (bookingId && isLapsedHold(holder, work.now())) throw new LapsedHoldInTheWay(bookingId);
+    throw conflict("date_taken", "This boat is not free on that date.", {
+        fields: { date: "date_taken" },
+        ...(isCallersOwn && bookingId && { bookingId }),
+    });
 }

@@ -1,44 +1,17 @@
-import { maxShares, splitEvenly } from "@boat-rental/core";
-import type { Booking } from "../../domain/bookings";
-import { conflict, invalid } from "../../domain/errors";
-import { newLinkToken } from "../../domain/tokens";
+import { decideGroupChange, decideSplit, revisionOf, shareEffects, type GroupChange } from "@boat-rental/core/ledger";
+import type { GroupChangeRequest } from "../../domain/booking-requests";
+import type { Booking, GroupChangePreview } from "../../domain/bookings";
 import type { Context } from "../context";
-import { inTransaction, type Work } from "../transaction";
-import { announce } from "./announce";
+import { inTransaction } from "../transaction";
+import { lockVesselAndBooking } from "./dates";
+import { changeBooking, decideOn, momentAt, type Decide } from "./decisions";
 import { presentBooking } from "./present";
-import { loadBooking, lockBooking, ofRenter, withId, type BookingRecord } from "./record";
-import { owedCents } from "./standing";
+import { loadBooking, ofRenter } from "./record";
+import { accepted } from "./refusals";
 
-/** Makes one share per label. The same labels again change nothing, so a retry gets the same links. */
-export async function addShares(work: Work, booking: BookingRecord, labels: string[]): Promise<BookingRecord> {
-    if (booking.paymentMode !== "group") throw conflict("not_a_group", "This booking was not made in Group mode.");
-    if (labels.length > maxShares(booking.partySize)) {
-        throw invalid(
-            "shares",
-            "more_shares_than_people",
-            `A party of ${booking.partySize} has at most that many shares.`
-        );
-    }
-    if (booking.shares.length > 0) {
-        const same =
-            booking.shares.length === labels.length &&
-            booking.shares.every((share) => share.label === labels[share.position]);
-        if (same) return booking;
-        throw conflict("shares_already_made", "This booking is already split into other shares.");
-    }
-    if (owedCents(booking, null, work.now()) === 0)
-        throw conflict("booking_closed", "This booking takes no more payments.");
-
-    const shares = splitEvenly(booking.totalCents, labels.length).map((amountCents, position) => ({
-        bookingId: booking.id,
-        position,
-        label: labels[position] ?? "",
-        amountCents,
-        token: newLinkToken(),
-    }));
-    await work.db.insertInto("shares").values(shares).execute();
-    await announce(work, [{ booking, kind: "links_created" }]);
-    return loadBooking(work.db, withId(booking.id));
+export function splitInto(labels: string[]): Decide {
+    return (booking, moment) =>
+        decideSplit(booking, { actor: { role: "renter", userId: booking.renterId }, labels }, moment);
 }
 
 export async function splitBooking(
@@ -47,8 +20,35 @@ export async function splitBooking(
     bookingId: string,
     labels: string[]
 ): Promise<Booking> {
-    const booking = await inTransaction(context, async (work) =>
-        addShares(work, await lockBooking(work, ofRenter(renterId, bookingId)), labels)
+    return presentBooking(context, await changeBooking(context, ofRenter(renterId, bookingId), splitInto(labels)));
+}
+
+function askedBy(renterId: string, request: GroupChangeRequest): GroupChange {
+    return { ...request, actor: { role: "renter", userId: renterId } };
+}
+
+/** The same decision as the change itself, not written. */
+export async function previewGroupChange(
+    { db, clock }: Context,
+    renterId: string,
+    bookingId: string,
+    request: GroupChangeRequest
+): Promise<GroupChangePreview> {
+    const booking = await loadBooking(db, ofRenter(renterId, bookingId));
+    const { after } = accepted(decideGroupChange(booking, askedBy(renterId, request), momentAt(clock.now())));
+    return { revision: revisionOf(booking), partySize: after.partySize, shares: shareEffects(booking, after) };
+}
+
+export async function changeGroup(
+    context: Context,
+    renterId: string,
+    bookingId: string,
+    request: GroupChangeRequest
+): Promise<Booking> {
+    const changed = await inTransaction(context, async (work) =>
+        decideOn(work, await lockVesselAndBooking(work, ofRenter(renterId, bookingId)), (booking, moment) =>
+            decideGroupChange(booking, askedBy(renterId, request), moment)
+        )
     );
-    return presentBooking(context, booking);
+    return presentBooking(context, changed);
 }

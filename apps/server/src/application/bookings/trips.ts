@@ -4,11 +4,23 @@ import type { TripsQuery } from "../../domain/booking-requests";
 import type { Booking } from "../../domain/bookings";
 import { PAGE_SIZE, pageOf, type Page } from "../../domain/paging";
 import type { Context } from "../context";
+import { lockAccount } from "../locks";
+import { inTransaction } from "../transaction";
 import { presentBooking } from "./present";
 import { loadBooking, loadBookings, ofRenter } from "./record";
+import { where } from "./record-query";
 
 export async function readTrip(context: Context, renterId: string, bookingId: string): Promise<Booking> {
     return presentBooking(context, await loadBooking(context.db, ofRenter(renterId, bookingId)));
+}
+
+/** Tells whether an order whose answer was lost went through. It waits for one that is being placed. */
+export async function findTripByKey(context: Context, renterId: string, idempotencyKey: string): Promise<Booking> {
+    const booking = await inTransaction(context, async (work) => {
+        await lockAccount(work, renterId);
+        return loadBooking(work.db, where.and({ "b.renterId": renterId, "b.idempotencyKey": idempotencyKey }));
+    });
+    return presentBooking(context, booking);
 }
 
 /** Trips still ahead come soonest first; the other lists, latest first. */
@@ -36,7 +48,7 @@ export async function listTrips(
     );
     return pageOf(
         bookings,
-        ({ startsAt, id }) => ({ at: startsAt, id }),
+        ({ startsAt, id }) => ({ at: new Date(startsAt), id }),
         (booking) => presentBooking(context, booking)
     );
 }

@@ -1,5 +1,6 @@
-import { sql } from "kysely";
-import { loadBookings, type BookingFilter, type BookingRecord, type ShareRecord } from "../bookings/record";
+import type { ShareRecord } from "@boat-rental/core/ledger";
+import { loadBookings, type BookingFilter, type BookingRecord } from "../bookings/record";
+import { where } from "../bookings/record-query";
 import type { Context } from "../context";
 
 export interface PayLink {
@@ -10,7 +11,13 @@ export interface PayLink {
 }
 
 export function withPayToken(token: string): BookingFilter {
-    return sql`b.id = coalesce((select booking_id from shares where token = ${token}), (select id from bookings where pay_token = ${token}))`;
+    const ofShare = where.selectFrom("shares").select("bookingId").where("token", "=", token);
+    const ofRenter = where.selectFrom("bookings").select("bookings.id").where("bookings.payToken", "=", token);
+    return where("b.id", "=", where.fn.coalesce(ofShare, ofRenter));
+}
+
+export function withGroupToken(token: string): BookingFilter {
+    return where("b.groupToken", "=", token);
 }
 
 export function payLinkOf(booking: BookingRecord, token: string): PayLink {
@@ -23,5 +30,5 @@ export async function findPayLink({ db }: Context, token: string): Promise<PayLi
 }
 
 export async function findGroup({ db }: Context, groupToken: string): Promise<BookingRecord | undefined> {
-    return (await loadBookings(db, sql`b.group_token = ${groupToken}`))[0];
+    return (await loadBookings(db, withGroupToken(groupToken)))[0];
 }

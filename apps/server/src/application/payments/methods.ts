@@ -1,12 +1,6 @@
-import {
-    maxInstallments,
-    methodsOfMode,
-    PAYMENT_METHODS,
-    type PaymentMethod,
-    type PaymentMode,
-} from "@boat-rental/core";
+import { methodsOfMode, PAYMENT_METHODS, type PaymentMethod, type PaymentMode } from "@boat-rental/core";
 import { invalid } from "../../domain/errors";
-import type { ChargeKey, PaymentGateway } from "../../gateways/payment-gateway";
+import type { PaymentGateway } from "../../gateways/payment-gateway";
 import type { Context } from "../context";
 
 /** How many calls a background job has open at a gateway. */
@@ -28,25 +22,9 @@ export function gatewayNamed({ gateways }: Context, name: string): PaymentGatewa
     return gateway;
 }
 
-export function chargeKeyOf({ db }: Context, paymentId: string): Promise<ChargeKey> {
-    return db
-        .selectFrom("payments")
-        .innerJoin("bookings", "bookings.id", "payments.bookingId")
-        .select(["payments.id as paymentId", "providerRef", "holdUntil as expiresAt"])
-        .where("payments.id", "=", paymentId)
-        .executeTakeFirstOrThrow();
-}
-
 /** A date is held only for a booking that could be paid. */
 export function requireModeOnOffer(context: Context, mode: PaymentMode): void {
     if (!availableMethods(context).some((method) => methodsOfMode(mode).includes(method))) {
         throw invalid("paymentMode", "method_unavailable", "This server has no payment method for that mode.");
     }
-}
-
-/** `amountCents` is null where only a single payment is allowed. */
-export function requireInstallments(installments: number, amountCents: number | null): void {
-    const most = amountCents === null ? 1 : maxInstallments(amountCents);
-    if (installments > most)
-        throw invalid("installments", "too_many_installments", `The most installments allowed here is ${most}.`);
 }

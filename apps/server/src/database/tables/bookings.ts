@@ -1,16 +1,20 @@
 import type {
-    ActivityKind,
+    ActorRole,
     BookingStatus,
     CallOffReason,
     Canceller,
+    HistoryKind,
+    Inclusions,
     PaymentMethod,
     PaymentMode,
     PaymentStatus,
     PayoutStatus,
+    PostponeReason,
     RefundCause,
     RefundStatus,
+    SurplusReason,
 } from "@boat-rental/core";
-import type { Generated } from "kysely";
+import type { Generated, GeneratedAlways } from "kysely";
 
 export interface BookingsTable {
     id: Generated<string>;
@@ -38,7 +42,16 @@ export interface BookingsTable {
     cancelledAt: Date | null;
     cancelledBy: Canceller | null;
     cancelReason: CallOffReason | null;
+    cancelNote: string | null;
     refundCents: number | null;
+    code: Generated<string>;
+    inclusions: Generated<Inclusions>;
+    checkingUntil: Date | null;
+    settleAt: Date | null;
+    heldAt: Date | null;
+    postponedUntil: Date | null;
+    postponeReason: PostponeReason | null;
+    rebookedAs: string | null;
 }
 
 export interface TakenDatesTable {
@@ -63,12 +76,14 @@ export interface SharesTable {
     label: string;
     amountCents: number;
     token: string;
+    removedAt: Date | null;
 }
 
 export interface PaymentsTable {
     id: Generated<string>;
+    serial: GeneratedAlways<number>;
     bookingId: string;
-    shareId: string | null;
+    shareIds: Generated<string[]>;
     gateway: string;
     providerRef: string | null;
     pixCode: string | null;
@@ -76,8 +91,11 @@ export interface PaymentsTable {
     method: PaymentMethod;
     installments: number;
     payerName: string | null;
+    payerKey: string | null;
+    turn: Generated<number>;
     amountCents: number;
     countedCents: Generated<number>;
+    surplusReason: SurplusReason | null;
     status: PaymentStatus;
     processing: Generated<boolean>;
     createdAt: Date;
@@ -86,15 +104,28 @@ export interface PaymentsTable {
     checkAt: Date | null;
 }
 
-export interface RefundsTable {
-    id: Generated<string>;
+export interface AllocationsTable {
     bookingId: string;
     paymentId: string;
+    shareId: string;
+    serial: GeneratedAlways<number>;
+    cents: number;
+}
+
+export interface RefundsTable {
+    id: Generated<string>;
+    serial: GeneratedAlways<number>;
+    bookingId: string;
+    paymentId: string;
+    shareId: string | null;
     amountCents: number;
     cause: RefundCause;
     status: RefundStatus;
     tries: Generated<number>;
     retryAt: Date | null;
+    sentAt: Date | null;
+    providerRef: string | null;
+    lastWord: string | null;
     manualReference: string | null;
     createdAt: Date;
     returnedAt: Date | null;
@@ -113,11 +144,17 @@ export interface PayoutsTable {
 export interface BookingActivityTable {
     bookingId: string;
     id: Generated<number>;
-    kind: ActivityKind;
+    kind: HistoryKind;
     at: Date;
+    actorRole: ActorRole;
+    actorId: string | null;
     shareId: string | null;
+    paymentId: string | null;
     amountCents: number | null;
     date: string | null;
+    previousDate: string | null;
+    count: number | null;
+    previousCount: number | null;
 }
 
 export interface BookingTables {
@@ -126,6 +163,7 @@ export interface BookingTables {
     bookingChanges: BookingChangesTable;
     shares: SharesTable;
     payments: PaymentsTable;
+    allocations: AllocationsTable;
     refunds: RefundsTable;
     payouts: PayoutsTable;
     bookingActivity: BookingActivityTable;

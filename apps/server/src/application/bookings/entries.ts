@@ -1,0 +1,133 @@
+import type { Allocation, BookingTerms, Ledger } from "@boat-rental/core/ledger";
+import type { Compilable, OperationNodeSource } from "kysely";
+import type { Database } from "../../database/connection";
+
+// Turns the difference between a record and a decision on it into statements. Only changed columns are written, so
+// the leases that jobs take on payments and refunds are left alone.
+
+export type Entry = Compilable & OperationNodeSource;
+
+/** Fields that hold an instant are named for it. */
+type InstantField = "at" | `${string}${"At" | "Until"}`;
+const INSTANT_FIELD = /^at$|At$|Until$/;
+
+type Columns<Fields> = {
+    [Field in keyof Fields]: Field extends InstantField ? Date | Extract<Fields[Field], null> : Fields[Field];
+};
+
+function columnsOf<Fields extends object>(fields: Fields, isWanted: (field: keyof Fields) => boolean): Columns<Fields> {
+    const columns = Object.entries(fields)
+        .filter(([field]) => isWanted(field as keyof Fields))
+        .map(([field, value]) => [field, value !== null && INSTANT_FIELD.test(field) ? new Date(value) : value]);
+    return Object.fromEntries(columns);
+}
+
+/** Nulls are left to the columns' defaults. */
+function newRows<Row extends object>(bookingId: string, rows: Row[]): (Columns<Row> & { bookingId: string })[] {
+    return rows.map((row) => ({ bookingId, ...columnsOf(row, (field) => row[field] !== null) }));
+}
+
+function changedColumns<Fields extends object>(before: Fields, after: Fields): Partial<Columns<Fields>> | undefined {
+    const columns = columnsOf(after, (field) => after[field] !== before[field]);
+    return Object.keys(columns).length > 0 ? columns : undefined;
+}
+
+interface Difference<Row> {
+    added: Row[];
+    changed: [row: Row, columns: Partial<Columns<Row>>][];
+    removed: Row[];
+}
+
+function difference<Row extends object>(before: Row[], after: Row[], keyOf: (row: Row) => string): Difference<Row> {
+    const result: Difference<Row> = { added: [], changed: [], removed: [] };
+    if (before === after) return result;
+    const unseen = new Map(before.map((row) => [keyOf(row), row]));
+    for (const row of after) {
+        const old = unseen.get(keyOf(row));
+        unseen.delete(keyOf(row));
+        const columns = old && old !== row && changedColumns(old, row);
+        if (columns) result.changed.push([row, columns]);
+        if (!old) result.added.push(row);
+    }
+    return { ...result, removed: [...unseen.values()] };
+}
+
+function termsOf(ledger: Ledger): BookingTerms {
+    return {
+        status: ledger.status,
+        paymentMode: ledger.paymentMode,
+        installments: ledger.installments,
+        partySize: ledger.partySize,
+        date: ledger.date,
+        startsAt: ledger.startsAt,
+        endsAt: ledger.endsAt,
+        checkingUntil: ledger.checkingUntil,
+        settleAt: ledger.settleAt,
+        postponedUntil: ledger.postponedUntil,
+        postponeReason: ledger.postponeReason,
+        cancelledAt: ledger.cancelledAt,
+        cancelledBy: ledger.cancelledBy,
+        cancelReason: ledger.cancelReason,
+        cancelNote: ledger.cancelNote,
+        refundCents: ledger.refundCents,
+        heldAt: ledger.heldAt,
+    };
+}
+
+type Stored = Ledger & { id: string; ownerId: string };
+
+function* rowEntries(db: Database, before: Stored, after: Ledger): Generator<Entry> {
+    const byId = (row: { id: string }): string => row.id;
+    const shares = difference(before.shares, after.shares, byId);
+    if (shares.added.length > 0) yield db.insertInto("shares").values(newRows(before.id, shares.added));
+    for (const [{ id }, columns] of shares.changed) yield db.updateTable("shares").set(columns).where("id", "=", id);
+
+    const payments = difference(before.payments, after.payments, byId);
+    if (payments.added.length > 0) yield db.insertInto("payments").values(newRows(before.id, payments.added));
+    for (const [{ id }, columns] of payments.changed)
+        yield db.updateTable("payments").set(columns).where("id", "=", id);
+
+    const refunds = difference(before.refunds, after.refunds, byId);
+    if (refunds.added.length > 0) yield db.insertInto("refunds").values(newRows(before.id, refunds.added));
+    for (const [{ id }, columns] of refunds.changed) yield db.updateTable("refunds").set(columns).where("id", "=", id);
+    for (const { id } of refunds.removed) yield db.deleteFrom("refunds").where("id", "=", id);
+}
+
+function* allocationEntries(db: Database, before: Stored, after: Ledger): Generator<Entry> {
+    const keyOf = ({ paymentId, shareId }: Allocation) => ({ bookingId: before.id, paymentId, shareId });
+    const { added, changed, removed } = difference(
+        before.allocations,
+        after.allocations,
+        (part) => part.paymentId + part.shareId
+    );
+    if (added.length > 0) yield db.insertInto("allocations").values(newRows(before.id, added));
+    for (const [part, columns] of changed)
+        yield db
+            .updateTable("allocations")
+            .set(columns)
+            .where((row) => row.and(keyOf(part)));
+    for (const part of removed) yield db.deleteFrom("allocations").where((row) => row.and(keyOf(part)));
+}
+
+function* bookingEntries(db: Database, before: Stored, after: Ledger): Generator<Entry> {
+    const { id: bookingId, ownerId } = before;
+    const terms = changedColumns(termsOf(before), termsOf(after));
+    if (terms) yield db.updateTable("bookings").set(terms).where("id", "=", bookingId);
+
+    if (after.payout && !before.payout)
+        yield db.insertInto("payouts").values(newRows(bookingId, [{ ...after.payout, ownerId }]));
+    const payout = before.payout && after.payout && changedColumns(before.payout, after.payout);
+    if (payout) yield db.updateTable("payouts").set(payout).where("bookingId", "=", bookingId);
+
+    const news = after.history.slice(before.history.length);
+    if (news.length > 0) yield db.insertInto("bookingActivity").values(newRows(bookingId, news));
+    // This table's key is the database's own guard of the one free change.
+    for (const { at } of news.filter((entry) => entry.kind === "date_changed"))
+        yield db
+            .insertInto("bookingChanges")
+            .values({ bookingId, oldDate: before.date, newDate: after.date, at: new Date(at) });
+}
+
+export function entriesOf(db: Database, before: Stored, after: Ledger): Entry[] {
+    return [rowEntries, allocationEntries, bookingEntries].flatMap((entries) => [...entries(db, before, after)]);
+}

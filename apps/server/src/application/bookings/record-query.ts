@@ -1,0 +1,103 @@
+import { expressionBuilder, sql, type Expression, type RawBuilder } from "kysely";
+import { jsonBuildObject } from "kysely/helpers/postgres";
+import type { Database } from "../../database/connection";
+import { fieldPicker, jsonList } from "../../database/json-fields";
+import type { Tables } from "../../database/tables";
+
+type Scope = Tables & { b: Tables["bookings"] };
+
+/** Builds conditions on the booking that is being loaded, which is called `b`. */
+export const where = expressionBuilder<Scope, "b">();
+
+const fieldsOf = fieldPicker<Scope>();
+
+const BOOKING = fieldsOf(
+    "b",
+    // oxfmt-ignore
+    ["id", "code", "renterId", "vesselId", "itineraryId", "itineraryTitle", "inclusions", "date", "startTime",
+        "partySize", "priceCents", "feeCents", "totalCents", "paymentMode", "installments", "status", "payToken",
+        "groupToken", "postponeReason", "cancelledBy", "cancelReason", "cancelNote", "refundCents", "rebookedAs"],
+    // oxfmt-ignore
+    ["startsAt", "endsAt", "holdUntil", "createdAt", "checkingUntil", "settleAt", "postponedUntil", "cancelledAt",
+        "heldAt"]
+);
+const VESSEL = fieldsOf(
+    "vessels",
+    // oxfmt-ignore
+    ["ownerId", "name", "type", "capacity", "skipperName", "contactPhone", "boardingNote", "status", "rejectReason"]
+);
+const MARINA = fieldsOf("marinas", ["id", "name", "address", "city", "state", "lat", "lng"]);
+const SHARE = fieldsOf("shares", ["id", "position", "label", "amountCents", "token"], ["removedAt"]);
+const PAYMENT = fieldsOf(
+    "payments",
+    // oxfmt-ignore
+    ["id", "shareIds", "gateway", "providerRef", "pixCode", "hostedUrl", "method", "installments", "payerName",
+        "payerKey", "turn", "amountCents", "countedCents", "surplusReason", "status", "processing"],
+    ["createdAt", "paidAt", "failedAt", "checkAt"]
+);
+const ALLOCATION = fieldsOf("allocations", ["paymentId", "shareId", "cents"]);
+const REFUND = fieldsOf(
+    "refunds",
+    ["id", "paymentId", "shareId", "amountCents", "cause", "status", "providerRef", "lastWord", "manualReference"],
+    ["createdAt", "sentAt", "retryAt", "returnedAt"]
+);
+const PAYOUT = fieldsOf("payouts", ["amountCents", "status", "reference"], ["dueAt", "paidAt"]);
+const HISTORY_ENTRY = fieldsOf(
+    "bookingActivity",
+    // oxfmt-ignore
+    ["kind", "actorRole", "actorId", "shareId", "paymentId", "amountCents", "date", "previousDate", "count",
+        "previousCount"],
+    ["at"]
+);
+
+type ChildTable = "shares" | "payments" | "allocations" | "refunds" | "payouts" | "bookingActivity";
+
+function ofBooking<Value>(table: ChildTable, value: Expression<Value>): RawBuilder<Value | null> {
+    return sql`(select ${value} from ${sql.table(table)} where ${sql.ref(`${table}.bookingId`)} = ${where.ref("b.id")})`;
+}
+
+function children<Table extends ChildTable, Row>(
+    table: Table,
+    order: keyof Tables[Table] & string,
+    row: Expression<Row>
+): RawBuilder<Row[]> {
+    return ofBooking(table, jsonList(row, sql.ref(`${table}.${order}`))).$notNull();
+}
+
+const from = expressionBuilder<Scope, "b" | "vessels" | "itineraries" | "users">();
+
+const RECORD = jsonBuildObject({
+    booking: jsonBuildObject(BOOKING),
+    vessel: jsonBuildObject(VESSEL),
+    coverPhotoId: sql<string | null>`${from.ref("vessels.photoIds")}[1]`,
+    itineraryIsActive: from.ref("itineraries.active"),
+    renter: jsonBuildObject(fieldsOf("users", ["name", "phone"], ["anonymisedAt"])),
+    marina: jsonBuildObject(MARINA),
+    shares: children("shares", "position", jsonBuildObject(SHARE)),
+    payments: children("payments", "serial", jsonBuildObject(PAYMENT)),
+    allocations: children("allocations", "serial", jsonBuildObject(ALLOCATION)),
+    refunds: children("refunds", "serial", jsonBuildObject(REFUND)),
+    payout: ofBooking("payouts", jsonBuildObject(PAYOUT)),
+    history: children("bookingActivity", "id", jsonBuildObject(HISTORY_ENTRY)),
+});
+
+export type StoredRecord = NonNullable<typeof RECORD.expressionType>;
+
+let compiled: RawBuilder<unknown> | undefined;
+
+/**
+ * Selects each booking as one JSON text, which is far cheaper to receive than nested values whose keys need renaming.
+ * It has no parameters, so it is compiled once.
+ */
+export function selectRecords(db: Database): RawBuilder<unknown> {
+    return (compiled ??= sql.raw(
+        db
+            .selectFrom("bookings as b")
+            .innerJoin("vessels", "vessels.id", "b.vesselId")
+            .innerJoin("itineraries", "itineraries.id", "b.itineraryId")
+            .innerJoin("marinas", "marinas.id", "b.marinaId")
+            .innerJoin("users", "users.id", "b.renterId")
+            .select(where.cast<string>(RECORD, "text").as("json"))
+            .compile().sql
+    ));
+}
