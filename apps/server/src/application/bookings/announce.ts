@@ -1,62 +1,95 @@
-import type { ActivityKind, LiveEvent } from "@boat-rental/core";
+import type { BookingStatus, HistoryKind, LiveEvent } from "@boat-rental/core";
+import { countedCents, currentShares, keptCents, lackingOnShare } from "@boat-rental/core/ledger";
 import type { BookingMailKind } from "../mail/booking-letters";
 import { queueMail, type Mail } from "../mail/outbox";
+import { staffIds } from "../mail/staff";
 import type { Work } from "../transaction";
 import type { BookingRecord } from "./record";
 
-export interface Happening {
-    /** As it stands afterwards. */
-    booking: Pick<BookingRecord, "id" | "status" | "renterId" | "ownerId">;
-    kind: ActivityKind;
-    shareId?: string | null;
-    amountCents?: number;
-    date?: string;
+/** A booking on either side of a decision. */
+export interface Change {
+    before: BookingRecord;
+    after: BookingRecord;
 }
 
-/** What each happening sets off. Those that are mailed concern the owner too; the rest, the renter alone. */
-const NEWS: Partial<Record<ActivityKind, { event: LiveEvent; mail?: BookingMailKind }>> = {
-    confirmed: { event: "booking:confirmed", mail: "booking_confirmed" },
-    cancelled: { event: "booking:cancelled", mail: "booking_cancelled" },
-    expired: { event: "booking:expired", mail: "booking_expired" },
-    date_changed: { event: "booking:updated", mail: "booking_date_changed" },
-    completed: { event: "booking:updated" },
-    refund_returned: { event: "booking:updated" },
+const STATUS_EVENTS: Partial<Record<BookingStatus, LiveEvent>> = {
+    confirmed: "booking:confirmed",
+    cancelled: "booking:cancelled",
+    expired: "booking:expired",
 };
 
-export function publish(work: Work, booking: Happening["booking"], event: LiveEvent, shareId?: string): void {
-    work.afterCommit(({ live }) =>
-        live.publish([booking.renterId], event, { bookingId: booking.id, status: booking.status, shareId })
-    );
+const LETTERS: Partial<Record<HistoryKind, BookingMailKind>> = {
+    confirmed: "booking_confirmed",
+    cancelled: "booking_cancelled",
+    expired: "booking_expired",
+    date_changed: "booking_date_changed",
+    rescheduled: "booking_date_changed",
+    postponed: "booking_postponed",
+    vessel_withdrawn: "booking_vessel_withdrawn",
+};
+
+/** What a screen that shows the booking would draw differently. A first attempt that merely opens is left out. */
+function appearance({ history, checkingUntil, installments, payments, refunds }: BookingRecord): string {
+    const hadSetback = payments.some((payment) => payment.status === "failed");
+    const attempts = payments.filter((payment) => hadSetback || payment.processing);
+    return [
+        history.length,
+        checkingUntil,
+        installments,
+        ...attempts.map(({ status, processing, turn }) => [status, processing, turn]),
+        ...refunds.map((refund) => refund.status),
+    ].join();
 }
 
-/** Writes the history and the mail with the change, and sends the live events once it has committed. */
-export async function announce(work: Work, happenings: Happening[]): Promise<void> {
-    if (happenings.length === 0) return;
-    const at = new Date(work.now());
-    await work.db
-        .insertInto("bookingActivity")
-        .values(
-            happenings.map(({ booking, kind, shareId = null, amountCents = null, date = null }) => ({
-                bookingId: booking.id,
-                kind,
-                at,
-                shareId,
-                amountCents,
-                date,
-            }))
-        )
-        .execute();
+function publish(work: Work, { before, after }: Change): void {
+    const { id: bookingId, status, renterId, ownerId } = after;
+    function send(userIds: string[], event: LiveEvent, shareId?: string): void {
+        work.afterCommit(({ live }) => live.publish(userIds, event, { bookingId, status, shareId }));
+    }
 
+    const nowPaid =
+        countedCents(after) > countedCents(before)
+            ? currentShares(after).filter((share) => !lackingOnShare(after, share) && lackingOnShare(before, share))
+            : [];
+    for (const share of nowPaid) send([renterId], "share:paid", share.id);
+
+    const concernsOwner = (["date", "postponedUntil", "partySize"] as const).some((key) => after[key] !== before[key]);
+    if (status !== before.status) send([renterId, ownerId], STATUS_EVENTS[status] ?? "booking:updated");
+    else if (concernsOwner) send([renterId, ownerId], "booking:updated");
+    else if (nowPaid.length === 0 && appearance(after) !== appearance(before)) send([renterId], "booking:updated");
+}
+
+async function lettersOf(work: Work, { before, after }: Change): Promise<Mail[]> {
+    const { id: bookingId, renterId, ownerId } = after;
+    const news = after.history.slice(before.history.length);
+    // An owner hears nothing of a hold on which nothing was paid, and hears of a suspension by its own letter.
+    const tellsOwner = before.status !== "pending_payment" || countedCents(after) > 0;
+    const mail = news.flatMap((entry): Mail[] => {
+        const kind = LETTERS[entry.kind];
+        if (!kind) return [];
+        const toRenter: Mail = { userId: renterId, kind, params: { bookingId, audience: "renter" } };
+        if (!tellsOwner || kind === "booking_vessel_withdrawn") return [toRenter];
+        return [toRenter, { userId: ownerId, kind, params: { bookingId, audience: "owner" } }];
+    });
+
+    const amountCents = keptCents(before) - keptCents(after);
+    if (before.status !== "pending_payment" && amountCents > 0 && news.some((entry) => entry.kind === "reversal")) {
+        for (const userId of new Set([ownerId, ...(await staffIds(work))])) {
+            const audience = userId === ownerId ? "owner" : "staff";
+            mail.push({ userId, kind: "booking_reversal", params: { bookingId, audience, amountCents } });
+        }
+    }
+    return mail;
+}
+
+/** Writes the mail with the change, and sends the live events once it has committed. */
+export async function announce(work: Work, changes: Change[]): Promise<void> {
     const mail: Mail[] = [];
-    for (const { booking, kind } of happenings) {
-        const news = NEWS[kind];
-        if (!news) continue;
-        const { id: bookingId, status, renterId, ownerId } = booking;
-        const userIds = news.mail ? [renterId, ownerId] : [renterId];
-        work.afterCommit(({ live }) => live.publish(userIds, news.event, { bookingId, status }));
-        if (!news.mail) continue;
-        mail.push({ userId: renterId, kind: news.mail, params: { bookingId, audience: "renter" } });
-        mail.push({ userId: ownerId, kind: news.mail, params: { bookingId, audience: "owner" } });
+    for (const change of changes) {
+        publish(work, change);
+        mail.push(...(await lettersOf(work, change)));
     }
     await queueMail(work, mail);
+    if (changes.some(({ before, after }) => after.refunds.length > before.refunds.length))
+        work.afterCommit((context) => context.wakeJobs());
 }

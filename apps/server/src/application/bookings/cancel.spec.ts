@@ -3,8 +3,6 @@ import { describe, expect, test, vi } from "vitest";
 import { logInAgain, ok } from "../../testing/api-client";
 import { TRIP_DATE, setUpBookingScene } from "../../testing/booking-scene";
 import { book, bookAsGroup, pay, setClock } from "../../testing/fixtures";
-import { markPayoutPaid } from "../payments/payouts";
-import { markRefundPaidByHand } from "../payments/refunds";
 
 const scene = setUpBookingScene();
 const gateway = () => scene.server.context.gateways[0];
@@ -102,7 +100,7 @@ describe("cancelling", () => {
         expect((await scene.reload(voided)).status).toBe("completed");
         expect(await payoutsOf(voided)).toEqual([{ amountCents: 200_000, status: "due" }]);
 
-        await markPayoutPaid(scene.server.context, settled.id, "TED 1");
+        await ok(staff.post(`/staff/payouts/${settled.id}/paid`, { reference: "TED 1" }));
         expect((await callOff(staff, settled)).body.code).toBe("payout_paid");
         await ok(callOff(staff, voided));
         expect(await payoutsOf(voided)).toEqual([{ amountCents: 200_000, status: "void" }]);
@@ -139,9 +137,13 @@ describe("a refund", () => {
         const { refunds } = await scene.reload(booking);
         expect(refunds).toMatchObject([{ status: "manual", amountCents: 220_000 }]);
 
-        await markRefundPaidByHand(scene.server.context, refunds[0].id, "TED 2");
+        await ok(
+            (await scene.server.signUpStaff()).post(`/staff/refunds/${refunds[0].id}/paid`, { reference: "TED 2" })
+        );
         expect((await scene.reload(booking)).payments).toMatchObject([{ status: "refunded" }]);
-        await expect(markRefundPaidByHand(scene.server.context, refunds[0].id, "TED 3")).rejects.toThrow("not waiting");
+        await expect(
+            ok((await scene.server.signUpStaff()).post(`/staff/refunds/${refunds[0].id}/paid`, { reference: "TED 3" }))
+        ).rejects.toThrow("not waiting");
     });
 });
 

@@ -1,54 +1,91 @@
-import { firstName, type BookingStatus } from "@boat-rental/core";
-import { loadBooking, withId } from "../bookings/record";
+import { firstName, hasStarted, type TripStage } from "@boat-rental/core";
+import { tripStage } from "@boat-rental/core/ledger";
+import { loadBooking, withId, type BookingRecord } from "../bookings/record";
+import type { Wording } from "../wording";
 import type { Content, Draft, LetterWriters } from "./content";
 
-export type BookingMailKind = "booking_confirmed" | "booking_date_changed" | "booking_cancelled" | "booking_expired";
+/** The stages in which each letter's news still holds. */
+const STAGES = {
+    booking_confirmed: ["confirmed"],
+    booking_date_changed: ["confirmed"],
+    booking_postponed: ["postponed"],
+    booking_vessel_withdrawn: ["confirmed", "postponed"],
+    booking_cancelled: ["cancelled"],
+    booking_expired: ["expired"],
+} satisfies Record<string, TripStage[]>;
+
+export type BookingMailKind = keyof typeof STAGES;
 
 declare module "./outbox" {
-    interface LetterParams extends Record<BookingMailKind, { bookingId: string; audience: "renter" | "owner" }> {}
+    interface LetterParams extends Record<BookingMailKind, { bookingId: string; audience: "renter" | "owner" }> {
+        booking_reversal: { bookingId: string; audience: "owner" | "staff"; amountCents: number };
+    }
 }
 
-const BOOKING_STATUS: Record<BookingMailKind, BookingStatus> = {
-    booking_confirmed: "confirmed",
-    booking_date_changed: "confirmed",
-    booking_cancelled: "cancelled",
-    booking_expired: "expired",
-};
-
-async function aboutBooking({ context, kind, params, words }: Draft<BookingMailKind>): Promise<Content | null> {
-    const { t } = words;
-    const booking = await loadBooking(context.db, withId(params.bookingId));
-    const { status, marina, cancelledBy, cancelReason, refundCents } = booking;
-    if (status !== BOOKING_STATUS[kind]) return null;
-    if (status === "confirmed" && booking.startsAt.getTime() <= context.clock.now()) return null;
-
-    const values = {
+function tripValues(booking: BookingRecord, words: Wording) {
+    const { marina, postponedUntil } = booking;
+    return {
+        code: booking.code,
         vessel: booking.vesselName,
         itinerary: booking.itineraryTitle,
         date: words.date(booking.date),
         when: `${words.date(booking.date, "long")}, ${booking.startTime}`,
+        until: postponedUntil ? words.instant(postponedUntil) : "",
         partySize: booking.partySize,
         marina: `${marina.name}, ${marina.address}, ${marina.city}`,
         skipper: firstName(booking.skipperName),
-        renter: firstName(booking.renterName),
+        renter: booking.renterName ? firstName(booking.renterName) : words.t("pages.unnamedOrganiser"),
     };
+}
+
+async function aboutBooking({ context, kind, params, words }: Draft<BookingMailKind>): Promise<Content | null> {
+    const { t } = words;
+    const now = context.clock.now();
+    const booking = await loadBooking(context.db, withId(params.bookingId));
+    const { cancelledBy, refundCents } = booking;
+    const stage = tripStage(booking, now);
+    if (!STAGES[kind].some((wanted) => wanted === stage)) return null;
+    if (stage === "confirmed" && hasStarted(booking, now)) return null;
+    if (kind === "booking_vessel_withdrawn" && !booking.vesselWithdrawn) return null;
+
+    const values = tripValues(booking, words);
+    const reason = booking.cancelReason ?? booking.postponeReason;
     const refund = refundCents ? t("mail.refund", { amount: words.money(refundCents) }) : t("mail.noRefund");
     return {
         subject: t(`mail.${kind}.subject`, values),
         paragraphs: [
-            t(`mail.${kind}.${params.audience}`, values),
+            kind === "booking_vessel_withdrawn"
+                ? t(`mail.${kind}.renter`)
+                : t(`mail.${kind}.${params.audience}`, values),
             cancelledBy && cancelledBy !== params.audience ? t(`mail.cancelledBy.${cancelledBy}`) : null,
-            cancelReason && t("mail.reason", { reason: t(`callOffReason.${cancelReason}`) }),
+            reason && t("mail.reason", { reason: t(`callOffReason.${reason}`) }),
+            booking.cancelNote,
             t("mail.trip", values),
-            status === "confirmed" ? null : refund,
+            refundCents === null ? null : refund,
         ],
         path: params.audience === "renter" ? `trips/${booking.id}` : "my-vessels",
     };
 }
 
-export const BOOKING_LETTERS: LetterWriters<BookingMailKind> = {
+async function aboutReversal({ context, params, words }: Draft<"booking_reversal">): Promise<Content> {
+    const booking = await loadBooking(context.db, withId(params.bookingId));
+    const values = { ...tripValues(booking, words), amount: words.money(params.amountCents) };
+    return {
+        subject: words.t("mail.booking_reversal.subject", values),
+        paragraphs: [
+            words.t(`mail.booking_reversal.${params.audience}`, values),
+            words.t(`mail.booking_reversal.${booking.payout?.status === "paid" ? "alreadyPaid" : "payout"}`),
+            words.t("mail.trip", values),
+        ],
+    };
+}
+
+export const BOOKING_LETTERS: LetterWriters<BookingMailKind | "booking_reversal"> = {
     booking_confirmed: aboutBooking,
     booking_date_changed: aboutBooking,
+    booking_postponed: aboutBooking,
+    booking_vessel_withdrawn: aboutBooking,
     booking_cancelled: aboutBooking,
     booking_expired: aboutBooking,
+    booking_reversal: aboutReversal,
 };

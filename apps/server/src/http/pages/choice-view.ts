@@ -9,10 +9,10 @@ import {
     type EvenPlan,
     type PaymentMethod,
 } from "@boat-rental/core";
-import type { LinkStage } from "../../application/payments/link-stage";
 import type { PayLink } from "../../application/payments/links";
 import type { Refusal } from "../../domain/errors";
 import { words } from "./html";
+import type { LinkStage } from "./link-stage";
 
 const { t, money } = words;
 

@@ -1,6 +1,6 @@
+import { currentShares, shareStanding } from "@boat-rental/core/ledger";
 import type { FastifyReply } from "fastify";
 import type { BookingRecord } from "../../application/bookings/record";
-import { shareStatus } from "../../application/bookings/standing";
 import type { Context } from "../../application/context";
 import { groupLinkUrl, payLinkUrl } from "../../domain/links";
 import { sendPage, words } from "./html";
@@ -16,12 +16,13 @@ export function sendGroupPage(
     booking: BookingRecord,
     token: string
 ): FastifyReply {
-    const trip = tripView(booking, context.publicUrl, context.clock.now());
+    const now = context.clock.now();
+    const trip = tripView(booking, context.publicUrl, now);
     const outcome = trip.state === "collecting" ? null : tripOutcome(booking, trip);
-    const shares = booking.shares.map((share) => ({
+    const shares = currentShares(booking).map((share) => ({
         name: shareName(share),
         amount: money(share.amountCents),
-        status: shareStatus(booking, share),
+        status: shareStanding(booking, share, now).status,
         path: payLinkUrl("", share.token),
     }));
     return sendPage(reply, "group", {

@@ -1,18 +1,12 @@
+import { attemptsOf, currentShares, paidShareCount } from "@boat-rental/core/ledger";
 import type { FastifyReply } from "fastify";
-import { owedCents } from "../../application/bookings/standing";
 import type { Context } from "../../application/context";
-import {
-    attemptsOf,
-    linkStage,
-    paidShareCount,
-    type Focus,
-    type LinkStage,
-} from "../../application/payments/link-stage";
 import type { PayLink } from "../../application/payments/links";
 import { availableMethods } from "../../application/payments/methods";
 import { attemptUrl, payLinkUrl } from "../../domain/links";
 import { choiceView, wordPayment, type RefusedForm } from "./choice-view";
 import { sendPage, words } from "./html";
+import { linkStage, type Focus, type LinkStage } from "./link-stage";
 import { isTestMode } from "./page-scope";
 import { linkOutcome, receiptEntries } from "./receipt-view";
 import { shareName, tripView } from "./trip-view";
@@ -21,7 +15,7 @@ const { t, money } = words;
 
 function wordSubject({ booking, share }: PayLink, stage: LinkStage): string {
     if (share) return share.label ? t("pages.subject.share", { name: share.label }) : shareName(share);
-    const open = booking.shares.length - paidShareCount(booking);
+    const open = currentShares(booking).length - paidShareCount(booking);
     return stage.name === "receipt" || open === 0
         ? t("pages.subject.whole")
         : t("pages.subject.openShares", { count: open });
@@ -36,7 +30,7 @@ function pathShowing(token: string, focus: Focus): string {
 function fingerprint(link: PayLink, stage: LinkStage, state: string): string {
     if (stage.name === "choose") return `choose ${stage.owedCents}`;
     if (stage.name !== "receipt") return `${stage.name} ${stage.attempt.id}`;
-    const attempts = attemptsOf(link);
+    const attempts = attemptsOf(link.booking, link.share?.id ?? null);
     const refunds = link.booking.refunds.filter(({ paymentId }) => attempts.some(({ id }) => id === paymentId));
     return [state, link.booking.date, ...[...attempts, ...refunds].map(({ status }) => status)].join(" ");
 }
@@ -55,7 +49,8 @@ export function sendLinkPage(
     const subject = wordSubject(link, stage);
     const path = payLinkUrl("", token);
     const isOrganisers = !share || share.position === 0;
-    const amount = money(owedCents(booking, share?.id ?? null, now) || (share?.amountCents ?? booking.totalCents));
+    const asked = stage.name === "choose" ? stage.owedCents : stage.name !== "receipt" && stage.attempt.amountCents;
+    const amount = money(asked || (share?.amountCents ?? booking.totalCents));
 
     const page = {
         trip,

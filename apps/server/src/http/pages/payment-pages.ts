@@ -1,11 +1,10 @@
+import { attemptsOf, type PaymentRecord } from "@boat-rental/core/ledger";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import { z } from "zod";
-import type { PaymentRecord } from "../../application/bookings/record";
 import type { Context } from "../../application/context";
-import { startAttempt } from "../../application/payments/attempts";
-import { attemptsOf, linkStage } from "../../application/payments/link-stage";
+import { startAttempt, startGroupAttempt } from "../../application/payments/attempts";
 import { findGroup, findPayLink, type PayLink } from "../../application/payments/links";
-import { AttemptRequest } from "../../domain/booking-requests";
+import { AttemptRequest, GroupAttemptRequest } from "../../domain/booking-requests";
 import { notFound } from "../../domain/errors";
 import { Id } from "../../domain/fields";
 import { attemptUrl, groupLinkUrl, payLinkUrl } from "../../domain/links";
@@ -15,6 +14,7 @@ import type { RefusedForm } from "./choice-view";
 import { sendGroupPage } from "./group-page";
 import { ASSETS, sendPage } from "./html";
 import { sendLinkPage } from "./link-page";
+import { linkStage } from "./link-stage";
 import { FORM_ROUTE, isFormPost, isTestMode, LinkParams, makePageScope, PAGE_ROUTE } from "./page-scope";
 import { sendQrCode } from "./qr-code";
 
@@ -22,6 +22,7 @@ import { sendQrCode } from "./qr-code";
 const LINK_IN_A_SENTENCE = /^(\/(?:pay|group)\/[\w-]{22})(?:[/.,;:!)*]|%20)+$/;
 
 const AttemptParams = LinkParams.extend({ paymentId: Id });
+const StartedAttempt = z.object({ paymentId: z.string(), url: z.string() });
 const LINK_ROUTE = { ...PAGE_ROUTE, schema: { hide: true, params: LinkParams } };
 const ATTEMPT_ROUTE = { ...PAGE_ROUTE, schema: { hide: true, params: AttemptParams } };
 
@@ -49,7 +50,10 @@ export async function paymentPages(app: App, context: Context): Promise<void> {
 
     async function loadAttempt(params: z.infer<typeof AttemptParams>): Promise<[PayLink, PaymentRecord]> {
         const link = found(await findPayLink(context, params.token));
-        return [link, found(attemptsOf(link).find(({ id }) => id === params.paymentId))];
+        return [
+            link,
+            found(attemptsOf(link.booking, link.share?.id ?? null).find(({ id }) => id === params.paymentId)),
+        ];
     }
 
     async function showRefusedForm(
@@ -78,7 +82,7 @@ export async function paymentPages(app: App, context: Context): Promise<void> {
                 summary: "Open or resume a payment attempt",
                 params: LinkParams,
                 body: AttemptRequest,
-                response: { 201: z.object({ paymentId: z.string(), url: z.string() }) },
+                response: { 201: StartedAttempt },
             },
             preValidation(request, _reply, done) {
                 // The form sends its installment picker even while Pix hides it.
@@ -116,6 +120,24 @@ export async function paymentPages(app: App, context: Context): Promise<void> {
 
     app.get("/group/:token", LINK_ROUTE, async ({ params: { token } }, reply) =>
         sendGroupPage(reply, context, found(await findGroup(context, token)), token)
+    );
+
+    app.post(
+        "/group/:token/attempts",
+        {
+            ...FORM_ROUTE,
+            schema: {
+                operationId: "startGroupAttempt",
+                summary: "Open or resume one payment for several shares",
+                params: LinkParams,
+                body: GroupAttemptRequest,
+                response: { 201: StartedAttempt },
+            },
+        },
+        async (request, reply) => {
+            const attempt = await startGroupAttempt(context, request.params.token, request.body);
+            return isFormPost(request) ? reply.redirect(attempt.url, 303) : reply.code(201).send(attempt);
+        }
     );
 
     // The app shows and shares these, for a friend to scan.

@@ -1,13 +1,13 @@
-import { firstName, sizedPhoto } from "@boat-rental/core";
-import type { BookingRecord, ShareRecord } from "../../application/bookings/record";
-import { paidShareCount, tripState, type TripState } from "../../application/payments/link-stage";
+import { firstName, sizedPhoto, type TripStage } from "@boat-rental/core";
+import { currentShares, paidShareCount, tripStage, type ShareRecord } from "@boat-rental/core/ledger";
+import type { BookingRecord } from "../../application/bookings/record";
 import { photoUrl } from "../../domain/links";
 import { words } from "./html";
 
 const { t } = words;
 
 export interface TripView {
-    state: TripState;
+    state: TripStage;
     organiser: string;
     vessel: string;
     itinerary: string;
@@ -30,13 +30,13 @@ export function shareName({ label, position }: ShareRecord): string {
 
 /** All that a link may tell about a trip. Templates never see the record, so nothing else can leak. */
 export function tripView(booking: BookingRecord, publicUrl: string, now: number): TripView {
-    const { marina, coverPhotoId, shares } = booking;
-    const state = tripState(booking, now);
-    const holdUntil = booking.holdUntil.getTime();
+    const { marina, coverPhotoId, holdUntil, renterName } = booking;
+    const shares = currentShares(booking);
+    const state = tripStage(booking, now);
     const collecting = state === "collecting";
     return {
         state,
-        organiser: firstName(booking.renterName) || t("pages.unnamedOrganiser"),
+        organiser: renterName ? firstName(renterName) : t("pages.unnamedOrganiser"),
         vessel: booking.vesselName,
         itinerary: booking.itineraryTitle,
         photo: coverPhotoId && sizedPhoto(photoUrl("", coverPhotoId, "card"), "card"),
@@ -44,7 +44,7 @@ export function tripView(booking: BookingRecord, publicUrl: string, now: number)
         date: words.date(booking.date, "long"),
         shortDate: words.date(booking.date),
         time: booking.startTime,
-        duration: words.span(booking.endsAt.getTime() - booking.startsAt.getTime()),
+        duration: words.span(booking.endsAt - booking.startsAt),
         place: `${marina.city}, ${marina.state}`,
         deadline: collecting ? { at: words.instant(holdUntil), left: words.span(holdUntil - now) } : null,
         progress:

@@ -1,21 +1,27 @@
-import { callOff, cancelAsRenter, previewCancellation } from "../../application/bookings/cancel";
-import { changeDate } from "../../application/bookings/change-date";
-import { createBooking } from "../../application/bookings/create";
-import { splitBooking } from "../../application/bookings/group";
-import { rebook } from "../../application/bookings/rebook";
-import { listTrips, readTrip } from "../../application/bookings/trips";
+import { callOff, postpone } from "../../application/bookings/call-off";
+import { cancelAsRenter, previewCancellation } from "../../application/bookings/cancel";
+import { changeGroup, previewGroupChange, splitBooking } from "../../application/bookings/group";
+import { findTripByKey, listTrips, readTrip } from "../../application/bookings/trips";
 import type { Context } from "../../application/context";
+import { switchPaymentMode } from "../../application/payments/attempts";
+import { createBooking } from "../../application/reservations/book";
+import { changeDate } from "../../application/reservations/change-date";
+import { previewRebooking, rebook } from "../../application/reservations/rebook";
 import {
     BookingOrder,
     CallOffRequest,
     CancelRequest,
     DateChangeRequest,
+    GroupChangeRequest,
     GroupSplit,
     IdempotencyHeaders,
+    KeyParams,
+    ModeRequest,
+    PostponeRequest,
     RebookRequest,
     TripsQuery,
 } from "../../domain/booking-requests";
-import { Booking, CancellationPreview } from "../../domain/bookings";
+import { Booking, CancellationPreview, GroupChangePreview, RebookingPreview } from "../../domain/bookings";
 import { IdParams } from "../../domain/fields";
 import { pageShape } from "../../domain/paging";
 import { Done, DONE, type App } from "../router";
@@ -60,6 +66,59 @@ export function bookingRoutes(app: App, context: Context): void {
         ({ caller, params }) => readTrip(context, caller.userId, params.id)
     );
 
+    app.get(
+        "/bookings/by-key/:key",
+        {
+            schema: {
+                ...ofOneBooking,
+                operationId: "findBookingByKey",
+                summary: "The booking that an Idempotency-Key made, or 404 when it made none",
+                params: KeyParams,
+            },
+        },
+        ({ caller, params }) => findTripByKey(context, caller.userId, params.key)
+    );
+
+    app.post(
+        "/bookings/:id/payment-mode",
+        {
+            schema: {
+                ...ofOneBooking,
+                operationId: "switchPaymentMode",
+                summary: "Switch between Full and Installments while nothing is paid",
+                body: ModeRequest,
+            },
+        },
+        ({ caller, params, body }) => switchPaymentMode(context, caller.userId, params.id, body)
+    );
+
+    app.put(
+        "/bookings/:id/group",
+        {
+            schema: {
+                ...ofOneBooking,
+                operationId: "changeGroup",
+                summary: "Add, remove or rename shares, or change the party size",
+                body: GroupChangeRequest,
+            },
+        },
+        ({ caller, params, body }) => changeGroup(context, caller.userId, params.id, body)
+    );
+
+    app.post(
+        "/bookings/:id/group/preview",
+        {
+            schema: {
+                ...ofOneBooking,
+                operationId: "previewGroupChange",
+                summary: "Who would get money back and who would owe more",
+                body: GroupChangeRequest,
+                response: { 200: GroupChangePreview },
+            },
+        },
+        ({ caller, params, body }) => previewGroupChange(context, caller.userId, params.id, body)
+    );
+
     app.post(
         "/bookings/:id/group",
         {
@@ -102,7 +161,7 @@ export function bookingRoutes(app: App, context: Context): void {
                 body: CancelRequest,
             },
         },
-        ({ caller, params, body }) => cancelAsRenter(context, caller.userId, params.id, body.expectedRefundCents)
+        ({ caller, params, body }) => cancelAsRenter(context, caller.userId, params.id, body)
     );
 
     app.post(
@@ -111,11 +170,24 @@ export function bookingRoutes(app: App, context: Context): void {
             schema: {
                 ...ofOneBooking,
                 operationId: "changeBookingDate",
-                summary: "Use the free change of date",
+                summary: "Use the free change of date, or give a postponed trip its new one",
                 body: DateChangeRequest,
             },
         },
         ({ caller, params, body }) => changeDate(context, caller.userId, params.id, body.date)
+    );
+
+    app.get(
+        "/bookings/:id/rebooking",
+        {
+            schema: {
+                ...ofOneBooking,
+                operationId: "previewRebooking",
+                summary: "In which modes, and at what price, an expired trip could be booked again",
+                response: { 200: RebookingPreview },
+            },
+        },
+        ({ caller, params }) => previewRebooking(context, caller.userId, params.id)
     );
 
     app.post(
@@ -130,7 +202,7 @@ export function bookingRoutes(app: App, context: Context): void {
             },
         },
         async ({ caller, params, body }, reply) =>
-            reply.code(201).send(await rebook(context, caller.userId, params.id, body.expectedTotalCents))
+            reply.code(201).send(await rebook(context, caller.userId, params.id, body))
     );
 
     app.post(
@@ -145,8 +217,22 @@ export function bookingRoutes(app: App, context: Context): void {
             },
         },
         async ({ caller, params, body }) => {
-            await callOff(context, caller, params.id, body.reason);
+            await callOff(context, caller, params.id, body);
             return DONE;
         }
+    );
+
+    app.post(
+        "/bookings/:id/postpone",
+        {
+            schema: {
+                ...ofOneBooking,
+                operationId: "postponeBooking",
+                summary: "Postpone as the owner or staff, leaving the renter a new date or a refund",
+                body: PostponeRequest,
+                response: { 200: Done },
+            },
+        },
+        ({ caller, params, body }) => postpone(context, caller, params.id, body.reason).then(() => DONE)
     );
 }

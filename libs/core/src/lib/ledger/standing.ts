@@ -4,7 +4,16 @@ import { methodsOfMode } from "../pricing";
 import { cancelRefusal, refundPercent } from "../trip-changes";
 import type { PayStage, ShareStatus, TripStage } from "../vocabulary";
 import { attemptsOf, canSwitchMode, latestOf } from "./attempts";
-import { lackingCents, owedCents, paidOnShare, paidPayments, totalOf, wouldComplete } from "./balances";
+import {
+    currentShares,
+    lackingCents,
+    lackingOnShare,
+    owedCents,
+    paidOnShare,
+    paidPayments,
+    totalOf,
+    wouldComplete,
+} from "./balances";
 import { groupChangesLeft, resplitRefusal } from "./group";
 import { whyNotMovable } from "./moves";
 import type { Ledger, PaymentRecord, RefundRecord, ShareRecord } from "./record";
@@ -17,7 +26,7 @@ export function tripStage(ledger: Ledger, now: number): TripStage {
 }
 
 /** An attempt is offered only while paying it is right, so that nobody is led to pay twice or the wrong amount. */
-export function isOnOffer(ledger: Ledger, attempt: PaymentRecord, now: number): boolean {
+function isOnOffer(ledger: Ledger, attempt: PaymentRecord, now: number): boolean {
     const { paymentMode, installments } = ledger;
     return (
         attempt.status === "pending" &&
@@ -40,6 +49,8 @@ export interface LinkStanding {
     owedCents: number;
     /** The attempt that is open, under review or declined. Otherwise the latest, if there was one. */
     attempt: PaymentRecord | undefined;
+    /** That attempt is still open, for an amount that is no longer the one owed. */
+    isOutdated: boolean;
 }
 
 function reviewOf(ledger: Ledger, shareId: string | null): PaymentRecord | undefined {
@@ -48,13 +59,6 @@ function reviewOf(ledger: Ledger, shareId: string | null): PaymentRecord | undef
         .filter(({ shareIds }) => shareIds.length === 0 || (shareId && shareIds.includes(shareId)))
         .pop();
     return own ?? (shareId === null && wouldComplete(ledger, reviews) ? reviews[0] : undefined);
-}
-
-function stageWhileOwing(ledger: Ledger, latest: PaymentRecord | undefined, now: number): PayStage {
-    if (!latest) return "to_pay";
-    if (isOnOffer(ledger, latest, now)) return latest.method === "pix" ? "pix_open" : "card_open";
-    const isStillOwed = latest.amountCents === owedCents(ledger, latest.shareIds, now);
-    return latest.status === "failed" && isStillOwed ? "declined" : "to_pay";
 }
 
 function stageOfRefunds(refunds: RefundRecord[]): PayStage | null {
@@ -77,15 +81,27 @@ function stageOnceClosed(ledger: Ledger, share: ShareRecord | null): PayStage {
     return stageOfRefunds(refunds) ?? (payments.some((payment) => payment.paidAt !== null) ? "paid" : "closed");
 }
 
-/** Where a share's link or, with null, the renter's own link stands. */
-export function linkStanding(ledger: Ledger, share: ShareRecord | null, now: number): LinkStanding {
+/** Where a share's link or, with null, the renter's own link stands: by its latest attempt, or by the one given. */
+export function linkStanding(
+    ledger: Ledger,
+    share: ShareRecord | null,
+    now: number,
+    focus?: PaymentRecord
+): LinkStanding {
+    const attempt = focus ?? latestOf(attemptsOf(ledger, share?.id ?? null));
     const owed = owedCents(ledger, share ? [share.id] : [], now);
-    const latest = latestOf(attemptsOf(ledger, share?.id ?? null));
-    if (owed === 0) return { stage: stageOnceClosed(ledger, share), owedCents: 0, attempt: latest };
-
+    const standing = { owedCents: owed, attempt, isOutdated: false };
+    if (owed === 0) return { ...standing, stage: stageOnceClosed(ledger, share) };
+    // A payer who chose another way in spite of a review is shown that way.
     const review = reviewOf(ledger, share?.id ?? null);
-    if (review) return { stage: "under_review", owedCents: owed, attempt: review };
-    return { stage: stageWhileOwing(ledger, latest, now), owedCents: owed, attempt: latest };
+    const hasMovedOn = focus && !focus.processing && isOnOffer(ledger, focus, now);
+    if (review && !hasMovedOn) return { ...standing, stage: "under_review", attempt: review };
+    if (!attempt) return { ...standing, stage: "to_pay" };
+    if (isOnOffer(ledger, attempt, now)) return { ...standing, stage: `${attempt.method}_open` };
+
+    const isStillOwed = attempt.amountCents === owedCents(ledger, attempt.shareIds, now);
+    if (attempt.status === "failed" && isStillOwed) return { ...standing, stage: "declined" };
+    return { ...standing, stage: "to_pay", isOutdated: attempt.status === "pending" && !isStillOwed };
 }
 
 export interface ShareStanding extends LinkStanding {
@@ -106,6 +122,10 @@ export function shareStanding(ledger: Ledger, share: ShareRecord, now: number): 
         return ledger.status === "pending_payment" ? "open" : "expired";
     }
     return { ...link, status: status(), paidCents, payments };
+}
+
+export function paidShareCount(ledger: Ledger): number {
+    return currentShares(ledger).filter((share) => lackingOnShare(ledger, share) === 0).length;
 }
 
 export interface Standing {
