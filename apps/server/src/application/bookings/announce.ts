@@ -1,7 +1,8 @@
-import type { BookingStatus, HistoryKind, LiveEvent } from "@boat-rental/core";
+import { PAYOUT_STATUSES, type BookingStatus, type HistoryKind, type LiveEvent } from "@boat-rental/core";
 import { countedCents, currentShares, keptCents, lackingOnShare } from "@boat-rental/core/ledger";
 import type { BookingMailKind } from "../mail/booking-letters";
 import { queueMail, type Mail } from "../mail/outbox";
+import { queuePayoutLetter } from "../mail/payout-letters";
 import { staffIds } from "../mail/staff";
 import type { Work } from "../transaction";
 import type { BookingRecord } from "./record";
@@ -28,12 +29,12 @@ const LETTERS: Partial<Record<HistoryKind, BookingMailKind>> = {
     vessel_withdrawn: "booking_vessel_withdrawn",
 };
 
-/** What a screen that shows the booking would draw differently. A first attempt that merely opens is left out. */
+/** What a screen that shows the booking would draw differently. New links, and an attempt that merely opens, are left out. */
 function appearance({ history, checkingUntil, installments, payments, refunds }: BookingRecord): string {
     const hadSetback = payments.some((payment) => payment.status === "failed");
     const attempts = payments.filter((payment) => hadSetback || payment.processing);
     return [
-        history.length,
+        history.filter((entry) => entry.kind !== "links_created").length,
         checkingUntil,
         installments,
         ...attempts.map(({ status, processing, turn }) => [status, processing, turn]),
@@ -90,6 +91,13 @@ export async function announce(work: Work, changes: Change[]): Promise<void> {
         mail.push(...(await lettersOf(work, change)));
     }
     await queueMail(work, mail);
+    for (const status of PAYOUT_STATUSES) {
+        const changed = changes.filter(({ before, after }) => after.payout !== before.payout);
+        const payouts = changed.flatMap(({ after: { id, ownerId, payout } }) =>
+            payout?.status === status ? { bookingId: id, ownerId } : []
+        );
+        await queuePayoutLetter(work, payouts, `payout_${status}`);
+    }
     if (changes.some(({ before, after }) => after.refunds.length > before.refunds.length))
         work.afterCommit((context) => context.wakeJobs());
 }

@@ -19,7 +19,7 @@ export function momentAt(now: number): Moment {
 
 /** One statement for the whole decision. Keys and triggers are checked at its end, so the order is free. */
 async function write({ db }: Work, before: BookingRecord, { after }: Decision): Promise<Change> {
-    const entries = entriesOf(db, before, after).map((entry, index) => sql`${sql.raw(`entry${index}`)} as ${entry}`);
+    const entries = entriesOf(db, before, after).map((entry, index) => sql`${sql.raw(`entry${index}`)} as (${entry})`);
     if (entries.length > 0) await sql`with ${sql.join(entries)} select`.execute(db);
     return { before, after: { ...before, ...after } };
 }

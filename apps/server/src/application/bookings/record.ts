@@ -94,7 +94,7 @@ export async function loadBooking(db: Database, filter: BookingFilter): Promise<
 export async function insertBooking({ db }: Work, row: Insertable<BookingsTable>): Promise<BookingRecord> {
     const insert = db.insertInto("bookings").values(row).returningAll();
     // The new row stands in for the table, which saves reading it back.
-    return theOne(await readRecords(db, sql`with bookings as ${insert} ${selectRecords(db)}`));
+    return theOne(await readRecords(db, sql`with bookings as (${insert}) ${selectRecords(db)}`));
 }
 
 /**

@@ -30,7 +30,7 @@ export async function listTrips(
     { tab, cursor }: TripsQuery
 ): Promise<Page<Booking>> {
     const soonestFirst = tab === "upcoming" || tab === "pending";
-    const order = sql.raw(soonestFirst ? "starts_at, id" : "starts_at desc, id desc");
+    const order = sql.raw(soonestFirst ? "b.starts_at, b.id" : "b.starts_at desc, b.id desc");
     const afterCursor = cursor
         ? sql`and (starts_at, id) ${sql.raw(soonestFirst ? ">" : "<")} (${cursor.at}, ${cursor.id})`
         : sql``;
@@ -40,10 +40,10 @@ export async function listTrips(
         context.db,
         sql`b.id = any(array(
             select id from unnest(${tab ? STATUSES_OF_TAB[tab] : BOOKING_STATUSES}::text[]) wanted, lateral (
-                select id, starts_at from bookings
+                select id, starts_at from bookings b
                 where renter_id = ${renterId} and status = wanted ${afterCursor}
                 order by ${order} limit ${limit}
-            ) page order by ${order} limit ${limit}
+            ) b order by ${order} limit ${limit}
         )) order by ${order}`
     );
     return pageOf(

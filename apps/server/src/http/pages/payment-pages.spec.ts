@@ -131,7 +131,7 @@ describe("an attempt", () => {
         const attempt = `${paymentUrl}/attempts/${await openAttempt(visitor, paymentUrl)}`;
         await pay(visitor, shares[1].linkUrl);
         const text = await read(attempt);
-        expect(text).toMatch(/o restante diminuiu.*R\$ 666,67/);
+        expect(text).toMatch(/O valor a pagar mudou.*R\$ 666,67/);
         expect(text).not.toContain("SANDBOX-PIX");
         expect(await read(`${attempt}/status`)).toContain("Este código não vale mais");
     });
