@@ -1,9 +1,9 @@
 import { ACCOUNT_JOBS } from "./accounts/jobs";
-import { completeTrips } from "./bookings/completion";
-import { expireHolds } from "./bookings/expiry";
+import { completeTrips, endPostponements, expireHolds } from "./bookings/sweeps";
 import { FLEET_JOBS } from "./fleet/jobs";
 import type { Job } from "./job-runner";
 import { dropLapsedCounters } from "./operations/rate-counters";
+import { checkHolds } from "./payments/holds";
 import { pollPayments } from "./payments/polling";
 import { sendRefunds } from "./payments/refunds";
 import { sendMail } from "./send-mail";
@@ -11,6 +11,8 @@ import { sendMail } from "./send-mail";
 export const JOBS: readonly Job[] = [
     pollPayments,
     expireHolds,
+    checkHolds,
+    endPostponements,
     sendRefunds,
     completeTrips,
     ...FLEET_JOBS,

@@ -6,6 +6,8 @@ export const ErrorBody = z
         message: z.string(),
         fields: z.record(z.string(), z.string()).optional().describe("A stable code for each field at fault."),
         amountCents: z.number().optional().describe("The new amount, when a price or refund changed."),
+        percent: z.number().optional().describe("The new percentage, when a refund changed."),
+        bookingId: z.string().optional().describe("The caller's own booking, when that is what holds the date."),
         retryAfterSeconds: z.number().optional().describe("How long to wait before trying again."),
     })
     .meta({ id: "ErrorBody" });
@@ -33,7 +35,7 @@ export function notFound(thing: string): Refusal {
     return new Refusal(404, { code: "not_found", message: `There is no such ${thing}.` });
 }
 
-export function conflict(code: string, message: string, extra?: Pick<ErrorBody, "fields" | "amountCents">): Refusal {
+export function conflict(code: string, message: string, extra?: Omit<ErrorBody, "code" | "message">): Refusal {
     return new Refusal(409, { code, message, ...extra });
 }
 

@@ -2,7 +2,7 @@ import { readFileSync } from "node:fs";
 import { afterAll, beforeAll, expect, test } from "vitest";
 import { accessScene } from "../testing/access-scene";
 import { newRegistration, PASSWORD } from "../testing/api-client";
-import { orderFor } from "../testing/fixtures";
+import { bookAsGroup, orderFor } from "../testing/fixtures";
 import { fileForm, picture, uploadPicture, vesselForm } from "../testing/fleet-fixtures";
 import { startTestServer } from "../testing/test-server";
 
@@ -75,6 +75,25 @@ const ROWS = {
     "POST /bookings/{id}/group": [
         renterOnly(),
         sending({ shares: [{}, {}] }, (scene) => scene.hold({ paymentMode: "group" })),
+    ],
+    "PUT /bookings/{id}/group": [renterOnly(), sending({ partySize: 5 }, hold)],
+    "POST /bookings/{id}/group/preview": [renterOnly(), sending({ partySize: 5 }, hold)],
+    "POST /bookings/{id}/payment-mode": [renterOnly(), sending({ paymentMode: "installments" }, hold)],
+    "GET /bookings/by-key/{key}": [
+        renterOnly(),
+        ({ people, boat }) =>
+            people.renter
+                .post("/bookings", orderFor(boat, "2027-03-20"), { "idempotency-key": "lost" })
+                .then(() => ({ key: "lost" })),
+    ],
+    "GET /bookings/{id}/rebooking": [renterOnly(), (scene) => scene.expiredHold()],
+    "POST /bookings/{id}/postpone": [OWNER_OR_STAFF, sending({ reason: "weather" }, paidTrip)],
+    "POST /group/{token}/attempts": [
+        anyone(201),
+        async ({ people, boat }) => {
+            const { groupUrl, shares } = await bookAsGroup(people.renter, boat, "2027-03-20");
+            return { token: groupUrl.split("/").at(-1), body: { method: "pix", shareIds: [shares[1].id] } };
+        },
     ],
     "GET /bookings/{id}/cancellation": [renterOnly(), hold],
     "POST /bookings/{id}/cancel": [renterOnly(), hold],

@@ -6,7 +6,6 @@ import { addVessel, book, orderFor, pay, settle } from "../../testing/fixtures";
 import { approve, ITINERARY, pdfSaying, submitVessel, upload } from "../../testing/fleet-fixtures";
 import { listenTo } from "../../testing/live-events";
 import { searchDatabase } from "../../testing/search-database";
-import { markPayoutPaid } from "../payments/payouts";
 
 const NOTHING = { trips: 0, vesselBookings: 0, refunds: 0, payouts: 0 };
 const scene = setUpBookingScene();
@@ -110,7 +109,8 @@ test("an owner's vessels take no new bookings, and the owner goes once the last 
 
     await scene.wait(20 * DAY_MS);
     expect(await waitOf(owner)).toEqual({ ...NOTHING, payouts: 1 });
-    await markPayoutPaid(server.context, booking.id, `Pix para ${name}, ${owner.user.cpf}: E123`);
+    const reference = `Pix para ${name}, ${owner.user.cpf}: E123`;
+    await ok((await server.signUpStaff()).post(`/staff/payouts/${booking.id}/paid`, { reference }));
     await scene.wait(0);
     expect(await isGone(owner)).toBe(true);
     await letLastLetterLeave(owner);

@@ -1,11 +1,9 @@
 import { statusAfterDecision, type StaffDecision } from "@boat-rental/core";
-import { sql } from "kysely";
 import { conflict, forbidden, invalid } from "../../domain/errors";
 import type { VesselFile } from "../../domain/fleet";
 import type { DecisionRequest } from "../../domain/fleet-requests";
 import type { Caller } from "../caller";
-import { cancelLockedBooking } from "../bookings/cancel";
-import { IS_UNPAID, lockBookings } from "../bookings/record";
+import { withdrawBookings } from "../bookings/call-off";
 import type { Context } from "../context";
 import { queueMail } from "../mail/outbox";
 import { inTransaction, type Work } from "../transaction";
@@ -21,12 +19,6 @@ const MAIL_KINDS = {
     suspended: "vessel_suspended",
     pending_review: "vessel_reinstated",
 } as const;
-
-async function cancelUnpaidBookings(work: Work, vesselId: string): Promise<void> {
-    for (const booking of await lockBookings(work, sql`b.vessel_id = ${vesselId} and ${IS_UNPAID}`)) {
-        await cancelLockedBooking(work, booking, { by: "staff", reason: "vessel_suspended" });
-    }
-}
 
 async function approve(work: Work, vessel: VesselRecord): Promise<void> {
     const marinaId = await listMarina(work, vessel.marina);
@@ -76,7 +68,7 @@ export async function decideOnVessel(
         else if (status === "pending_review") await joinQueue(work, vesselId);
         else {
             await withdraw(work, vessel, status, reason);
-            await cancelUnpaidBookings(work, vesselId);
+            await withdrawBookings(work, vesselId, staff.userId);
         }
         await recordActivity(work, { vesselId, kind: decision, actorId: staff.userId });
         await queueMail(work, [{ userId: vessel.ownerId, kind: MAIL_KINDS[status], params: { vesselId } }]);

@@ -1,10 +1,10 @@
 import { payoutCents, sumCents } from "@boat-rental/core";
+import { countedCents, keptCents, type PaymentRecord } from "@boat-rental/core/ledger";
 import { sql } from "kysely";
 import pMap from "p-map";
 import { returnedCents } from "../../gateways/answers";
 import type { ChargeState } from "../../gateways/payment-gateway";
-import { loadBookings, type BookingFilter, type BookingRecord, type PaymentRecord } from "../bookings/record";
-import { countedCents } from "../bookings/standing";
+import { loadBookings, type BookingFilter, type BookingRecord } from "../bookings/record";
 import type { Context } from "../context";
 import { GATEWAY_CONCURRENCY, gatewayNamed } from "./methods";
 
@@ -55,7 +55,9 @@ function* balanceProblems(booking: BookingRecord, ledger: Ledger): Generator<str
     const counted = countedCents(booking);
     const kept = counted - (booking.refundCents ?? 0);
     const refunds = sumCents(booking.refunds.map((refund) => refund.amountCents));
-    if (received !== kept + refunds) yield `received ${received}, but kept ${kept} and refunded or owes ${refunds}`;
+    const reversed = sumCents(booking.refunds.map((refund) => (refund.cause === "reversal" ? refund.amountCents : 0)));
+    if (received > kept + refunds || received < kept + refunds - reversed)
+        yield `received ${received}, but kept ${kept} and refunded or owes ${refunds}`;
 
     const keptFitsStatus = {
         pending_payment: kept < totalCents,
@@ -67,7 +69,7 @@ function* balanceProblems(booking: BookingRecord, ledger: Ledger): Generator<str
     if (!keptFitsStatus[status]) yield `is ${status} with ${kept} of ${totalCents} kept`;
 
     const payout = ledger.payoutCents.get(booking.id) ?? 0;
-    const earned = status === "completed" || status === "cancelled" ? payoutCents(booking, kept) : 0;
+    const earned = status === "completed" || status === "cancelled" ? payoutCents(booking, keptCents(booking)) : 0;
     if (payout !== earned) yield `the owner earned ${earned}, but the payout is ${payout}`;
 }
 
@@ -112,7 +114,7 @@ async function checkBookings(context: Context, filter: BookingFilter): Promise<C
             const charge = await gatewayNamed(context, payment.gateway).readCharge({
                 paymentId: payment.id,
                 providerRef: payment.providerRef,
-                expiresAt: booking.holdUntil,
+                expiresAt: new Date(booking.holdUntil),
             });
             problems.push(...paymentProblems(booking, payment, charge, ledger));
         }

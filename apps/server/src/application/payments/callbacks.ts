@@ -1,10 +1,8 @@
 import { sql } from "kysely";
-import { notFound, unauthenticated } from "../../domain/errors";
+import { busy, notFound, unauthenticated } from "../../domain/errors";
 import type { GatewayCallback } from "../../gateways/payment-gateway";
 import type { Context } from "../context";
-import { chargeKeyOf } from "./methods";
-import { hurryRefunds } from "./refunds";
-import { applyChargeState } from "./settlement";
+import { checkPayment, selectCharges } from "./readings";
 
 /** A callback only says where to look. What is believed is read back from the gateway. */
 export async function receiveCallback(context: Context, gatewayName: string, callback: GatewayCallback): Promise<void> {
@@ -15,14 +13,11 @@ export async function receiveCallback(context: Context, gatewayName: string, cal
 
     const paymentIds = subjects.flatMap((subject) => ("paymentId" in subject ? subject.paymentId : []));
     const providerRefs = subjects.flatMap((subject) => ("providerRef" in subject ? subject.providerRef : []));
-    const payments = await context.db
-        .selectFrom("payments")
-        .select(["id", "bookingId", "paidAt"])
+    const charges = await selectCharges(context.db)
         .where("gateway", "=", gateway.name)
-        .where(sql<boolean>`(id = any(${paymentIds}) or provider_ref = any(${providerRefs}))`)
+        .where(sql<boolean>`(payments.id = any(${paymentIds}) or provider_ref = any(${providerRefs}))`)
         .execute();
-    for (const payment of payments) {
-        if (payment.paidAt) await hurryRefunds(context, payment.id);
-        else await applyChargeState(context, payment, await gateway.readCharge(await chargeKeyOf(context, payment.id)));
+    for (const charge of charges) {
+        if (!(await checkPayment(context, charge))) throw busy();
     }
 }

@@ -51,12 +51,14 @@ describe("a link as a receipt", () => {
     it("tells how the refund is going after expiry", async () => {
         const { bia, caio } = await groupWithOnePaid();
         const late = await openAttempt(visitor, caio);
-        const refund = vi.spyOn(server.context.gateways[0], "refund").mockResolvedValue({ status: "pending" });
+        const refund = vi
+            .spyOn(server.context.gateways[0], "refund")
+            .mockResolvedValue({ status: "pending", providerRef: null, lastWord: "EM_PROCESSAMENTO" });
         await setClock(visitor, START + 2 * DAY_MS);
         expect(await read(bia)).toMatch(/A reserva expirou.*O reembolso é integral: R\$ 333,33.*A caminho/);
         expect(await read(caio)).toContain("Nada foi cobrado por este link");
 
-        refund.mockResolvedValue("impossible");
+        refund.mockResolvedValue({ status: "impossible", providerRef: null, lastWord: "NAO_REALIZADO" });
         await setClock(visitor, START + 3 * DAY_MS);
         expect(await read(bia)).toContain("Com a equipe");
 

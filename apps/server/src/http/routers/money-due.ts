@@ -1,7 +1,6 @@
 import type { Context } from "../../application/context";
 import { listMoneyDue } from "../../application/fleet/money-lists";
-import { markPayoutPaid } from "../../application/payments/payouts";
-import { markRefundPaidByHand } from "../../application/payments/refunds";
+import { markPayoutPaid, markRefundPaidByHand } from "../../application/payments/transfers";
 import { IdParams } from "../../domain/fields";
 import { PageQuery, PaidRequest } from "../../domain/fleet-requests";
 import { MoneyDue } from "../../domain/money-due";
@@ -30,12 +29,12 @@ export function moneyDueRoutes(app: App, context: Context): void {
     app.post(
         "/staff/payouts/:id/paid",
         { config, schema: { ...ofATransfer, operationId: "markPayoutPaid", summary: "Record a payout's transfer" } },
-        ({ params, body }) => markPayoutPaid(context, params.id, body.reference).then(() => DONE)
+        ({ caller, params, body }) => markPayoutPaid(context, caller, params.id, body).then(() => DONE)
     );
 
     app.post(
         "/staff/refunds/:id/paid",
         { config, schema: { ...ofATransfer, operationId: "markRefundPaid", summary: "Record a refund made by hand" } },
-        ({ params, body }) => markRefundPaidByHand(context, params.id, body.reference).then(() => DONE)
+        ({ caller, params, body }) => markRefundPaidByHand(context, caller, params.id, body).then(() => DONE)
     );
 }

@@ -293,9 +293,37 @@ const injectedRtkApi = api
                 query: (queryArg) => ({ url: `/bookings/${queryArg.id}` }),
                 providesTags: ["bookings"],
             }),
+            findBookingByKey: build.query<FindBookingByKeyApiResponse, FindBookingByKeyApiArg>({
+                query: (queryArg) => ({ url: `/bookings/by-key/${queryArg.key}` }),
+                providesTags: ["bookings"],
+            }),
+            switchPaymentMode: build.mutation<SwitchPaymentModeApiResponse, SwitchPaymentModeApiArg>({
+                query: (queryArg) => ({
+                    url: `/bookings/${queryArg.id}/payment-mode`,
+                    method: "POST",
+                    body: queryArg.body,
+                }),
+                invalidatesTags: ["bookings"],
+            }),
+            changeGroup: build.mutation<ChangeGroupApiResponse, ChangeGroupApiArg>({
+                query: (queryArg) => ({
+                    url: `/bookings/${queryArg.id}/group`,
+                    method: "PUT",
+                    body: queryArg.body,
+                }),
+                invalidatesTags: ["bookings"],
+            }),
             splitBooking: build.mutation<SplitBookingApiResponse, SplitBookingApiArg>({
                 query: (queryArg) => ({
                     url: `/bookings/${queryArg.id}/group`,
+                    method: "POST",
+                    body: queryArg.body,
+                }),
+                invalidatesTags: ["bookings"],
+            }),
+            previewGroupChange: build.mutation<PreviewGroupChangeApiResponse, PreviewGroupChangeApiArg>({
+                query: (queryArg) => ({
+                    url: `/bookings/${queryArg.id}/group/preview`,
                     method: "POST",
                     body: queryArg.body,
                 }),
@@ -321,6 +349,10 @@ const injectedRtkApi = api
                 }),
                 invalidatesTags: ["bookings"],
             }),
+            previewRebooking: build.query<PreviewRebookingApiResponse, PreviewRebookingApiArg>({
+                query: (queryArg) => ({ url: `/bookings/${queryArg.id}/rebooking` }),
+                providesTags: ["bookings"],
+            }),
             rebook: build.mutation<RebookApiResponse, RebookApiArg>({
                 query: (queryArg) => ({
                     url: `/bookings/${queryArg.id}/rebook`,
@@ -332,6 +364,14 @@ const injectedRtkApi = api
             callOffBooking: build.mutation<CallOffBookingApiResponse, CallOffBookingApiArg>({
                 query: (queryArg) => ({
                     url: `/bookings/${queryArg.id}/call-off`,
+                    method: "POST",
+                    body: queryArg.body,
+                }),
+                invalidatesTags: ["bookings"],
+            }),
+            postponeBooking: build.mutation<PostponeBookingApiResponse, PostponeBookingApiArg>({
+                query: (queryArg) => ({
+                    url: `/bookings/${queryArg.id}/postpone`,
                     method: "POST",
                     body: queryArg.body,
                 }),
@@ -495,6 +535,14 @@ const injectedRtkApi = api
             startAttempt: build.mutation<StartAttemptApiResponse, StartAttemptApiArg>({
                 query: (queryArg) => ({
                     url: `/pay/${queryArg.token}/attempts`,
+                    method: "POST",
+                    body: queryArg.body,
+                }),
+                invalidatesTags: [],
+            }),
+            startGroupAttempt: build.mutation<StartGroupAttemptApiResponse, StartGroupAttemptApiArg>({
+                query: (queryArg) => ({
+                    url: `/group/${queryArg.token}/attempts`,
                     method: "POST",
                     body: queryArg.body,
                 }),
@@ -815,6 +863,34 @@ export type GetBookingApiResponse = /** status 200 Default Response */ Booking;
 export type GetBookingApiArg = {
     id: string;
 };
+export type FindBookingByKeyApiResponse = /** status 200 Default Response */ Booking;
+export type FindBookingByKeyApiArg = {
+    key: string;
+};
+export type SwitchPaymentModeApiResponse = /** status 200 Default Response */ Booking;
+export type SwitchPaymentModeApiArg = {
+    id: string;
+    body: {
+        paymentMode: "full" | "installments";
+        installments?: number | null;
+    };
+};
+export type ChangeGroupApiResponse = /** status 200 Default Response */ Booking;
+export type ChangeGroupApiArg = {
+    id: string;
+    body: {
+        /** The whole new list, with an id for each share that stays. New shares go last. */
+        shares?:
+            | {
+                  id?: string | null;
+                  label?: string | null;
+              }[]
+            | null;
+        partySize?: number | null;
+        /** The preview's. It is a 409 when the booking has moved on. */
+        expectedRevision?: number | null;
+    };
+};
 export type SplitBookingApiResponse = /** status 200 Default Response */ Booking;
 export type SplitBookingApiArg = {
     id: string;
@@ -822,6 +898,22 @@ export type SplitBookingApiArg = {
         shares: {
             label?: string | null;
         }[];
+    };
+};
+export type PreviewGroupChangeApiResponse = /** status 200 Default Response */ GroupChangePreview;
+export type PreviewGroupChangeApiArg = {
+    id: string;
+    body: {
+        /** The whole new list, with an id for each share that stays. New shares go last. */
+        shares?:
+            | {
+                  id?: string | null;
+                  label?: string | null;
+              }[]
+            | null;
+        partySize?: number | null;
+        /** The preview's. It is a 409 when the booking has moved on. */
+        expectedRevision?: number | null;
     };
 };
 export type PreviewCancellationApiResponse = /** status 200 Default Response */ CancellationPreview;
@@ -833,6 +925,7 @@ export type CancelBookingApiArg = {
     id: string;
     body: {
         expectedRefundCents?: number | null;
+        expectedPercent?: number | null;
     };
 };
 export type ChangeBookingDateApiResponse = /** status 200 Default Response */ Booking;
@@ -843,19 +936,34 @@ export type ChangeBookingDateApiArg = {
         date: string;
     };
 };
+export type PreviewRebookingApiResponse = /** status 200 Default Response */ RebookingPreview;
+export type PreviewRebookingApiArg = {
+    id: string;
+};
 export type RebookApiResponse = /** status 201 Default Response */ Booking;
 export type RebookApiArg = {
     id: string;
     body: {
         /** The old total when left out. */
         expectedTotalCents?: number | null;
+        /** The old mode when left out. */
+        paymentMode?: ("full" | "installments" | "group") | null;
     };
 };
 export type CallOffBookingApiResponse = /** status 200 Default Response */ Done;
 export type CallOffBookingApiArg = {
     id: string;
     body: {
-        reason: "weather" | "breakdown" | "no_show";
+        reason: "weather" | "breakdown" | "no_show" | "vessel_suspended" | "other";
+        /** The renter reads it. "other" needs one. */
+        note?: string | null;
+    };
+};
+export type PostponeBookingApiResponse = /** status 200 Default Response */ Done;
+export type PostponeBookingApiArg = {
+    id: string;
+    body: {
+        reason: "weather" | "breakdown";
     };
 };
 export type UploadPhotoApiResponse = /** status 201 Default Response */ Upload;
@@ -1020,6 +1128,19 @@ export type StartAttemptApiArg = {
         payerName?: string | null;
     };
 };
+export type StartGroupAttemptApiResponse = /** status 201 Default Response */ {
+    paymentId: string;
+    url: string;
+};
+export type StartGroupAttemptApiArg = {
+    token: string;
+    body: {
+        method: "pix" | "card";
+        installments?: number | null;
+        payerName?: string | null;
+        shareIds: string[];
+    };
+};
 export type Done = {
     ok: true;
 };
@@ -1033,6 +1154,10 @@ export type ErrorBody = {
     };
     /** The new amount, when a price or refund changed. */
     amountCents?: number;
+    /** The new percentage, when a refund changed. */
+    percent?: number;
+    /** The caller's own booking, when that is what holds the date. */
+    bookingId?: string;
     /** How long to wait before trying again. */
     retryAfterSeconds?: number;
 };
@@ -1521,12 +1646,68 @@ export type FreeDates = {
         totalCents: number;
     }[];
 };
+export type Standing = {
+    stage: "collecting" | "checking" | "confirmed" | "postponed" | "completed" | "cancelled" | "expired";
+    /** Of paymentUrl. */
+    payStage:
+        | "to_pay"
+        | "pix_open"
+        | "card_open"
+        | "under_review"
+        | "checking"
+        | "declined"
+        | "paid"
+        | "refunding"
+        | "refunded"
+        | "closed";
+    /** The attempt on paymentUrl that is open or under review. */
+    attemptUrl: string | null;
+    owedCents: number;
+    /** All that came in, whether or not it counted. */
+    receivedCents: number;
+    returnedCents: number;
+    /** Refunds that are still owed. */
+    returningCents: number;
+    checkingUntil: string | null;
+    /** For cancelling now. */
+    refundPercent: number;
+    groupChangesLeft: number;
+    can: {
+        pay: boolean;
+        switchMode: boolean;
+        /** Add or remove. */
+        changeShares: boolean;
+        /** Labels and the party size. */
+        editParty: boolean;
+        changeDate: boolean;
+        cancel: boolean;
+        /** Worth asking for a rebooking's preview. */
+        rebook: boolean;
+    };
+};
 export type Share = {
     id: string;
     bookingId: string;
     /** Empty when none was given. The first share is the organiser's. */
     label: string;
     amountCents: number;
+    /** From 1, and never changes. It names a share that has no label. */
+    number: number;
+    paidCents: number;
+    /** What its link asks for now. */
+    owedCents: number;
+    stage:
+        | "to_pay"
+        | "pix_open"
+        | "card_open"
+        | "under_review"
+        | "checking"
+        | "declined"
+        | "paid"
+        | "refunding"
+        | "refunded"
+        | "closed";
+    payerNames: string[];
     linkUrl: string;
     providerRef: string | null;
     status: "open" | "paid" | "refunded" | "expired";
@@ -1537,11 +1718,17 @@ export type Share = {
 export type Payment = {
     id: string;
     bookingId: string;
+    /** The first of shareIds. */
     shareId: string | null;
+    /** Empty for the whole amount, or the rest of a group's. */
+    shareIds: string[];
     providerRef: string | null;
     payerName: string | null;
     amountCents: number;
     countedCents: number;
+    /** Why some of it never counted. */
+    surplusReason: ("overlap" | "duplicate" | "late" | "heard_late" | "short" | "share_removed") | null;
+    paidAt: string | null;
     method: "pix" | "card";
     installments: number;
     status: "pending" | "succeeded" | "failed" | "refunded";
@@ -1551,8 +1738,10 @@ export type Payment = {
 export type Refund = {
     id: string;
     paymentId: string;
+    /** The share that was removed or became cheaper. */
+    shareId: string | null;
     amountCents: number;
-    cause: "surplus" | "expiry" | "cancellation";
+    cause: "surplus" | "expiry" | "cancellation" | "group_change" | "reversal";
     status: "pending" | "succeeded" | "manual";
 };
 export type Activity = {
@@ -1566,16 +1755,37 @@ export type Activity = {
         | "cancelled"
         | "expired"
         | "completed"
-        | "refund_returned";
+        | "refund_returned"
+        | "reversal"
+        | "group_changed"
+        | "share_added"
+        | "share_removed"
+        | "share_renamed"
+        | "party_changed"
+        | "mode_changed"
+        | "postponed"
+        | "rescheduled"
+        | "vessel_withdrawn";
     /** ISO 8601 instant */
     at: string;
     shareId: string | null;
     amountCents: number | null;
-    /** The new date, for date_changed. */
+    by: "renter" | "owner" | "staff" | "payer" | "gateway" | "system";
+    paymentId: string | null;
+    /** The new date, for date_changed and rescheduled. */
     date: string | null;
+    previousDate: string | null;
+    /** Of shares, passengers or installments. */
+    count: number | null;
+    previousCount: number | null;
 };
 export type Booking = {
     id: string;
+    /** Short, and readable aloud. */
+    code: string;
+    /** Grows with the history. */
+    revision: number;
+    standing: Standing;
     renterId: string;
     vesselId: string;
     itineraryId: string;
@@ -1586,6 +1796,17 @@ export type Booking = {
     /** First name only. */
     skipperName: string;
     marina: Marina;
+    capacity: number;
+    /** Staff have suspended or rejected the vessel. */
+    vesselWithdrawn: boolean;
+    inclusions: {
+        [key: string]: "included" | "bring" | "aboard";
+    };
+    /** From confirmation until a day after the trip. */
+    contact: {
+        phone: string | null;
+        boardingNote: string | null;
+    } | null;
     date: string;
     startTime: string;
     /** ISO 8601 instant */
@@ -1598,6 +1819,7 @@ export type Booking = {
     /** What counts toward the total. */
     paidCents: number;
     paymentMode: "full" | "installments" | "group";
+    /** The plan that was paid, or else the one last chosen. */
     installments: number;
     status: "pending_payment" | "confirmed" | "cancelled" | "expired" | "completed";
     /** The payment deadline, in every mode. */
@@ -1607,8 +1829,15 @@ export type Booking = {
     createdAt: string;
     cancelledAt: string | null;
     cancelledBy: ("renter" | "owner" | "staff") | null;
-    cancelReason: ("weather" | "breakdown" | "no_show" | "vessel_suspended") | null;
+    cancelReason: ("weather" | "breakdown" | "no_show" | "vessel_suspended" | "other") | null;
+    cancelNote: string | null;
     refundCents: number | null;
+    /** Until when a postponed trip may be given a new date. */
+    postponedUntil: string | null;
+    postponeReason: ("weather" | "breakdown") | null;
+    rebookedAs: string | null;
+    calendarUrl: string | null;
+    receiptUrl: string | null;
     /** The renter's own page: the whole amount, or the rest of a group's. */
     paymentUrl: string;
     groupUrl: string | null;
@@ -1626,21 +1855,50 @@ export type Booking = {
           )
         | null;
     shares: Share[];
+    removedShares: Share[];
     /** Oldest first. */
     payments: Payment[];
     refunds: Refund[];
     /** Oldest first. */
     history: Activity[];
 };
+export type GroupChangePreview = {
+    /** Send it as expectedRevision. */
+    revision: number;
+    partySize: number;
+    shares: {
+        id: string | null;
+        label: string;
+        change: "kept" | "added" | "removed";
+        previousCents: number;
+        amountCents: number;
+        /** Before the change. */
+        paidCents: number;
+        refundCents: number;
+        owedCents: number;
+    }[];
+};
 export type CancellationPreview = {
     refundCents: number;
     percent: number;
+    /** What sets the percentage. */
+    basis: "tier" | "unconfirmed" | "postponed" | "withdrawn";
+    /** The part of the refund that the bank has already sent back. */
+    alreadyReturnedCents: number;
     payers: {
         paymentId: string;
         shareId: string | null;
         paidCents: number;
         refundCents: number;
     }[];
+};
+export type RebookingPreview = {
+    /** The error code, when no mode would succeed. */
+    refusal: string | null;
+    /** At today's price. */
+    totalCents: number;
+    /** Those that would succeed. */
+    paymentModes: ("full" | "installments" | "group")[];
 };
 export type FleetVessel = {
     id: string;
@@ -1685,7 +1943,7 @@ export type VesselBooking = {
     /** The owner's price, without the fee. */
     priceCents: number;
     status: "pending_payment" | "confirmed" | "cancelled" | "expired" | "completed";
-    cancelReason: ("weather" | "breakdown" | "no_show" | "vessel_suspended") | null;
+    cancelReason: ("weather" | "breakdown" | "no_show" | "vessel_suspended" | "other") | null;
     /** Whether the caller may cancel it now. */
     canCallOff: boolean;
 };
@@ -1774,13 +2032,21 @@ export const {
     useLazyListBookingsQuery,
     useGetBookingQuery,
     useLazyGetBookingQuery,
+    useFindBookingByKeyQuery,
+    useLazyFindBookingByKeyQuery,
+    useSwitchPaymentModeMutation,
+    useChangeGroupMutation,
     useSplitBookingMutation,
+    usePreviewGroupChangeMutation,
     usePreviewCancellationQuery,
     useLazyPreviewCancellationQuery,
     useCancelBookingMutation,
     useChangeBookingDateMutation,
+    usePreviewRebookingQuery,
+    useLazyPreviewRebookingQuery,
     useRebookMutation,
     useCallOffBookingMutation,
+    usePostponeBookingMutation,
     useUploadPhotoMutation,
     useUploadDocumentMutation,
     useGetDocumentQuery,
@@ -1811,4 +2077,5 @@ export const {
     useMarkPayoutPaidMutation,
     useMarkRefundPaidMutation,
     useStartAttemptMutation,
+    useStartGroupAttemptMutation,
 } = injectedRtkApi;

@@ -21,6 +21,16 @@ const ICONS: Record<Activity["kind"], IconName> = {
     expired: "timer-off-outline",
     completed: "flag-checkered",
     refund_returned: "cash-refund",
+    reversal: "cash-refund",
+    group_changed: "account-group-outline",
+    share_added: "account-plus-outline",
+    share_removed: "account-minus-outline",
+    share_renamed: "pencil-outline",
+    party_changed: "account-group-outline",
+    mode_changed: "credit-card-outline",
+    postponed: "weather-rainy",
+    rescheduled: "calendar-sync-outline",
+    vessel_withdrawn: "alert-circle-outline",
 };
 
 export function HistorySection({ booking }: { booking: Booking }): ReactElement {
