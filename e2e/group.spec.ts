@@ -1,7 +1,6 @@
-import { ok } from "../apps/server/src/testing/api-client";
 import { openAttempt, settle } from "../apps/server/src/testing/fixtures";
 import { expect, expectAccessible } from "./support";
-import { button, copyWith, SATURDAY, shareRow, shown, test } from "./support/organiser";
+import { button, copyWith, pageOpenedBy, SATURDAY, shareRow, shown, test } from "./support/organiser";
 import { payByCard, payByPix } from "./support/payment-pages";
 
 test("check 6: paying the last of 3 shares confirms the booking", async ({ page, server, organiser }) => {
@@ -12,10 +11,7 @@ test("check 6: paying the last of 3 shares confirms the booking", async ({ page,
     await expect(shown(page, "2 of 3 paid")).toBeVisible();
     await expect(shown(page, "R$333.34 left")).toBeVisible();
 
-    await button(page, "Pay my share").click();
-    const opened = page.context().waitForEvent("page");
-    await button(page, "Pay now").click();
-    await payByPix(await opened);
+    await payByPix(await pageOpenedBy(page, "Pay my share"));
     await expect(shown(page, "Confirmed")).toBeVisible();
     await expect(shown(page, "3 of 3 paid")).toBeVisible();
 });
@@ -49,12 +45,9 @@ test("a group of 12 with a late, a double and a missing payer is confirmed by pa
     organiser,
 }) => {
     const { api } = organiser;
-    const { items } = await ok(api.get("/vessels?city=Angra dos Reis&partySize=12"));
-    const vessel = await ok(api.get(`/vessels/${items[0].id}`));
-    const [itinerary] = vessel.itineraries;
+    const { boat, startTime } = await organiser.boatFor(12);
     const names = ["Ana", "Bia", "Caio", "Duda", "Edu", "Fê", "Gui", "Helô", "Igor", "Júlia", "Leo", "Mari"];
-    const boat = { vesselId: vessel.id, itineraryId: itinerary.id };
-    const booking = await organiser.bookGroup(names, SATURDAY, boat, { startTime: itinerary.startTimes[0] });
+    const booking = await organiser.bookGroup(names, SATURDAY, boat, { startTime });
     const linkOf = (name: string) => booking.shares[names.indexOf(name)].linkUrl;
     await organiser.open(`trips/${booking.id}`);
     await expect(shown(page, "0 of 12 paid")).toBeVisible();
@@ -81,11 +74,7 @@ test("a group of 12 with a late, a double and a missing payer is confirmed by pa
     await expect(shown(page, "10 of 12 paid")).toBeVisible();
     await expectAccessible(page);
 
-    await button(page, /^Pay the rest/).click();
-    await expect(shown(page, /^Covers: Leo and Mari\./)).toBeVisible();
-    const opened = page.context().waitForEvent("page");
-    await button(page, "Pay now").click();
-    await payByCard(await opened, { installments: 3 });
+    await payByCard(await pageOpenedBy(page, /^Pay the rest/), { installments: 3 });
     await expect(shown(page, "Confirmed")).toBeVisible();
     await expect(shareRow(page, "Mari")).toContainText("Paid by you");
 

@@ -20,10 +20,16 @@ async function newOrganiser(server: StandIn, page: Page, name?: string) {
         vesselId: vessel.id,
         itineraryId: vessel.itineraries.find((itinerary) => itinerary.priceCents === priceCents).id,
     });
+    async function boatFor(people: number) {
+        const [found] = (await ok(api.get(`/vessels?partySize=${people}&date=${SATURDAY}`))).items;
+        const [itinerary] = (await ok(api.get(`/vessels/${found.id}?date=${SATURDAY}`))).itineraries;
+        return { boat: { vesselId: found.id, itineraryId: itinerary.id }, startTime: itinerary.startTimes[0] };
+    }
     const open = (path?: string) => openApp(page, session, path);
 
     return {
         api,
+        vessel,
         session,
         open,
         /** Opens Booking for the itinerary that totals R$ 2.200, or at 90909 for the one that totals R$ 1.000. */
@@ -31,6 +37,14 @@ async function newOrganiser(server: StandIn, page: Page, name?: string) {
             const { vesselId, itineraryId } = boatAt(priceCents);
             return open(`boats/${vesselId}/book?${new URLSearchParams({ itineraryId, ...query })}`);
         },
+        /** Opens Booking for a boat that takes this many, with the party already set. */
+        async openBookingFor(people: number, query: Record<string, string> = {}) {
+            const { vesselId, itineraryId } = (await boatFor(people)).boat;
+            return open(
+                `boats/${vesselId}/book?${new URLSearchParams({ itineraryId, date: SATURDAY, partySize: String(people), ...query })}`
+            );
+        },
+        boatFor,
         book: (date = SATURDAY, overrides = {}) => book(api, boatAt(200_000), date, overrides),
         async bookGroup(labels = ["Ana", "Bia", "Caio"], date = SATURDAY, boat = boatAt(90_909), overrides = {}) {
             const { id } = await book(api, boat, date, {
@@ -82,4 +96,22 @@ export async function copyWith(page: Page, name: string): Promise<string> {
     await button(page, name).click();
     await page.waitForFunction(() => navigator.clipboard.readText());
     return page.evaluate(() => navigator.clipboard.readText());
+}
+
+/** Presses a button that opens one of the server's pages, and answers that page. */
+export async function pageOpenedBy(page: Page, name: string | RegExp): Promise<Page> {
+    await page.bringToFront();
+    const [opened] = await Promise.all([page.context().waitForEvent("page"), button(page, name).click()]);
+    return opened;
+}
+
+/** Copies a text as from a chat, and makes it the group's shares. */
+export async function pasteList(page: Page, list: string): Promise<void> {
+    await page.evaluate((text) => navigator.clipboard.writeText(text), list);
+    await button(page, "Paste the list from the chat").click();
+    await button(page, /^Use these \d+ names$/).click();
+}
+
+export function mode(page: Page, name: "Full" | "Installments" | "Group split"): Locator {
+    return page.getByRole("radio", { name: new RegExp(`^${name}`) });
 }

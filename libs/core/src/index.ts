@@ -16,3 +16,4 @@ export * from "./lib/vocabulary";
 export * from "./lib/search";
 export * from "./lib/fleet";
 export * from "./lib/accounts";
+export * from "./lib/friend-list";

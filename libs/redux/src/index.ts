@@ -9,3 +9,4 @@ export * from "./lib/server-clock";
 export * from "./lib/session";
 export * from "./lib/share-names";
 export * from "./lib/store";
+export * from "./lib/unanswered-orders";

@@ -49,6 +49,7 @@ export function CancellationPolicy({ startsAt, hideDateChange }: CancellationPol
                     detail={at ? t(`policy.${name}.dated`, { when: format.instant(at) }) : t(`policy.${name}.general`)}
                 />
             ))}
+            <InfoRow icon="weather-pouring" title={t("policy.rain.title")} detail={t("policy.rain.text")} />
             <QuietText variant="bodySmall">{t("policy.footnote")}</QuietText>
         </View>
     );

@@ -1,7 +1,7 @@
 import { toApiError } from "@boat-rental/api";
-import { useRef, useState } from "react";
 import type { FieldPath, FieldValues, UseFormReturn } from "react-hook-form";
 import { useKeptForm } from "./useKeptForm";
+import { useAction } from "./useAction";
 
 export interface Submission {
     submit: () => void;
@@ -15,8 +15,6 @@ export function useSubmit<Values extends FieldValues, Output>(
     form: UseFormReturn<Values, unknown, Output>,
     send: (values: Output) => Promise<unknown>
 ): Submission {
-    const [error, setError] = useState<unknown>(null);
-    const busy = useRef(false);
     useKeptForm(form);
 
     const sendValid = async (values: Output): Promise<void> => {
@@ -29,18 +27,10 @@ export function useSubmit<Values extends FieldValues, Output>(
             placeable.forEach(([name, message], index) =>
                 form.setError(name as FieldPath<Values>, { message }, { shouldFocus: index === 0 })
             );
-            if (placeable.length === 0) setError(failure);
+            if (placeable.length === 0) throw failure;
         }
     };
 
-    const submit = (): void => {
-        if (busy.current) return;
-        busy.current = true;
-        setError(null);
-        void form
-            .handleSubmit(sendValid)()
-            .finally(() => (busy.current = false));
-    };
-
-    return { submit, submitting: form.formState.isSubmitting, error };
+    const { run, running, error } = useAction(() => form.handleSubmit(sendValid)());
+    return { submit: run, submitting: running, error };
 }

@@ -18,6 +18,8 @@ export function aBoat(priceCents = 200_000) {
         totalCents: Math.round(priceCents * 1.1),
         startTimes: ["09:00", "14:00"],
         occasions: ["leisure"],
+        tariff: { priceCents, weekendPriceCents: null, seasons: [], seasonalOnly: false },
+        inclusions: {},
     };
     return { id: "boat", name: "Maré Mansa", capacity: 8, coverUrl: null, marina: MARINA, itineraries: [itinerary] };
 }

@@ -9,7 +9,7 @@ import { MAX_SAVED_TRIPS, selectSavedTrips } from "./saved-trips";
 import { PROBE_EVERY_MS, startReconnecting } from "./reconnection";
 import { selectClockOffset } from "./server-clock";
 import { selectToken, signedIn, signedOut } from "./session";
-import { selectShareNames, shareNamesTyped } from "./share-names";
+import { selectTypedShares, sharesTyped } from "./share-names";
 import { createAppStore } from "./store";
 
 const AHEAD_MS = 3_600_000;
@@ -133,12 +133,12 @@ describe("the store", () => {
         [["second", "first"], []],
     ])("after a 401, signing in as %j finds the typed names %j", async (people, names) => {
         const { store } = await startApp(async () => [401, { code: "no_session" }]);
-        store.dispatch(shareNamesTyped(["Bia"]));
+        store.dispatch(sharesTyped({ labels: ["Bia"] }));
         await store.dispatch(getBooking.initiate({ id: "trip" }));
         expect(JSON.stringify(store.getState())).not.toContain("Bia");
 
         for (const person of people) store.dispatch(session(person));
-        expect(selectShareNames(store.getState())).toEqual(names);
+        expect(selectTypedShares(store.getState()).labels).toEqual(names);
     });
 
     it("counts a proxy's error as offline, and the server's own as not", async () => {

@@ -18,6 +18,7 @@ import { savedTripsSlice } from "./saved-trips";
 import { serverClockSlice } from "./server-clock";
 import { endsSession, sessionSlice } from "./session";
 import { shareNamesSlice } from "./share-names";
+import { unansweredOrdersSlice } from "./unanswered-orders";
 import { keepUnfinishedWork, workResumed } from "./unfinished-work";
 
 const combined = combineReducers({
@@ -28,6 +29,7 @@ const combined = combineReducers({
     serverClock: serverClockSlice.reducer,
     savedTrips: savedTripsSlice.reducer,
     shareNames: shareNamesSlice.reducer,
+    unansweredOrders: unansweredOrdersSlice.reducer,
     explore: exploreReducer,
     fleet: fleetReducer,
 });

@@ -16,8 +16,6 @@ export type TripParams = {
     GroupSetup: TripChoice & { itineraryId: string; date: string; startTime: string; partySize: number };
     ResumeGroupSetup: { bookingId: string };
     GroupLinks: { bookingId: string };
-    /** Without a share, it pays all that is still owed. */
-    Payment: { bookingId: string; shareId?: string };
     BookingDetail: { bookingId: string };
     ChangeDate: { bookingId: string };
     Cancel: { bookingId: string };
@@ -36,7 +34,6 @@ export const tripRoutes: Routes<TripParams> = {
     GroupSetup: { component: screen("GroupSetupScreen"), path: "boats/:vesselId/split", parse: { partySize: Number } },
     ResumeGroupSetup: { component: screen("ResumeGroupSetupScreen"), path: "trips/:bookingId/split" },
     GroupLinks: { component: screen("GroupLinksScreen"), path: "trips/:bookingId/links" },
-    Payment: { component: screen("PaymentScreen"), path: "trips/:bookingId/pay" },
     BookingDetail: { component: screen("BookingDetailScreen"), path: "trips/:bookingId" },
     ChangeDate: { component: screen("ChangeDateScreen"), path: "trips/:bookingId/change-date" },
     Cancel: { component: screen("CancelScreen"), path: "trips/:bookingId/cancel" },

@@ -6,4 +6,3 @@ export { GroupLinksScreen } from "./group/GroupLinksScreen";
 export { GroupSetupScreen } from "./group/GroupSetupScreen";
 export { ResumeGroupSetupScreen } from "./group/ResumeGroupSetupScreen";
 export { MyTripsScreen } from "./list/MyTripsScreen";
-export { PaymentScreen } from "./payment/PaymentScreen";

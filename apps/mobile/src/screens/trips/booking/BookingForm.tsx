@@ -1,80 +1,112 @@
-import type { Itinerary, Vessel } from "@boat-rental/api";
-import { quote, type PaymentMethod } from "@boat-rental/core";
+import type { Vessel } from "@boat-rental/api";
+import type { PaymentMethod } from "@boat-rental/core";
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, useRef, type ReactElement } from "react";
+import { useEffect, useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View, type ScrollView } from "react-native";
 import { Button } from "../../../components/Button";
-import { CancellationPolicy } from "../../../components/CancellationPolicy";
+import { useFreeDays } from "../../../components/calendar/useFreeDays";
 import { ErrorNotice } from "../../../components/ErrorNotice";
-import { FormStepper } from "../../../components/form/Stepper";
+import { Stepper } from "../../../components/form/Stepper";
+import { Notice } from "../../../components/Notice";
 import { PriceBar } from "../../../components/PriceBar";
 import { Screen } from "../../../components/Screen";
-import { Section } from "../../../components/Section";
 import { useFormat } from "../../../hooks/useFormat";
-import { useSubmit } from "../../../hooks/useSubmit";
+import type { RootParams } from "../../../navigation/types";
 import { BoatSummary } from "../parts/BoatSummary";
-import { PriceBreakdown } from "../parts/PriceBreakdown";
-import type { TripParams } from "../routes";
 import { useOpenNewTrip } from "../useOpenNewTrip";
-import { usePlaceOrder } from "../usePlaceOrder";
-import { useTripWords } from "../useTripWords";
+import { useOrder, type Order } from "../useOrder";
+import { BookingTerms } from "./BookingTerms";
 import { ItinerarySection } from "./ItinerarySection";
-import { OwnHoldNotice } from "./OwnHoldNotice";
-import { PaymentModeSection } from "./PaymentModeSection";
-import { useBookingForm } from "./useBookingForm";
+import { OwnBookingNotice, useOwnBooking } from "./OwnBookingNotice";
+import { PaymentModeBar } from "./PaymentModeBar";
+import type { Picks, Plan } from "./plan";
+import { usePlan } from "./usePlan";
 import { WhenSection } from "./WhenSection";
 
 interface BookingFormProps {
     vessel: Vessel;
-    firstItinerary: Itinerary;
-    wish: TripParams["Booking"];
+    wish: RootParams["Booking"];
     methods: readonly PaymentMethod[];
 }
 
-export function BookingForm({ vessel, firstItinerary, wish, methods }: BookingFormProps): ReactElement {
+function orderOf(vesselId: string, plan: Plan): Order {
+    const { itineraryId, date, startTime, partySize, paymentMode } = plan;
+    const installments = paymentMode === "installments" ? plan.installments : undefined;
+    const expectedTotalCents = plan.price?.totalCents;
+    return { vesselId, itineraryId, date, startTime, partySize, paymentMode, installments, expectedTotalCents };
+}
+
+export function BookingForm({ vessel, wish, methods }: BookingFormProps): ReactElement {
     const { t } = useTranslation();
     const format = useFormat();
-    const words = useTripWords();
     const navigation = useNavigation();
-    const placeOrder = usePlaceOrder();
-    const openNewTrip = useOpenNewTrip();
-    const { form, plan } = useBookingForm(vessel, firstItinerary, wish, methods);
-    const { itinerary, date, startTime, partySize, paymentMode } = plan;
-    const { capacity, marina } = vessel;
-    const { errors, submitCount } = form.formState;
-
-    const { submit, submitting, error } = useSubmit(form, async () => {
-        const trip = { vesselId: vessel.id, itineraryId: itinerary.id, date, startTime, partySize };
-        if (paymentMode === "group") return navigation.navigate("GroupSetup", { ...trip, namesFrom: wish.namesFrom });
-        const installments = paymentMode === "installments" ? plan.installments : undefined;
-        openNewTrip(await placeOrder({ ...trip, paymentMode, installments, expectedTotalCents: itinerary.totalCents }));
-    });
-
+    const [plan, changePlan] = usePlan(vessel, wish, methods);
+    const order = useOrder(vessel.id, orderOf(vessel.id, plan), useOpenNewTrip().proceed);
+    const [askedForDate, setAskedForDate] = useState(false);
     const scroll = useRef<ScrollView>(null);
     const dateTop = useRef(0);
-    const dateError = errors.date?.message;
-    useEffect(() => {
-        if (dateError && submitCount > 0) scroll.current?.scrollTo({ y: dateTop.current });
-    }, [dateError, submitCount]);
+    const { itineraryId, date, startTime, partySize, paymentMode, price } = plan;
+    const { capacity, marina } = vessel;
+    const own = useOwnBooking(vessel.id, date);
+    const freeDays = useFreeDays(vessel.id).currentData;
+    // While an order is undecided, it may be what took the date.
+    const isOwnDate = own?.date === date && !order.isUndecided;
+    const isTaken = date !== "" && freeDays?.includes(date) === false && !order.isUndecided;
+    const obstacle = plan.obstacle ?? (isTaken ? "taken" : undefined);
 
-    // These picks have no place of their own for a refusal by the server.
-    const refusal = errors.itineraryId ?? errors.startTime ?? errors.paymentMode ?? errors.installments;
+    const pick = (edit: Partial<Picks>): void => {
+        order.clearError();
+        changePlan(edit);
+    };
+    const book = (): void => {
+        if (!date) {
+            setAskedForDate(true);
+            return scroll.current?.scrollTo({ y: dateTop.current });
+        }
+        if (paymentMode !== "group") return order.run();
+        const trip = { vesselId: vessel.id, itineraryId, date, startTime, partySize };
+        navigation.navigate("GroupSetup", { ...trip, namesFrom: wish.namesFrom });
+    };
+
+    const lacksDate = !date && askedForDate;
+    const needsDate = obstacle === "date" || obstacle === "taken";
+    useEffect(() => {
+        if (needsDate) scroll.current?.scrollTo({ y: dateTop.current });
+    }, [needsDate]);
+
+    const facts = { capacity, time: startTime, date: date && format.date(date), mode: t(`paymentMode.${paymentMode}`) };
+    const refusal = (): ReactElement => {
+        if (isOwnDate) return <OwnBookingNotice booking={own} />;
+        if (obstacle) return <Notice tone="error" text={t(`booking.obstacle.${obstacle}`, facts)} />;
+        return lacksDate ? (
+            <Notice tone="error" text={t("tripErrors.date_required")} />
+        ) : (
+            <ErrorNotice error={order.error} onRetry={book} />
+        );
+    };
     const footer = (
         <>
-            <ErrorNotice error={error ?? refusal?.message} onRetry={error ? submit : undefined} />
+            {price && (
+                <PaymentModeBar
+                    plan={plan}
+                    totalCents={price.totalCents}
+                    occasion={wish.occasion}
+                    methods={methods}
+                    onPick={pick}
+                />
+            )}
+            {refusal()}
             <PriceBar
-                price={format.money(itinerary.totalCents)}
-                caption={t(`booking.caption.${paymentMode}`, {
-                    plan: words.plan(itinerary.totalCents, plan.installments),
-                })}
+                price={price ? format.money(price.totalCents) : ""}
+                caption={date ? t("booking.caption", facts) : t("booking.captionUndated")}
             >
                 <Button
                     kind="main"
                     label={t("booking.book")}
-                    disabled={Boolean(errors.partySize ?? plan.refusals[paymentMode])}
-                    loading={submitting}
-                    onPress={submit}
+                    disabled={obstacle !== undefined || isOwnDate}
+                    loading={order.running}
+                    onPress={book}
                 />
             </PriceBar>
         </>
@@ -83,25 +115,26 @@ export function BookingForm({ vessel, firstItinerary, wish, methods }: BookingFo
     return (
         <Screen title={t("booking.title")} footer={footer} scrollRef={scroll}>
             <BoatSummary photoUrl={vessel.coverUrl} name={vessel.name} lines={[marina.name, marina.city]} />
-            <ItinerarySection itineraries={vessel.itineraries} form={form} plan={plan} />
+            {own && !isOwnDate && !order.isUndecided && <OwnBookingNotice booking={own} />}
+            <ItinerarySection
+                itineraries={vessel.itineraries}
+                plan={plan}
+                wishedId={wish.itineraryId}
+                onPick={(id) => pick({ itineraryId: id })}
+            />
             <View onLayout={({ nativeEvent }) => (dateTop.current = nativeEvent.layout.y)}>
-                <WhenSection vesselId={vessel.id} form={form} plan={plan}>
-                    {!submitting && <OwnHoldNotice vesselId={vessel.id} />}
-                </WhenSection>
+                <WhenSection vessel={vessel} plan={plan} needsDate={needsDate} onPick={pick} />
             </View>
-            <FormStepper
-                control={form.control}
-                name="partySize"
+            <Stepper
                 label={t("booking.partySize")}
                 hint={t("booking.capacity", { capacity })}
                 min={1}
                 max={capacity}
+                value={partySize}
+                onChange={(size) => pick({ partySize: size })}
+                error={partySize > capacity ? t("tripErrors.over_capacity") : undefined}
             />
-            <PaymentModeSection form={form} plan={plan} occasion={wish.occasion} methods={methods} />
-            <PriceBreakdown price={quote(itinerary.priceCents)} />
-            <Section title={t("policy.title")}>
-                <CancellationPolicy startsAt={plan.startsAt} />
-            </Section>
+            <BookingTerms itinerary={plan.itinerary} priceCents={price?.priceCents} startsAt={plan.startsAt} />
         </Screen>
     );
 }

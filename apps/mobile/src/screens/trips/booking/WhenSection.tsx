@@ -1,45 +1,51 @@
-import { useState, type ReactElement, type ReactNode } from "react";
-import type { UseFormReturn } from "react-hook-form";
+import type { Vessel } from "@boat-rental/api";
+import { marinaTime } from "@boat-rental/core";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FreeDatesCalendar } from "../../../components/calendar/FreeDatesCalendar";
-import { openTimesOn } from "../../../components/calendar/open-times";
 import { Choice } from "../../../components/form/Choice";
-import { FieldMessage } from "../../../components/form/FieldMessage";
-import { useField } from "../../../components/form/useField";
 import { Section } from "../../../components/Section";
 import { useFormat } from "../../../hooks/useFormat";
-import { useServerNow } from "../../../hooks/useServerNow";
 import { returnTime } from "../progress";
 import { FoldedPick } from "./FoldedPick";
-import type { Picks, Plan } from "./useBookingForm";
+import type { Picks, Plan } from "./plan";
 
 interface WhenSectionProps {
-    vesselId: string;
-    form: UseFormReturn<Picks>;
+    vessel: Vessel;
     plan: Plan;
-    children: ReactNode;
+    /** The date cannot be booked. */
+    needsDate: boolean;
+    onPick: (edit: Partial<Picks>) => void;
 }
 
 /** The date and start time. A date that came with the renter stays folded, until it is changed or refused. */
-export function WhenSection({ vesselId, form, plan, children }: WhenSectionProps): ReactElement {
+export function WhenSection({ vessel, plan, needsDate, onPick }: WhenSectionProps): ReactElement | null {
     const { t } = useTranslation();
     const format = useFormat();
-    const now = useServerNow();
     const { itinerary, date, startTime, openTimes } = plan;
-    const { field, error } = useField({ control: form.control, name: "date" });
     const [unfolded, setUnfolded] = useState(!date);
-    if (error && !unfolded) setUnfolded(true);
+    if (needsDate && !unfolded) setUnfolded(true);
+    if (!itinerary) return null;
+
+    const isTimed = openTimes.includes(startTime);
+    const localTime = isTimed && marinaTime(vessel.marina, startTime);
+    const hint = [
+        localTime
+            ? `${t("bothClocks", { time: startTime, localTime, city: vessel.marina.city })}.`
+            : t("booking.inBrasilia"),
+        isTimed && date && t("booking.backAt", { end: returnTime(date, startTime, itinerary.durationHours) }),
+    ];
 
     return (
         <Section title={t("booking.date")}>
-            <FieldMessage error={error} />
-            {children}
             {unfolded ? (
                 <FreeDatesCalendar
-                    vesselId={vesselId}
+                    vesselId={vessel.id}
                     value={date}
-                    onChange={field.onChange}
-                    accepts={(day) => openTimesOn(itinerary, day, now).length > 0}
+                    onChange={(day) => onPick({ date: day })}
+                    itinerary={itinerary}
+                    // The reason for a refusal is beside Book.
+                    message={false}
                 />
             ) : (
                 <FoldedPick
@@ -50,9 +56,9 @@ export function WhenSection({ vesselId, form, plan, children }: WhenSectionProps
             )}
             <Choice
                 label={t("booking.startTime")}
-                hint={date && t("booking.timesHint", { end: returnTime(date, startTime, itinerary.durationHours) })}
-                value={startTime}
-                onChange={(time) => form.setValue("startTime", time, { shouldValidate: true })}
+                hint={hint.filter(Boolean).join(" ")}
+                value={isTimed ? startTime : null}
+                onChange={(time) => onPick({ startTime: time })}
                 options={itinerary.startTimes.map((time) => ({
                     value: time,
                     label: time,

@@ -26,11 +26,8 @@ export function modeRefusals({ startsAt = Infinity, partySize, methods, now }: C
     };
 }
 
-/** The renter's own choice while it is allowed, then the occasion's suggestion, then paying in full. */
-export function modeInForce(
-    chosen: PaymentMode | null,
-    occasion: Occasion | undefined,
-    refusals: ModeRefusals
-): PaymentMode {
-    return [chosen, occasion && SUGGESTED_MODE[occasion]].find((mode) => mode && !refusals[mode]) ?? "full";
+/** The occasion's own mode where it is allowed, or else paying in full. */
+export function suggestedMode(occasion: Occasion | undefined, refusals: ModeRefusals): PaymentMode {
+    const mode = occasion && SUGGESTED_MODE[occasion];
+    return mode && !refusals[mode] ? mode : "full";
 }

@@ -11,6 +11,7 @@ import { LinkSheet } from "../group/LinkSheet";
 import { ShareList } from "../group/ShareList";
 import { useGroupMessages } from "../group/useGroupMessages";
 import { ShareProgress } from "../parts/ShareProgress";
+import { useOpenPage } from "../payment/useOpenPage";
 import { amountLeft, friendsToPay } from "../progress";
 import { useTakesPayments } from "../useTrip";
 
@@ -23,6 +24,7 @@ export function GroupBoard({ booking }: { booking: Booking }): ReactElement {
     const [resendId, setResendId] = useState<string | null>(null);
     const friends = useTakesPayments(booking) ? friendsToPay(booking) : [];
     const resent = friends.find(({ id }) => id === resendId);
+    const openPage = useOpenPage();
     const params = { bookingId: booking.id };
 
     return (
@@ -52,7 +54,7 @@ export function GroupBoard({ booking }: { booking: Booking }): ReactElement {
                     <Button
                         kind="tonal"
                         label={t("board.payRest", { amount: money(amountLeft(booking)) })}
-                        onPress={() => navigation.navigate("Payment", params)}
+                        onPress={() => openPage(booking.paymentUrl)}
                     />
                     <QuietText>{t("board.payRestHint")}</QuietText>
                 </>

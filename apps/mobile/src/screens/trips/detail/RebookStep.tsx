@@ -12,7 +12,7 @@ export function RebookStep({ booking }: { booking: Booking }): ReactElement {
     const { t } = useTranslation();
     const { money } = useFormat();
     const navigation = useNavigation();
-    const openNewTrip = useOpenNewTrip();
+    const openNewTrip = useOpenNewTrip().proceed;
     const [rebook, { error, isLoading }] = useRebookMutation();
     const [newTotal, setNewTotal] = useState<number>();
     const { id, vesselId, itineraryId, partySize } = booking;

@@ -1,53 +1,87 @@
-import { useGetVesselQuery } from "@boat-rental/api";
-import { holdDeadline, instantOf, MIN_SHARES } from "@boat-rental/core";
+import type { Itinerary, Vessel } from "@boat-rental/api";
+import { holdDeadline, instantOf, MIN_SHARES, tellApart } from "@boat-rental/core";
 import { selectSavedTrip, useAppSelector } from "@boat-rental/redux";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { QueryPlaceholder } from "../../../components/QueryView";
-import { Screen } from "../../../components/Screen";
+import { useNotify } from "../../../components/SnackbarHost";
 import { useFormat } from "../../../hooks/useFormat";
 import { useServerNow } from "../../../hooks/useServerNow";
-import type { RouteProps } from "../../../navigation/types";
+import type { RootParams, RouteProps } from "../../../navigation/types";
+import { quoteOn } from "../booking/plan";
 import { BoatSummary } from "../parts/BoatSummary";
-import { usePlaceOrder } from "../usePlaceOrder";
+import { Unbookable, VesselLoader } from "../parts/VesselLoader";
+import { useOpenNewTrip } from "../useOpenNewTrip";
+import { useOrder } from "../useOrder";
 import { SharesForm } from "./SharesForm";
+import { useNewRoster } from "./useNewRoster";
 import { useSplit } from "./useSplit";
 
-/** Nothing is booked until the shares are confirmed here. */
-export function GroupSetupScreen({ route }: RouteProps<"GroupSetup">): ReactElement {
-    const { namesFrom, ...trip } = route.params;
+interface GroupSetupProps {
+    vessel: Vessel;
+    itinerary: Itinerary;
+    totalCents: number;
+    params: RootParams["GroupSetup"];
+}
+
+function GroupSetup({ vessel, itinerary, totalCents, params }: GroupSetupProps): ReactElement {
+    const { namesFrom, ...trip } = params;
     const { t } = useTranslation();
     const format = useFormat();
     const now = useServerNow();
-    const placeOrder = usePlaceOrder();
+    const notify = useNotify();
     const split = useSplit();
+    const { show } = useOpenNewTrip();
     const earlier = useAppSelector((state) => selectSavedTrip(state, namesFrom));
-    const query = useGetVesselQuery({ id: trip.vesselId });
-    const vessel = query.currentData;
-    const itinerary = vessel?.itineraries.find(({ id }) => id === trip.itineraryId);
+    const roster = useNewRoster(
+        trip.partySize,
+        earlier?.shares.map(({ label }) => label)
+    );
     const startsAt = instantOf(trip.date, trip.startTime);
 
-    if (!vessel || !itinerary || Number.isNaN(startsAt) || !(trip.partySize >= MIN_SHARES)) {
-        return (
-            <Screen title={t("groupSetup.title")}>
-                <QueryPlaceholder query={{ ...query, error: vessel ? "itinerary_unavailable" : query.error }} />
-            </Screen>
-        );
-    }
+    const { run, running, error } = useOrder(
+        vessel.id,
+        { ...trip, partySize: roster.partySize, paymentMode: "group", expectedTotalCents: totalCents },
+        // Once the date is held, this form must not be able to hold another.
+        (booking) =>
+            split(booking, tellApart(roster.labels)).catch(() => {
+                notify(t("groupSetup.heldOnly"));
+                show(booking);
+            })
+    );
 
-    const { totalCents, title } = itinerary;
     return (
         <SharesForm
+            roster={roster}
             totalCents={totalCents}
-            partySize={trip.partySize}
-            partyMayGrow={trip.partySize < vessel.capacity}
+            capacity={vessel.capacity}
             deadline={holdDeadline("group", startsAt, now)}
-            labels={earlier?.shares.map(({ label }) => label)}
-            onSplit={async (shares) =>
-                split(await placeOrder({ ...trip, paymentMode: "group", expectedTotalCents: totalCents }), shares)
-            }
+            sending={running}
+            error={error}
+            onSend={run}
         >
-            <BoatSummary photoUrl={vessel.coverUrl} name={vessel.name} lines={[title, format.instant(startsAt)]} />
+            <BoatSummary
+                photoUrl={vessel.coverUrl}
+                name={vessel.name}
+                lines={[itinerary.title, format.instant(startsAt)]}
+            />
         </SharesForm>
+    );
+}
+
+/** Nothing is booked until the shares are confirmed here. */
+export function GroupSetupScreen({ route: { params } }: RouteProps<"GroupSetup">): ReactElement {
+    const { t } = useTranslation();
+    const title = t("groupSetup.title");
+    const isWhole = !Number.isNaN(instantOf(params.date, params.startTime)) && params.partySize >= MIN_SHARES;
+
+    return (
+        <VesselLoader vesselId={params.vesselId} title={title}>
+            {(vessel) => {
+                const itinerary = vessel.itineraries.find(({ id }) => id === params.itineraryId);
+                const totalCents = isWhole && itinerary && quoteOn(itinerary, params.date)?.totalCents;
+                if (!totalCents) return <Unbookable title={title} reason="itinerary_unavailable" />;
+                return <GroupSetup vessel={vessel} itinerary={itinerary} totalCents={totalCents} params={params} />;
+            }}
+        </VesselLoader>
     );
 }

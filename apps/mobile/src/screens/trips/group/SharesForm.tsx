@@ -1,63 +1,61 @@
-import { evenPlan, MAX_LABEL_LENGTH, MAX_SHARES, maxShares, MIN_SHARES } from "@boat-rental/core";
-import type { ReactElement, ReactNode } from "react";
-import { useWatch } from "react-hook-form";
+import { evenPlan, MAX_SHARES, maxShares, MIN_SHARES } from "@boat-rental/core";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { Button } from "../../../components/Button";
 import { ErrorNotice } from "../../../components/ErrorNotice";
-import { FormStepper } from "../../../components/form/Stepper";
-import { FormTextField } from "../../../components/form/TextField";
+import { Stepper } from "../../../components/form/Stepper";
 import { Notice } from "../../../components/Notice";
 import { PriceBar } from "../../../components/PriceBar";
 import { QuietText } from "../../../components/QuietText";
 import { Screen } from "../../../components/Screen";
 import { Section } from "../../../components/Section";
 import { useFormat } from "../../../hooks/useFormat";
-import { useSubmit } from "../../../hooks/useSubmit";
-import { useSharesForm } from "./useSharesForm";
+import { space } from "../../../theme";
+import { NameGrid } from "./NameGrid";
+import { PasteListSheet } from "./PasteListSheet";
+import { rosterProblem } from "./roster";
+import { GuestsNotice, NamesakesNotice } from "./RosterNotices";
+import type { NewRoster } from "./useNewRoster";
 
 interface SharesFormProps {
+    roster: NewRoster;
     totalCents: number;
-    partySize: number;
+    /** Left out once the trip is booked, and its party is fixed. */
+    capacity?: number;
     deadline: number;
-    /** The trip is not booked yet, so going back can still enlarge the party. */
-    partyMayGrow?: boolean;
-    /** Names to start from. */
-    labels?: string[];
-    onSplit: (shares: { label: string }[]) => Promise<void>;
+    sending: boolean;
+    error: unknown;
+    onSend: () => void;
     /** Says which trip this is. */
     children: ReactNode;
 }
 
-export function SharesForm({
-    totalCents,
-    partySize,
-    deadline,
-    labels,
-    partyMayGrow,
-    onSplit,
-    children,
-}: SharesFormProps): ReactElement {
+export function SharesForm(props: SharesFormProps): ReactElement {
+    const { roster, totalCents, capacity, deadline, sending, error, onSend, children } = props;
     const { t } = useTranslation();
     const format = useFormat();
-    const most = maxShares(partySize);
-    const form = useSharesForm(partySize, labels);
-    const shown = Math.min(most, Math.max(MIN_SHARES, useWatch({ control: form.control, name: "count" })));
-    const { firstCents, eachCents } = evenPlan(totalCents, shown);
-    const { submit, submitting, error } = useSubmit(form, ({ count, people }) => onSplit(people.slice(0, count)));
+    const [pasting, setPasting] = useState(false);
+    const { labels, partySize } = roster;
+    const seats = capacity ?? partySize;
+    const problem = rosterProblem(roster, seats);
+    const payers = Math.min(MAX_SHARES, Math.max(MIN_SHARES, labels.length));
+    const { firstCents, eachCents } = evenPlan(totalCents, payers);
 
     const footer = (
         <>
-            <ErrorNotice error={error} onRetry={submit} />
+            {problem ? <ErrorNotice error={problem} /> : <ErrorNotice error={error} onRetry={onSend} />}
+            <NamesakesNotice labels={labels} />
             <PriceBar
                 price={format.money(eachCents)}
-                caption={t("groupSetup.perShare", { total: format.money(totalCents) })}
+                caption={t("groupSetup.perShare", { payers, total: format.money(totalCents) })}
             >
                 <Button
                     kind="main"
                     label={t("groupSetup.create")}
-                    disabled={Boolean(form.formState.errors.count)}
-                    loading={submitting}
-                    onPress={submit}
+                    disabled={problem !== undefined}
+                    loading={sending}
+                    onPress={onSend}
                 />
             </PriceBar>
         </>
@@ -66,42 +64,61 @@ export function SharesForm({
     return (
         <Screen title={t("groupSetup.title")} footer={footer}>
             {children}
-            <FormStepper
-                control={form.control}
-                name="count"
-                label={t("groupSetup.count")}
-                hint={t("groupSetup.countHint", { most })}
-                min={MIN_SHARES}
-                max={most}
-            />
-            {partyMayGrow && shown === partySize && partySize < MAX_SHARES && (
-                <QuietText>{t("groupSetup.moreShares", { partySize })}</QuietText>
-            )}
+            <View style={{ gap: space.md }}>
+                <Button kind="tonal" icon="content-paste" label={t("roster.paste")} onPress={() => setPasting(true)} />
+                {capacity !== undefined && (
+                    <Stepper
+                        label={t("booking.partySize")}
+                        hint={t("booking.capacity", { capacity })}
+                        min={MIN_SHARES}
+                        max={capacity}
+                        value={partySize}
+                        onChange={roster.setPartySize}
+                    />
+                )}
+                <Stepper
+                    label={t("groupSetup.count")}
+                    hint={t("groupSetup.countHint", { most: maxShares(partySize) })}
+                    min={MIN_SHARES}
+                    max={maxShares(partySize)}
+                    value={roster.count}
+                    onChange={roster.setCount}
+                />
+                <GuestsNotice roster={roster} />
+            </View>
+            <Section title={t("groupSetup.names")} hint={t("groupSetup.namesHint")}>
+                <NameGrid
+                    cells={labels.map((label, index) => ({
+                        key: index,
+                        label,
+                        title: index === 0 ? t("checkout.mine") : t("board.unnamed", { number: index + 1 }),
+                        removable: index > 0,
+                    }))}
+                    onRename={roster.rename}
+                    onRemove={roster.remove}
+                />
+                {firstCents !== eachCents && (
+                    <QuietText>{t("groupSetup.oddCents", { amount: format.money(firstCents) })}</QuietText>
+                )}
+            </Section>
             <Notice
                 icon="timer-sand"
                 title={t("groupSetup.deadlineTitle", { when: format.instant(deadline) })}
                 text={t("groupSetup.deadlineText")}
             />
-            <Section title={t("groupSetup.names")} hint={t("groupSetup.namesHint")}>
-                {Array.from({ length: shown }, (_, index) => (
-                    <FormTextField
-                        key={index}
-                        control={form.control}
-                        name={`people.${index}.label`}
-                        label={
-                            index === 0
-                                ? t("groupSetup.yours", { amount: format.money(firstCents) })
-                                : t("groupSetup.theirs", { number: index + 1, amount: format.money(eachCents) })
-                        }
-                        maxLength={MAX_LABEL_LENGTH}
-                        autoCapitalize="words"
-                        autoComplete="off"
-                        autoCorrect={false}
-                        enterKeyHint={index + 1 < shown ? "next" : "done"}
-                        onSubmitEditing={() => index + 1 < shown && form.setFocus(`people.${index + 1}.label`)}
-                    />
-                ))}
-            </Section>
+            {pasting && (
+                <PasteListSheet
+                    refusalOf={(names) => {
+                        const people = roster.labelsWith(names).length;
+                        return people > seats ? t("roster.listTooLong", { people, seats }) : undefined;
+                    }}
+                    onUse={(names) => {
+                        roster.paste(names);
+                        setPasting(false);
+                    }}
+                    onDismiss={() => setPasting(false)}
+                />
+            )}
         </Screen>
     );
 }

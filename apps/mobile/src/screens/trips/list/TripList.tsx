@@ -1,4 +1,4 @@
-import { useTripPagesInfiniteQuery, type Booking } from "@boat-rental/api";
+import { useListBookingsQuery, useTripPagesInfiniteQuery, type Booking } from "@boat-rental/api";
 import { STATUSES_OF_TAB, type TripTab } from "@boat-rental/core";
 import { selectSavedTrips, useAppSelector } from "@boat-rental/redux";
 import { useNavigation } from "@react-navigation/native";
@@ -9,6 +9,7 @@ import emptyTrips from "../../../../assets/empty-trips.webp";
 import { Button } from "../../../components/Button";
 import { EmptyState } from "../../../components/EmptyState";
 import { PagedList } from "../../../components/PagedList";
+import { LoadingState } from "../../../components/QueryView";
 import { TripCard } from "./TripCard";
 
 function savedOfTab(saved: Booking[], tab: TripTab): Booking[] {
@@ -24,10 +25,17 @@ export function TripList({ tab }: { tab: TripTab }): ReactElement {
     const saved = useAppSelector(selectSavedTrips);
     const query = useTripPagesInfiniteQuery(tab, { refetchOnFocus: true });
 
-    const empty = (
+    // "No trips yet" needs the server's word on the other tabs too.
+    const isEmpty = query.currentData?.pages[0]?.items.length === 0;
+    const ever = useListBookingsQuery({}, { skip: !isEmpty || saved.length > 0 });
+    const isNewcomer = saved.length === 0 && ever.currentData?.items.length === 0;
+
+    const empty = ever.isLoading ? (
+        <LoadingState />
+    ) : (
         <EmptyState
             picture={emptyTrips}
-            title={saved.length === 0 ? t("myTrips.empty") : t(`myTrips.none.${tab}`)}
+            title={isNewcomer ? t("myTrips.empty") : t(`myTrips.none.${tab}`)}
             text={t("myTrips.emptyText")}
         >
             <Button

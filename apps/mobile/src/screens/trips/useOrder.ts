@@ -1,0 +1,88 @@
+import {
+    generatedApi,
+    toApiError,
+    useCreateBookingMutation,
+    type Booking,
+    type CreateBookingApiArg,
+} from "@boat-rental/api";
+import { isLive } from "@boat-rental/core";
+import {
+    orderAnswered,
+    orderUnanswered,
+    selectUnansweredKey,
+    useAppDispatch,
+    useAppSelector,
+} from "@boat-rental/redux";
+import { randomUUID } from "expo-crypto";
+import { useTranslation } from "react-i18next";
+import { useNotify } from "../../components/SnackbarHost";
+import { useAction, type Action } from "../../hooks/useAction";
+import { useOpenNewTrip } from "./useOpenNewTrip";
+
+export type Order = CreateBookingApiArg["body"];
+
+export interface Ordering extends Action<[]> {
+    /** An order is under way, or got no answer. */
+    isUndecided: boolean;
+}
+
+const FRESH = { subscribe: false, forceRefetch: true };
+const UNKNOWN = { status: null, code: "order_unknown" };
+
+/** The order may have reached the server, and nothing says how it ended. */
+function isUnanswered(error: unknown): boolean {
+    const { status, code } = toApiError(error);
+    return status === null ? code !== "offline" : status >= 500;
+}
+
+function isAsOrdered(booking: Booking, order: Order): boolean {
+    const terms = ["itineraryId", "date", "startTime", "partySize", "paymentMode"] as const;
+    return terms.every((term) => booking[term] === order[term]);
+}
+
+/**
+ * Books `order`, then calls `finish`. An order that gets no answer keeps its Idempotency-Key for whatever is next
+ * ordered of that vessel, so the server makes one booking at most, and meanwhile the screen asks what became of it.
+ */
+export function useOrder(vesselId: string, order: Order, finish: (booking: Booking) => unknown): Ordering {
+    const { t } = useTranslation();
+    const dispatch = useAppDispatch();
+    const notify = useNotify();
+    const { show } = useOpenNewTrip();
+    const [createBooking] = useCreateBookingMutation();
+    const unansweredKey = useAppSelector((state) => selectUnansweredKey(state, vesselId));
+
+    async function open(booking: Booking): Promise<void> {
+        dispatch(orderAnswered({ vesselId }));
+        if (booking.status === "pending_payment" && isAsOrdered(booking, order)) return void (await finish(booking));
+        notify(t("booking.alreadyMade"));
+        show(booking);
+    }
+
+    /** The renter's own booking that stands in the order's way. */
+    async function obstacleOf(error: unknown): Promise<Booking | undefined> {
+        const { bookingId } = toApiError(error);
+        const { getBooking } = generatedApi.endpoints;
+        return bookingId ? dispatch(getBooking.initiate({ id: bookingId }, FRESH)).unwrap() : undefined;
+    }
+
+    async function place(body: Order, key: string): Promise<Booking> {
+        const { data, error } = await createBooking({ "idempotency-key": key, body });
+        const booking = data ?? (await obstacleOf(error));
+        // A hold that ended before anyone heard of it has used the key up.
+        if (booking) return isLive(booking.status) ? booking : place(body, randomUUID());
+
+        if (isUnanswered(error)) dispatch(orderUnanswered({ vesselId, key }));
+        if (isUnanswered(error) || (unansweredKey && toApiError(error).status === null)) throw UNKNOWN;
+        // A refusal often means that the boat's price, times or capacity changed since it was shown.
+        if (toApiError(error).status)
+            await dispatch(generatedApi.endpoints.getVessel.initiate({ id: vesselId }, FRESH));
+        throw error;
+    }
+
+    const action = useAction(async (found?: Booking) => {
+        await open(found ?? (await place(order, unansweredKey ?? randomUUID())));
+    });
+
+    return { ...action, run: () => action.run(), isUndecided: action.running || unansweredKey !== undefined };
+}
