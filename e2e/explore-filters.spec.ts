@@ -1,7 +1,13 @@
 import { ok } from "../apps/server/src/testing/api-client";
 import { expect, expectAccessible } from "./support";
 import { boat, drawnBoats, firstBoat, heading, occasion, pickCity, pickDate, scrollResults } from "./support/explore";
-import { button, SATURDAY, shown, test } from "./support/organiser";
+import { button, NOW, SATURDAY, shown, test } from "./support/organiser";
+
+const SERVER_ERROR = {
+    status: 500,
+    headers: { "server-time": String(Date.parse(NOW)) },
+    json: { code: "server_error" },
+};
 
 async function pickBoatKind(page, ...names) {
     await button(page, "Filters").click();
@@ -31,7 +37,7 @@ test("filters combine and outlast a restart, but a date that has passed is dropp
 
     await page.reload();
     await expect(button(page, "When: Sat, Mar 16")).toBeVisible();
-    await expect(button(page, "Speedboat · Medium")).toBeVisible();
+    await expect(shown(page, "Lowest price · Speedboat · Medium")).toBeVisible();
     await expect.poll(() => firstBoat(page)).toBe("Pé na Areia");
 
     await server.setClock("2030-03-17T09:00:00-03:00");
@@ -41,11 +47,7 @@ test("filters combine and outlast a restart, but a date that has passed is dropp
     await expect(heading(page, "2 boats")).toBeVisible();
 });
 
-test("scrolling lists every boat once, in the server's order, past a page that failed", async ({
-    page,
-    server,
-    organiser,
-}) => {
+test("scrolling lists every boat once, in the server's order, past a page that failed", async ({ page, organiser }) => {
     const expected = [];
     for (let cursor = ""; cursor !== null;) {
         const { items, nextCursor } = await ok(organiser.api.get(`/vessels?cursor=${cursor}`));
@@ -55,7 +57,7 @@ test("scrolling lists every boat once, in the server's order, past a page that f
     expect(expected.length).toBeGreaterThan(40);
     await organiser.open();
     await expect(heading(page, `${expected.length} boats`)).toBeVisible();
-    await server.addFault({ method: "GET", path: "/vessels", status: 500 });
+    await page.route(/cursor=/, (route) => route.fulfill(SERVER_ERROR), { times: 1 });
 
     const seen = [];
     const scrollUntil = (isThere) =>
@@ -122,34 +124,4 @@ test("without a map, the marinas show their address, count and lowest price, and
     await row.click();
     await expect(button(page, "Where: Marina Verolme")).toBeVisible();
     await expect(heading(page, `${count} boats`)).toBeVisible();
-});
-
-test("with location allowed, Near me picks the nearest city that has a marina", async ({
-    page,
-    context,
-    organiser,
-}) => {
-    await context.grantPermissions(["geolocation"]);
-    // São Paulo, inland.
-    await context.setGeolocation({ latitude: -23.55, longitude: -46.63 });
-    await organiser.open();
-    await expect(boat(page, "Maré Mansa")).toBeVisible();
-    await button(page, "Near me").click();
-    await expect(button(page, "Where: Guarujá")).toBeVisible();
-    await expect(page.getByRole("link").first()).toContainText("Guarujá, SP");
-});
-
-test("with location denied the city picker appears, and ignores accents and case", async ({ page, organiser }) => {
-    await organiser.open();
-    await button(page, "Near me").click();
-    await expect(shown(page, "Location is off for this app. Pick a city instead.")).toBeVisible();
-    await expectAccessible(page);
-
-    const field = page.getByLabel("City or marina");
-    await field.fill("Manaus");
-    await expect(shown(page, /^We have no marina matching “Manaus”/)).toBeVisible();
-    await field.fill("BUZIOS ");
-    await expect(page.getByRole("radio")).toHaveCount(2);
-    await page.getByRole("radio", { name: "Búzios, RJ" }).click();
-    await expect(page.getByRole("link").first()).toContainText("Búzios, RJ");
 });

@@ -1,5 +1,9 @@
 import type { Locator, Page } from "@playwright/test";
+import { apiClient, ok } from "../../apps/server/src/testing/api-client";
+import { approve, submitVessel } from "../../apps/server/src/testing/fleet-fixtures";
+import { logIn } from "./accounts";
 import { button } from "./organiser";
+import type { StandIn } from "./stand-in";
 
 export function boat(page: Page, name: string): Locator {
     return page.getByRole("link", { name: new RegExp(`^${name} `) });
@@ -43,4 +47,38 @@ export async function firstBoat(page: Page): Promise<string | undefined> {
 export async function scrollResults(page: Page, by: number): Promise<void> {
     await page.getByTestId("vessel-results").hover({ position: { x: 5, y: 5 } });
     await page.mouse.wheel(0, by);
+}
+
+/** One of the answers of one tap: a headcount, a weekend, a holiday, a city or a must-have. */
+export function suggestion(page: Page, name: string): Locator {
+    return page.getByRole("checkbox", { name: new RegExp(`^${name}(,|$)`) });
+}
+
+export async function pickPartySize(page: Page, size: number): Promise<void> {
+    await button(page, /^People/).click();
+    await page.getByRole("textbox", { name: "People" }).fill(String(size));
+    await button(page, /^(Show \d+ boats?|No boats match)$/).click();
+}
+
+export async function idOfBoat(server: StandIn, city: string, name: string): Promise<string> {
+    const { items } = await server.call<{ items: { id: string; name: string }[] }>("GET", `/vessels?city=${city}`);
+    return items.find((item) => item.name === name).id;
+}
+
+/** The demo's owner and staff, acting through the API while a renter's screen is open. */
+export async function otherPeople(server: StandIn) {
+    const owner = apiClient(server.url, (await logIn(server, "owner")).token);
+    const staff = apiClient(server.url, (await logIn(server, "staff")).token);
+    return {
+        /** Submits and approves a boat: by default "Vento Leste" in Ubatuba, for 8, at 09:00 for R$ 2.200 in all. */
+        async list(overrides = {}) {
+            const listed = await submitVessel(owner, overrides);
+            await approve(staff, listed.vessel.id);
+            return listed;
+        },
+        reprice: ({ vessel, form }, price: string) =>
+            ok(owner.put(`/vessels/${vessel.id}`, { ...form, itineraries: [{ ...form.itineraries[0], price }] })),
+        block: (vesselId: string, date: string) => ok(owner.put(`/vessels/${vesselId}/blocks/${date}`)),
+        suspend: (vesselId: string) => ok(staff.post(`/vessels/${vesselId}/suspend`, { reason: "Seguro vencido" })),
+    };
 }

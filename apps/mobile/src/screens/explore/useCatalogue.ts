@@ -5,9 +5,9 @@ import type { QueryState } from "../../components/QueryView";
 /** These rarely change, and many parts of a screen ask for them. */
 const ASK_SELDOM = { refetchOnMountOrArgChange: 300 };
 
-/** The server's marinas, or the saved ones until it answers. */
-export function useMarinas(): QueryState<Marina[]> {
-    const { data, error, isFetching, refetch } = useListMarinasQuery(undefined, ASK_SELDOM);
+/** The server's marinas, or the saved ones until it answers. `fresh` asks again, however lately it was asked. */
+export function useMarinas({ fresh = false } = {}): QueryState<Marina[]> {
+    const { data, error, isFetching, refetch } = useListMarinasQuery(undefined, fresh ? {} : ASK_SELDOM);
     const saved = useAppSelector((state) => selectSaved(state).marinas);
     return { currentData: data?.items ?? saved, error, isFetching, refetch };
 }

@@ -20,7 +20,7 @@ import { useNearMe } from "./useNearMe";
 export function PlacePicker({ filters, onChange, locates }: PickerProps & { locates: boolean }): ReactElement {
     const { t } = useTranslation();
     const notify = useNotify();
-    const marinas = useMarinas();
+    const marinas = useMarinas({ fresh: true });
     const suggestions = useSuggestions(filters);
     const [typed, setTyped] = useState("");
     const [nearMe, setNearMe] = useNearMe(
