@@ -97,7 +97,7 @@ test("stepping the party from 7 to 14 leaves the searches that were really used"
     await rival.book();
     for (let size = 8; size <= 14; size++) {
         const answered = page.waitForResponse(new RegExp(`/vessels\\?.*partySize=${size}`));
-        await button(page, /^(More|Increase).*People/).click();
+        await button(page, /^Increase: People/).click();
         await answered;
     }
     await button(page, /^Show \d+ boats$/).click();

@@ -20,8 +20,8 @@ test("take the README's screenshots", async ({ page, server, organiser }) => {
 
     await organiser.open();
     await occasion(page, "Comemorações").click();
-    await button(page, /^12\b/).click();
-    await button(page, /16 mar/).click();
+    await occasion(page, "12$").click();
+    await occasion(page, "Próximo fim de semana").click();
     await shoot();
 
     await boat(page, "Saideira").click();

@@ -5,6 +5,7 @@ import { prepareFonts } from "./fonts";
 import { deviceLanguage, speak } from "./i18n";
 import { later } from "./later/later";
 import { opensOnExplore } from "./navigation/links";
+import { receiveBoatLink } from "./screens/explore/arrival/boat-link";
 import { searchAhead } from "./screens/explore/search-ahead";
 import { loadSignIn } from "./screens/sign-in/routes";
 import { store, whenRestored } from "./store";
@@ -18,6 +19,8 @@ async function startLiveUpdates(): Promise<void> {
 export async function start(): Promise<void> {
     const fonts = prepareFonts();
     await whenRestored;
+    // The opening screen stays up until the browser has left.
+    if (receiveBoatLink(store) === "leaving") return new Promise(() => {});
     const state = store.getState();
     const isSignedIn = selectIsSignedIn(state);
     if (isSignedIn && opensOnExplore(getLinkingURL())) searchAhead(store);

@@ -1,10 +1,17 @@
-import { useEffect, useState, type ComponentType, type ReactElement } from "react";
+import { useEffect, useState, type ComponentType, type PropsWithChildren, type ReactElement } from "react";
 import { ErrorState, LoadingState } from "../components/QueryView";
 import { Screen } from "../components/Screen";
 import { later } from "../later/later";
 
+type FrameOf<Part> = Part extends ComponentType<infer Props> ? ComponentType<PropsWithChildren<Props>> : never;
+
+function WholeScreen({ children }: PropsWithChildren): ReactElement {
+    return <Screen title="A Bordo">{children}</Screen>;
+}
+
 interface LazyScreens<Screens> {
-    <Name extends keyof Screens>(name: Name): Screens[Name];
+    /** For a part that is not a whole screen, `frame` is what holds the spinner or the error. It gets the part's props. */
+    <Name extends keyof Screens>(name: Name, frame?: FrameOf<Screens[Name]>): Screens[Name];
     load: () => Promise<Screens>;
 }
 
@@ -15,7 +22,8 @@ export function lazyScreens<Screens>(
 ): LazyScreens<Screens> {
     const area = later(importScreens, options);
 
-    function screen<Name extends keyof Screens>(name: Name): Screens[Name] {
+    function screen<Name extends keyof Screens>(name: Name, frame?: FrameOf<Screens[Name]>): Screens[Name] {
+        const Frame = (frame ?? WholeScreen) as ComponentType<PropsWithChildren>;
         function LazyScreen(props: object): ReactElement {
             const [screens, setScreens] = useState(area.part);
             const [failed, setFailed] = useState(false);
@@ -27,9 +35,9 @@ export function lazyScreens<Screens>(
             const Loaded = screens?.[name] as ComponentType | undefined;
             if (Loaded) return <Loaded {...props} />;
             return (
-                <Screen title="A Bordo">
+                <Frame {...props}>
                     {failed ? <ErrorState error="unreachable" onRetry={() => setFailed(false)} /> : <LoadingState />}
-                </Screen>
+                </Frame>
             );
         }
         return LazyScreen as Screens[Name];

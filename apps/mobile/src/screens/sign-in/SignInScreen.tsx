@@ -20,6 +20,7 @@ import { useSubmit } from "../../hooks/useSubmit";
 import type { RouteProps } from "../../navigation/types";
 import { space, useAppTheme } from "../../theme";
 import { SignInExtras } from "../account/SignInExtras";
+import { AwaitedBooking } from "../explore/arrival/AwaitedBooking";
 import { DemoAccounts } from "./DemoAccounts";
 
 const resolver = yupResolver(object({ email: accountEmailRule, password: string().required("required") }));
@@ -55,6 +56,7 @@ export function SignInScreen({ navigation }: RouteProps<"SignIn">): ReactElement
                 </Text>
             </View>
             <View style={styles.form}>
+                <AwaitedBooking />
                 {sessionEnded && <Notice text={t("signIn.sessionEnded")} announce />}
                 <FormTextField
                     control={form.control}
