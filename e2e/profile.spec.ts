@@ -49,7 +49,7 @@ test("the profile changes personal data, bank details and language, then signs o
     await page.getByRole("radio", { name: "Português" }).click();
     await press(page, "Sair da conta");
     await expect(page.getByRole("button", { name: "Entrar", exact: true })).toBeVisible();
-    await expect(server.call("GET", "/me", session)).rejects.toThrow("401");
+    await expect(() => expect(server.call("GET", "/me", session)).rejects.toThrow("401")).toPass();
 });
 
 test("a forgotten password is replaced through a link that works once", async ({ page, server, smtp }) => {
@@ -59,8 +59,8 @@ test("a forgotten password is replaced through a link that works once", async ({
     await press(page, "Forgot my password");
     await press(page, "Send link");
     await expect(page.getByText(/the link is on its way/)).toBeVisible();
-    await expect.poll(() => smtp.mailTo(user.email)).toHaveLength(1);
-    const [link] = /http\S+/.exec(smtp.mailTo(user.email)[0].text);
+    await expect.poll(() => smtp.mailTo(user.email)).toHaveLength(2);
+    const [link] = /http\S+/.exec(smtp.mailTo(user.email)[1].text);
 
     await page.goto(link);
     await field(page, "New password").fill("uma-senha-nova");
@@ -71,8 +71,6 @@ test("a forgotten password is replaced through a link that works once", async ({
     await server.call("POST", "/auth/login", { body: { email: user.email, password: "uma-senha-nova" } });
 
     await page.goto(link);
-    await field(page, "New password").fill("mais-uma-senha");
-    await press(page, "Save and sign in");
     await expect(page.getByText("This link no longer works")).toBeVisible();
     await press(page, "Ask for a new link");
     await expect(page.getByRole("button", { name: "Send link" })).toBeVisible();
@@ -90,13 +88,19 @@ test("Delete my data asks first, then erases the account and leaves nothing on t
 
     await press(page, "Delete my data");
     await press(page, "Delete for good");
+    await expect(page.getByText("Fill in this field.")).toBeVisible();
+    await field(page, "Current password").fill(DEMO_PASSWORD);
+    await press(page, "Delete for good");
     await expect(page.getByText("Your data has been deleted.")).toBeVisible();
     await expect(page.getByRole("button", { name: "Sign in", exact: true })).toBeVisible();
     await expect(page.getByText(/session has ended/)).toBeHidden();
     await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain(session.user.cpf);
 });
 
-test("a deletion says what it is waiting for, and finishes when that is over", async ({ page, server }) => {
+test("a deletion says what it is waiting for, can be withdrawn, and says so when that is over", async ({
+    page,
+    server,
+}) => {
     await server.setClock("2027-03-01T09:00:00-03:00");
     const session = await register(server);
     const { items } = await server.call("GET", "/vessels");
@@ -113,12 +117,25 @@ test("a deletion says what it is waiting for, and finishes when that is over", a
     await server.call("POST", "/bookings", { ...session, body });
 
     await openApp(page, session, "profile/delete");
+    async function askToLeave() {
+        await press(page, "Delete my data");
+        await field(page, "Current password").fill(DEMO_PASSWORD);
+        await press(page, "Delete for good");
+    }
+    await askToLeave();
+    await press(page, "Keep my account");
+    await expect(page.getByText("The request is withdrawn.")).toBeVisible();
+    expect(await server.call("GET", "/me", session)).toMatchObject({ deletionRequestedAt: null });
+
     await press(page, "Delete my data");
-    await press(page, "Delete for good");
-    await expect(page.getByRole("alert")).toContainText("You asked for your data to be deleted.");
+    await askToLeave();
+    await expect(page.getByRole("alert").filter({ hasText: "You asked" })).toContainText(
+        "You asked for your data to be deleted."
+    );
     await expect(page.getByText("1 pending or confirmed booking of yours")).toBeVisible();
     await expectAccessible(page);
 
     await server.setClock("2027-03-01T09:30:00-03:00");
-    await expect(page.getByRole("button", { name: "Sign in", exact: true })).toBeVisible();
+    await expect(page.getByText("Your data has been deleted.")).toBeVisible();
+    await expect(page.getByText(/session has ended/)).toBeHidden();
 });

@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 import { startOidcProvider } from "../apps/server/src/testing/oidc-provider";
-import { expect, expectAccessible, test as base } from "./support";
+import { codeSentTo, expect, expectAccessible, test as base } from "./support";
 import { field, press } from "./support/controls";
 
 const test = base.extend<{ provider: Awaited<ReturnType<typeof startOidcProvider>> }>({
@@ -41,14 +41,14 @@ test("a newcomer signs up through the provider, confirms bank details there, and
     await field(page, "Branch").fill("1234");
     await field(page, "Account number with check digit").fill("12345-6");
     await press(page, "Save");
-    await expect(page.getByText("Confirm it is you before saving.")).toBeVisible();
+    await expect(page.getByText("Confirm it is you first.")).toBeVisible();
     await signInAtProvider(page, "Confirm with Farol", "bia");
-    await expect(page.getByText("Confirmed. You can save now.")).toBeVisible();
+    await expect(page.getByText("Confirmed. You can go on.")).toBeVisible();
     await press(page, "Save");
     await expect(page.getByText(/Bank details saved/)).toBeVisible();
 
     await press(page, "Sign out");
-    await press(page, "Continue with Farol");
+    await signInAtProvider(page, "Continue with Farol", "bia");
     await page.getByRole("tab", { name: "Profile" }).click();
     await expect(page.getByText("bia@example.com")).toBeVisible();
 });
@@ -65,4 +65,35 @@ test("closing the provider's window changes nothing, and a matching e-mail is se
     await expect(page.getByRole("alert")).toContainText(
         "This e-mail already has an account. Sign in with its password"
     );
+});
+
+test("the next person is asked who they are, starts from an empty form, and cannot delete without proof", async ({
+    page,
+    server,
+}) => {
+    await page.goto("/app/");
+    await signInAtProvider(page, "Continue with Farol", "bia");
+    await field(page, "Full name").fill("Beatriz Prado");
+    await field(page, "CPF").fill("529.982.247-25");
+    await press(page, "Not now");
+
+    await signInAtProvider(page, "Continue with Farol", "caio");
+    await expect(page.getByText(/the account of caio@example.com/)).toBeVisible();
+    await expect(field(page, "CPF")).toHaveValue("");
+    await expect(field(page, "Full name")).toHaveValue("Bia Social");
+    await field(page, "CPF").fill("012.345.678-90");
+    await field(page, "Mobile number").fill("(11) 98765-4321");
+    await page.getByRole("dialog").getByRole("button", { name: "Create account" }).click();
+
+    await page.getByRole("tab", { name: "Profile" }).click();
+    await press(page, "Delete my data");
+    await press(page, "Delete my data");
+    await press(page, "Delete for good");
+    await expect(page.getByText("Confirm it is you first.")).toBeVisible();
+    await press(page, "Confirm with a code by e-mail");
+    await expect(page.getByText("Sent to caio@example.com")).toBeVisible();
+    await field(page, "6-digit code").fill(await codeSentTo(server, "caio@example.com"));
+    await expectAccessible(page);
+    await press(page, "Delete for good");
+    await expect(page.getByText("Your data has been deleted.")).toBeVisible();
 });

@@ -1,4 +1,5 @@
 export * from "./lib/connectivity";
+export * from "./lib/device";
 export * from "./lib/explore";
 export * from "./lib/fleet";
 export * from "./lib/hooks";

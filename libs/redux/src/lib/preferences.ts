@@ -1,5 +1,6 @@
 import type { Language } from "@boat-rental/core";
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { signedIn } from "./session";
 
 export interface PreferencesState {
     /** null follows the device. */
@@ -15,6 +16,11 @@ export const preferencesSlice = createSlice({
         languageChosen(state, action: PayloadAction<Language | null>): void {
             state.language = action.payload;
         },
+    },
+    extraReducers(builder): void {
+        builder.addCase(signedIn, (state, { payload: { user } }) => {
+            if (user.languageChosen) state.language = user.language;
+        });
     },
     selectors: { selectChosenLanguage: (state): Language | null => state.language },
 });

@@ -10,6 +10,7 @@ import {
 import { createMigrate, persistReducer, persistStore, type Persistor, type Storage } from "redux-persist";
 import autoMergeLevel2 from "redux-persist/lib/stateReconciler/autoMergeLevel2";
 import { connectivitySlice } from "./connectivity";
+import { deviceSlice, revokeLeftSessions } from "./device";
 import { exploreReducer } from "./explore";
 import { fleetReducer } from "./fleet";
 import { MIGRATIONS, STORED_VERSION } from "./migrations";
@@ -24,6 +25,7 @@ import { keepUnfinishedWork, workResumed } from "./unfinished-work";
 const combined = combineReducers({
     api: baseApi.reducer,
     session: sessionSlice.reducer,
+    device: deviceSlice.reducer,
     preferences: preferencesSlice.reducer,
     connectivity: connectivitySlice.reducer,
     serverClock: serverClockSlice.reducer,
@@ -40,6 +42,7 @@ export type AppStore = Omit<EnhancedStore<RootState>, "dispatch"> & { dispatch: 
 
 const PERSISTED: (keyof RootState)[] = [
     "session",
+    "device",
     "preferences",
     "serverClock",
     "savedTrips",
@@ -84,6 +87,7 @@ export function createAppStore({ storage, ...services }: ApiServices & { storage
             defaults({ thunk: { extraArgument: services }, serializableCheck: false, immutableCheck: false }).concat(
                 baseApi.middleware,
                 keepUnfinishedWork(UNFINISHED_WORK),
+                revokeLeftSessions(services),
                 forgetAnswersWithSession
             ),
     });

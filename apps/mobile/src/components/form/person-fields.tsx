@@ -2,6 +2,7 @@ import { formatCpf, formatMobile } from "@boat-rental/core";
 import type { ReactElement } from "react";
 import type { Control, FieldPath, FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { EmailSuggestion } from "./EmailSuggestion";
 import { personInputs } from "./person-inputs";
 import { FormTextField } from "./TextField";
 
@@ -23,7 +24,12 @@ const PUNCTUATION: Record<string, (typed: string) => string> = {
 export function PersonField<Values extends FieldValues>(props: PersonFieldProps<Values>): ReactElement {
     const { t } = useTranslation();
     const name: keyof typeof personInputs = props.name;
-    return <FormTextField {...props} label={t(`person.${name}`)} tidy={PUNCTUATION[name]} {...personInputs[name]} />;
+    return (
+        <>
+            <FormTextField {...props} label={t(`person.${name}`)} tidy={PUNCTUATION[name]} {...personInputs[name]} />
+            {name === "email" && <EmailSuggestion control={props.control} name={props.name} />}
+        </>
+    );
 }
 
 export function NewPasswordField<Values extends { password: string }>(

@@ -7,3 +7,9 @@ export const personInputs = {
     cpf: { inputMode: "numeric", placeholder: "000.000.000-00" },
     phone: { autoComplete: "tel", inputMode: "tel", placeholder: "(11) 98765-4321" },
 } satisfies Record<string, TextInputProps>;
+
+export const codeInput = {
+    inputMode: "numeric",
+    autoComplete: "one-time-code",
+    placeholder: "000000",
+} satisfies TextInputProps;

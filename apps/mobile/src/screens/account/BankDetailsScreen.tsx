@@ -14,7 +14,9 @@ import { FormTextField } from "../../components/form/TextField";
 import { QueryPlaceholder } from "../../components/QueryView";
 import { QuietText } from "../../components/QuietText";
 import { Screen } from "../../components/Screen";
-import { GuardedForm, proofRules } from "./GuardedForm";
+import { GuardedForm } from "./GuardedForm";
+import { NO_PROOF, proofRules } from "./ProofFields";
+import { useBackToProfile } from "./useBackToProfile";
 
 const resolver = yupResolver(
     object({
@@ -42,9 +44,10 @@ const INPUTS: [keyof BankDetails, TextInputProps][] = [
 
 function BankDetailsForm({ saved }: { saved: BankDetails | null }): ReactElement {
     const { t } = useTranslation();
+    const backToProfile = useBackToProfile();
     const holderName = useAppSelector(selectUser)?.name ?? "";
     const [changeBankDetails] = useChangeBankDetailsMutation();
-    const blank = { holderName, bankName: "", branch: "", accountNumber: "", currentPassword: "" };
+    const blank = { holderName, bankName: "", branch: "", accountNumber: "", ...NO_PROOF };
     const form = useForm({ resolver, defaultValues: { ...blank, ...saved, pixKey: saved?.pixKey ?? "" } });
 
     return (
@@ -52,7 +55,7 @@ function BankDetailsForm({ saved }: { saved: BankDetails | null }): ReactElement
             title={t("bankDetails.title")}
             form={form}
             save={(body) => changeBankDetails({ body }).unwrap()}
-            savedMessage={t("bankDetails.saved")}
+            onSaved={() => backToProfile(t("bankDetails.saved"))}
         >
             <QuietText>{t("bankDetails.intro")}</QuietText>
             {INPUTS.map(([name, input]) => (

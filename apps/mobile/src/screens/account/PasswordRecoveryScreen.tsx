@@ -12,6 +12,7 @@ import { useSubmit } from "../../hooks/useSubmit";
 import type { RouteProps } from "../../navigation/types";
 import { FormScreen } from "../../components/form/FormScreen";
 import { PersonField } from "../../components/form/person-fields";
+import { HelpContact } from "./HelpContact";
 
 const resolver = yupResolver(object({ email: accountEmailRule }));
 
@@ -32,6 +33,7 @@ export function PasswordRecoveryScreen({ route, navigation }: RouteProps<"Passwo
             {isSuccess && (
                 <Notice tone="paid" text={t("recovery.sent", { email: originalArgs?.body.email.trim() })} announce />
             )}
+            <HelpContact />
             {!navigation.canGoBack() && (
                 <Button kind="text" label={t("recovery.backToSignIn")} onPress={() => navigation.replace("SignIn")} />
             )}

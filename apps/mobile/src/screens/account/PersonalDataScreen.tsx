@@ -1,4 +1,4 @@
-import { useChangeProfileMutation } from "@boat-rental/api";
+import { useChangeProfileMutation, useGetMeQuery } from "@boat-rental/api";
 import { formatCpf, formatMobile } from "@boat-rental/core";
 import { selectUser, useAppSelector } from "@boat-rental/redux";
 import { yupResolver } from "@hookform/resolvers/yup";
@@ -19,11 +19,21 @@ const resolver = yupResolver(object(personRules).pick(FIELDS));
 
 export function PersonalDataScreen(): ReactElement {
     const { t } = useTranslation();
+    useGetMeQuery();
     const { name = "", phone = "", cpf = "" } = useAppSelector(selectUser) ?? {};
     const backToProfile = useBackToProfile();
     const [changeProfile] = useChangeProfileMutation();
-    const form = useForm({ resolver, defaultValues: { name, phone: formatMobile(phone) } });
-    const submission = useSubmit(form, async (body) => {
+    const form = useForm({
+        resolver,
+        values: { name, phone: formatMobile(phone) },
+        resetOptions: { keepDirtyValues: true },
+    });
+    const { dirtyFields } = form.formState;
+    const submission = useSubmit(form, async (values) => {
+        // Another device may have changed the rest meanwhile.
+        const body = Object.fromEntries(
+            FIELDS.filter((field) => dirtyFields[field]).map((field) => [field, values[field]])
+        );
         await changeProfile({ body }).unwrap();
         backToProfile(t("profile.personalDataSaved"));
     });

@@ -1,4 +1,4 @@
-import { useGetMeQuery, useLogOutMutation } from "@boat-rental/api";
+import { useGetMeQuery } from "@boat-rental/api";
 import { selectUser, signedOut, useAppDispatch, useAppSelector } from "@boat-rental/redux";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -9,8 +9,10 @@ import { Notice } from "../../components/Notice";
 import { QuietText } from "../../components/QuietText";
 import { Screen } from "../../components/Screen";
 import type { TabProps } from "../../navigation/types";
+import { HelpContact } from "./HelpContact";
 import { LanguageChoice } from "./LanguageChoice";
 import { MenuRow } from "./MenuRow";
+import { UnconfirmedEmailNotice } from "./UnconfirmedEmailNotice";
 
 const MENU = [
     { screen: "MyVessels", icon: "sail-boat", title: "myVessels.title" },
@@ -30,11 +32,7 @@ export function ProfileTab({ navigation }: TabProps<"Profile">): ReactElement {
     // Keeps `selectUser` in step with every change made from here.
     useGetMeQuery();
     const user = useAppSelector(selectUser);
-    const [logOut, { isLoading }] = useLogOutMutation();
     const menu = MENU.filter((item) => !("staffOnly" in item) || user?.roles.includes("staff"));
-
-    // The device forgets the session even when the server cannot be told.
-    const signOut = (): void => void logOut().then(() => dispatch(signedOut()));
 
     return (
         <Screen title={t("tabs.profile")}>
@@ -42,6 +40,7 @@ export function ProfileTab({ navigation }: TabProps<"Profile">): ReactElement {
                 <Text variant="titleLarge">{user?.name}</Text>
                 <QuietText>{user?.email}</QuietText>
             </View>
+            <UnconfirmedEmailNotice />
             {user?.deletionRequestedAt && <Notice tone="waiting" text={t("deletion.requested")} />}
             <View>
                 {menu.map(({ screen, icon, title }) => (
@@ -49,7 +48,8 @@ export function ProfileTab({ navigation }: TabProps<"Profile">): ReactElement {
                 ))}
             </View>
             <LanguageChoice />
-            <Button icon="logout" label={t("profile.signOut")} loading={isLoading} onPress={signOut} />
+            <HelpContact />
+            <Button icon="logout" label={t("profile.signOut")} onPress={() => dispatch(signedOut())} />
         </Screen>
     );
 }

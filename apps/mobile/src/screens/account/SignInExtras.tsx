@@ -30,7 +30,7 @@ export function SignInExtras({ email }: { email: string }): ReactElement {
                 label={t("recovery.forgot")}
                 onPress={() => navigation.navigate("PasswordRecovery", email ? { email } : undefined)}
             />
-            {newcomer && <NewcomerDialog newcomer={newcomer} />}
+            {newcomer && <NewcomerDialog key={newcomer.email} newcomer={newcomer} />}
         </>
     );
 }

@@ -1,6 +1,6 @@
 import { screen, userEvent } from "@testing-library/react-native";
 import { openAuthSessionAsync } from "expo-web-browser";
-import { Refusal, renderScreen, USER } from "../../testing/render";
+import { NOW, renderScreen, USER } from "../../testing/render";
 import { SignInScreen } from "../sign-in/SignInScreen";
 import { DeleteDataScreen } from "./DeleteDataScreen";
 import { ProfileTab } from "./ProfileTab";
@@ -17,24 +17,26 @@ test.each([
     expect(screen.queryAllByRole("button", { name: /Review queue|Money due/ })).toHaveLength(count);
 });
 
-test("signing out works while the server does not", async () => {
-    const { store } = await renderScreen(ProfileTab, { replies: { "POST /auth/logout": new Refusal(500, {}) } });
+test("signing out does not wait for a server that hangs", async () => {
+    const { store } = await renderScreen(ProfileTab, { replies: { "POST /auth/logout": () => new Promise(() => {}) } });
     await press("Sign out");
-    expect(store.getState().session.token).toBeNull();
+    expect(store.getState()).toMatchObject({ session: { token: null }, device: { leftSessions: ["token"] } });
 });
 
 test("deletion lists what it waits for, and sends nothing before it is confirmed", async () => {
     const { requests, store } = await renderScreen(DeleteDataScreen, {
+        user: { ...USER, hasPassword: true },
         replies: {
             "GET /me/deletion": { trips: 2, vesselBookings: 0, refunds: 0, payouts: 1 },
-            "DELETE /me": { ...USER, deleted: false },
+            "POST /me/deletion": { ...USER, hasPassword: true, deletionRequestedAt: NOW, deleted: false },
         },
     });
     expect(screen.getByText("2 pending or confirmed bookings of yours")).toBeOnTheScreen();
     expect(screen.getByText("1 payout due to you")).toBeOnTheScreen();
 
     await press("Delete my data");
-    expect(requests.map(({ route }) => route)).not.toContain("DELETE /me");
+    expect(requests.map(({ route }) => route)).not.toContain("POST /me/deletion");
+    await userEvent.paste(screen.getByLabelText("Current password"), "a senha do barco");
     await press("Delete for good");
     expect(await screen.findByText(/You asked for your data to be deleted/)).toBeOnTheScreen();
     expect(store.getState().session.token).toBe("token");
@@ -57,7 +59,9 @@ test("on a phone, the code handed back is sent with the secret that stayed in th
     });
     await press("Continue with Farol");
 
-    expect(openAuthSessionAsync).toHaveBeenCalledWith("https://id.example.com/auth", "abordo://social-return");
+    expect(openAuthSessionAsync).toHaveBeenCalledWith("https://id.example.com/auth", "abordo://social-return", {
+        preferEphemeralSession: true,
+    });
     expect(requests.at(-1).body).toEqual({ secret: "kept", code: "handed-back" });
     expect(store.getState().session.token).toBe("fresh");
 });

@@ -8,7 +8,8 @@ export type SignedOutAccountParams = {
 
 export type AccountParams = SignedOutAccountParams & {
     PersonalData: undefined;
-    ChangeEmail: undefined;
+    ChangeEmail: { email?: string } | undefined;
+    ConfirmEmail: undefined;
     ChangePassword: undefined;
     BankDetails: undefined;
     Terms: undefined;
@@ -34,6 +35,7 @@ export const accountRoutes: Routes<AccountParams> = {
     ...signedOutAccountRoutes,
     PersonalData: { component: screen("PersonalDataScreen"), path: "profile/personal-data" },
     ChangeEmail: { component: screen("ChangeEmailScreen"), path: "profile/email" },
+    ConfirmEmail: { component: screen("ConfirmEmailScreen"), path: "profile/email/confirm" },
     ChangePassword: { component: screen("ChangePasswordScreen"), path: "profile/password" },
     BankDetails: { component: screen("BankDetailsScreen"), path: "profile/bank-details" },
     Terms: { component: TermsPage, path: "terms" },

@@ -1,6 +1,7 @@
 export { BankDetailsScreen } from "./BankDetailsScreen";
 export { ChangeEmailScreen } from "./ChangeEmailScreen";
 export { ChangePasswordScreen } from "./ChangePasswordScreen";
+export { ConfirmEmailScreen } from "./ConfirmEmailScreen";
 export { DeleteDataScreen } from "./DeleteDataScreen";
 export { PasswordRecoveryScreen } from "./PasswordRecoveryScreen";
 export { PersonalDataScreen } from "./PersonalDataScreen";

@@ -1,5 +1,12 @@
 import { useLogInMutation } from "@boat-rental/api";
-import { selectSessionWasRejected, signedIn, useAppDispatch, useAppSelector } from "@boat-rental/redux";
+import {
+    selectAccountWasDeleted,
+    selectDeviceTokens,
+    selectSessionWasRejected,
+    signedIn,
+    useAppDispatch,
+    useAppSelector,
+} from "@boat-rental/redux";
 import { yupResolver } from "@hookform/resolvers/yup";
 import { Image } from "expo-image";
 import type { ReactElement } from "react";
@@ -32,11 +39,13 @@ export function SignInScreen({ navigation }: RouteProps<"SignIn">): ReactElement
     const pictureHeight = Math.min(240, Math.max(148, useWindowDimensions().height - 600));
     const dispatch = useAppDispatch();
     const sessionEnded = useAppSelector(selectSessionWasRejected);
+    const accountDeleted = useAppSelector(selectAccountWasDeleted);
+    const deviceTokens = useAppSelector(selectDeviceTokens);
     const [logIn] = useLogInMutation();
     const form = useForm({ resolver, defaultValues: { email: "", password: "" } });
     const email = useWatch({ control: form.control, name: "email" });
-    const { submit, submitting, error } = useSubmit(form, async (body) => {
-        dispatch(signedIn(await logIn({ body }).unwrap()));
+    const { submit, submitting, error } = useSubmit(form, async (credentials) => {
+        dispatch(signedIn(await logIn({ body: { ...credentials, deviceTokens } }).unwrap()));
     });
 
     return (
@@ -57,6 +66,7 @@ export function SignInScreen({ navigation }: RouteProps<"SignIn">): ReactElement
             </View>
             <View style={styles.form}>
                 <AwaitedBooking />
+                {accountDeleted && <Notice tone="paid" text={t("deletion.done")} announce />}
                 {sessionEnded && <Notice text={t("signIn.sessionEnded")} announce />}
                 <FormTextField
                     control={form.control}

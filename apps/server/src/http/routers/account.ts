@@ -180,6 +180,7 @@ export function accountRoutes(app: App, context: Context): void {
             schema: {
                 operationId: "requestDeletion",
                 summary: "As `DELETE /me`, once the sign-in is given again",
+                tags: ["bookings"],
                 body: Proof,
                 response: { 200: LeavingUser },
             },

@@ -156,7 +156,7 @@ const injectedRtkApi = api
                     method: "POST",
                     body: queryArg.body,
                 }),
-                invalidatesTags: [],
+                invalidatesTags: ["bookings"],
             }),
             withdrawDeletion: build.mutation<WithdrawDeletionApiResponse, WithdrawDeletionApiArg>({
                 query: () => ({ url: `/me/deletion`, method: "DELETE" }),

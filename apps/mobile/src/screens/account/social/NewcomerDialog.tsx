@@ -27,7 +27,7 @@ export function NewcomerDialog({ newcomer }: { newcomer: Newcomer }): ReactEleme
     const { language } = useFormat();
     const dispatch = useAppDispatch();
     const [register] = useRegisterSociallyMutation();
-    // Closing only hides it, so what was typed is still there after another visit to the provider.
+    // Closing only hides it, so what was typed is still there when the same person is back from the provider.
     const [dismissed, setDismissed] = useState<Newcomer>();
     const form = useForm({ resolver, mode: "onTouched", defaultValues: { name: newcomer.name, cpf: "", phone: "" } });
     const { submit, submitting, error } = useSubmit(form, async (values) => {

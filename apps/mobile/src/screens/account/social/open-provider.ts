@@ -4,6 +4,7 @@ import type { OpenProvider } from "./provider-types";
 
 export const openProvider: OpenProvider = async (start, onHandBack) => {
     const { url, secret } = await start("phone");
-    const result = await openAuthSessionAsync(url, SOCIAL_RETURN_URL);
+    // On iOS this keeps the provider from remembering the person for whoever signs in next.
+    const result = await openAuthSessionAsync(url, SOCIAL_RETURN_URL, { preferEphemeralSession: true });
     if (result.type === "success") onHandBack(secret, Object.fromEntries(new URL(result.url).searchParams));
 };
