@@ -1,6 +1,7 @@
+import { isRunningInExpoGo } from "expo";
 import Constants from "expo-constants";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import MapView, { Marker, PROVIDER_GOOGLE, type Region } from "react-native-maps";
 import { Text } from "react-native-paper";
 import { radius, space, useAppTheme } from "../../theme";
@@ -26,6 +27,8 @@ export function PinMap({ pins, height, onPinPress }: PinMapProps): ReactElement 
     const { colors, dark } = useAppTheme();
     if (!HAS_MAP || pins.length === 0) return null;
     const movable = height === undefined;
+    // Expo Go on Android can cut a marker's own view to a small square, so there the stock pin stands in.
+    const drawsLabels = Platform.OS !== "android" || !isRunningInExpoGo();
 
     return (
         <View style={[styles.frame, movable ? styles.fill : { height }]}>
@@ -44,11 +47,13 @@ export function PinMap({ pins, height, onPinPress }: PinMapProps): ReactElement 
                         key={id}
                         coordinate={{ latitude: lat, longitude: lng }}
                         title={title}
+                        description={drawsLabels ? undefined : label}
                         onPress={() => onPinPress?.(id)}
                     >
-                        {label ? (
-                            <View style={[styles.pin, { backgroundColor: colors.band }]}>
-                                <Text variant="labelMedium" style={{ color: colors.onBand }}>
+                        {label && drawsLabels ? (
+                            // Android sizes the marker by its first native child, so this one must keep the text inside it.
+                            <View collapsable={false} style={[styles.pin, { backgroundColor: colors.band }]}>
+                                <Text numberOfLines={1} variant="labelMedium" style={{ color: colors.onBand }}>
                                     {label}
                                 </Text>
                             </View>
