@@ -2,7 +2,7 @@ import { describe, expect, test } from "vitest";
 import { addDays, dateOf, dateParts, HOUR_MS, instantOf, isCalendarDate, MINUTE_MS, timeOf } from "./calendar";
 import { groupRefusal, hasLapsed, holdDeadline, startRefusal } from "./deadlines";
 import { statusAfter } from "./lifecycle";
-import { cancelRefusal, dateChangeRefusal, refundPercent } from "./trip-changes";
+import { acceptsDatePrice, cancelRefusal, dateChangeRefusal, refundPercent } from "./trip-changes";
 import { fitsOneDay, sizeBandOf } from "./vessels";
 
 const startsAt = instantOf("2027-03-20", "09:00");
@@ -52,11 +52,13 @@ describe("boundaries", () => {
     });
 
     test("a date changes once, more than 72 hours ahead, at the same price", () => {
-        const trip = { ...confirmed, wasMoved: false, bookedPriceCents: 1000, currentPriceCents: 1000 };
+        const trip = { ...confirmed, wasMoved: false, itineraryIsActive: true };
         expect(dateChangeRefusal(trip, before(72, 1))).toBeNull();
         expect(dateChangeRefusal(trip, before(72))).toBe("date_change_too_late");
         expect(dateChangeRefusal({ ...trip, wasMoved: true }, before(99))).toBe("date_change_used");
-        expect(dateChangeRefusal({ ...trip, currentPriceCents: 1001 }, before(99))).toBe("date_change_price_differs");
+        expect(
+            [999, 1000, 1001].map((cents) => acceptsDatePrice({ priceCents: 1000, isPostponed: false }, cents))
+        ).toEqual([false, true, false]);
         expect(dateChangeRefusal({ ...trip, status: "pending_payment" }, before(99))).toBe("not_confirmed");
     });
 

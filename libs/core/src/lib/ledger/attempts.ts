@@ -45,8 +45,7 @@ export function latestOf(attempts: readonly PaymentRecord[]): PaymentRecord | un
 export function decideAttempt(ledger: Ledger, order: AttemptOrder, moment: Moment): Verdict<AttemptRefusal> {
     const { now } = moment;
     const { gateway, method, payerName, payerKey } = order;
-    if (order.shareIds.some((id) => !ledger.shares.some((share) => share.id === id)))
-        return { refusal: "unknown_share" };
+    if (sharesFor(ledger, order.shareIds).length < new Set(order.shareIds).size) return { refusal: "unknown_share" };
     const amountCents = owedCents(ledger, order.shareIds, now);
     if (amountCents === 0) return { refusal: "nothing_to_pay" };
     if (!methodsOfMode(ledger.paymentMode).includes(method)) return { refusal: "card_only" };
