@@ -12,7 +12,7 @@ import {
     TRIP_TABS,
 } from "@boat-rental/core";
 import { z } from "zod";
-import { CalendarDate, Cents, ClockTime, Id, textLine } from "./fields";
+import { CalendarDate, Cents, ClockTime, Id, textLine, textLines } from "./fields";
 import { Cursor } from "./paging";
 
 const Installments = z.int().min(1).max(MAX_INSTALLMENTS);
@@ -68,13 +68,19 @@ export const CancelRequest = z.object({
 });
 export type CancelRequest = z.infer<typeof CancelRequest>;
 
-export const CallOffRequest = z.object({
+const OfShownTrip = z.object({
+    expectedDate: CalendarDate.nullish().describe("The date that was shown. It is a 409 when the trip has moved."),
+});
+
+export const CallOffRequest = OfShownTrip.extend({
     reason: z.enum(CALL_OFF_REASONS),
-    note: textLine(MAX_CALL_OFF_NOTE_LENGTH, 0).nullish().describe('The renter reads it. "other" needs one.'),
+    note: textLines(MAX_CALL_OFF_NOTE_LENGTH, 0).nullish().describe('The renter reads it. "other" needs one.'),
 });
 export type CallOffRequest = z.infer<typeof CallOffRequest>;
 
-export const PostponeRequest = z.object({ reason: z.enum(POSTPONE_REASONS) });
+export const PostponeRequest = OfShownTrip.extend({ reason: z.enum(POSTPONE_REASONS) });
+export type PostponeRequest = z.infer<typeof PostponeRequest>;
+
 export const DateChangeRequest = z.object({ date: CalendarDate });
 
 export const RebookRequest = z.object({

@@ -43,6 +43,13 @@ describe("calling a trip off", () => {
         expect(cancelled.history.at(-1)).toMatchObject({ kind: "cancelled", by: "owner" });
     });
 
+    test.each(["call-off", "postpone"])("by %s stops when the renter has just moved the trip", async (action) => {
+        const booking = await paidTrip();
+        await ok(move(booking, "2027-03-22"));
+        const answer = await act(scene.owner, booking, action, { reason: "weather", expectedDate: TRIP_DATE });
+        expect(answer).toMatchObject({ status: 409, body: { code: "trip_moved" } });
+    });
+
     test("is not open to staff on their own booking, and on their own boat they are just its owner", async () => {
         const staff = await scene.server.signUpStaff();
         const rented = await paidTrip(staff);

@@ -1,4 +1,4 @@
-import { dateOf, POSTPONE_REASONS, roleToward, type CallOffReason, type PostponeReason } from "@boat-rental/core";
+import { dateOf, POSTPONE_REASONS, roleToward } from "@boat-rental/core";
 import {
     decideCancellation,
     decidePostponement,
@@ -8,8 +8,8 @@ import {
     type Verdict,
 } from "@boat-rental/core/ledger";
 import { sql } from "kysely";
-import type { CallOffRequest } from "../../domain/booking-requests";
-import { forbidden, invalid, notFound } from "../../domain/errors";
+import type { CallOffRequest, PostponeRequest } from "../../domain/booking-requests";
+import { conflict, forbidden, invalid, notFound } from "../../domain/errors";
 import type { Caller } from "../caller";
 import type { Context } from "../context";
 import { inTransaction, type Work } from "../transaction";
@@ -33,12 +33,16 @@ function hostOf(caller: Caller, booking: BookingRecord): Host {
 /** Frees the trip's date or, when the boat has to stay in port, turns it into a block. */
 function stopTrip(
     context: Context,
-    { caller, bookingId, reason }: { caller: Caller; bookingId: string; reason: CallOffReason },
+    caller: Caller,
+    bookingId: string,
+    { reason, expectedDate }: CallOffRequest,
     decide: (booking: BookingRecord, actor: Host, moment: Moment) => Verdict<RefusalCode>
 ): Promise<void> {
     return inTransaction(context, async (work) => {
         const booking = await lockVesselAndBooking(work, withId(bookingId));
         const actor = hostOf(caller, booking);
+        if ((expectedDate ?? booking.date) !== booking.date)
+            throw conflict("trip_moved", `This trip is now on ${booking.date}.`);
         await decideOn(work, booking, (_booking, moment) => decide(booking, actor, moment));
 
         const { vesselId, date, postponedUntil } = booking;
@@ -53,14 +57,14 @@ export function callOff(context: Context, caller: Caller, bookingId: string, req
     const { reason } = request;
     const note = request.note || null;
     if (reason === "other" && !note) throw invalid("note", "required", "Tell the renter why.");
-    return stopTrip(context, { caller, bookingId, reason }, (booking, actor, moment) =>
+    return stopTrip(context, caller, bookingId, request, (booking, actor, moment) =>
         decideCancellation(booking, { actor, reason, note }, moment)
     );
 }
 
-export function postpone(context: Context, caller: Caller, bookingId: string, reason: PostponeReason): Promise<void> {
-    return stopTrip(context, { caller, bookingId, reason }, (booking, actor, moment) =>
-        decidePostponement(booking, { actor, reason }, moment)
+export function postpone(context: Context, caller: Caller, bookingId: string, request: PostponeRequest): Promise<void> {
+    return stopTrip(context, caller, bookingId, request, (booking, actor, moment) =>
+        decidePostponement(booking, { actor, reason: request.reason }, moment)
     );
 }
 

@@ -233,6 +233,6 @@ export function bookingRoutes(app: App, context: Context): void {
                 response: { 200: Done },
             },
         },
-        ({ caller, params, body }) => postpone(context, caller, params.id, body.reason).then(() => DONE)
+        ({ caller, params, body }) => postpone(context, caller, params.id, body).then(() => DONE)
     );
 }
