@@ -15,7 +15,7 @@ describe("holding one date again", () => {
     test("keeps a group's first deadline, waits a day after the third, and never writes to the owner", async () => {
         const first = await bookAsGroup(scene.renter, scene.boat, TRIP_DATE);
         await ok(act(first, "cancel"));
-        for (const _again of [2, 3]) {
+        for (let held = 1; held < 3; held++) {
             await scene.wait(HOUR_MS);
             const next = await ok(order({ paymentMode: "group" }));
             expect(next.holdUntil).toBe(first.holdUntil);

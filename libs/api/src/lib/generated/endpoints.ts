@@ -954,6 +954,8 @@ export type CallOffBookingApiResponse = /** status 200 Default Response */ Done;
 export type CallOffBookingApiArg = {
     id: string;
     body: {
+        /** The date that was shown. It is a 409 when the trip has moved. */
+        expectedDate?: string | null;
         reason: "weather" | "breakdown" | "no_show" | "vessel_suspended" | "other";
         /** The renter reads it. "other" needs one. */
         note?: string | null;
@@ -963,6 +965,8 @@ export type PostponeBookingApiResponse = /** status 200 Default Response */ Done
 export type PostponeBookingApiArg = {
     id: string;
     body: {
+        /** The date that was shown. It is a 409 when the trip has moved. */
+        expectedDate?: string | null;
         reason: "weather" | "breakdown";
     };
 };
