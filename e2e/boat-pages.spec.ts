@@ -61,7 +61,7 @@ test.describe("without JavaScript or an account", () => {
 
         await blockAsOwner(server, boat?.id ?? "", NEW_YEARS_EVE);
         await page.reload();
-        await expect(page.getByText("O dia deste link não está disponível")).toBeInViewport();
+        await expect(page.getByText("O dia pedido não está disponível")).toBeInViewport();
         await expect(page.getByRole("link", { name: "Reservar" })).not.toHaveAttribute("href", /12-31/);
     });
 
@@ -74,7 +74,7 @@ test.describe("without JavaScript or an account", () => {
         const bytes = await bytesBeforePictures(page, `${path}&itineraryId=${itineraries}`);
 
         expect(bytes).toBeLessThan(MAX_BYTES_BEFORE_PICTURES);
-        await expect(page.getByRole("link", { name: /1 Saideira R\$\s880,00.*Menor total/ })).toBeInViewport();
+        await expect(page.getByRole("link", { name: /1 Saideira R\$\s880,00.*Mais em conta/ })).toBeInViewport();
         await page.getByRole("link", { name: /5 Ipanema/ }).click();
         await expect(page.getByRole("heading", { name: "5. Ipanema" })).toBeInViewport();
         await page.getByRole("link", { name: "Ver detalhes" }).last().click();

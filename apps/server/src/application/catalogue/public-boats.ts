@@ -11,24 +11,30 @@ export interface PublicBoat {
     offer: TrueOffer<Itinerary>;
 }
 
-/** The wish's `itineraryId` may hold one for each boat, with `_` between. */
 async function readPublicBoat(mirror: CatalogueMirror, id: string, wish: TripWish): Promise<PublicBoat | undefined> {
     const { context } = mirror;
     const vessel = findVessel(mirror, id);
     if (!vessel) return undefined;
     const freeDates = wish.date ? (await listFreeDates(context, id, {})).dates : [];
-    const named = wish.itineraryId?.split("_") ?? [];
-    const own = named.find((itineraryId) => vessel.itineraries.some((itinerary) => itinerary.id === itineraryId));
-    const offer = nearestOffer(vessel, freeDates, { ...wish, itineraryId: own }, context.clock.now());
+    const offer = nearestOffer(vessel, freeDates, wish, context.clock.now());
     return offer && { vessel, freeDates, offer };
 }
 
-/** In the order of `ids`. Undefined stands for one that is not approved, or has nothing to book. */
+/**
+ * In the order of `ids`. Undefined stands for one that is not approved, or has nothing to book. For several boats, the
+ * wish's `itineraryId` lists the itineraries, and each boat takes the one that is its own.
+ */
 export async function readPublicBoats(
     mirror: CatalogueMirror,
     ids: readonly string[],
     wish: TripWish
 ): Promise<(PublicBoat | undefined)[]> {
     await mirror.catchUp();
-    return Promise.all(ids.map((id) => readPublicBoat(mirror, id, wish)));
+    if (ids.length === 1) return [await readPublicBoat(mirror, ids[0] ?? "", wish)];
+    return Promise.all(
+        ids.map((id) => {
+            const own = mirror.index.find(id)?.itineraries.find((each) => wish.itineraryId?.includes(each.id));
+            return readPublicBoat(mirror, id, { ...wish, itineraryId: own?.id });
+        })
+    );
 }

@@ -2,7 +2,7 @@ import { boatPageUrl, bookableWindow, nearestOffer, type TripWish } from "@boat-
 import type { PublicBoat } from "../../application/catalogue/public-boats";
 import type { Context } from "../../application/context";
 import { words } from "../pages/html";
-import { hoursText, offerView } from "./offer-view";
+import { hoursText, offerView, pricePrefix } from "./offer-view";
 
 const { t, money } = words;
 
@@ -16,6 +16,7 @@ function otherItineraries({ vessel, freeDates, offer }: PublicBoat, now: number)
             title: other.itinerary.title,
             duration: hoursText(other.itinerary.durationHours),
             otherDate: other.date && other.date !== date ? words.date(other.date, "medium") : null,
+            prefix: pricePrefix(other),
             total: money(other.totalCents),
             path: boatPageUrl("", vessel.id, { itineraryId: other.itinerary.id, date: other.date, partySize }),
         }));

@@ -94,6 +94,7 @@ describe("a boat's page", () => {
         ["?date=&partySize=&itineraryId=", "por pessoa, em 8"],
         ["?partySize=-3&occasion=wedding&date=a&date=b", "por pessoa, em 8"],
         ["?partySize=4).", "por pessoa, em 4"],
+        ["?itineraryId=retired", "No lugar dele: Ilhas"],
         [".", "por pessoa, em 8"],
     ])("still opens from a link that ends in %s", async (ending, text) => {
         expect((await open(`/boats/${(await add()).vesselId}${ending}`)).text).toContain(text);
@@ -146,7 +147,7 @@ describe("the comparison", () => {
             .executeTakeFirstOrThrow();
         const path = `/compare/${boats.map(({ vesselId }) => vesselId).join("_")}?date=${SATURDAY}&partySize=4&itineraryId=${dearer}_${boats[2].itineraryId}`;
         expect((await open(path)).text).toMatch(
-            /1 Um R\$ 1\.100,00.*2 Dois R\$ 550,00.*3 Três R\$ 275,00 por pessoa, em 4 Menor total/
+            /1 Um R\$ 1\.100,00.*2 Dois R\$ 550,00.*3 Três R\$ 275,00 por pessoa, em 4 Mais em conta/
         );
 
         await server.db.updateTable("vessels").set({ status: "suspended" }).where("name", "=", "Dois").execute();

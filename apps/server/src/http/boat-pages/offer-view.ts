@@ -2,6 +2,7 @@ import {
     boatPageUrl,
     evenPlan,
     groupInclusions,
+    HOUR_MS,
     marinaTime,
     maxInstallments,
     maxShares,
@@ -48,7 +49,7 @@ export interface OfferView {
 }
 
 export function hoursText(hours: number): string {
-    return words.span(Math.round(hours * 60) * 60_000);
+    return words.span(Math.round(hours * HOUR_MS));
 }
 
 function factsOf({ style, type, lengthFt, capacity, cabins }: Vessel): string {
@@ -69,10 +70,24 @@ function timesOf({ vessel: { marina }, offer }: PublicBoat): string {
         : t("boatPages.times", { time });
 }
 
+/** "From", where the price depends on a date that is not chosen yet. */
+export function pricePrefix({ date, itinerary }: PublicBoat["offer"]): string | null {
+    return !date && pricesOf(itinerary.tariff).length > 1 ? t("boatPages.from") : null;
+}
+
+function installmentsOf(context: Context, totalCents: number): string | null {
+    const { count, firstCents, eachCents } = evenPlan(totalCents, maxInstallments(totalCents));
+    if (count === 1 || !availableMethods(context).includes("card")) return null;
+    const plan = t("boatPages.installments", { times: count, amount: money(eachCents) });
+    return firstCents === eachCents
+        ? plan
+        : `${plan} ${t("boatPages.firstInstallment", { amount: money(firstCents) })}`;
+}
+
 function priceOf({ vessel, offer }: PublicBoat): OfferView["price"] {
     const people = offer.partySize ?? vessel.capacity;
     const payers = maxShares(people);
-    const prefix = !offer.date && pricesOf(offer.itinerary.tariff).length > 1 ? t("boatPages.from") : null;
+    const prefix = pricePrefix(offer);
     const amount = money(pricePerPersonCents(offer.totalCents, people));
     const terms = t(payers < people ? "boatPages.perPayer" : "boatPages.perPerson", { count: payers });
     return { prefix, amount, terms, summary: [prefix, amount, terms].filter(Boolean).join(" ") };
@@ -93,7 +108,6 @@ export function offerView(context: Context, boat: PublicBoat, wish: TripWish): O
     const { itinerary, date, partySize, totalCents } = offer;
     const kept = { itineraryId: itinerary.id, date, partySize, occasion: wish.occasion };
     const people = partySize ?? vessel.capacity;
-    const plan = evenPlan(totalCents, availableMethods(context).includes("card") ? maxInstallments(totalCents) : 1);
     return {
         name: vessel.name,
         facts: factsOf(vessel),
@@ -107,8 +121,7 @@ export function offerView(context: Context, boat: PublicBoat, wish: TripWish): O
         times: timesOf(boat),
         price: priceOf(boat),
         total: money(totalCents),
-        installments:
-            plan.count > 1 ? t("boatPages.installments", { times: plan.count, amount: money(plan.eachCents) }) : null,
+        installments: installmentsOf(context, totalCents),
         payersNote:
             maxShares(people) < people ? t("boatPages.payersNote", { people, payers: maxShares(people) }) : null,
         inclusions: groupInclusions(itinerary.inclusions).map(({ term, items }) => ({

@@ -68,8 +68,9 @@
     padding-top: 12px;
     border-top: 1px solid var(--line);
 }
-.boat-total small {
-    text-align: right;
+.boat-total b {
+    font-size: 1.25rem;
+    font-weight: 700;
 }
 .boat-plan {
     grid-template-columns: 3fr 2fr;
@@ -220,6 +221,10 @@
     grid-template-columns: 1fr 1fr;
     gap: 12px;
 }
+.boat-bar .button {
+    min-width: 8rem;
+}
 .boat-bar {
+    flex-wrap: nowrap;
     margin-top: 8px;
 }
