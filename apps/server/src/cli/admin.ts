@@ -3,6 +3,7 @@ import { resolve } from "node:path";
 import { formatMoney, readEmail } from "@boat-rental/core";
 import { setStaffRole } from "../application/operations/staff";
 import { auditBooks } from "../application/payments/audit";
+import { declareRestore } from "../application/payments/restores";
 import type { Storage } from "../database/connection";
 import { readPurpose } from "../database/purpose";
 import type { Purpose } from "../database/tables/operations";
@@ -47,14 +48,25 @@ export function runAudit(): Promise<void> {
             );
         }
         const { context } = await assembleOffline(storage, payments, log);
-        const { bookings, receivedCents, differences } = await auditBooks(context).catch(
-            failsWith("The audit could not finish")
-        );
-        for (const { bookingId, problem } of differences) console.log(`booking ${bookingId}: ${problem}`);
+        const report = await auditBooks(context).catch(failsWith("The audit could not finish"));
+        const { bookings, receivedCents, differences, unread, stuckRefunds } = report;
+        const findings = [...differences, ...stuckRefunds, ...unread];
+        for (const { about, problem } of findings) console.log(`${about}: ${problem}`);
         console.log(`Bookings checked: ${bookings}`);
         console.log(`Received: ${formatMoney(receivedCents, "en")}${isReal ? "" : " of test money"}`);
         console.log(`Differences: ${differences.length}`);
-        if (differences.length > 0) process.exitCode = 1;
+        console.log(`Stuck refunds: ${stuckRefunds.length}`);
+        console.log(`Not read: ${unread.length}`);
+        if (findings.length > 0) process.exitCode = 1;
+    });
+}
+
+export function runDeclareRestore(): Promise<void> {
+    return withStorage(async (storage) => {
+        await requirePurpose(storage);
+        await applyRevisions(storage.db);
+        await declareRestore(storage.db);
+        console.log("The server will reread the gateways, and hold transfers by hand until staff check the statement.");
     });
 }
 

@@ -1,152 +1,154 @@
-import { payoutCents, sumCents } from "@boat-rental/core";
-import { countedCents, keptCents, type PaymentRecord } from "@boat-rental/core/ledger";
+import { setTimeout as sleep } from "node:timers/promises";
+import { DAY_MS, HOUR_MS, STUCK_REFUND_HOURS } from "@boat-rental/core";
+import { paidPayments, totalOf } from "@boat-rental/core/ledger";
 import { sql } from "kysely";
 import pMap from "p-map";
-import { returnedCents } from "../../gateways/answers";
-import type { ChargeState } from "../../gateways/payment-gateway";
-import { loadBookings, type BookingFilter, type BookingRecord } from "../bookings/record";
+import { orUnknown, type Unknown } from "../../gateways/answers";
+import type { PaymentGateway } from "../../gateways/payment-gateway";
+import { loadBookings, withIds, type BookingRecord } from "../bookings/record";
 import type { Context } from "../context";
+import { bookProblems, gatewayProblems } from "./audit-checks";
 import { GATEWAY_CONCURRENCY, gatewayNamed } from "./methods";
+import { chargeOf, keyOf } from "./readings";
+import { lostPeriods, type LostPeriod } from "./restores";
 
 const BATCH_SIZE = 200;
 const BEFORE_ANY_ID = "00000000-0000-0000-0000-000000000000";
+const RETRY_AFTER_MS = [500, 3000];
+/** A gateway that has failed this often in a row is down, and is not waited for again. */
+const FAILURES_BEFORE_GIVING_UP = 30;
+/** As long as a Pix can be refunded. */
+const RESTORES_MATTER_FOR_MS = 90 * DAY_MS;
+/** A lost charge stays payable until its hold's deadline, and a bank's clock may be hours off. */
+const LOST_PERIOD_MARGINS_MS = { before: 6 * HOUR_MS, after: 3 * DAY_MS };
+
+export interface Finding {
+    /** Such as "booking <id>". */
+    about: string;
+    problem: string;
+}
 
 export interface AuditReport {
     bookings: number;
     receivedCents: number;
-    differences: { bookingId: string; problem: string }[];
+    differences: Finding[];
+    /** What the gateway would not tell, and so was not compared. */
+    unread: Finding[];
+    stuckRefunds: Finding[];
 }
 
-/** What the records of a batch do not carry. */
-interface Ledger {
-    payoutCents: Map<string, number>;
-    refundsMadeByHand: Set<string>;
-}
+type Findings = Pick<AuditReport, "differences" | "unread" | "stuckRefunds">;
+type Ask = <Answer>(name: string, call: (gateway: PaymentGateway) => Promise<Answer>) => Promise<Answer | Unknown>;
 
-function receivedCents(payment: PaymentRecord): number {
-    return payment.paidAt === null ? 0 : payment.amountCents;
-}
-
-function* paymentProblems(
-    booking: BookingRecord,
-    payment: PaymentRecord,
-    charge: ChargeState,
-    ledger: Ledger
-): Generator<string> {
-    const paidCents = charge.status === "paid" ? charge.paidCents : 0;
-    const refundedCents = charge.status === "paid" ? returnedCents(charge, "done") : 0;
-    if (paidCents !== receivedCents(payment)) {
-        yield `payment ${payment.id}: the gateway received ${paidCents}, the books say ${receivedCents(payment)}`;
-    }
-    const refunds = booking.refunds.filter(
-        (refund) => refund.paymentId === payment.id && !ledger.refundsMadeByHand.has(refund.id)
-    );
-    const total = (status: string): number =>
-        sumCents(refunds.filter((refund) => refund.status === status).map((refund) => refund.amountCents));
-    // A pending refund may already have been made at the gateway.
-    if (refundedCents < total("succeeded") || refundedCents > total("succeeded") + total("pending")) {
-        yield `payment ${payment.id}: the gateway refunded ${refundedCents}, the books say ${total("succeeded")}`;
-    }
-}
-
-function* balanceProblems(booking: BookingRecord, ledger: Ledger): Generator<string> {
-    const { status, totalCents } = booking;
-    const received = sumCents(booking.payments.map(receivedCents));
-    const counted = countedCents(booking);
-    const kept = counted - (booking.refundCents ?? 0);
-    const refunds = sumCents(booking.refunds.map((refund) => refund.amountCents));
-    const reversed = sumCents(booking.refunds.map((refund) => (refund.cause === "reversal" ? refund.amountCents : 0)));
-    if (received > kept + refunds || received < kept + refunds - reversed)
-        yield `received ${received}, but kept ${kept} and refunded or owes ${refunds}`;
-
-    const keptFitsStatus = {
-        pending_payment: kept < totalCents,
-        confirmed: kept === totalCents,
-        completed: kept === totalCents,
-        cancelled: kept >= 0 && counted <= totalCents,
-        expired: kept === 0,
+function askingPatiently(context: Context, retryAfterMs: readonly number[]): Ask {
+    const failuresInARow = new Map<string, number>();
+    return async function ask(name, call) {
+        for (let tries = 0; ; tries++) {
+            const failures = failuresInARow.get(name) ?? 0;
+            if (failures >= FAILURES_BEFORE_GIVING_UP)
+                return { status: "unknown", lastWord: `${name} seems to be down` };
+            const result = await orUnknown(async () => ({ answer: await call(gatewayNamed(context, name)) }));
+            failuresInARow.set(name, "answer" in result ? 0 : (failuresInARow.get(name) ?? 0) + 1);
+            if ("answer" in result) return result.answer;
+            if (tries === retryAfterMs.length) return result;
+            await sleep(retryAfterMs[tries]);
+        }
     };
-    if (!keptFitsStatus[status]) yield `is ${status} with ${kept} of ${totalCents} kept`;
-
-    const payout = ledger.payoutCents.get(booking.id) ?? 0;
-    const earned = status === "completed" || status === "cancelled" ? payoutCents(booking, keptCents(booking)) : 0;
-    if (payout !== earned) yield `the owner earned ${earned}, but the payout is ${payout}`;
 }
 
-interface Checked {
-    booking: BookingRecord;
-    problems: string[];
-}
-
-/** One snapshot, so that a busy server cannot make the books look torn. */
-function readBooks({ db }: Context, filter: BookingFilter): Promise<{ bookings: BookingRecord[]; ledger: Ledger }> {
-    return db
-        .transaction()
-        .setIsolationLevel("repeatable read")
-        .execute(async (snapshot) => {
-            const bookings = await loadBookings(snapshot, filter);
-            const inBatch = sql<boolean>`booking_id = any(${bookings.map((booking) => booking.id)})`;
-            const payouts = await snapshot
-                .selectFrom("payouts")
-                .select(["bookingId", "amountCents"])
-                .where(inBatch)
-                .where("status", "!=", "void")
-                .execute();
-            const byHand = await snapshot
-                .selectFrom("refunds")
-                .select("id")
-                .where(inBatch)
-                .where("manualReference", "is not", null)
-                .execute();
-            const ledger = {
-                payoutCents: new Map(payouts.map((payout) => [payout.bookingId, payout.amountCents])),
-                refundsMadeByHand: new Set(byHand.map((refund) => refund.id)),
-            };
-            return { bookings, ledger };
+function stuckRefundsOf({ refunds }: BookingRecord, now: number): string[] {
+    return refunds
+        .filter(({ status, createdAt }) => status === "pending" && now - createdAt >= STUCK_REFUND_HOURS * HOUR_MS)
+        .map(({ id, amountCents, createdAt, lastWord }) => {
+            const hours = Math.floor((now - createdAt) / HOUR_MS);
+            return `refund ${id} of ${amountCents} is not done after ${hours} hours: ${lastWord ?? "it was never tried"}`;
         });
 }
 
-async function checkBookings(context: Context, filter: BookingFilter): Promise<Checked[]> {
-    const { bookings, ledger } = await readBooks(context, filter);
-    async function check(booking: BookingRecord): Promise<Checked> {
-        const problems = [...balanceProblems(booking, ledger)];
-        for (const payment of booking.payments) {
-            const charge = await gatewayNamed(context, payment.gateway).readCharge({
-                paymentId: payment.id,
-                providerRef: payment.providerRef,
-                expiresAt: new Date(booking.holdUntil),
-            });
-            problems.push(...paymentProblems(booking, payment, charge, ledger));
-        }
-        return { booking, problems };
+async function checkBooking(context: Context, ask: Ask, booking: BookingRecord): Promise<Findings> {
+    const differences = bookProblems(booking);
+    const unread: string[] = [];
+    for (const payment of booking.payments) {
+        const charge = await ask(payment.gateway, (gateway) => gateway.readCharge(keyOf(chargeOf(booking, payment))));
+        if (charge.status === "unknown") unread.push(`payment ${payment.id} could not be read: ${charge.lastWord}`);
+        else differences.push(...gatewayProblems(booking, payment, charge));
     }
-    return pMap(bookings, check, { concurrency: GATEWAY_CONCURRENCY });
+    const found = (problems: string[]): Finding[] =>
+        problems.map((problem) => ({ about: `booking ${booking.id}`, problem }));
+    return {
+        differences: found(differences),
+        unread: found(unread),
+        stuckRefunds: found(stuckRefundsOf(booking, context.clock.now())),
+    };
 }
 
-/** Checks every booking's balance, and every payment and refund against the gateway's own records. */
-export async function auditBooks(context: Context): Promise<AuditReport> {
-    const totals = { bookings: 0, receivedCents: 0 };
-    const suspects: string[] = [];
-    let afterId: string | undefined = BEFORE_ANY_ID;
-    while (afterId) {
-        const batch: Checked[] = await checkBookings(
-            context,
-            sql`b.id > ${afterId} order by b.id limit ${sql.lit(BATCH_SIZE)}`
-        );
-        for (const { booking, problems } of batch) {
-            totals.bookings += 1;
-            totals.receivedCents += sumCents(booking.payments.map(receivedCents));
-            if (problems.length > 0) suspects.push(booking.id);
-        }
-        afterId = batch.at(-1)?.booking.id;
+/** Money can move between reading our books and the gateway's, so a difference has to show twice. */
+async function checkTwice(context: Context, ask: Ask, booking: BookingRecord): Promise<Findings> {
+    const findings = await checkBooking(context, ask, booking);
+    if (findings.differences.length === 0) return findings;
+    const [fresh = booking] = await loadBookings(context.db, withIds([booking.id]));
+    return checkBooking(context, ask, fresh);
+}
+
+/** Money for attempts that were opened after a dump, which the restored books have never heard of. */
+async function checkLostPeriod(
+    { db }: Context,
+    ask: Ask,
+    name: string,
+    { from, until }: LostPeriod
+): Promise<Partial<Findings>> {
+    const about = `gateway ${name}`;
+    const receipts = await ask(name, async (gateway) => {
+        const { before, after } = LOST_PERIOD_MARGINS_MS;
+        if (!gateway.listReceipts) return null;
+        return gateway.listReceipts(new Date(from.getTime() - before), new Date(until.getTime() + after));
+    });
+    if (!Array.isArray(receipts)) {
+        const cause = receipts?.lastWord ?? "it lists none, so compare its statement";
+        return { unread: [{ about, problem: `its receipts since ${from.toISOString()} could not be read: ${cause}` }] };
+    }
+    const known = await db
+        .selectFrom("payments")
+        .select("id")
+        .where("id", "=", sql<string>`any(${receipts.map(({ paymentId }) => paymentId)})`)
+        .execute();
+    const knownIds = new Set(known.map(({ id }) => id));
+    const lost = receipts.filter(({ paymentId, heldCents }) => heldCents > 0 && !knownIds.has(paymentId));
+    return {
+        differences: lost.map(({ paymentId, heldCents }) => ({
+            about,
+            problem: `it holds ${heldCents} for payment ${paymentId}, which a restore lost: refund it there`,
+        })),
+    };
+}
+
+/** Checks every booking's balance, and every payment and refund against the gateway's own records. It changes nothing. */
+export async function auditBooks(
+    context: Context,
+    retryAfterMs: readonly number[] = RETRY_AFTER_MS
+): Promise<AuditReport> {
+    const ask = askingPatiently(context, retryAfterMs);
+    const report: AuditReport = { bookings: 0, receivedCents: 0, differences: [], unread: [], stuckRefunds: [] };
+    function add({ differences = [], unread = [], stuckRefunds = [] }: Partial<Findings>): void {
+        report.differences.push(...differences);
+        report.unread.push(...unread);
+        report.stuckRefunds.push(...stuckRefunds);
     }
 
-    // Money can move between reading our books and the gateway's, so a difference has to show twice.
-    const rechecked = await checkBookings(context, sql`b.id = any(${suspects})`);
-    return {
-        ...totals,
-        differences: rechecked.flatMap(({ booking, problems }) =>
-            problems.map((problem) => ({ bookingId: booking.id, problem }))
-        ),
-    };
+    for (let afterId: string | undefined = BEFORE_ANY_ID; afterId;) {
+        const batch: BookingRecord[] = await loadBookings(
+            context.db,
+            sql`b.id > ${afterId} order by b.id limit ${sql.lit(BATCH_SIZE)}`
+        );
+        const check = (booking: BookingRecord): Promise<Findings> => checkTwice(context, ask, booking);
+        for (const findings of await pMap(batch, check, { concurrency: GATEWAY_CONCURRENCY })) add(findings);
+        report.bookings += batch.length;
+        report.receivedCents += totalOf(batch.flatMap(paidPayments));
+        afterId = batch.at(-1)?.id;
+    }
+
+    for (const period of await lostPeriods(context, new Date(context.clock.now() - RESTORES_MATTER_FOR_MS))) {
+        for (const { name } of context.gateways) add(await checkLostPeriod(context, ask, name, period));
+    }
+    return report;
 }

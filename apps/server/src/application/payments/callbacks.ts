@@ -1,23 +1,62 @@
 import { sql } from "kysely";
+import pMap from "p-map";
+import { z } from "zod";
 import { busy, notFound, unauthenticated } from "../../domain/errors";
-import type { GatewayCallback } from "../../gateways/payment-gateway";
+import type { CallbackSubject, GatewayCallback, PaymentGateway } from "../../gateways/payment-gateway";
 import type { Context } from "../context";
-import { checkPayment, selectCharges } from "./readings";
+import { countHit } from "../operations/rate-counters";
+import { GATEWAY_CONCURRENCY } from "./methods";
+import { checkPayment, selectCharges, type Charge } from "./readings";
+
+/** Enough for the real news of one charge: a review, its end, a refund. */
+const READS_PER_WINDOW = 3;
+const WINDOW_MS = 10_000;
+const READ_LATER_MS = 5000;
+
+function findCharges({ db }: Context, gateway: string, subjects: CallbackSubject[]): Promise<Charge[]> {
+    const paymentIds = subjects
+        .flatMap((subject) => ("paymentId" in subject ? subject.paymentId : []))
+        .filter((id) => z.guid().safeParse(id).success);
+    const providerRefs = subjects.flatMap((subject) => ("providerRef" in subject ? subject.providerRef : []));
+    return selectCharges(db)
+        .where("gateway", "=", gateway)
+        .where(sql<boolean>`(payments.id = any(${paymentIds}) or provider_ref = any(${providerRefs}))`)
+        .execute();
+}
+
+/** Reading the sandbox costs no call to anyone, and its clock may stand still. */
+async function mayReadNow(context: Context, gateway: PaymentGateway, { paymentId }: Charge): Promise<boolean> {
+    if (!gateway.movesRealMoney) return true;
+    return (await countHit(context, `callback:${paymentId}`, WINDOW_MS)).hits <= READS_PER_WINDOW;
+}
+
+/** However many callbacks end here, polling makes one read of them, and repeats it until it is answered. */
+async function leaveToPolling({ db, clock }: Context, { paymentId }: Charge): Promise<void> {
+    const checkAt = new Date(clock.now() + READ_LATER_MS);
+    await db
+        .updateTable("payments")
+        .set({ checkAt })
+        .where("id", "=", paymentId)
+        .where((row) => row("checkAt", "is", null).or("checkAt", ">", checkAt))
+        .execute();
+}
 
 /** A callback only says where to look. What is believed is read back from the gateway. */
 export async function receiveCallback(context: Context, gatewayName: string, callback: GatewayCallback): Promise<void> {
     const gateway = context.gateways.find(({ name }) => name === gatewayName);
     if (!gateway) throw notFound("gateway");
-    const subjects = await gateway.resolveCallback(callback);
+    const subjects = await gateway.resolveCallback(callback).catch((error: unknown) => {
+        context.log.warn({ err: error, gateway: gatewayName }, "could not resolve a callback");
+        throw busy();
+    });
     if (!subjects) throw unauthenticated("bad_callback", "This is not a callback from the gateway.");
 
-    const paymentIds = subjects.flatMap((subject) => ("paymentId" in subject ? subject.paymentId : []));
-    const providerRefs = subjects.flatMap((subject) => ("providerRef" in subject ? subject.providerRef : []));
-    const charges = await selectCharges(context.db)
-        .where("gateway", "=", gateway.name)
-        .where(sql<boolean>`(payments.id = any(${paymentIds}) or provider_ref = any(${providerRefs}))`)
-        .execute();
-    for (const charge of charges) {
-        if (!(await checkPayment(context, charge))) throw busy();
-    }
+    await pMap(
+        await findCharges(context, gatewayName, subjects),
+        async (charge) => {
+            const isRead = (await mayReadNow(context, gateway, charge)) && (await checkPayment(context, charge));
+            if (!isRead) await leaveToPolling(context, charge);
+        },
+        { concurrency: GATEWAY_CONCURRENCY }
+    );
 }
