@@ -6,9 +6,11 @@ import { dropLapsedCounters } from "./operations/rate-counters";
 import { checkHolds } from "./payments/holds";
 import { pollPayments } from "./payments/polling";
 import { sendRefunds } from "./payments/refunds";
+import { noticeRestore } from "./payments/restores";
 import { sendMail } from "./send-mail";
 
 export const JOBS: readonly Job[] = [
+    noticeRestore,
     pollPayments,
     expireHolds,
     checkHolds,

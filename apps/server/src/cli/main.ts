@@ -1,6 +1,6 @@
 #!/usr/bin/env node
 import { Command, InvalidArgumentError, Option } from "commander";
-import { runAudit, runMigrate, runSetStaff } from "./admin";
+import { runAudit, runDeclareRestore, runMigrate, runSetStaff } from "./admin";
 import { runDemo, runStandIn } from "./demo";
 import { describeApi } from "./openapi";
 import { OperatorError } from "./operator-error";
@@ -49,8 +49,12 @@ program
 const admin = program.command("admin").description("work on the data in DATABASE_URL, or the demo's in DATA_DIR");
 admin
     .command("audit")
-    .description("check the books against themselves and the gateway; exits with 1 on a difference")
+    .description("check the books against themselves and the gateway; exits with 1 unless all is well")
     .action(runAudit);
+admin
+    .command("declare-restore")
+    .description("say that a disk snapshot was put back; the server notices any other restore by itself")
+    .action(runDeclareRestore);
 admin
     .command("grant-staff <email>")
     .description("give an account the staff role")

@@ -1,6 +1,7 @@
 import type { Server } from "node:http";
 import { setImmediate as nextTurn } from "node:timers/promises";
 import type { FastifyInstance } from "fastify";
+import { noticeRestore } from "../application/payments/restores";
 import type { Assembly } from "./assemble";
 import { failsWith, OperatorError } from "./operator-error";
 import type { Address } from "./settings";
@@ -57,6 +58,7 @@ async function listen(app: Pick<FastifyInstance, "listen">, { host, port }: Addr
 /** Listens and runs the background jobs until the process is told to stop. */
 export async function runServer(server: Assembly, address: Address): Promise<void> {
     await server.app.ready();
+    await noticeRestore(server.context);
     if (server.metrics) await listen(server.metrics.app, server.metrics.address, "METRICS_PORT");
     await listen(server.app, address, "PORT");
     server.jobs.start();

@@ -34,5 +34,5 @@ export function setUpBookingScene() {
 }
 
 export async function expectBalancedBooks(server: TestServer) {
-    expect((await auditBooks(server.context)).differences).toEqual([]);
+    expect((await auditBooks(server.context, [])).differences).toEqual([]);
 }
