@@ -3,7 +3,7 @@ import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { promisify } from "node:util";
-import { afterAll, beforeAll, expect, test } from "vitest";
+import { afterAll, beforeAll, expect, test, vi } from "vitest";
 import { apiClient, ok, signUp } from "../testing/api-client";
 import { createTestDatabase } from "../testing/databases";
 import { book, openAttempt, type Boat } from "../testing/fixtures";
@@ -61,7 +61,7 @@ beforeAll(async () => {
     bank = await startLocalBank();
     await useNewDatabase();
     server = await startServerProcess(["serve"], settings);
-    await expect.poll(() => bank.webhook.url, PATIENTLY).not.toBe("");
+    await vi.waitUntil(() => bank.webhook.url, PATIENTLY);
     const [renter, staff] = [await signUp(server.url), await signUp(server.url)];
     Object.assign(tokens, { renter: renter.token, staff: staff.token });
     await withDatabase(settings.DATABASE_URL, (db) =>

@@ -1,64 +1,102 @@
-import { ACTIVITY_KINDS } from "@boat-rental/core";
 import fc from "fast-check";
-import { expect, onTestFinished, test } from "vitest";
-import { REST } from "../../testing/booking-model";
-import { expectBalancedBooks } from "../../testing/booking-scene";
-import { startHistory } from "../../testing/history-player";
-import { startTestServer } from "../../testing/test-server";
+import { afterAll, beforeAll, expect, test } from "vitest";
+import { castHistories, startHistory } from "../../testing/history-player";
+import { startTestServer, type TestServer } from "../../testing/test-server";
 
 const isLong = process.env.LONG_HISTORIES === "true";
 const HISTORIES_PER_SEED = 12;
-// Each seed gets a fresh database, since every jump of the clock polls all the attempts that ever failed.
+const EPISODES = 16;
 const seeds = Array.from({ length: isLong ? 25 : 1 }, (_, index) => Number(process.env.SEED ?? 2027) + index);
 
-const date = fc.constantFrom(
-    "2027-03-03",
-    "2027-03-05",
-    "2027-03-06",
-    "2027-03-08",
-    "2027-03-09",
-    "2027-03-14",
-    "2027-03-25"
+const date = fc.constantFrom(...[3, 5, 6, 7, 8, 9, 14, 15, 25].map((day) => `2027-03-${String(day).padStart(2, "0")}`));
+const trip = fc.nat(79);
+const attempt = fc.nat(50);
+const callbacks = fc.constantFrom(1, 1, 3, 0);
+const link = { trip, shares: fc.array(fc.nat(5), { maxLength: 2 }), method: fc.constantFrom("pix", "card") };
+const ending = { outcome: fc.constantFrom("succeeded", "succeeded", "succeeded", "failed", "pending"), callbacks };
+const step = (name, fields = {}) => fc.record({ do: fc.constant(name), ...fields });
+
+const book = step("book", { date, isGroup: fc.boolean() });
+const open = step("open", link);
+const pay = step("pay", { ...link, ...ending });
+const payAll = step("pay", { ...link, ...ending, shares: fc.constant([]) });
+const settleEarlier = step("settleEarlier", { attempt, ...ending });
+const reverse = step("reverse", { attempt, callbacks, percent: fc.constantFrom(100, 100, 50, 10) });
+const changeGroup = step("changeGroup", { trip, leaving: fc.subarray([1, 2, 3]), joining: fc.nat(2) });
+const move = step("move", { trip, date });
+const [cancel, postpone, payOwner] = ["cancel", "postpone", "payOwner"].map((name) => step(name, { trip }));
+const callOff = step("callOff", { trip, reason: fc.constantFrom("weather", "no_show") });
+const wait = step("wait", { minutes: fc.constantFrom(1, 29, 6 * 60, 24 * 60, 48 * 60) });
+const reachDeadline = step("reachDeadline", { trip, minutes: fc.constantFrom(0, 0, 359, 360) });
+const [down, up] = [true, false].map((isDown) => step("gateway", { down: fc.constant(isDown) }));
+const [dump, restore] = [step("dump"), step("restore")];
+const anything = fc.oneof(
+    book,
+    open,
+    pay,
+    pay,
+    settleEarlier,
+    reverse,
+    changeGroup,
+    move,
+    cancel,
+    callOff,
+    payOwner,
+    wait
 );
-const trip = fc.nat(20);
-const link = { trip, share: fc.constantFrom(0, 1, 2, REST), method: fc.constantFrom("pix", "card") };
-const ending = {
-    outcome: fc.constantFrom("succeeded", "succeeded", "succeeded", "failed", "pending"),
-    callbacks: fc.constantFrom(1, 1, 3, 0),
-};
-const kind = (weight, name, fields) => ({ weight, arbitrary: fc.record({ do: fc.constant(name), ...fields }) });
 
-const step = fc.oneof(
-    kind(4, "book", { date, isGroup: fc.boolean() }),
-    kind(3, "open", link),
-    kind(9, "pay", { ...link, ...ending }),
-    kind(3, "settleEarlier", { attempt: fc.nat(50), ...ending }),
-    kind(2, "move", { trip, date }),
-    kind(1, "cancel", { trip, byRenter: fc.constantFrom(true, true, false) }),
-    kind(2, "wait", { minutes: fc.constantFrom(1, 29, 30, 24 * 60, 48 * 60) })
+/** Single steps, and short runs of them that chance alone would seldom line up. */
+const run = (weight, ...steps) => ({ weight, arbitrary: fc.tuple(...steps) });
+const episode = fc.oneof(
+    run(12, anything),
+    run(4, book, pay, pay),
+    run(3, book, payAll),
+    run(2, book, pay, open, changeGroup, settleEarlier),
+    run(2, book, payAll, reachDeadline, settleEarlier),
+    run(2, book, open, open, down, settleEarlier, reachDeadline, anything, up),
+    run(1, down, reverse, cancel, reverse, up),
+    run(1, down, anything, anything, up),
+    run(1, postpone, anything, move),
+    run(1, dump, anything, anything, anything, restore),
+    run(2, dump, cancel, payOwner, anything, restore, cancel, payOwner),
+    run(1, fc.oneof(dump, restore, down, up))
 );
 
-const seen = new Set();
+const met = new Set<string>();
+let server: TestServer;
+let cast: Awaited<ReturnType<typeof castHistories>>;
 
-test.each(seeds)(
-    "random histories from seed %i agree with the model, and the books balance",
-    { timeout: 600_000 },
-    async (seed) => {
-        const server = await startTestServer();
-        onTestFinished(() => server.close());
+beforeAll(async () => {
+    server = await startTestServer();
+    cast = await castHistories(server);
+});
+afterAll(() => server.close());
 
-        const agrees = fc.asyncProperty(fc.array(step, { minLength: 40, maxLength: 40 }), async (steps) => {
-            const play = await startHistory(server);
-            for (const each of steps) await play(each);
-            for (const booking of await play({ do: "wait", minutes: 28 * 24 * 60 })) {
-                for (const entry of booking.history) seen.add(entry.kind);
+test.each(seeds)("random histories from seed %i agree with the model", { timeout: 1_200_000 }, async (seed) => {
+    const agrees = fc.asyncProperty(
+        fc.array(episode, { minLength: EPISODES, maxLength: EPISODES }),
+        async (episodes) => {
+            const { play, end } = await startHistory(server, cast, met);
+            for (const [index, each] of episodes.flat().entries()) {
+                await play(each).catch((cause) => {
+                    throw new Error(`At step ${index}, ${JSON.stringify(each)}`, { cause });
+                });
             }
-        });
-        await fc.assert(agrees, { seed, numRuns: HISTORIES_PER_SEED, endOnFailure: !isLong });
-        await expectBalancedBooks(server);
-    }
-);
+            await end();
+        }
+    );
+    await fc.assert(agrees, { seed, numRuns: HISTORIES_PER_SEED, unbiased: true, endOnFailure: true });
+});
 
-test("between them, the histories met everything that can happen to a booking", () => {
-    expect(seen).toEqual(new Set(ACTIVITY_KINDS));
+test("between them, the histories met all that can happen to a booking's money and date", () => {
+    const entries = `created links_created payment surplus_payment confirmed date_changed cancelled expired completed
+        refund_returned reversal group_changed share_added share_removed postponed rescheduled`.split(/\s+/);
+    const situations = [
+        "checking in an outage",
+        "checking a review",
+        "one attempt for several shares",
+        "a paid payout that fell due again",
+        "a payment that a restore lost",
+    ];
+    expect(met).toEqual(new Set([...entries, ...situations]));
 });

@@ -33,7 +33,7 @@ const reload = () => ok(renter.get(`/bookings/${bookingId}`));
 const reads = () => bank.traffic.filter(({ method }) => method === "GET").length;
 
 function callBack() {
-    const pix = Array(5).fill({ txid: paymentId.replaceAll("-", "") });
+    const pix = Array.from({ length: 5 }, () => ({ txid: paymentId.replaceAll("-", "") }));
     return ok(server.visitor.post("/callbacks/pix/pix", { pix }));
 }
 
