@@ -58,26 +58,105 @@ test("an owner reads why a vessel was rejected, and resubmits it", async ({ page
     await expect(group(page, "Vento Leste").getByText("Pending review")).toBeVisible();
 });
 
-test("an owner blocks and frees a date, and cancels a trip for weather", async ({ page, server, organiser }) => {
-    const booking = await organiser.bookConfirmed();
-    await openApp(page, await logIn(server, "owner"), `vessel-bookings/${booking.vesselId}`);
-    await expect(page.getByTestId(`day-${SATURDAY}`)).toBeDisabled();
-    const day = page.getByTestId("day-2030-03-20");
-    await day.click();
-    await expect(day).toHaveAccessibleName(/Blocked/);
-    expect(await organiser.freeDates()).not.toContain("2030-03-20");
-    await expectAccessible(page);
-    await day.click();
-    await expect(day).toHaveAccessibleName(/free/);
+test("an owner tells a hold from a booking, and blocks a day or a range around them", async ({
+    page,
+    server,
+    organiser,
+}) => {
+    const { vesselId } = await organiser.bookConfirmed();
+    await organiser.book("2030-03-17");
+    await openApp(page, await logIn(server, "owner"), `vessel-bookings/${vesselId}`);
+    const day = (number) => page.getByTestId(`day-2030-03-${number}`);
+    await expect(day(16)).toHaveAccessibleName(/Booked/);
+    await expect(day(17)).toHaveAccessibleName(/Unpaid hold/);
+    await day(25).click();
+    await expect(day(25)).toHaveAccessibleName(/Blocked/);
+    await day(25).click();
+    await expect(day(25)).toHaveAccessibleName(/free/);
 
-    await button(page, "Cancel the trip").click();
-    await button(page, "Cancel and refund").click();
-    await expect(shown(page, "Cancelled")).toBeVisible();
-    expect(await organiser.bookings()).toMatchObject([{ cancelReason: "weather", refundCents: 220_000 }]);
+    await page.getByRole("radio", { name: "Several days" }).click();
+    await day(20).click();
+    await day(14).click();
+    await expect(page.getByText(/16.*17.* have bookings, and were not blocked/)).toBeInViewport();
+    await expect(day(18)).toHaveAccessibleName(/Blocked/);
+    await expectAccessible(page);
+    //SHOT calendar
+    const freeInMidMarch = async () =>
+        (await organiser.freeDates()).filter((date) => date > "2030-03-12" && date < "2030-03-22");
+    expect(await freeInMidMarch()).toEqual(["2030-03-13", "2030-03-21"]);
+    await day(19).click();
+    await day(20).click();
+    await expect.poll(freeInMidMarch).toEqual(["2030-03-13", "2030-03-19", "2030-03-20", "2030-03-21"]);
 });
 
-test("staff find a vessel by name, suspend it and reinstate it", async ({ page, server, organiser }) => {
-    await organiser.book();
+test("an owner reaches the renter and postpones for weather, which blocks the day", async ({
+    page,
+    server,
+    organiser,
+}) => {
+    const { vesselId, code } = await organiser.bookConfirmed();
+    await openApp(page, await logIn(server, "owner"), `vessel-bookings/${vesselId}`);
+    await expect(page.getByText(`Booking ${code} · (11) 98765-4321`)).toBeVisible();
+    await expect(button(page, "Call")).toBeVisible();
+    await button(page, "Postpone or cancel").scrollIntoViewIfNeeded(); //SHOT row
+    await button(page, "Postpone or cancel").click();
+    const dialog = page.getByRole("dialog");
+    await expect(dialog.getByRole("radio")).toHaveText([
+        "Bad weather",
+        "Breakdown",
+        "The skipper did not come",
+        "Another reason",
+    ]);
+    await expect(dialog.getByRole("radio", { checked: true })).toHaveCount(0);
+    await button(page, "Confirm").click();
+    await expect(shown(page, "Choose the reason.")).toBeInViewport();
+    //SHOT reason
+    await dialog.getByRole("radio", { name: "Bad weather" }).click();
+    await dialog.getByRole("radio", { name: /^Postpone/ }).click();
+    await expectAccessible(page);
+    //SHOT postpone
+    await button(page, "Postpone the trip").click();
+
+    await expect(page.getByText("The renter picks another date or the refund by")).toBeVisible();
+    await expect(page.getByTestId(`day-${SATURDAY}`)).toHaveAccessibleName(/Blocked/);
+    expect(await organiser.bookings()).toMatchObject([{ status: "confirmed", postponeReason: "weather" }]);
+    //SHOT postponed
+});
+
+test("another reason needs a note, and a cancellation whose answer is lost still shows", async ({
+    page,
+    server,
+    organiser,
+}) => {
+    const { vesselId } = await organiser.bookConfirmed();
+    await openApp(page, await logIn(server, "owner"), `vessel-bookings/${vesselId}`);
+    await button(page, "Postpone or cancel").click();
+    await page.getByRole("radio", { name: "Another reason" }).click();
+    await button(page, "Cancel and refund").click();
+    await expect(field(page, "What happened")).toHaveAttribute("aria-invalid", "true");
+    await field(page, "What happened").fill("Porto fechado");
+    await page.route("**/call-off", (route) => route.fetch().then(() => route.abort()));
+    await button(page, "Cancel and refund").click();
+    await expect(page.getByRole("dialog")).toHaveCount(0);
+    await expect(page.getByText(/By the owner · Another reason\s+Porto fechado/)).toBeVisible();
+    expect(await organiser.bookings()).toMatchObject([{ cancelNote: "Porto fechado", refundCents: 220_000 }]);
+});
+
+test("a trip that has left is under way, and not yet past", async ({ page, server, organiser }) => {
+    const { vesselId } = await organiser.bookConfirmed();
+    await server.setClock(`${SATURDAY}T09:30:00-03:00`);
+    await openApp(page, await logIn(server, "owner"), `vessel-bookings/${vesselId}`);
+    await expect(shown(page, "Under way")).toBeVisible();
+    await page.getByRole("radio", { name: "Past" }).click();
+    await expect(shown(page, "No past bookings")).toBeVisible();
+});
+
+test("staff find a vessel by name, suspend it, settle its trip and reinstate it", async ({
+    page,
+    server,
+    organiser,
+}) => {
+    await organiser.bookConfirmed();
     await openApp(page, await logIn(server, "staff"), "review-queue");
     await page.getByRole("radio", { name: "Approved" }).click();
     await page.getByLabel("Vessel name starts with").pressSequentially("mare man");
@@ -86,7 +165,10 @@ test("staff find a vessel by name, suspend it and reinstate it", async ({ page, 
     await field(page, "Reason, which the owner will read").fill("Seguro vencido");
     await page.getByRole("dialog").getByRole("button", { name: "Suspend" }).click();
     await button(page, "Bookings").click();
-    await expect(shown(page, "Vessel suspended")).toBeVisible();
+    await button(page, "Postpone or cancel").click();
+    await page.getByRole("radio", { name: "Vessel suspended" }).click();
+    await button(page, "Cancel and refund").click();
+    await expect(page.getByText("By staff · Vessel suspended")).toBeVisible();
 
     await button(page, "Back").click();
     await button(page, "Reinstate").click();
@@ -107,5 +189,6 @@ test("staff mark a payout as paid, and the owner sees its reference", async ({ p
 
     await openApp(page, await logIn(server, "owner"), "my-vessels");
     await button(page, "Payouts").click();
-    await expect(page.getByText("Reference: E123")).toBeVisible();
+    await expect(page.getByText(/Completed trip: .*, booked at R\$2,000.00.*Reference: E123/s)).toBeVisible();
+    //SHOT payouts
 });

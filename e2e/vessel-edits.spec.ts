@@ -105,7 +105,8 @@ test("an owner who moves a booked boat first sees the trips that stay, a new one
     await button(page, "Move the boat").click();
     await expectSaved(page, "Approved");
     expect((await listing.file()).marina.name).toBe("Porto Veleiro");
-    //AFTERMOVE
+    await button(page, "Calendar and bookings").click();
+    await expect(page.getByText(`This trip still leaves from ${listing.vessel.marina.name}.`).first()).toBeVisible();
 });
 
 test("an owner gives dated prices, inclusions, a contact and a marina in degrees, and staff see them", async ({

@@ -2,12 +2,14 @@ import {
     AMENITIES,
     BOOKING_STATUSES,
     CALL_OFF_REASONS,
+    CANCELLERS,
     DOCUMENT_KINDS,
     INCLUSION_ITEMS,
     INCLUSION_TERMS,
     OCCASIONS,
     PAYOUT_STATUSES,
     SIZE_BANDS,
+    TRIP_STAGES,
     VESSEL_EVENTS,
     VESSEL_STATUSES,
     VESSEL_STYLES,
@@ -136,15 +138,26 @@ export type Payout = z.infer<typeof Payout>;
 export const VesselBooking = z
     .object({
         id: z.string(),
+        code: z.string(),
         renterName: z.string(),
+        renterPhone: z.string().nullable().describe("For the owner, from confirmation until a day after the trip."),
         itineraryTitle: z.string(),
         date: z.string(),
         startTime: z.string(),
         partySize: z.number(),
         priceCents: z.number().describe("The owner's price, without the fee."),
         status: z.enum(BOOKING_STATUSES),
+        stage: z.enum([...TRIP_STAGES, "under_way"]),
+        formerMarina: z
+            .string()
+            .nullable()
+            .describe("Where an open trip leaves from, when the vessel has since moved."),
+        postponedUntil: Instant.nullable(),
+        cancelledBy: z.enum(CANCELLERS).nullable(),
+        cancelNote: z.string().nullable(),
         cancelReason: z.enum(CALL_OFF_REASONS).nullable(),
         canCallOff: z.boolean().describe("Whether the caller may cancel it now."),
+        canPostpone: z.boolean(),
     })
     .meta({ id: "VesselBooking" });
 export type VesselBooking = z.infer<typeof VesselBooking>;

@@ -1,9 +1,9 @@
 import { bookableWindow, dateOf, datesOf, MAX_NOTICE_MONTHS, type DateRange } from "@boat-rental/core";
 import { sql } from "kysely";
-import { invalid, Refusal } from "../../domain/errors";
+import { invalid } from "../../domain/errors";
 import type { BlockedRange, VesselCalendar } from "../../domain/fleet";
 import type { Caller } from "../caller";
-import { findDateHolder, requireNoHolder, type DateHolder } from "../bookings/dates";
+import { findDateHolder, isLapsedHold, requireNoHolder } from "../bookings/dates";
 import { lockVessel } from "../locks";
 import type { Context } from "../context";
 import { inDateTransaction } from "../reservations/date-transaction";
@@ -53,15 +53,6 @@ export function blockDate(context: Context, caller: Caller, vesselId: string, da
     });
 }
 
-/** A hold that has lapsed is settled first, as for a single date, so that its day is not left on sale. */
-function settleIfLapsed(work: Work, holder: DateHolder): void {
-    try {
-        requireNoHolder(work, holder);
-    } catch (error) {
-        if (!(error instanceof Refusal)) throw error;
-    }
-}
-
 /** Blocks the free days of the range, and answers those that bookings keep. */
 export function blockRange(
     context: Context,
@@ -81,7 +72,11 @@ export function blockRange(
             .orderBy("date")
             .execute();
         const booked = holders.filter((holder) => holder.bookingId);
-        for (const holder of booked) settleIfLapsed(work, holder);
+        // A lapsed hold is settled first, so that its day is not left on sale.
+        requireNoHolder(
+            work,
+            booked.find((holder) => isLapsedHold(holder, work.now()))
+        );
 
         const spokenFor = new Set(holders.map(({ date }) => date));
         await addBlocks(

@@ -98,6 +98,9 @@ test("an owner who moves a booked boat has to have seen each trip, and those kee
         marinaId,
     });
     expect((await ok(renter.get(`/bookings/${first.id}`))).marina.id).toBe(vessel.marinaId);
+    expect(
+        (await ok(owner.get(`/vessels/${vessel.id}/bookings`))).items.map(({ formerMarina }) => formerMarina)
+    ).toEqual([vessel.marina.name, vessel.marina.name]);
 });
 
 describe("the optional fields", () => {

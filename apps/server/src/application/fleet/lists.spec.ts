@@ -53,19 +53,27 @@ describe("a paid trip", () => {
     const due = async (kind, id) =>
         (await everyPage(staff, "/staff/money-due")).find((item) => item.kind === kind && item.id === id);
 
-    test("shows to the owner without its payment links or the renter's details", async () => {
+    test("shows to the owner without its payment links, or the renter's CPF or e-mail", async () => {
         expect(await bookings(owner, "upcoming")).toEqual([
             {
                 id: booking.id,
+                code: booking.code,
                 renterName: "Ana Teste",
+                renterPhone: renter.user.phone,
                 itineraryTitle: "Ilhas",
                 date: "2027-03-03",
                 startTime: "09:00",
                 partySize: 4,
                 priceCents: 200_000,
                 status: "confirmed",
+                stage: "confirmed",
+                formerMarina: null,
+                postponedUntil: null,
+                cancelledBy: null,
+                cancelNote: null,
                 cancelReason: null,
                 canCallOff: true,
+                canPostpone: true,
             },
         ]);
         expect(await bookings(owner, "past")).toEqual([]);

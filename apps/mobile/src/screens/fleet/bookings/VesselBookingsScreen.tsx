@@ -1,47 +1,20 @@
 import { useGetVesselFileQuery, type VesselBooking } from "@boat-rental/api";
+import { isWithdrawn } from "@boat-rental/core";
 import { fleetApi, selectUser, useAppSelector } from "@boat-rental/redux";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { Text } from "react-native-paper";
-import { BookingStatusLabel } from "../../../components/BookingStatusLabel";
-import { Button } from "../../../components/Button";
 import { EmptyState } from "../../../components/EmptyState";
 import { Choice } from "../../../components/form/Choice";
 import { PagedList } from "../../../components/PagedList";
-import { Panel } from "../../../components/Panel";
 import { QueryView } from "../../../components/QueryView";
-import { QuietText } from "../../../components/QuietText";
 import { Screen } from "../../../components/Screen";
-import { useFormat } from "../../../hooks/useFormat";
 import type { RouteProps } from "../../../navigation/types";
-import { layout } from "../layout";
 import { PayoutsButton } from "../PayoutsButton";
 import { BlockingCalendar } from "./BlockingCalendar";
+import { BookingRow } from "./BookingRow";
 import { CallOffDialog } from "./CallOffDialog";
 
 const TABS = ["upcoming", "past"] as const;
-
-function BookingRow({ booking, onCallOff }: { booking: VesselBooking; onCallOff: () => void }): ReactElement {
-    const { t } = useTranslation();
-    const format = useFormat();
-    return (
-        <Panel>
-            <View style={layout.spread}>
-                <Text variant="titleMedium">{`${format.date(booking.date, "medium")} · ${booking.startTime}`}</Text>
-                <BookingStatusLabel status={booking.status} />
-            </View>
-            <View style={layout.lines}>
-                <Text variant="bodyLarge">
-                    {[booking.renterName, t("common.people", { count: booking.partySize })].filter(Boolean).join(" · ")}
-                </Text>
-                <QuietText>{`${booking.itineraryTitle} · ${format.money(booking.priceCents)}`}</QuietText>
-                {booking.cancelReason && <QuietText>{t(`callOffReason.${booking.cancelReason}`)}</QuietText>}
-            </View>
-            {booking.canCallOff && <Button label={t("vesselBookings.callOff")} onPress={onCallOff} />}
-        </Panel>
-    );
-}
 
 /** Staff see the bookings. The owner also gets the calendar. */
 export function VesselBookingsScreen({ route }: RouteProps<"VesselBookings">): ReactElement {
@@ -52,7 +25,11 @@ export function VesselBookingsScreen({ route }: RouteProps<"VesselBookings">): R
     const userId = useAppSelector(selectUser)?.id;
     const vesselQuery = useGetVesselFileQuery({ id });
     const bookings = fleetApi.useVesselBookingPagesInfiniteQuery({ id, when });
-    const isOwner = vesselQuery.currentData?.owner.id === userId;
+    const vessel = vesselQuery.currentData;
+    const isOwner = vessel?.owner.id === userId;
+    // The dialog follows the booking, and goes once its work is done, even when the answer was lost.
+    const latest = bookings.currentData?.pages.flatMap(({ items }) => items).find(({ id }) => id === callingOff?.id);
+    const isCalledOff = !latest?.canCallOff || (latest.stage === "postponed" && callingOff?.stage !== "postponed");
 
     const header = (
         <>
@@ -68,11 +45,7 @@ export function VesselBookingsScreen({ route }: RouteProps<"VesselBookings">): R
     );
 
     return (
-        <Screen
-            title={vesselQuery.currentData?.name ?? t("vesselBookings.title")}
-            layout="fixed"
-            actions={isOwner && <PayoutsButton />}
-        >
+        <Screen title={vessel?.name ?? t("vesselBookings.title")} layout="fixed" actions={isOwner && <PayoutsButton />}>
             <QueryView query={vesselQuery}>
                 {() => (
                     <PagedList
@@ -86,7 +59,9 @@ export function VesselBookingsScreen({ route }: RouteProps<"VesselBookings">): R
                     </PagedList>
                 )}
             </QueryView>
-            {callingOff && <CallOffDialog booking={callingOff} onClose={() => setCallingOff(null)} />}
+            {vessel && !isCalledOff && (
+                <CallOffDialog booking={latest} isWithdrawn={isWithdrawn(vessel)} onClose={() => setCallingOff(null)} />
+            )}
         </Screen>
     );
 }

@@ -77,7 +77,11 @@ function NewMarina({ control, marina }: StepProps): ReactElement {
                 control={control}
                 name="newMarina.coordinates"
                 label={t("wizard.marina.coordinates")}
-                hint={position ? t("wizard.marina.coordinatesEcho", position) : t("wizard.marina.coordinatesHint")}
+                hint={
+                    position
+                        ? t("wizard.marina.coordinatesEcho", { north: position.lat, east: position.lng })
+                        : t("wizard.marina.coordinatesHint")
+                }
                 autoCapitalize="characters"
                 autoCorrect={false}
             />
