@@ -2,6 +2,7 @@ import { HOUR_MS, REVIEW_REMINDER_HOURS } from "@boat-rental/core";
 import { sql } from "kysely";
 import type { Context } from "../context";
 import { queueMail } from "../mail/outbox";
+import { staffIds } from "../mail/staff";
 import { inTransaction, type Work } from "../transaction";
 import { updateFiling } from "./filings";
 import type { VesselRecord } from "./vessel-file";
@@ -12,12 +13,15 @@ const REMINDER_BATCH_SIZE = 20;
 
 /** All but the vessel's owner, who may not review it. */
 async function tellStaff(work: Work, kind: StaffLetter, vesselId: string): Promise<void> {
-    const { rows: staff } = await sql<{ id: string }>`
-        select id from users where roles @> '{staff}' and anonymised_at is null
-            and id <> (select owner_id from vessels where id = ${vesselId})`.execute(work.db);
+    const { ownerId } = await work.db
+        .selectFrom("vessels")
+        .select("ownerId")
+        .where("id", "=", vesselId)
+        .executeTakeFirstOrThrow();
+    const reviewers = (await staffIds(work)).filter((id) => id !== ownerId);
     await queueMail(
         work,
-        staff.map(({ id }) => ({ userId: id, kind, params: { vesselId } }))
+        reviewers.map((userId) => ({ userId, kind, params: { vesselId } }))
     );
 }
 

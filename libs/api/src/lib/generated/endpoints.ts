@@ -1939,7 +1939,10 @@ export type Payout = {
 };
 export type VesselBooking = {
     id: string;
+    code: string;
     renterName: string;
+    /** For the owner, from confirmation until a day after the trip. */
+    renterPhone: string | null;
     itineraryTitle: string;
     date: string;
     startTime: string;
@@ -1947,9 +1950,16 @@ export type VesselBooking = {
     /** The owner's price, without the fee. */
     priceCents: number;
     status: "pending_payment" | "confirmed" | "cancelled" | "expired" | "completed";
+    stage: "collecting" | "checking" | "confirmed" | "postponed" | "completed" | "cancelled" | "expired" | "under_way";
+    /** Where an open trip leaves from, when the vessel has since moved. */
+    formerMarina: string | null;
+    postponedUntil: string | null;
+    cancelledBy: ("renter" | "owner" | "staff") | null;
+    cancelNote: string | null;
     cancelReason: ("weather" | "breakdown" | "no_show" | "vessel_suspended" | "other") | null;
     /** Whether the caller may cancel it now. */
     canCallOff: boolean;
+    canPostpone: boolean;
 };
 export type VesselCalendar = {
     blocked: string[];

@@ -1,10 +1,17 @@
 import { useCallOffBookingMutation, usePostponeBookingMutation, type VesselBooking } from "@boat-rental/api";
-import { CALL_OFF_REASONS, MAX_CALL_OFF_NOTE_LENGTH, POSTPONE_DAYS, POSTPONE_REASONS } from "@boat-rental/core";
+import {
+    CALL_OFF_REASONS,
+    MAX_CALL_OFF_NOTE_LENGTH,
+    POSTPONE_DAYS,
+    POSTPONE_REASONS,
+    type CallOffReason,
+    type PostponeReason,
+} from "@boat-rental/core";
 import { yupResolver } from "@hookform/resolvers/yup";
 import type { ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { object, string } from "yup";
+import { object, string, type ObjectSchema } from "yup";
 import { ConfirmDialog } from "../../../components/ConfirmDialog";
 import { FormChoice } from "../../../components/form/Choice";
 import { FormTextField } from "../../../components/form/TextField";
@@ -15,22 +22,31 @@ import { optionalLines } from "../text-rules";
 
 const REMEDIES = ["postpone", "cancel"] as const;
 
-const asPostponeReason = (reason?: string): (typeof POSTPONE_REASONS)[number] | undefined =>
+interface Answers {
+    reason: CallOffReason;
+    remedy?: (typeof REMEDIES)[number];
+    note: string;
+}
+
+const asPostponeReason = (reason?: string): PostponeReason | undefined =>
     POSTPONE_REASONS.find((known) => known === reason);
 
-const schema = object({
-    reason: string().oneOf(CALL_OFF_REASONS).required("choose_a_reason"),
-    remedy: string()
-        .oneOf(REMEDIES)
-        .test("remedy", "choose_a_remedy", (remedy, { parent, options }) =>
-            Boolean(remedy || !options.context?.["canPostpone"] || !asPostponeReason(parent.reason))
+const schemaFor = (canPostpone: boolean): ObjectSchema<Answers> =>
+    object({
+        reason: string().oneOf(CALL_OFF_REASONS).required("choose_a_reason"),
+        remedy: string()
+            .oneOf(REMEDIES)
+            .test(
+                "remedy",
+                "choose_a_remedy",
+                (remedy, { parent }) => Boolean(remedy) || !canPostpone || !asPostponeReason(parent.reason)
+            ),
+        note: optionalLines(MAX_CALL_OFF_NOTE_LENGTH).test(
+            "note",
+            "required",
+            (note, { parent }) => parent.reason !== "other" || note !== ""
         ),
-    note: optionalLines(MAX_CALL_OFF_NOTE_LENGTH).test(
-        "note",
-        "required",
-        (note, { parent }) => parent.reason !== "other" || note !== ""
-    ),
-});
+    });
 
 interface CallOffDialogProps {
     booking: VesselBooking;
@@ -43,12 +59,12 @@ interface CallOffDialogProps {
 export function CallOffDialog({ booking, isWithdrawn, onClose }: CallOffDialogProps): ReactElement {
     const { t } = useTranslation();
     const format = useFormat();
-    const { id, canPostpone } = booking;
+    const { id, date: expectedDate, canPostpone } = booking;
     const [callOff] = useCallOffBookingMutation();
     const [postpone] = usePostponeBookingMutation();
-    const form = useForm({ defaultValues: { note: "" }, resolver: yupResolver(schema), context: { canPostpone } });
+    const form = useForm({ defaultValues: { note: "" }, resolver: yupResolver(schemaFor(canPostpone)) });
     const { control } = form;
-    const [reason, remedy] = useWatch({ control, name: ["reason", "remedy"] });
+    const { reason, remedy } = useWatch({ control });
     const portReason = asPostponeReason(reason);
     const offersPostponing = canPostpone && portReason !== undefined;
     const postpones = offersPostponing && remedy === "postpone";
@@ -56,8 +72,8 @@ export function CallOffDialog({ booking, isWithdrawn, onClose }: CallOffDialogPr
 
     const { submit, submitting, error } = useSubmit(form, ({ reason, note }) => {
         const request = postpones
-            ? postpone({ id, body: { reason: portReason } })
-            : callOff({ id, body: { reason, note: reason === "other" ? note : null } });
+            ? postpone({ id, body: { reason: portReason, expectedDate } })
+            : callOff({ id, body: { reason, note: reason === "other" ? note : null, expectedDate } });
         return request.unwrap().then(onClose);
     });
 

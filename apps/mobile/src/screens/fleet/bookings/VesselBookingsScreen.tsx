@@ -27,7 +27,7 @@ export function VesselBookingsScreen({ route }: RouteProps<"VesselBookings">): R
     const bookings = fleetApi.useVesselBookingPagesInfiniteQuery({ id, when });
     const vessel = vesselQuery.currentData;
     const isOwner = vessel?.owner.id === userId;
-    // The dialog follows the booking, and goes once its work is done, even when the answer was lost.
+    // The dialog goes once its work is done, even when the answer was lost.
     const latest = bookings.currentData?.pages.flatMap(({ items }) => items).find(({ id }) => id === callingOff?.id);
     const isCalledOff = !latest?.canCallOff || (latest.stage === "postponed" && callingOff?.stage !== "postponed");
 
@@ -59,8 +59,12 @@ export function VesselBookingsScreen({ route }: RouteProps<"VesselBookings">): R
                     </PagedList>
                 )}
             </QueryView>
-            {vessel && !isCalledOff && (
-                <CallOffDialog booking={latest} isWithdrawn={isWithdrawn(vessel)} onClose={() => setCallingOff(null)} />
+            {vessel && callingOff && !isCalledOff && (
+                <CallOffDialog
+                    booking={callingOff}
+                    isWithdrawn={isWithdrawn(vessel)}
+                    onClose={() => setCallingOff(null)}
+                />
             )}
         </Screen>
     );

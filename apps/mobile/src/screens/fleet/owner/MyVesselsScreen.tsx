@@ -11,6 +11,7 @@ import { Panel } from "../../../components/Panel";
 import { QuietText } from "../../../components/QuietText";
 import { Screen } from "../../../components/Screen";
 import type { RouteProps } from "../../../navigation/types";
+import { UnconfirmedEmailNotice } from "../../account/UnconfirmedEmailNotice";
 import { layout } from "../layout";
 import { PayoutsButton } from "../PayoutsButton";
 import { StaffReason, VesselStatusLabel, VesselSummary } from "../VesselSummary";
@@ -84,7 +85,12 @@ export function MyVesselsScreen({ navigation }: RouteProps<"MyVessels">): ReactE
         >
             <PagedList
                 query={query}
-                header={draftPanel}
+                header={
+                    <>
+                        <UnconfirmedEmailNotice />
+                        {draftPanel}
+                    </>
+                }
                 empty={draftPanel ? null : <EmptyState title={t("myVessels.empty")} text={t("myVessels.emptyText")} />}
             >
                 {(vessel: FleetVessel) => <OwnVessel vessel={vessel} />}
