@@ -31,7 +31,8 @@ function inBrasilia(instant: number): DateTimeMaybeValid {
 }
 
 export function isCalendarDate(text: string): boolean {
-    return /^[12]\d{3}-\d{2}-\d{2}$/.test(text) && DateTime.fromISO(text, brasilia).isValid;
+    // A day past the month's end either rolls over or is refused, depending on the engine.
+    return /^[12]\d{3}-\d{2}-\d{2}$/.test(text) && new Date(text).getUTCDate() === Number(text.slice(8));
 }
 
 export function isClockTime(text: string): boolean {

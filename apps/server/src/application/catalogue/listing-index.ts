@@ -1,12 +1,13 @@
-import { seasonOn } from "@boat-rental/core";
 import { LRUCache } from "lru-cache";
 import { TypedFastBitSet } from "typedfastbitset";
-import type { ListedItinerary, Listing } from "./listings";
+import type { Listing } from "./listings";
 import { fromPrice, suitableTimes, type TripFilter } from "./offers";
 import { Ranking, type RankingScope } from "./ranking";
+import { SeasonalTrips } from "./seasonal-trips";
 import { NO_HOURS, startsWithin, WHOLE_DAY, type Hours, type StartWindow } from "./start-times";
 
-const MAX_FACETS = 6000;
+const MAX_FACETS = 3000;
+const MAX_SEASONAL_FILTERS = 64;
 /** Most are one marina's, and small. */
 const MAX_RANKINGS = 8000;
 /** Past this many changes at once, sorting again costs less than moving each vessel. */
@@ -33,6 +34,7 @@ export class ListingIndex {
     private readonly numbers = new Map<string, number>();
     private readonly facets = new LRUCache<string, Facet>({ max: MAX_FACETS });
     private readonly rankings = new LRUCache<string, Ranking>({ max: MAX_RANKINGS });
+    private readonly seasonalTrips = new LRUCache<string, SeasonalTrips>({ max: MAX_SEASONAL_FILTERS });
     private startTimes: string[] = [];
 
     /** A vessel keeps its number for the life of the process, listed or not. */
@@ -67,19 +69,12 @@ export class ListingIndex {
         for (const [number, listing] of changes) this.put(number, listing);
     }
 
-    /**
-     * The listings that pass `test`. One name stands for one test, and the caller must not change the set.
-     * `candidates` spares a look at the others, and must hold all that can pass.
-     */
-    facet(name: string, test: Facet["test"], candidates?: () => Iterable<number>): TypedFastBitSet {
+    /** The listings that pass `test`. One name stands for one test, and the caller must not change the set. */
+    facet(name: string, test: Facet["test"]): TypedFastBitSet {
         let facet = this.facets.get(name);
         if (!facet) {
-            const members = new TypedFastBitSet();
-            for (const number of candidates?.() ?? this.listings.keys()) {
-                const listing = this.listings[number];
-                if (listing && test(listing)) members.add(number);
-            }
-            members.trim();
+            const members = new TypedFastBitSet(undefined, new Uint32Array((this.listings.length >>> 5) + 1));
+            this.listings.forEach((listing, number) => listing && test(listing) && members.add(number));
             facet = { test, members };
             this.facets.set(name, facet);
         }
@@ -98,22 +93,24 @@ export class ListingIndex {
         );
     }
 
-    /** The vessels with such a trip that runs in its seasons alone, the date being in one. */
-    inSeason(trip: TripFilter, date: string, wanted: Hours): TypedFastBitSet {
+    /** The vessels with such a trip in its seasons alone. */
+    seasonal(trip: TripFilter, wanted: Hours): SeasonalTrips {
         const hours = this.tighten(wanted);
-        return this.seasonalFacet(
-            `${nameOf(trip)} ${date} ${hours[0]} ${hours[1]}`,
-            (itinerary) =>
-                seasonOn(itinerary, date) !== undefined && startsWithin(suitableTimes(itinerary, trip), hours)
-        );
+        const name = `${nameOf(trip)} ${hours[0]} ${hours[1]}`;
+        let trips = this.seasonalTrips.get(name);
+        if (!trips) {
+            const members = this.facet("seasonal", ({ itineraries }) => itineraries.some((each) => each.seasonalOnly));
+            trips = new SeasonalTrips(this.listings, members, (each) => startsWithin(suitableTimes(each, trip), hours));
+            this.seasonalTrips.set(name, trips);
+        }
+        return trips;
     }
 
-    /** The same, for any date that can still be booked. */
-    inComingSeason(trip: TripFilter, window: StartWindow): TypedFastBitSet {
+    /** The vessels with such a trip on some date that can still be booked. */
+    onAnyDate(trip: TripFilter, window: StartWindow): TypedFastBitSet {
         const ends = [window.firstDate, window.lastDate].map((date) => `${date} ${this.tighten(window.hoursOn(date))}`);
-        return this.seasonalFacet(
-            `${nameOf(trip)} ${ends}`,
-            (itinerary, listing) => fromPrice(listing, itinerary, trip, window) !== null
+        return this.facet(`any date ${nameOf(trip)} ${ends}`, (listing) =>
+            listing.itineraries.some((itinerary) => fromPrice(listing, itinerary, trip, window) !== null)
         );
     }
 
@@ -132,27 +129,15 @@ export class ListingIndex {
         return this.facet(`marina ${marinaId}`, (listing) => listing.marina.id === marinaId);
     }
 
-    /** There is one of these for each date, so they are built from the few vessels that can be in them. */
-    private seasonalFacet(
-        name: string,
-        test: (itinerary: ListedItinerary, listing: Listing) => boolean
-    ): TypedFastBitSet {
-        return this.facet(
-            `seasonal ${name}`,
-            (listing) => listing.itineraries.some((itinerary) => itinerary.seasonalOnly && test(itinerary, listing)),
-            () => this.facet("seasonal", ({ itineraries }) => itineraries.some(({ seasonalOnly }) => seasonalOnly))
-        );
-    }
-
     private put(number: number, listing: Listing | undefined): void {
         const before = this.listings[number];
         this.listings[number] = listing;
         if (listing) this.marinas[number] = this.marinaNumberOf(listing.marina.id);
         for (const ranking of this.rankings.values()) ranking.update(number, before);
+        for (const trips of this.seasonalTrips.values()) trips.update(number, before, listing);
         for (const { test, members } of this.facets.values()) {
             if (listing && test(listing)) members.add(number);
-            // Removing would first grow the set to reach that number.
-            else if (members.has(number)) members.remove(number);
+            else members.remove(number);
         }
     }
 

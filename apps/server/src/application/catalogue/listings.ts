@@ -52,11 +52,7 @@ async function readBatch({ db }: Context, afterId: string, subjectIds?: string[]
                 'description', description, 'stops', stops, 'durationHours', duration_hours, 'startTimes', start_times,
                 'occasions', occasions, 'inclusions', inclusions, ${TARIFF_FIELDS}) order by position, id), '[]')
                 from itineraries where vessel_id = v.id and active),
-            'takenInSeason', array(select distinct t.date
-                from itineraries i, jsonb_array_elements(seasons) season, lateral (
-                    select date from taken_dates where vessel_id = v.id and hold_until is null
-                    and date between (season ->> 'from')::date and (season ->> 'to')::date) t
-                where i.vessel_id = v.id and active)) as listing
+            'takenInSeason', dates_taken_in_season(v.id)) as listing
         from vessels v
         where status = 'approved' and v.id > ${afterId} ${among}
         order by v.id limit ${sql.lit(BATCH_SIZE)}`.execute(db.withoutPlugins());

@@ -22,9 +22,10 @@ export async function nearestFreeDates(
     const found: string[] = [];
     for (const date of nearestFirst(window.dates, wanted)) {
         const hours = window.hoursOn(date);
-        const offering = [index.allYear(trip, hours), index.inSeason(trip, date, hours)];
+        let runs = index.allYear(trip, hours).intersects(vessels);
+        index.seasonal(trip, hours).forEachOn(date, (number) => (runs ||= vessels.has(number)));
         // A day on which nothing runs needs no look at its bookings.
-        if (!offering.some((set) => set.intersects(vessels))) continue;
+        if (!runs) continue;
         const day = new Selection(index, vessels, window, await readDays(mirror, [date]));
         if (!day.matching(trip).isEmpty()) found.push(date);
         if (found.length === SUGGESTED_DATES) break;

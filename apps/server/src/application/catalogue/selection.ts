@@ -5,7 +5,7 @@ import type { ListingIndex } from "./listing-index";
 import type { CatalogueMirror } from "./mirror";
 import { cheapestOn, lowestOffer, type Day, type Offer, type TripFilter } from "./offers";
 import { comparePlaces, placeOf, type Place } from "./ranking";
-import { NO_HOURS, StartWindow, WHOLE_DAY } from "./start-times";
+import { NO_HOURS, StartWindow } from "./start-times";
 
 /** Up to this many vessels, pricing and sorting them all is quicker than looking for them in a ranking. */
 const FEW_VESSELS = 64;
@@ -45,17 +45,13 @@ export class Selection {
 
     matching(trip: TripFilter): TypedFastBitSet {
         const { index, vessels, days } = this;
-        if (!days) {
-            const offering = index.allYear(trip, WHOLE_DAY).new_union(index.inComingSeason(trip, this.window));
-            return offering.intersection(vessels);
-        }
-        // The set's own operations would need a copy for each day.
-        const found = new Uint32Array(vessels.words.length);
+        if (!days) return index.onAnyDate(trip, this.window).clone().intersection(vessels);
+        const found = new TypedFastBitSet(undefined, new Uint32Array(vessels.words.length));
         for (const { date, hours, taken } of days) {
-            addFree(found, index.allYear(trip, hours).words, taken.words);
-            addFree(found, index.inSeason(trip, date, hours).words, taken.words);
+            addFree(found.words, index.allYear(trip, hours).words, taken.words);
+            index.seasonal(trip, hours).forEachOn(date, (number) => taken.has(number) || found.add(number));
         }
-        return new TypedFastBitSet(undefined, found).intersection(vessels);
+        return found.intersection(vessels);
     }
 
     /** The first offers of `found`, which is what `matching` gave for the trip. */
@@ -103,7 +99,7 @@ export class Selection {
     }
 }
 
-/** Sets the bits of the vessels that offer a trip and are not taken. */
+/** Sets the bits of the vessels that offer a trip and are not taken. The set's own operations would need a copy. */
 function addFree(found: Uint32Array, offering: Uint32Array, taken: Uint32Array): void {
     const length = Math.min(found.length, offering.length);
     for (let at = 0; at < length; at++) {

@@ -19,3 +19,16 @@ alter table vessels
 
 -- Renditions are WebP too, from now on.
 alter table photo_renditions rename jpeg to content;
+
+-- A vessel's booked and blocked dates inside its seasons, read with every listing. Written into that query, the
+-- planner's guess of 100 seasons an itinerary would have it compiled, and read each of the vessel's dates.
+create function dates_taken_in_season(vessel uuid) returns date[] language plpgsql stable strict as $$
+begin
+    return array(
+        select distinct unnest(array(
+            select date from taken_dates
+            where vessel_id = vessel and date between season."from" and season."to" and hold_until is null))
+        from itineraries, jsonb_to_recordset(seasons) season ("from" date, "to" date)
+        where vessel_id = vessel and active
+    );
+end $$;
