@@ -1,7 +1,7 @@
 import type { Locator, Page } from "@playwright/test";
-import { apiClient, ok } from "../../apps/server/src/testing/api-client";
+import { apiClient, ok, type ApiClient } from "../../apps/server/src/testing/api-client";
 import { book } from "../../apps/server/src/testing/fixtures";
-import { openApp, register } from "./accounts";
+import { logIn, openApp, register } from "./accounts";
 import { test as withServer } from "./index";
 import type { StandIn } from "./stand-in";
 
@@ -66,13 +66,16 @@ async function newOrganiser(server: StandIn, page: Page, name?: string) {
 
 type Organiser = Awaited<ReturnType<typeof newOrganiser>>;
 
-export const test = withServer.extend<{ organiser: Organiser; rival: Organiser }>({
+export const test = withServer.extend<{ organiser: Organiser; rival: Organiser; staff: ApiClient }>({
     async organiser({ server, page }, provide) {
         await server.setClock(NOW);
         await provide(await newOrganiser(server, page));
     },
     async rival({ server, page, organiser: _clockIsSet }, provide) {
         await provide(await newOrganiser(server, page, "Rui Lima"));
+    },
+    async staff({ server, organiser: _clockIsSet }, provide) {
+        await provide(apiClient(server.url, (await logIn(server, "staff")).token));
     },
 });
 
@@ -114,4 +117,13 @@ export async function pasteList(page: Page, list: string): Promise<void> {
 
 export function mode(page: Page, name: "Full" | "Installments" | "Group split"): Locator {
     return page.getByRole("radio", { name: new RegExp(`^${name}`) });
+}
+
+/** In Edit the group. */
+export async function addPerson(page: Page, name: string): Promise<void> {
+    await button(page, "Add a person").click();
+    await page
+        .getByRole("textbox", { name: /^Share \d+$/ })
+        .last()
+        .fill(name);
 }

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Linking, StyleSheet, View } from "react-native";
-import { space } from "../theme";
+import { Linking } from "react-native";
 import { Button } from "./Button";
+import { ButtonRow } from "./ButtonRow";
 import { useNotify } from "./SnackbarHost";
 
 interface ContactButtonsProps {
@@ -20,26 +20,9 @@ export function ContactButtons({ phone, message }: ContactButtonsProps): ReactEl
     const open = (url: string): void => void Linking.openURL(url).catch(() => notify(t("contact.noApp")));
 
     return (
-        <View style={styles.row}>
-            <Button
-                kind="tonal"
-                icon="phone-outline"
-                label={t("contact.call")}
-                onPress={() => open(`tel:${phone}`)}
-                style={styles.button}
-            />
-            <Button
-                kind="tonal"
-                icon="whatsapp"
-                label={t("contact.message")}
-                onPress={() => open(chatUrl)}
-                style={styles.button}
-            />
-        </View>
+        <ButtonRow>
+            <Button kind="tonal" icon="phone-outline" label={t("contact.call")} onPress={() => open(`tel:${phone}`)} />
+            <Button kind="tonal" icon="whatsapp" label={t("contact.message")} onPress={() => open(chatUrl)} />
+        </ButtonRow>
     );
 }
-
-const styles = StyleSheet.create({
-    row: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
-    button: { flexGrow: 1 },
-});

@@ -24,9 +24,27 @@ export function aBoat(priceCents = 200_000) {
     return { id: "boat", name: "Maré Mansa", capacity: 8, coverUrl: null, marina: MARINA, itineraries: [itinerary] };
 }
 
-export function aBooking(overrides = {}) {
+function standingOf({ status, totalCents, paidCents }) {
+    const isPending = status === "pending_payment";
     return {
+        stage: isPending ? "collecting" : status,
+        payStage: isPending ? "to_pay" : "closed",
+        attemptUrl: null,
+        owedCents: isPending ? totalCents - paidCents : 0,
+        receivedCents: paidCents,
+        returnedCents: 0,
+        returningCents: 0,
+        can: { pay: isPending, rebook: status === "expired" },
+    };
+}
+
+/** A `standing` among the overrides changes only its own keys. */
+export function aBooking({ standing = {}, ...overrides } = {}) {
+    const booking = {
         id: "trip",
+        code: "K7M2QX",
+        inclusions: {},
+        removedShares: [],
         vesselId: "boat",
         itineraryId: "islands",
         vesselName: "Maré Mansa",
@@ -57,19 +75,33 @@ export function aBooking(overrides = {}) {
         history: [],
         ...overrides,
     };
+    return { ...booking, standing: { ...standingOf(booking), ...standing } };
 }
 
 /** Ana, Bia and Caio, of whom `paid` have paid. */
 export function aGroupBooking(paid: string[] = [], overrides = {}) {
-    const shares = ["Ana", "Bia", "Caio"].map((label, index) => ({
-        id: label,
-        label,
-        amountCents: index === 0 ? 33_334 : 33_333,
-        linkUrl: `https://example.com/pay/${label}`,
-        status: paid.includes(label) ? "paid" : "open",
-        paidAt: paid.includes(label) ? "2027-03-01T12:00:00.000Z" : null,
-    }));
-    const paidCents = shares.reduce((sum, share) => sum + (share.paidAt ? share.amountCents : 0), 0);
+    const shares = ["Ana", "Bia", "Caio"].map((label, index) => {
+        const amountCents = index === 0 ? 33_334 : 33_333;
+        const share = {
+            id: label,
+            label,
+            number: index + 1,
+            amountCents,
+            payerNames: [],
+            linkUrl: `https://example.com/pay/${label}`,
+        };
+        return paid.includes(label)
+            ? {
+                  ...share,
+                  status: "paid",
+                  stage: "paid",
+                  paidCents: amountCents,
+                  owedCents: 0,
+                  paidAt: "2027-03-01T12:00:00.000Z",
+              }
+            : { ...share, status: "open", stage: "to_pay", paidCents: 0, owedCents: amountCents, paidAt: null };
+    });
+    const paidCents = shares.reduce((sum, share) => sum + share.paidCents, 0);
     const groupUrl = "https://example.com/group/all";
     return aBooking({ paymentMode: "group", groupUrl, shares, paidCents, ...overrides });
 }

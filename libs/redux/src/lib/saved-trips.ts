@@ -21,14 +21,17 @@ function withFresh(saved: Booking[], fresh: Booking[]): SavedTripsState {
     };
 }
 
-const { getBooking, createBooking, splitBooking, cancelBooking, changeBookingDate, rebook } = generatedApi.endpoints;
+const { endpoints } = generatedApi;
 const bringsBooking = isAnyOf(
-    getBooking.matchFulfilled,
-    createBooking.matchFulfilled,
-    splitBooking.matchFulfilled,
-    cancelBooking.matchFulfilled,
-    changeBookingDate.matchFulfilled,
-    rebook.matchFulfilled
+    endpoints.getBooking.matchFulfilled,
+    endpoints.findBookingByKey.matchFulfilled,
+    endpoints.createBooking.matchFulfilled,
+    endpoints.splitBooking.matchFulfilled,
+    endpoints.changeGroup.matchFulfilled,
+    endpoints.switchPaymentMode.matchFulfilled,
+    endpoints.cancelBooking.matchFulfilled,
+    endpoints.changeBookingDate.matchFulfilled,
+    endpoints.rebook.matchFulfilled
 );
 
 export const savedTripsSlice = createSlice({

@@ -13,9 +13,9 @@ import { Notice } from "../Notice";
 import { QuietText } from "../QuietText";
 import type { DayLook } from "./CalendarDay";
 import { MonthCalendar, monthOf } from "./MonthCalendar";
-import { useFreeDays } from "./useFreeDays";
+import { useFreeDays, type FreeDaysOptions } from "./useFreeDays";
 
-interface FreeDatesCalendarProps {
+interface FreeDatesCalendarProps extends Pick<FreeDaysOptions, "trip"> {
     vesselId: string;
     /** Prices each day, and rules out those on which it does not run or has left. */
     itinerary?: OfferedItinerary;
@@ -40,12 +40,14 @@ export function FreeDatesCalendar(props: FreeDatesCalendarProps): ReactElement {
     const format = useFormat();
     const now = useServerNow(TICK_MS);
     const { firstDate, lastDate } = bookableWindow(now);
-    const free = useFreeDays(vesselId, { polls: useIsFocused() });
+    const free = useFreeDays(vesselId, { polls: useIsFocused(), trip: props.trip });
     useRefreshOnReturn(free.refetch);
     const freeDays = free.currentData;
 
     const ownTotalOn = (date: string): number | undefined =>
-        itinerary ? offersOn([itinerary], date, now)[0]?.totalCents : 0;
+        itinerary
+            ? offersOn([itinerary], date, now)[0]?.totalCents
+            : free.days?.find((day) => day.date === date)?.totalCents;
     const totalOn = (date: string): number | undefined => {
         const total = freeDays?.includes(date) ? (ownTotalOn(date) ?? standInOn?.(date)) : undefined;
         return total !== undefined && (accepts?.(date, total) ?? true) ? total : undefined;

@@ -1,32 +1,30 @@
-import type { Booking, Payment, Share } from "@boat-rental/api";
-import { HOUR_MS, instantOf, timeOf } from "@boat-rental/core";
-
-export function amountLeft({ totalCents, paidCents }: Booking): number {
-    return totalCents - paidCents;
-}
+import type { Booking, Share } from "@boat-rental/api";
+import { HOUR_MS, instantOf, timeOf, type PayStage } from "@boat-rental/core";
 
 export function openShares({ shares }: Booking): Share[] {
     return shares.filter(({ status }) => status === "open");
 }
 
-/** The first share is the organiser's. */
-export function friendsToPay(booking: Booking): Share[] {
-    return openShares(booking).filter((share) => share !== booking.shares[0]);
+/** Those whom a reminder is for. The first share is the organiser's. */
+export function friendsToPay({ shares }: Booking): Share[] {
+    return shares.slice(1).filter(({ owedCents, stage }) => owedCents > 0 && stage !== "under_review");
 }
 
-export function paidCount({ shares }: Booking): { paid: number; all: number } {
-    return { paid: shares.filter(({ paidAt }) => paidAt !== null).length, all: shares.length };
+/** What the renter pays themselves: their share of a group's total, or else all of it. */
+export interface OwnLink {
+    stage: PayStage;
+    owedCents: number;
+    url: string;
 }
 
-export type AttemptState = "none" | "waiting" | "processing" | "failed";
+export function ownLink({ shares: [mine], standing, paymentUrl }: Booking): OwnLink {
+    if (!mine)
+        return { stage: standing.payStage, owedCents: standing.owedCents, url: standing.attemptUrl ?? paymentUrl };
+    return { stage: mine.stage, owedCents: mine.owedCents, url: mine.linkUrl };
+}
 
-/** How the tries at paying a share stand or, with no share, those on the renter's own page. */
-export function attemptState(payments: Payment[], shareId: string | null): AttemptState {
-    const attempts = payments.filter((payment) => payment.shareId === shareId);
-    if (attempts.some(({ status, processing }) => status === "pending" && processing)) return "processing";
-    const latest = attempts.at(-1)?.status;
-    if (latest === "failed") return "failed";
-    return latest === "pending" ? "waiting" : "none";
+export function isUnderReview(booking: Booking): boolean {
+    return booking.standing.payStage === "under_review" || ownLink(booking).stage === "under_review";
 }
 
 export function returnTime(date: string, startTime: string, durationHours: number): string {

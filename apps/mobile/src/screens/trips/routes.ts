@@ -16,6 +16,7 @@ export type TripParams = {
     GroupSetup: TripChoice & { itineraryId: string; date: string; startTime: string; partySize: number };
     ResumeGroupSetup: { bookingId: string };
     GroupLinks: { bookingId: string };
+    EditGroup: { bookingId: string };
     BookingDetail: { bookingId: string };
     ChangeDate: { bookingId: string };
     Cancel: { bookingId: string };
@@ -34,6 +35,7 @@ export const tripRoutes: Routes<TripParams> = {
     GroupSetup: { component: screen("GroupSetupScreen"), path: "boats/:vesselId/split", parse: { partySize: Number } },
     ResumeGroupSetup: { component: screen("ResumeGroupSetupScreen"), path: "trips/:bookingId/split" },
     GroupLinks: { component: screen("GroupLinksScreen"), path: "trips/:bookingId/links" },
+    EditGroup: { component: screen("EditGroupScreen"), path: "trips/:bookingId/group" },
     BookingDetail: { component: screen("BookingDetailScreen"), path: "trips/:bookingId" },
     ChangeDate: { component: screen("ChangeDateScreen"), path: "trips/:bookingId/change-date" },
     Cancel: { component: screen("CancelScreen"), path: "trips/:bookingId/cancel" },

@@ -2,6 +2,7 @@ export { BookingScreen } from "./booking/BookingScreen";
 export { CancelScreen } from "./changes/CancelScreen";
 export { ChangeDateScreen } from "./changes/ChangeDateScreen";
 export { BookingDetailScreen } from "./detail/BookingDetailScreen";
+export { EditGroupScreen } from "./group/EditGroupScreen";
 export { GroupLinksScreen } from "./group/GroupLinksScreen";
 export { GroupSetupScreen } from "./group/GroupSetupScreen";
 export { ResumeGroupSetupScreen } from "./group/ResumeGroupSetupScreen";

@@ -44,9 +44,9 @@ export function useOpenNewTrip(): NewTripOpener {
     return {
         show,
         proceed(booking) {
-            if (booking.paymentMode === "group") return showLinks(booking);
+            if (booking.shares.length > 0) return showLinks(booking);
             // After a slow answer a browser blocks the page unannounced. The trip's own Pay button is then in view.
-            openPage(booking.paymentUrl);
+            if (booking.paymentMode !== "group" && booking.standing.can.pay) openPage(booking.paymentUrl);
             show(booking);
         },
     };

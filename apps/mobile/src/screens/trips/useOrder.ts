@@ -2,6 +2,7 @@ import {
     generatedApi,
     toApiError,
     useCreateBookingMutation,
+    useFindBookingByKeyQuery,
     type Booking,
     type CreateBookingApiArg,
 } from "@boat-rental/api";
@@ -13,7 +14,10 @@ import {
     useAppDispatch,
     useAppSelector,
 } from "@boat-rental/redux";
+import { skipToken } from "@reduxjs/toolkit/query";
+import { useIsFocused } from "@react-navigation/native";
 import { randomUUID } from "expo-crypto";
+import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 import { useNotify } from "../../components/SnackbarHost";
 import { useAction, type Action } from "../../hooks/useAction";
@@ -26,6 +30,7 @@ export interface Ordering extends Action<[]> {
     isUndecided: boolean;
 }
 
+const POLL_MS = 2000;
 const FRESH = { subscribe: false, forceRefetch: true };
 const UNKNOWN = { status: null, code: "order_unknown" };
 
@@ -60,15 +65,16 @@ export function useOrder(vesselId: string, order: Order, finish: (booking: Booki
     }
 
     /** The renter's own booking that stands in the order's way. */
-    async function obstacleOf(error: unknown): Promise<Booking | undefined> {
-        const { bookingId } = toApiError(error);
-        const { getBooking } = generatedApi.endpoints;
+    async function obstacleOf(error: unknown, key: string): Promise<Booking | undefined> {
+        const { code, bookingId } = toApiError(error);
+        const { findBookingByKey, getBooking } = generatedApi.endpoints;
+        if (code === "idempotency_key_reused") return dispatch(findBookingByKey.initiate({ key }, FRESH)).unwrap();
         return bookingId ? dispatch(getBooking.initiate({ id: bookingId }, FRESH)).unwrap() : undefined;
     }
 
     async function place(body: Order, key: string): Promise<Booking> {
         const { data, error } = await createBooking({ "idempotency-key": key, body });
-        const booking = data ?? (await obstacleOf(error));
+        const booking = data ?? (await obstacleOf(error, key));
         // A hold that ended before anyone heard of it has used the key up.
         if (booking) return isLive(booking.status) ? booking : place(body, randomUUID());
 
@@ -83,6 +89,18 @@ export function useOrder(vesselId: string, order: Order, finish: (booking: Booki
     const action = useAction(async (found?: Booking) => {
         await open(found ?? (await place(order, unansweredKey ?? randomUUID())));
     });
+
+    const asks = useIsFocused() && !action.running;
+    const { found } = useFindBookingByKeyQuery(asks && unansweredKey ? { key: unansweredKey } : skipToken, {
+        pollingInterval: POLL_MS,
+        selectFromResult: ({ currentData }) => ({ found: currentData }),
+    });
+    const onFound = useEffectEvent((booking: Booking) =>
+        booking.status === "pending_payment" ? action.run(booking) : dispatch(orderAnswered({ vesselId }))
+    );
+    useEffect(() => {
+        if (found) onFound(found);
+    }, [found]);
 
     return { ...action, run: () => action.run(), isUndecided: action.running || unansweredKey !== undefined };
 }

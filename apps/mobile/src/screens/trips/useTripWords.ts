@@ -1,5 +1,5 @@
-import type { Booking } from "@boat-rental/api";
-import { evenPlan } from "@boat-rental/core";
+import type { Booking, Marina } from "@boat-rental/api";
+import { evenPlan, marinaTime } from "@boat-rental/core";
 import { useTranslation } from "react-i18next";
 import { useFormat } from "../../hooks/useFormat";
 
@@ -8,24 +8,38 @@ export interface TripWords {
     plan: (amountCents: number, installments: number) => string;
     /** "1ª de R$ 183,37.", or nothing when all installments are equal. */
     firstInstallment: (amountCents: number, installments: number) => string;
-    /** A share's name as the organiser reads it. No share means the organiser's own payment. */
-    payer: (booking: Booking, shareId: string | null) => string;
+    /** A share's name as the organiser reads it, also after it was removed. */
+    shareName: (booking: Booking, shareId: string | null) => string;
+    /** Who made a payment: the name that they gave, or else whose shares it was for. */
+    payer: (booking: Booking, paymentId: string | null) => string;
+    /** A start time by both clocks, or null where the marina keeps Brasília's. */
+    bothClocks: (marina: Marina, time: string) => string | null;
 }
 
 export function useTripWords(): TripWords {
     const { t } = useTranslation();
-    const { money } = useFormat();
+    const { money, list } = useFormat();
+
+    function shareName({ shares, removedShares }: Booking, shareId: string | null): string {
+        const share = [...shares, ...removedShares].find(({ id }) => id === shareId);
+        if (share && share !== shares[0]) return share.label || t("board.unnamed", { number: share.number });
+        return share?.label ? t("board.namedYou", { name: share.label }) : t("board.you");
+    }
+
     return {
+        shareName,
         plan: (cents, parts) => t("paymentMode.plan", { parts, amount: money(evenPlan(cents, parts).eachCents) }),
         firstInstallment(cents, parts) {
             const { firstCents, eachCents } = evenPlan(cents, parts);
             return firstCents === eachCents ? "" : t("paymentMode.firstInstallment", { amount: money(firstCents) });
         },
-        payer({ shares }, shareId) {
-            const position = shares.findIndex(({ id }) => id === shareId);
-            const name = shares[position]?.label;
-            if (position > 0) return name || t("board.unnamed", { number: position + 1 });
-            return name ? t("board.namedYou", { name }) : t("board.you");
+        payer(booking, paymentId) {
+            const { payerName, shareIds = [] } = booking.payments.find(({ id }) => id === paymentId) ?? {};
+            return payerName || list(shareIds.map((id) => shareName(booking, id))) || t("board.you");
+        },
+        bothClocks(marina, time) {
+            const localTime = marinaTime(marina, time);
+            return localTime && t("bothClocks", { time, localTime, city: marina.city });
         },
     };
 }

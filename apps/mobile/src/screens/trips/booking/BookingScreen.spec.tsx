@@ -4,10 +4,7 @@ import { Refusal, renderScreen } from "../../../testing/render";
 import { aBoat, aBooking } from "../../../testing/trips";
 import { BookingScreen } from "./BookingScreen";
 
-jest.mock("expo-web-browser", () => ({
-    openBrowserAsync: jest.fn(async () => ({ type: "opened" })),
-    dismissBrowser: jest.fn(async () => ({ type: "dismiss" })),
-}));
+jest.mock("expo-web-browser", () => require("../../../testing/web-browser"));
 
 function openBooking(params = {}, replies = {}) {
     return renderScreen(BookingScreen, {

@@ -1,5 +1,4 @@
 import type { Vessel } from "@boat-rental/api";
-import { marinaTime } from "@boat-rental/core";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FreeDatesCalendar } from "../../../components/calendar/FreeDatesCalendar";
@@ -7,6 +6,7 @@ import { Choice } from "../../../components/form/Choice";
 import { Section } from "../../../components/Section";
 import { useFormat } from "../../../hooks/useFormat";
 import { returnTime } from "../progress";
+import { useTripWords } from "../useTripWords";
 import { FoldedPick } from "./FoldedPick";
 import type { Picks, Plan } from "./plan";
 
@@ -22,17 +22,16 @@ interface WhenSectionProps {
 export function WhenSection({ vessel, plan, needsDate, onPick }: WhenSectionProps): ReactElement | null {
     const { t } = useTranslation();
     const format = useFormat();
+    const { bothClocks } = useTripWords();
     const { itinerary, date, startTime, openTimes } = plan;
     const [unfolded, setUnfolded] = useState(!date);
     if (needsDate && !unfolded) setUnfolded(true);
     if (!itinerary) return null;
 
     const isTimed = openTimes.includes(startTime);
-    const localTime = isTimed && marinaTime(vessel.marina, startTime);
+    const clocks = isTimed && bothClocks(vessel.marina, startTime);
     const hint = [
-        localTime
-            ? `${t("bothClocks", { time: startTime, localTime, city: vessel.marina.city })}.`
-            : t("booking.inBrasilia"),
+        clocks ? `${clocks}.` : t("booking.inBrasilia"),
         isTimed && date && t("booking.backAt", { end: returnTime(date, startTime, itinerary.durationHours) }),
     ];
 

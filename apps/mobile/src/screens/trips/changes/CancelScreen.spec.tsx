@@ -14,9 +14,14 @@ test("a refund that falls while the screen is open changes only after the renter
             "GET /bookings/trip/cancellation": () => ({
                 percent: refundCents / 1000,
                 refundCents,
+                basis: "tier",
                 payers: [{ paymentId: "pix", shareId: null, paidCents: 100_000, refundCents }],
             }),
-            "POST /bookings/trip/cancel": new Refusal(409, { code: "refund_changed", amountCents: 50_000 }),
+            "POST /bookings/trip/cancel": new Refusal(409, {
+                code: "refund_changed",
+                amountCents: 50_000,
+                percent: 50,
+            }),
         },
     });
     await settle();

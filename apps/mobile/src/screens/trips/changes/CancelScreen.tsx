@@ -47,14 +47,22 @@ function Cancel({
         if (refundCents > 0) return t("cancelTrip.confirm", { amount: money(refundCents) });
         return t(payers.length > 0 ? "cancelTrip.confirmNoRefund" : "cancelTrip.confirmUnpaid");
     };
-    // The server cancels only for the amount that is on the screen.
+    // The server cancels only for the figures that are on the screen.
     const confirm = async (): Promise<void> => {
-        const answer = await cancel({ id, body: { expectedRefundCents: preview.refundCents } });
+        const answer = await cancel({
+            id,
+            body: { expectedRefundCents: preview.refundCents, expectedPercent: preview.percent },
+        });
         if (toApiError(answer.error).code === "refund_changed") await query.renew();
     };
+    const { code, amountCents = 0, percent } = toApiError(error);
     const footer = (
         <>
-            <ErrorNotice error={error} onRetry={confirm} />
+            {code === "refund_changed" ? (
+                <Notice tone="error" text={t("cancelTrip.changed", { percent, amount: money(amountCents) })} />
+            ) : (
+                <ErrorNotice error={error} onRetry={confirm} />
+            )}
             <Button kind="danger" label={labelOf(preview)} loading={isLoading || query.isFetching} onPress={confirm} />
             <Button
                 kind="text"
@@ -68,6 +76,7 @@ function Cancel({
         <Screen title={t("cancelTrip.title")} footer={footer}>
             <TripSummary booking={booking} />
             <RefundPreview booking={booking} preview={preview} />
+            {booking.standing.stage === "checking" && <Notice text={t("outcome.review")} />}
             {preview.percent < 100 && !booking.dateChangeRefusal && (
                 <Notice icon="calendar-sync-outline" text={t("cancelTrip.moveInstead")}>
                     <Button

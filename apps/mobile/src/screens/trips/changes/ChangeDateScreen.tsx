@@ -1,5 +1,5 @@
 import { useChangeBookingDateMutation, type Booking } from "@boat-rental/api";
-import { instantOf, startRefusal } from "@boat-rental/core";
+import { acceptsDatePrice, instantOf, refundPercent } from "@boat-rental/core";
 import { useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/Button";
@@ -14,32 +14,50 @@ import { useErrorText } from "../../../hooks/useErrorText";
 import { useFormat } from "../../../hooks/useFormat";
 import { useServerNow } from "../../../hooks/useServerNow";
 import type { RouteProps } from "../../../navigation/types";
+import { LinkSheet } from "../group/LinkSheet";
+import { useGroupMessages } from "../group/useGroupMessages";
 import { TripSummary } from "../parts/BoatSummary";
 import { TripLoader } from "../parts/TripLoader";
 import { useReturnToTrip } from "../useReturnToTrip";
+
+/** Refund tiers count from the new date, so a nearer one can cost the renter their way out. */
+function RefundLossNotice({ booking, date }: { booking: Booking; date: string }): ReactElement | null {
+    const { t } = useTranslation();
+    const moved = { status: booking.status, startsAt: instantOf(date, booking.startTime) };
+    const after = refundPercent(moved, "renter", useServerNow());
+    const before = booking.standing.refundPercent;
+    if (after >= before) return null;
+    return <Notice announce tone="waiting" icon="cash-minus" text={t("changeDate.refundLoss", { before, after })} />;
+}
 
 function ChangeDate({ booking }: { booking: Booking }): ReactElement {
     const { t } = useTranslation();
     const format = useFormat();
     const errorText = useErrorText();
     const notify = useNotify();
-    const now = useServerNow();
+    const { news } = useGroupMessages(booking);
     const [date, setDate] = useState<string | null>(null);
+    const [hasTold, setTold] = useState(booking.shares.length === 0);
     const [changeDate, { error, isLoading, reset }] = useChangeBookingDateMutation();
-    const { id, startTime, dateChangeRefusal } = booking;
+    const { id, itineraryId, startTime, totalCents, dateChangeRefusal } = booking;
+    const isPostponed = booking.standing.stage === "postponed";
+    const title = t(isPostponed ? "postponed.pickDay" : "changeDate.title");
 
     // Read from the booking, so that a move whose answer was lost also counts.
-    const moved = booking.date === date;
-    useReturnToTrip(id, moved);
+    const moved = booking.date === date && booking.standing.stage === "confirmed";
+    useReturnToTrip(id, moved && hasTold);
     useEffect(() => {
-        if (moved) notify(t("changeDate.done"));
-    }, [moved, notify, t]);
+        if (moved && hasTold) notify(t("changeDate.done"));
+    }, [moved, hasTold, notify, t]);
 
-    if (dateChangeRefusal && !moved) {
+    if (moved || dateChangeRefusal) {
         return (
-            <Screen title={t("changeDate.title")}>
+            <Screen title={title}>
                 <TripSummary booking={booking} />
-                <Notice announce tone="neutral" text={errorText(dateChangeRefusal)} />
+                {!moved && <Notice announce tone="neutral" text={errorText(dateChangeRefusal)} />}
+                {moved && !hasTold && (
+                    <LinkSheet message={{ ...news, title: t("changeDate.tell") }} onDismiss={() => setTold(true)} />
+                )}
             </Screen>
         );
     }
@@ -48,6 +66,7 @@ function ChangeDate({ booking }: { booking: Booking }): ReactElement {
     const footer = (
         <>
             <ErrorNotice error={error} onRetry={confirm} />
+            {date && !error && <RefundLossNotice booking={booking} date={date} />}
             <Button
                 kind="main"
                 label={date ? t("changeDate.confirm", { date: format.date(date) }) : t("changeDate.pick")}
@@ -57,16 +76,21 @@ function ChangeDate({ booking }: { booking: Booking }): ReactElement {
             />
         </>
     );
+    const terms = { time: startTime, amount: format.money(totalCents) };
 
     return (
-        <Screen title={t("changeDate.title")} footer={footer}>
+        <Screen title={title} footer={footer}>
             <TripSummary booking={booking} />
-            <Notice text={t("changeDate.terms", { time: startTime })} />
+            <Notice text={t(isPostponed ? "postponed.terms" : "changeDate.terms", terms)} />
             <FreeDatesCalendar
                 vesselId={booking.vesselId}
+                trip={{ itineraryId, startTime }}
                 openAt={booking.date}
                 value={date}
-                accepts={(day) => day !== booking.date && !startRefusal(instantOf(day, startTime), now)}
+                // Totals compare as their prices do.
+                accepts={(_day, dayCents) => acceptsDatePrice({ priceCents: totalCents, isPostponed }, dayCents)}
+                // The move itself takes the day, and a refusal is beside the button.
+                message={isLoading || error ? false : undefined}
                 onChange={(day) => {
                     reset();
                     setDate(day);

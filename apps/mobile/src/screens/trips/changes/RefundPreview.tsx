@@ -18,7 +18,7 @@ export function RefundPreview({ booking, preview }: { booking: Booking; preview:
     const { t } = useTranslation();
     const { money } = useFormat();
     const { payer } = useTripWords();
-    const { percent, refundCents, payers } = preview;
+    const { percent, refundCents, payers, basis, alreadyReturnedCents } = preview;
     if (payers.length === 0) return <Notice text={t("cancelTrip.unpaid")} />;
     const paid = money(sumCents(payers.map(({ paidCents }) => paidCents)));
 
@@ -31,7 +31,12 @@ export function RefundPreview({ booking, preview }: { booking: Booking; preview:
                         {money(refundCents)}
                     </Text>
                 </View>
-                <QuietText>{t(`cancelTrip.why.${percent as 100 | 50 | 0}`, { paid })}</QuietText>
+                <QuietText>
+                    {t(`cancelTrip.why.${basis === "tier" ? (percent as 100 | 50 | 0) : basis}`, { paid })}
+                </QuietText>
+                {alreadyReturnedCents > 0 && (
+                    <QuietText>{t("cancelTrip.alreadyReturned", { amount: money(alreadyReturnedCents) })}</QuietText>
+                )}
             </Panel>
             {booking.shares.length > 0 && refundCents > 0 && (
                 <Section title={t("cancelTrip.payers")} hint={t("cancelTrip.payersHint")}>
@@ -40,7 +45,7 @@ export function RefundPreview({ booking, preview }: { booking: Booking; preview:
                             <AmountRow
                                 key={part.paymentId}
                                 role="listitem"
-                                label={payer(booking, part.shareId)}
+                                label={payer(booking, part.paymentId)}
                                 detail={t("cancelTrip.paid", { amount: money(part.paidCents) })}
                                 cents={part.refundCents}
                             />

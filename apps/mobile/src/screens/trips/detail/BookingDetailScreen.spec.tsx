@@ -1,10 +1,11 @@
 import { screen, userEvent } from "@testing-library/react-native";
 import { shareAsync } from "expo-sharing";
 import { Linking, Platform, Share } from "react-native";
-import { Refusal, renderScreen } from "../../../testing/render";
+import { renderScreen } from "../../../testing/render";
 import { aBooking, aGroupBooking } from "../../../testing/trips";
 import { BookingDetailScreen } from "./BookingDetailScreen";
 
+jest.mock("expo-web-browser", () => require("../../../testing/web-browser"));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("expo-file-system", () => ({
     Paths: { cache: "cache" },
@@ -29,7 +30,7 @@ test("the reminder goes to the share sheet, naming only the friends who have not
     await press("Compartilhar");
 
     const [{ message }] = share.mock.lastCall;
-    expect(message).toMatch(/Ainda falta pagar: Caio\. São R\$\s333,33 por pessoa, até seg, 1 mar, 09:30/);
+    expect(message).toMatch(/Ainda falta pagar: Caio \(R\$\s333,33\)\. O prazo é seg, 1 mar, 09:30/);
     expect(message).toMatch(/\nhttps:\/\/example\.com\/group\/all$/);
 });
 
@@ -60,21 +61,34 @@ test("a trip whose boat is off sale keeps its date, and says so", async () => {
 });
 
 test("a trip called off by its owner gives the reason and the refund", async () => {
-    const calledOff = { status: "cancelled", cancelledBy: "owner", cancelReason: "weather", refundCents: 100_000 };
+    const calledOff = {
+        status: "cancelled",
+        cancelledBy: "owner",
+        cancelReason: "weather",
+        standing: { receivedCents: 100_000, returningCents: 100_000 },
+    };
     await openTrip(aBooking(calledOff));
     expect(screen.getByText("The owner cancelled this trip")).toBeOnTheScreen();
-    expect(screen.getByText("Reason: Bad weather. R$1,000.00 goes back to whoever paid.")).toBeOnTheScreen();
+    expect(
+        screen.getByText("Reason: Bad weather. We received R$1,000.00. R$1,000.00 is on its way back.")
+    ).toBeOnTheScreen();
 });
 
-test("rebooking at a new price asks first", async () => {
-    const rebook = ({ body }) =>
-        body.expectedTotalCents === 120_000
-            ? aBooking({ id: "again" })
-            : new Refusal(409, { code: "price_changed", amountCents: 120_000 });
-    await openTrip(aBooking({ status: "expired" }), { "POST /bookings/trip/rebook": rebook });
-    await press("Rebook");
+test("rebooking names a new price before the tap, and books only at that price", async () => {
+    const { requests } = await openTrip(aBooking({ status: "expired" }), {
+        "GET /bookings/trip/rebooking": { refusal: null, totalCents: 120_000, paymentModes: ["full"] },
+        "POST /bookings/trip/rebook": aBooking({ id: "again" }),
+    });
     await press("Rebook for R$1,200.00");
     expect(await screen.findByRole("button", { name: "Pay now" })).toBeOnTheScreen();
+    expect(requests.find(({ body }) => body).body).toEqual({ paymentMode: "full", expectedTotalCents: 120_000 });
+});
+
+test("Call hands the boat's phone to the dialler", async () => {
+    const openURL = jest.spyOn(Linking, "openURL").mockResolvedValue(true);
+    await openTrip(aBooking({ status: "confirmed", contact: { phone: "+5524998765432", boardingNote: null } }));
+    await press("Call");
+    expect(openURL).toHaveBeenCalledWith("tel:+5524998765432");
 });
 
 test("a trip that does not exist offers no Retry", async () => {

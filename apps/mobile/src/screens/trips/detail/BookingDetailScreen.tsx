@@ -1,55 +1,71 @@
 import type { Booking } from "@boat-rental/api";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { InfoRow } from "../../../components/InfoRow";
-import { MarinaMap } from "../../../components/map/MarinaMap";
-import { QuietText } from "../../../components/QuietText";
+import { Inclusions } from "../../../components/Inclusions";
 import { Screen } from "../../../components/Screen";
-import { Section } from "../../../components/Section";
 import type { RouteProps } from "../../../navigation/types";
+import { HelpContact } from "../../account/HelpContact";
+import { UnconfirmedEmailNotice } from "../../account/UnconfirmedEmailNotice";
 import { Ticket } from "../parts/Ticket";
 import { TripLoader } from "../parts/TripLoader";
 import { TripStanding } from "../parts/TripStanding";
+import { PayStep } from "../payment/PayStep";
+import { SwitchModeButton } from "../payment/SwitchModeButton";
+import { useClosePageAfter } from "../payment/useOpenPage";
+import { ownLink } from "../progress";
+import { BoardingSection } from "./BoardingSection";
 import { ChangesSection } from "./ChangesSection";
 import { GroupBoard } from "./GroupBoard";
 import { HistorySection } from "./HistorySection";
 import { PriceSection, RefundsSection } from "./MoneySections";
-import { PayStep } from "./PayStep";
-import { RebookStep } from "./RebookStep";
+import { PostponedStep } from "./PostponedStep";
+import { BookAgainButton, RebookStep } from "./RebookStep";
 import { StatusNotice } from "./StatusNotice";
+import { TicketFacts } from "./TicketFacts";
+
+/** While payments are checked and once they are in, the renter only waits. */
+function nextStepOf(booking: Booking): ReactElement | null {
+    switch (booking.standing.stage) {
+        case "collecting":
+            return <PayStep booking={booking} />;
+        case "postponed":
+            return <PostponedStep booking={booking} />;
+        case "expired":
+            return <RebookStep booking={booking} />;
+        case "cancelled":
+        case "completed":
+            return <BookAgainButton booking={booking} />;
+        case "checking":
+        case "confirmed":
+            return null;
+    }
+}
 
 function BookingDetail({ booking }: { booking: Booking }): ReactElement {
     const { t } = useTranslation();
     const isPending = booking.status === "pending_payment";
     const isAhead = isPending || booking.status === "confirmed";
     const board = booking.shares.length > 0 && <GroupBoard booking={booking} />;
-    // A confirmed trip has no next step: the renter only waits for the day.
-    const nextStep = isPending ? <PayStep booking={booking} /> : !isAhead && <RebookStep booking={booking} />;
+    useClosePageAfter(isPending && ownLink(booking).stage !== "paid");
 
     return (
-        <Screen title={t("trip.title")} footer={nextStep}>
+        <Screen title={t("trip.title")} footer={nextStepOf(booking)}>
             <Ticket booking={booking}>
                 <TripStanding booking={booking} />
-                <QuietText>{`${t("common.people", { count: booking.partySize })} · ${t("trip.timeZone")}`}</QuietText>
+                <TicketFacts booking={booking} />
                 <StatusNotice booking={booking} />
             </Ticket>
+            {booking.standing.can.switchMode && <SwitchModeButton booking={booking} />}
+            {isAhead && <UnconfirmedEmailNotice />}
             {isPending && board}
-
-            {isAhead && (
-                <Section title={t("trip.meetingPoint")}>
-                    <InfoRow
-                        icon="ship-wheel"
-                        title={t("trip.skipper", { name: booking.skipperName })}
-                        detail={t("trip.skipperDetail")}
-                    />
-                    <MarinaMap marina={booking.marina} />
-                </Section>
-            )}
+            {(isAhead || booking.contact) && <BoardingSection booking={booking} />}
+            {isAhead && <Inclusions inclusions={booking.inclusions} />}
             <RefundsSection booking={booking} />
             {!isPending && board}
             <PriceSection booking={booking} />
-            {isAhead && <ChangesSection booking={booking} />}
+            {isAhead && booking.standing.stage !== "postponed" && <ChangesSection booking={booking} />}
             <HistorySection booking={booking} />
+            <HelpContact bookingCode={booking.code || undefined} />
         </Screen>
     );
 }

@@ -13,14 +13,21 @@ export function ChangesSection({ booking }: { booking: Booking }): ReactElement 
     const { t } = useTranslation();
     const navigation = useNavigation();
     const errorText = useErrorText();
-    const { id: bookingId, dateChangeRefusal, cancelRefusal } = booking;
+    const { id: bookingId, dateChangeRefusal, cancelRefusal, standing } = booking;
 
     return (
         <Section title={t("policy.title")}>
-            {booking.status === "confirmed" && (
+            {standing.stage === "confirmed" && !booking.vesselWithdrawn && (
                 <CancellationPolicy
                     startsAt={Date.parse(booking.startsAt)}
                     hideDateChange={dateChangeRefusal !== null}
+                />
+            )}
+            {standing.can.editParty && booking.paymentMode !== "group" && (
+                <Button
+                    icon="account-edit-outline"
+                    label={t("groupEdit.partyOnly")}
+                    onPress={() => navigation.navigate("EditGroup", { bookingId })}
                 />
             )}
             <Button

@@ -33,27 +33,41 @@ const ICONS: Record<Activity["kind"], IconName> = {
     vessel_withdrawn: "alert-circle-outline",
 };
 
-export function HistorySection({ booking }: { booking: Booking }): ReactElement {
+function Entry({ booking, entry }: { booking: Booking; entry: Activity }): ReactElement {
     const { t } = useTranslation();
     const format = useFormat();
-    const { payer } = useTripWords();
+    const { payer, shareName } = useTripWords();
+    const { kind, at, by, shareId, paymentId, amountCents, date, previousDate, count, previousCount } = entry;
+    const shareIds = booking.payments.find(({ id }) => id === paymentId)?.shareIds ?? [];
+    const name = paymentId ? payer(booking, paymentId) : shareName(booking, shareId);
+    const covered = kind === "payment" ? format.list(shareIds.map((id) => shareName(booking, id))) : "";
+
+    const title = t(`activity.${kind}`, {
+        name,
+        amount: format.money(amountCents ?? 0),
+        date: date && format.date(date),
+        previousDate: previousDate && format.date(previousDate),
+        from: previousCount,
+        to: count,
+    });
+    const details = [
+        format.instant(at),
+        covered && covered !== name && t("activity.covering", { names: covered }),
+        (by === "renter" || by === "owner" || by === "staff") && t(`activity.by.${by}`),
+    ];
+    return <InfoRow icon={ICONS[kind]} title={title} detail={details.filter(Boolean).join(" · ")} />;
+}
+
+export function HistorySection({ booking }: { booking: Booking }): ReactElement {
+    const { t } = useTranslation();
     const [showsAll, setShowsAll] = useState(false);
-    const latestFirst = booking.history.map((entry, position) => ({ ...entry, position })).reverse();
+    const latestFirst = booking.history.map((entry, position) => ({ entry, position })).reverse();
     const shown = showsAll ? latestFirst : latestFirst.slice(0, SHOWN_AT_FIRST);
 
     return (
         <Section title={t("trip.history")}>
-            {shown.map(({ position, kind, at, shareId, amountCents, date }) => (
-                <InfoRow
-                    key={position}
-                    icon={ICONS[kind]}
-                    title={t(`activity.${kind}`, {
-                        name: payer(booking, shareId),
-                        amount: format.money(amountCents ?? 0),
-                        date: date && format.date(date),
-                    })}
-                    detail={format.instant(at)}
-                />
+            {shown.map(({ entry, position }) => (
+                <Entry key={position} booking={booking} entry={entry} />
             ))}
             {shown.length < latestFirst.length && (
                 <Button

@@ -1,18 +1,18 @@
 import type { Booking } from "@boat-rental/api";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { Button } from "../../../components/Button";
+import { ButtonRow } from "../../../components/ButtonRow";
 import { IconButton } from "../../../components/IconButton";
 import { Panel } from "../../../components/Panel";
 import { Screen } from "../../../components/Screen";
 import { Section } from "../../../components/Section";
 import { useShare } from "../../../hooks/useShare";
 import type { RouteProps } from "../../../navigation/types";
-import { space } from "../../../theme";
 import { HoldCountdown } from "../parts/HoldCountdown";
 import { TripLoader } from "../parts/TripLoader";
+import { TripStanding } from "../parts/TripStanding";
 import { useReturnToTrip } from "../useReturnToTrip";
 import { LinkSheet } from "./LinkSheet";
 import { ShareList } from "./ShareList";
@@ -21,47 +21,47 @@ import { useGroupMessages } from "./useGroupMessages";
 function GroupLinks({ booking }: { booking: Booking }): ReactElement {
     const { t } = useTranslation();
     const { copy, share } = useShare();
-    const { invite, personal } = useGroupMessages(booking);
+    const { news, personal } = useGroupMessages(booking);
     const [showsQr, setShowsQr] = useState(false);
     const [done, setDone] = useState(false);
-    useReturnToTrip(booking.id, done || booking.status !== "pending_payment");
+    useReturnToTrip(booking.id, done);
+    const isCollecting = booking.standing.stage === "collecting";
 
     const footer = (
         <>
-            <Button kind="main" icon="share-variant" label={t("groupLinks.send")} onPress={() => share(invite.text)} />
-            <Button kind="text" label={t("groupLinks.follow")} onPress={() => setDone(true)} />
+            <Button kind="main" icon="share-variant" label={t("groupLinks.send")} onPress={() => share(news.text)} />
+            {isCollecting && <Button kind="text" label={t("groupLinks.follow")} onPress={() => setDone(true)} />}
         </>
     );
 
     return (
         <Screen title={t("groupLinks.title")} footer={footer}>
-            <HoldCountdown holdUntil={booking.holdUntil} />
-            <Section title={invite.title} hint={t("groupLinks.groupHint")}>
+            {isCollecting ? <HoldCountdown holdUntil={booking.holdUntil} /> : <TripStanding booking={booking} />}
+            <Section title={news.title} hint={t(isCollecting ? "groupLinks.groupHint" : "groupLinks.newsHint")}>
                 <Panel>
                     <Text selectable variant="bodyMedium" numberOfLines={1}>
-                        {invite.link}
+                        {news.link}
                     </Text>
-                    <View style={styles.buttons}>
+                    <ButtonRow>
                         <Button
                             kind="tonal"
                             icon="content-copy"
                             label={t("groupLinks.copyLink")}
-                            onPress={() => copy(invite.link)}
-                            style={styles.button}
+                            onPress={() => copy(news.link)}
                         />
                         <Button
                             kind="tonal"
                             icon="qrcode"
                             label={t("groupLinks.qr")}
                             onPress={() => setShowsQr(true)}
-                            style={styles.button}
                         />
-                    </View>
+                    </ButtonRow>
                 </Panel>
             </Section>
             <Section title={t("groupLinks.individual")}>
                 <ShareList
                     booking={booking}
+                    shares={booking.shares}
                     renderActions={(one, name) => (
                         <>
                             <IconButton
@@ -80,7 +80,7 @@ function GroupLinks({ booking }: { booking: Booking }): ReactElement {
                     )}
                 />
             </Section>
-            {showsQr && <LinkSheet message={invite} onDismiss={() => setShowsQr(false)} />}
+            {showsQr && <LinkSheet message={news} onDismiss={() => setShowsQr(false)} />}
         </Screen>
     );
 }
@@ -93,8 +93,3 @@ export function GroupLinksScreen({ route }: RouteProps<"GroupLinks">): ReactElem
         </TripLoader>
     );
 }
-
-const styles = StyleSheet.create({
-    buttons: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
-    button: { flexGrow: 1 },
-});

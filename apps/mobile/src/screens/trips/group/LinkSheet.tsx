@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { Button } from "../../../components/Button";
+import { ButtonRow } from "../../../components/ButtonRow";
 import { Notice } from "../../../components/Notice";
 import { Sheet } from "../../../components/Sheet";
 import { useShare } from "../../../hooks/useShare";
@@ -20,21 +21,19 @@ export function LinkSheet({ message, onDismiss }: { message: LinkMessage; onDism
     const qrUrl = `${message.link}/qr.png`;
 
     const footer = (
-        <View style={styles.buttons}>
+        <ButtonRow>
             <Button
                 icon="content-copy"
                 label={t("groupLinks.copy")}
                 onPress={() => copy(message.text).then(onDismiss)}
-                style={styles.button}
             />
             <Button
                 kind="main"
                 icon="share-variant"
                 label={t("groupLinks.share")}
                 onPress={() => share(message.text).then(onDismiss)}
-                style={styles.button}
             />
-        </View>
+        </ButtonRow>
     );
 
     return (
@@ -65,6 +64,4 @@ const styles = StyleSheet.create({
     bubble: { padding: space.md, borderRadius: radius.panel, borderBottomRightRadius: 2 },
     qr: { alignItems: "center" },
     picture: { width: 176, height: 176, borderRadius: radius.control },
-    buttons: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
-    button: { flexGrow: 1 },
 });

@@ -1,4 +1,5 @@
 import type { Booking, Share } from "@boat-rental/api";
+import type { PayStage } from "@boat-rental/core";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -7,52 +8,60 @@ import { QuietText } from "../../../components/QuietText";
 import { StatusLabel } from "../../../components/StatusLabel";
 import { useFormat } from "../../../hooks/useFormat";
 import { space, tabular, useAppTheme, type Tone } from "../../../theme";
-import { attemptState } from "../progress";
 import { useTripWords } from "../useTripWords";
 
-const TONES = {
-    open: "waiting",
-    processing: "info",
-    failed: "error",
+const TONES: Record<PayStage, Tone> = {
+    to_pay: "waiting",
+    pix_open: "waiting",
+    card_open: "waiting",
+    under_review: "info",
+    checking: "info",
+    declined: "error",
     paid: "paid",
-    covered: "paid",
+    refunding: "info",
     refunded: "info",
-    expired: "neutral",
-} satisfies Record<string, Tone>;
-
-function stateOf({ payments }: Booking, { id, status, coveredByOrganiser }: Share): keyof typeof TONES {
-    if (status === "paid" && coveredByOrganiser) return "covered";
-    const attempt = attemptState(payments, id);
-    return status === "open" && (attempt === "processing" || attempt === "failed") ? attempt : status;
-}
+    closed: "neutral",
+};
 
 interface ShareListProps {
     booking: Booking;
-    /** The buttons of a share that is still open. */
-    renderActions: (share: Share, name: string) => ReactNode;
+    shares: Share[];
+    renderActions?: (share: Share, name: string) => ReactNode;
 }
 
-export function ShareList({ booking, renderActions }: ShareListProps): ReactElement {
+export function ShareList({ booking, shares, renderActions }: ShareListProps): ReactElement | null {
     const { t } = useTranslation();
     const { colors } = useAppTheme();
-    const { money } = useFormat();
-    const { payer } = useTripWords();
+    const { money, list } = useFormat();
+    const { shareName } = useTripWords();
+    if (shares.length === 0) return null;
+
+    function paidBy({ coveredByOrganiser, payerNames, label }: Share): string | undefined {
+        if (coveredByOrganiser) return t("board.paidByYou");
+        return payerNames.some((name) => name !== label) ? t("board.paidBy", { names: list(payerNames) }) : undefined;
+    }
 
     return (
         <View role="list">
-            {booking.shares.map((share) => {
-                const state = stateOf(booking, share);
-                const name = payer(booking, share.id);
+            {shares.map((share) => {
+                const name = shareName(booking, share.id);
+                const owesMore = share.paidCents > 0 && share.owedCents > 0;
+                const payer = paidBy(share);
                 return (
                     <View key={share.id} role="listitem" style={[styles.row, { borderColor: colors.outlineVariant }]}>
                         <View style={styles.who}>
                             <Text variant="titleMedium">{name}</Text>
                             <View style={styles.standing}>
-                                <QuietText style={tabular}>{money(share.amountCents)}</QuietText>
-                                <StatusLabel tone={TONES[state]} label={t(`shareStatus.${state}`)} />
+                                <QuietText style={tabular}>
+                                    {owesMore
+                                        ? t("board.owesMore", { amount: money(share.owedCents) })
+                                        : money(share.amountCents)}
+                                </QuietText>
+                                <StatusLabel tone={TONES[share.stage]} label={t(`shareStatus.${share.stage}`)} />
+                                {payer && <QuietText>{payer}</QuietText>}
                             </View>
                         </View>
-                        {share.status === "open" && renderActions(share, name)}
+                        {renderActions?.(share, name)}
                     </View>
                 );
             })}

@@ -6,13 +6,17 @@ export interface Roster {
     labels: string[];
 }
 
+export function partyProblem(partySize: number, capacity: number): string | undefined {
+    if (partySize < 1) return "party_required";
+    return partySize > capacity ? "over_capacity" : undefined;
+}
+
 /** The code of why the server would refuse it. */
 export function rosterProblem({ partySize, labels }: Roster, capacity: number): string | undefined {
-    if (partySize > capacity) return "over_capacity";
     if (labels.length < MIN_SHARES) return "too_few_shares";
     if (labels.length > MAX_SHARES) return "too_many_shares";
-    if (labels.length > partySize) return "more_shares_than_people";
-    return labels.some(isTooLong) ? "label_too_long" : undefined;
+    if (labels.some(isTooLong)) return "label_too_long";
+    return partyProblem(partySize, capacity) ?? (labels.length > partySize ? "more_shares_than_people" : undefined);
 }
 
 export function isTooLong(label: string): boolean {

@@ -11,10 +11,13 @@ export function useSplit(): (booking: Booking, labels: string[]) => Promise<void
     const errorText = useErrorText();
 
     return async (booking, labels) => {
-        const { error } = await splitBooking({ id: booking.id, body: { shares: labels.map((label) => ({ label })) } });
+        const { data, error } = await splitBooking({
+            id: booking.id,
+            body: { shares: labels.map((label) => ({ label })) },
+        });
         // An earlier try whose answer was lost did make the links, and the names were edited since.
         if (toApiError(error).code === "shares_already_made") notify(errorText(error));
         else if (error) throw error;
-        proceed(booking);
+        proceed(data ?? booking);
     };
 }

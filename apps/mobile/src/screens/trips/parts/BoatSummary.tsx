@@ -1,6 +1,8 @@
 import type { Booking } from "@boat-rental/api";
+import { sizedPhoto } from "@boat-rental/core";
 import { Image } from "expo-image";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { QuietText } from "../../../components/QuietText";
@@ -19,7 +21,7 @@ export function BoatSummary({ photoUrl, name, lines }: BoatSummaryProps): ReactE
     return (
         <View style={styles.row}>
             <Image
-                source={photoUrl}
+                source={photoUrl && sizedPhoto(photoUrl, "thumb")}
                 accessibilityLabel=""
                 style={[styles.picture, { backgroundColor: colors.surfaceVariant }]}
             />
@@ -33,8 +35,10 @@ export function BoatSummary({ photoUrl, name, lines }: BoatSummaryProps): ReactE
 
 export function TripSummary({ booking }: { booking: Booking }): ReactElement {
     const { photoUrl, vesselName, itineraryTitle, startsAt } = booking;
+    const { t } = useTranslation();
     const format = useFormat();
-    return <BoatSummary photoUrl={photoUrl} name={vesselName} lines={[itineraryTitle, format.instant(startsAt)]} />;
+    const when = booking.standing.stage === "postponed" ? t("bookingStatus.postponed") : format.instant(startsAt);
+    return <BoatSummary photoUrl={photoUrl} name={vesselName} lines={[itineraryTitle, when]} />;
 }
 
 const styles = StyleSheet.create({

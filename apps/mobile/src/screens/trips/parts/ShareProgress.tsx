@@ -5,14 +5,13 @@ import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { useFormat } from "../../../hooks/useFormat";
 import { space, tabular, useAppTheme } from "../../../theme";
-import { amountLeft, paidCount } from "../progress";
 
 /** "9 of 12 paid", the amount left, and a bar with one segment to a share. */
 export function ShareProgress({ booking }: { booking: Booking }): ReactElement {
     const { t } = useTranslation();
     const { colors } = useAppTheme();
     const { money } = useFormat();
-    const count = paidCount(booking);
+    const count = { paid: booking.shares.filter(({ paidAt }) => paidAt !== null).length, all: booking.shares.length };
 
     return (
         <View style={styles.progress}>
@@ -20,9 +19,9 @@ export function ShareProgress({ booking }: { booking: Booking }): ReactElement {
                 <Text variant="titleLarge" aria-live="polite" style={tabular}>
                     {t("board.paidCount", count)}
                 </Text>
-                {booking.status === "pending_payment" && (
+                {booking.standing.owedCents > 0 && (
                     <Text variant="bodyLarge" style={tabular}>
-                        {t("board.left", { amount: money(amountLeft(booking)) })}
+                        {t("board.left", { amount: money(booking.standing.owedCents) })}
                     </Text>
                 )}
             </View>

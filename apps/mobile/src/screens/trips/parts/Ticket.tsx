@@ -1,4 +1,5 @@
 import type { Booking } from "@boat-rental/api";
+import { sizedPhoto } from "@boat-rental/core";
 import { Image } from "expo-image";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -33,8 +34,9 @@ export function Ticket({ booking, children }: { booking: Booking; children: Reac
     const { colors } = useAppTheme();
     const format = useFormat();
     const ink = { color: colors.onBand };
+    const isPostponed = booking.standing.stage === "postponed";
     const facts = [
-        [t("trip.date"), format.date(booking.date, "medium")],
+        [t("trip.date"), isPostponed ? t("postponed.noDate") : format.date(booking.date, "medium")],
         [t("trip.departure"), booking.startTime],
         [t("trip.back"), returnTime(booking.date, booking.startTime, booking.durationHours)],
     ];
@@ -52,7 +54,11 @@ export function Ticket({ booking, children }: { booking: Booking; children: Reac
                         </Text>
                     </View>
                     {booking.photoUrl ? (
-                        <Image source={booking.photoUrl} accessibilityLabel="" style={styles.picture} />
+                        <Image
+                            source={sizedPhoto(booking.photoUrl, "thumb")}
+                            accessibilityLabel=""
+                            style={styles.picture}
+                        />
                     ) : null}
                 </View>
                 <View style={styles.facts}>

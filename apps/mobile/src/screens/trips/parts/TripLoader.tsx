@@ -8,13 +8,12 @@ interface TripLoaderProps {
     bookingId: string;
     /** Heads the screen until the booking comes. */
     title: string;
-    pollMs?: number;
     /** Renders the whole screen. */
     children: (booking: Booking) => ReactElement;
 }
 
-export function TripLoader({ bookingId, title, pollMs, children }: TripLoaderProps): ReactElement {
-    const query = useTrip(bookingId, pollMs);
+export function TripLoader({ bookingId, title, children }: TripLoaderProps): ReactElement {
+    const query = useTrip(bookingId);
     if (query.currentData) return children(query.currentData);
     return (
         <Screen title={title}>
