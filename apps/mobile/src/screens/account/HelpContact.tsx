@@ -15,7 +15,7 @@ export function HelpContact({ bookingCode }: { bookingCode?: string }): ReactEle
     if (!contact) return null;
 
     const { email, phone } = contact;
-    const open = (url: string): void => void Linking.openURL(url).catch(() => notify(t("help.noApp")));
+    const open = (url: string): void => void Linking.openURL(url).catch(() => notify(t("contact.noApp")));
     const subject = bookingCode ? `?subject=${encodeURIComponent(t("help.subject", { code: bookingCode }))}` : "";
     return (
         <Section title={t("help.title")} hint={bookingCode && t("help.quoteCode", { code: bookingCode })}>

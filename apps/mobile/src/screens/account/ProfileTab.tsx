@@ -16,8 +16,9 @@ import { UnconfirmedEmailNotice } from "./UnconfirmedEmailNotice";
 
 const MENU = [
     { screen: "MyVessels", icon: "sail-boat", title: "myVessels.title" },
+    { screen: "StaffTasks", icon: "format-list-checks", title: "staffTasks.title", staffOnly: true },
+    { screen: "BookingSearch", icon: "magnify", title: "bookingSearch.title", staffOnly: true },
     { screen: "ReviewQueue", icon: "clipboard-check-outline", title: "review.title", staffOnly: true },
-    { screen: "MoneyDue", icon: "cash-clock", title: "moneyDue.title", staffOnly: true },
     { screen: "PersonalData", icon: "account-outline", title: "profile.personalData" },
     { screen: "ChangeEmail", icon: "email-outline", title: "profile.changeEmail" },
     { screen: "ChangePassword", icon: "lock-outline", title: "person.password" },
@@ -47,8 +48,8 @@ export function ProfileTab({ navigation }: TabProps<"Profile">): ReactElement {
                     <MenuRow key={screen} icon={icon} title={t(title)} onPress={() => navigation.navigate(screen)} />
                 ))}
             </View>
-            <LanguageChoice />
             <HelpContact />
+            <LanguageChoice />
             <Button icon="logout" label={t("profile.signOut")} onPress={() => dispatch(signedOut())} />
         </Screen>
     );

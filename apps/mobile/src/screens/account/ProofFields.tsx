@@ -1,7 +1,7 @@
 import { toApiError, useRequestProofCodeMutation } from "@boat-rental/api";
 import { selectUser, useAppSelector } from "@boat-rental/redux";
 import { useState, type ReactElement } from "react";
-import type { Control, FieldPath, UseFormReturn } from "react-hook-form";
+import { useWatch, type Control, type FieldPath, type UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { string } from "yup";
 import { Button } from "../../components/Button";
@@ -22,6 +22,8 @@ export const proofRules = { currentPassword: string().defined(), code: string().
 export type ProofValues = typeof NO_PROOF;
 export type Proven<Values> = Omit<Values, "code"> & { code?: string; social?: SocialTicket };
 
+const PROOF_MISSING = { status: 422, code: "confirm_first" };
+
 interface GuardedSubmission extends Submission {
     social: SocialTicket | undefined;
     setSocial: (ticket: SocialTicket) => void;
@@ -36,13 +38,15 @@ export function useGuardedSubmit<Values extends ProofValues>(
 
     const submission = useSubmit(form, async (values) => {
         const code = social ? undefined : values.code || undefined;
-        if (!hasPassword && !social && !code) throw { status: 422, code: "confirm_first" };
+        if (!hasPassword && !social && !code) throw PROOF_MISSING;
         await send({ ...values, code, social }).catch((error: unknown) => {
             if (toApiError(error).code.startsWith("social_")) setSocial(undefined);
             throw error;
         });
     });
-    return { ...submission, social, setSocial };
+    const code = useWatch({ control: form.control, name: "code" as FieldPath<Values> });
+    const isAnswered = submission.error === PROOF_MISSING && (social ?? code);
+    return { ...submission, error: isAnswered ? null : submission.error, social, setSocial };
 }
 
 interface ProofFieldsProps<Values extends ProofValues> {

@@ -11,10 +11,10 @@ const press = (name) => userEvent.press(screen.getByRole("button", { name }));
 
 test.each([
     [["renter", "owner"], 0],
-    [["renter", "staff"], 2],
+    [["renter", "staff"], 3],
 ])("the profile of %j has %i staff entries", async (roles, count) => {
     await renderScreen(ProfileTab, { user: { ...USER, roles } });
-    expect(screen.queryAllByRole("button", { name: /Review queue|Money due/ })).toHaveLength(count);
+    expect(screen.queryAllByRole("button", { name: /Review queue|Staff to-do|Find a booking/ })).toHaveLength(count);
 });
 
 test("signing out does not wait for a server that hangs", async () => {

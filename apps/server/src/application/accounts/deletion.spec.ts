@@ -91,6 +91,9 @@ test("an owner's vessels take no new bookings, and the owner goes once the last 
     const { boat } = await submitVessel(owner, {
         name: "Estrela do Waldemiro",
         skipperName: name,
+        description: `O barco do ${name}`,
+        contactPhone: phone,
+        boardingNote: `Procure por ${name}`,
         skipperLicense: owner.user.cpf,
         itineraries: [
             { ...ITINERARY, title: `Ilhas com ${name}`, description: `Ligue ${phone}`, stops: [`Casa do ${name}`] },
@@ -99,6 +102,8 @@ test("an owner's vessels take no new bookings, and the owner goes once the last 
     await approve(await server.signUpStaff(), boat.vesselId);
     await ok(upload(owner, "documents", await pdfSaying(name), `${name}.pdf`));
     await useEverything(owner);
+    const calledOff = await book(renter, boat, "2027-03-22");
+    await ok(owner.post(`/bookings/${calledOff.id}/call-off`, { reason: "other", note: `Ligue para ${name}` }));
     const booking = await book(renter, boat, TRIP_DATE);
     await pay(renter, booking.paymentUrl);
 
@@ -163,7 +168,7 @@ test("a deletion that waits can be withdrawn, and each vessel is then as it was"
     await book(renter, boat, TRIP_DATE);
     await leave(owner);
     await leave(owner);
-    expect(await statuses()).toEqual(["draft", "draft", "suspended"]);
+    expect(await statuses()).toEqual(["draft", "draft", "draft"]);
 
     expect(await ok(owner.send("DELETE", "/me/deletion"))).toEqual(owner.user);
     await scene.wait(HOUR_MS);
@@ -180,4 +185,15 @@ test("of two staff members who leave at once, one has to stay", async () => {
     const staff = [await signUpStaff(), await signUpStaff()];
     const answers = await Promise.all(staff.map((member) => member.send("DELETE", "/me")));
     expect(answers.map(({ body }) => body.code ?? body.deleted).sort()).toEqual(["last_staff", true]);
+});
+
+test("the renters of an owner who is leaving keep their free change of date", async () => {
+    const { renter, owner, boat } = scene;
+    const booking = await book(renter, boat, TRIP_DATE);
+    await pay(renter, booking.paymentUrl);
+    await leave(owner);
+
+    const { dates } = await ok(renter.get(`/vessels/${boat.vesselId}/free-dates?from=2027-03-21&to=2027-03-21`));
+    expect(dates).toEqual(["2027-03-21"]);
+    expect((await ok(renter.post(`/bookings/${booking.id}/change-date`, { date: dates[0] }))).date).toBe("2027-03-21");
 });

@@ -18,6 +18,9 @@ export async function eraseOwnerData({ db }: Work, owner: UserRecord): Promise<v
             name: withoutMentions("name", owner),
             skipperName: ERASED,
             skipperLicense: ERASED,
+            description: "",
+            contactPhone: null,
+            boardingNote: "",
             rejectReason: null,
             photoIds: [],
         })

@@ -21,16 +21,17 @@ async function scrubBookings({ db }: Work, user: UserRecord): Promise<void> {
     const statements = [
         sql`select from bookings where id in (${rented} union ${hosted}) order by id for update`,
         sql`update bookings set idempotency_key = null where id in (${rented})`,
+        sql`update bookings set cancel_note = null where id in (${rented} union ${hosted}) and cancel_note is not null`,
         sql`update shares set label = '' where booking_id in (${rented})`,
-        sql`update payments set payer_name = null where booking_id in (${rented})`,
+        sql`update payments set payer_name = null, payer_key = null where booking_id in (${rented})`,
         sql`update bookings set itinerary_title = ${withoutMentions("itinerary_title", user)} where id in (${hosted})`,
         // The sandbox gateway keeps its books in this database, and they quote the vessel's name.
         sql`update sandbox_charges set description = ${ERASED}
             where payment_id in (select id from payments where booking_id in (${hosted}))`,
-        // Staff type these references, and may have named whom they paid.
+        // Staff type these references, and may have named whom they paid. So may the gateway's last word.
         sql`update payouts set reference = ${withoutMentions("reference", user)} where owner_id = ${user.id}`,
-        sql`update refunds set manual_reference = ${withoutMentions("manual_reference", user)}
-            where booking_id in (${rented}) and manual_reference is not null`,
+        sql`update refunds set manual_reference = ${withoutMentions("manual_reference", user)}, last_word = null
+            where booking_id in (${rented})`,
     ];
     for (const statement of statements) await statement.execute(db);
 }

@@ -13,13 +13,13 @@ async function lockVesselsOf(work: Work, ownerId: string): Promise<string[]> {
     return vessels.map(({ id }) => id);
 }
 
-/** Takes a leaving owner's vessels out of search and review. Their bookings stand, and so does a refusal by staff. */
+/** Takes a leaving owner's vessels out of search, and out of reach of any review that would put them back. Their bookings stand. */
 export async function pauseVessels(work: Work, ownerId: string): Promise<void> {
     const ids = await lockVesselsOf(work, ownerId);
     await sql`
         with paused as (
             insert into paused_vessels (vessel_id, status)
-            select id, status from vessels where id = any(${ids}) and status in ('pending_review', 'approved')
+            select id, status from vessels where id = any(${ids}) and status <> 'draft'
             on conflict (vessel_id) do update set status = excluded.status
             returning vessel_id)
         update vessels set status = 'draft' from paused where id = paused.vessel_id`.execute(work.db);

@@ -1,4 +1,4 @@
-import type { Language, Role } from "@boat-rental/core";
+import type { Language, Role, VesselStatus } from "@boat-rental/core";
 import type { Generated } from "kysely";
 
 export interface UsersTable {
@@ -85,7 +85,13 @@ export interface ErasedSessionsTable {
 
 export interface PausedVesselsTable {
     vesselId: string;
-    status: "pending_review" | "approved";
+    status: VesselStatus;
+}
+
+export interface NotedReversalsTable {
+    refundId: string;
+    staffId: string;
+    notedAt: Date;
 }
 
 export interface MailOutboxTable {
@@ -110,5 +116,6 @@ export interface AccountTables {
     knownDevices: KnownDevicesTable;
     erasedSessions: ErasedSessionsTable;
     pausedVessels: PausedVesselsTable;
+    notedReversals: NotedReversalsTable;
     mailOutbox: MailOutboxTable;
 }

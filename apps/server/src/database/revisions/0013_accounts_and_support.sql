@@ -39,7 +39,7 @@ create index erased_sessions_to_drop on erased_sessions (expires_at);
 -- What a leaving owner's vessels go back to if the deletion is withdrawn.
 create table paused_vessels (
     vessel_id uuid primary key references vessels,
-    status text not null check (status in ('pending_review', 'approved'))
+    status text not null
 );
 
 -- A letter may go to someone without an account, in a language of its own.
@@ -47,3 +47,15 @@ alter table mail_outbox
     alter column user_id drop not null,
     add column queued_at timestamptz not null default now(),
     add column language text check (language in ('pt-BR', 'en'));
+
+-- A reversal stays on the staff's list until one of them has seen to it.
+create table noted_reversals (
+    refund_id uuid primary key references refunds on delete cascade,
+    staff_id uuid not null references users,
+    noted_at timestamptz not null
+);
+
+create index refunds_under_way on refunds (created_at, id) where status = 'pending';
+create index refunds_reversed on refunds (created_at, id) where cause = 'reversal';
+create index payouts_paid on payouts (paid_at, booking_id) where status = 'paid';
+create index vessels_withdrawn on vessels (id) where status in ('suspended', 'rejected') or reject_reason is not null;

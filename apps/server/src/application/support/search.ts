@@ -1,0 +1,31 @@
+import { readAccountEmail, readCpf, withoutInvisibles } from "@boat-rental/core";
+import { sql } from "kysely";
+import { pageOf, type Page, type PageKey } from "../../domain/paging";
+import type { BookingLookup, StaffBooking } from "../../domain/staff-bookings";
+import type { Caller } from "../caller";
+import type { Context } from "../context";
+import { keyOf, pageAfter } from "../fleet/keyset";
+import { readStaffBookings } from "./bookings";
+
+/** Whatever was typed is tried as each thing that it could be. Newest first. */
+export async function findBookings(
+    context: Context,
+    caller: Caller,
+    { q, cursor }: BookingLookup
+): Promise<Page<StaffBooking>> {
+    const text = withoutInvisibles(q);
+    const bare = text.replace(/[\s#-]/g, "");
+    const paymentId = /^[\da-f]{32}$/i.test(bare) ? bare : null;
+    const people = sql`array(select id from users where email = ${readAccountEmail(text)} or cpf = ${readCpf(text)})`;
+    const { rows } = await sql<PageKey>`
+        select id, created_at as at from bookings where id = any(array(
+            select id from bookings where code = ${bare.toUpperCase()}
+            union select booking_id from payments where id = ${paymentId} or provider_ref = any(${[text, text.toLowerCase(), text.toUpperCase()]})
+            union select id from bookings where renter_id = any(${people})
+            union select id from bookings where vessel_id = any(array(select id from vessels where owner_id = any(${people})))))
+        ${pageAfter(cursor, ["created_at", "id"], "desc")}`.execute(context.db);
+
+    const { items: ids, nextCursor } = pageOf(rows, keyOf, ({ id }) => id);
+    const bookings = await readStaffBookings(context, caller, ids);
+    return { items: bookings.sort((one, other) => ids.indexOf(one.id) - ids.indexOf(other.id)), nextCursor };
+}
