@@ -38,6 +38,17 @@ export async function ok(answer: ReturnType<ApiClient["send"]>) {
     return body;
 }
 
+export async function everyPage(client: ApiClient, path: string) {
+    const items = [];
+    let cursor = "";
+    for (;;) {
+        const page = await ok(client.get(path + cursor));
+        items.push(...page.items);
+        if (!page.nextCursor) return items;
+        cursor = `${path.includes("?") ? "&" : "?"}cursor=${encodeURIComponent(page.nextCursor)}`;
+    }
+}
+
 export function newRegistration(overrides = {}) {
     return {
         email: `${randomUUID()}@example.com`,

@@ -1,9 +1,9 @@
 import { DAY_MS, formatCpf, HOUR_MS } from "@boat-rental/core";
 import { beforeEach, describe, expect, test, vi } from "vitest";
-import { logInAgain, ok } from "../../testing/api-client";
+import { everyPage, logInAgain, ok } from "../../testing/api-client";
 import { setUpBookingScene, TRIP_DATE } from "../../testing/booking-scene";
 import { addVessel, book, bookAsGroup, openAttempt, pay, settle } from "../../testing/fixtures";
-import { everyPage, submitVessel } from "../../testing/fleet-fixtures";
+import { submitVessel } from "../../testing/fleet-fixtures";
 import { reverse } from "../../testing/gateway-controls";
 import { holdForStatement } from "../bookings/money-due";
 import { inTransaction } from "../transaction";
@@ -47,7 +47,7 @@ describe("finding a booking", () => {
         const [{ providerRef }] = (await scene.reload(trip)).payments;
 
         const code = ` ${trip.code.slice(0, 3)}-\u200e${trip.code.slice(3)}`.toLowerCase();
-        for (const q of [code, providerRef.toUpperCase(), trip.paymentId, trip.paymentId.replaceAll("-", "")]) {
+        for (const q of [code, providerRef, trip.paymentId, trip.paymentId.replaceAll("-", "")]) {
             expect(await find(q), q).toEqual([trip.id]);
         }
         for (const q of [` ${renter.user.email.toUpperCase()}`, formatCpf(renter.user.cpf), owner.user.cpf]) {

@@ -50,7 +50,7 @@ export function StaffBookingScreen({ route, navigation }: RouteProps<"StaffBooki
             <QueryView query={query}>
                 {(booking) => (
                     <>
-                        {booking.isOwn && <Notice text={t("staffTasks.obstacle.own")} />}
+                        {booking.isOwn && <Notice text={t("accountErrors.own_booking")} />}
                         <Panel>
                             <BookingSummary booking={booking} />
                             <Facts

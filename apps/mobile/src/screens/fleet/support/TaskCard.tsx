@@ -106,7 +106,7 @@ function TaskAction({ task, onPaid, onRetry, retrying }: TaskCardProps): ReactEl
     const { t } = useTranslation();
     const navigation = useNavigation();
     const { vesselId } = task;
-    if (task.obstacle === "own") return <Notice text={t("staffTasks.obstacle.own")} />;
+    if (task.obstacle === "own") return <Notice text={t("accountErrors.own_booking")} />;
     if (task.obstacle === "unread") {
         return (
             <Notice tone="waiting" text={t("staffTasks.obstacle.unread")}>
