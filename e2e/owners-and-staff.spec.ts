@@ -178,14 +178,14 @@ test("staff find a vessel by name, suspend it, settle its trip and reinstate it"
 test("staff mark a payout as paid, and the owner sees its reference", async ({ page, server, organiser }) => {
     await organiser.bookConfirmed();
     await server.setClock("2030-03-17T09:00:00-03:00");
-    await openApp(page, await logIn(server, "staff"), "money-due");
+    await openApp(page, await logIn(server, "staff"), "staff");
     await expect(shown(page, "R$2,000.00")).toBeVisible();
     await expect(page.getByText("CPF 900.000.002-56")).toBeVisible();
     await expectAccessible(page);
     await button(page, "Mark as paid").click();
     await field(page, "Transfer reference").fill("E123");
     await page.getByRole("dialog").getByRole("button", { name: "Mark as paid" }).click();
-    await expect(shown(page, "Nothing to pay")).toBeVisible();
+    await expect(shown(page, "Nothing to do")).toBeVisible();
 
     await openApp(page, await logIn(server, "owner"), "my-vessels");
     await button(page, "Payouts").click();

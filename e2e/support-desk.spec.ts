@@ -17,7 +17,7 @@ test("staff find a booking, see its money and who did what, and ask the bank aga
 
     await openApp(page, staff, "profile");
     await press(page, "Find a booking");
-    const query = field(page, "Code, payment reference, e-mail or CPF");
+    const query = page.getByRole("searchbox", { name: "Code, payment reference, e-mail or CPF" });
     await query.fill("nobody@example.com");
     await press(page, "Search");
     await expect(shown(page, "No booking found")).toBeVisible();

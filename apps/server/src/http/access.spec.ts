@@ -133,7 +133,14 @@ const ROWS = {
     "POST /vessels/{id}/review": [STAFF, sending({ decision: "approve" }, (scene) => scene.vesselIn("pending_review"))],
     "POST /vessels/{id}/suspend": [STAFF, sending({ reason: "Denúncia" }, theVessel)],
     "POST /vessels/{id}/reinstate": [STAFF, (scene) => scene.vesselIn("suspended")],
+    "GET /staff/tasks": [STAFF],
     "GET /staff/money-due": [STAFF],
+    "GET /staff/payouts": [STAFF],
+    "GET /staff/bookings": [STAFF, () => ({ query: "?q=K7M2QX" })],
+    "GET /staff/bookings/{id}": [STAFF, hold],
+    "POST /staff/bookings/{id}/ask-bank": [STAFF, hold],
+    "POST /staff/bookings/{id}/statement-checked": [STAFF, hold],
+    "POST /staff/refunds/{id}/noted": [STAFF, (scene) => scene.reversal()],
     "POST /staff/payouts/{id}/paid": [STAFF, sending(REFERENCE, (scene) => scene.cancelledTrip())],
     "POST /staff/refunds/{id}/paid": [STAFF, sending(REFERENCE, (scene) => scene.refundByHand())],
 };
@@ -158,9 +165,9 @@ test.each(Object.entries(ROWS))("%s answers each caller as its row says", async 
     for (const caller of Object.keys(expected)) {
         // A scene each, so that one caller's success cannot explain another's refusal.
         const scene = await accessScene(server);
-        const { body, ...parameters } = (await prepare?.(scene)) ?? {};
+        const { body, query = "", ...parameters } = (await prepare?.(scene)) ?? {};
         const path = template.replace(/\{(\w+)\}/g, (_braces, name) => parameters[name]);
-        statuses[caller] = (await scene.people[caller].send(method, path, body)).status;
+        statuses[caller] = (await scene.people[caller].send(method, path + query, body)).status;
     }
     expect(statuses).toEqual(expected);
 });

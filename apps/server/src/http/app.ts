@@ -19,6 +19,7 @@ import { callbackRoutes } from "./routers/callbacks";
 import { catalogueRoutes } from "./routers/catalogue";
 import { fleetRoutes } from "./routers/fleet";
 import { statusRoutes } from "./routers/status";
+import { supportRoutes } from "./routers/support";
 
 const ROUTERS = [
     statusRoutes,
@@ -27,6 +28,7 @@ const ROUTERS = [
     catalogueRoutes,
     bookingRoutes,
     fleetRoutes,
+    supportRoutes,
     callbackRoutes,
     paymentPages,
 ];

@@ -4,6 +4,7 @@ import { inTransaction } from "../application/transaction";
 import { apiClient, newRegistration, ok, PASSWORD } from "./api-client";
 import { addVessel, book, pay } from "./fixtures";
 import { submitVessel } from "./fleet-fixtures";
+import { reverse } from "./gateway-controls";
 import type { TestServer } from "./test-server";
 
 const passwordHash = await hashPassword(PASSWORD);
@@ -61,6 +62,12 @@ export async function accessScene(server: TestServer) {
         return { id };
     }
 
+    async function reversal() {
+        const { id, paymentUrl } = await hold();
+        await reverse(renter, await pay(renter, paymentUrl));
+        return (await ok(renter.get(`/bookings/${id}`))).refunds[0];
+    }
+
     return {
         people,
         boat,
@@ -69,6 +76,7 @@ export async function accessScene(server: TestServer) {
         cancelledTrip,
         expiredHold,
         refundByHand,
+        reversal,
         submitted: () => submitVessel(owner),
         vesselIn: async (status) => ({ id: (await addVessel(server.db, owner.id, { vessel: { status } })).vesselId }),
     };

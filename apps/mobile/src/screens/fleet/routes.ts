@@ -9,7 +9,9 @@ export type FleetParams = {
     MyPayouts: undefined;
     ReviewQueue: undefined;
     VesselReview: { vesselId: string };
-    MoneyDue: undefined;
+    StaffTasks: undefined;
+    BookingSearch: undefined;
+    StaffBooking: { bookingId: string };
 };
 
 declare module "../../navigation/types" {
@@ -25,5 +27,7 @@ export const fleetRoutes: Routes<FleetParams> = {
     MyPayouts: { component: screen("MyPayoutsScreen"), path: "my-payouts" },
     ReviewQueue: { component: screen("ReviewQueueScreen"), path: "review-queue" },
     VesselReview: { component: screen("VesselReviewScreen"), path: "review-queue/:vesselId" },
-    MoneyDue: { component: screen("MoneyDueScreen"), path: "money-due" },
+    StaffTasks: { component: screen("StaffTasksScreen"), path: "staff" },
+    BookingSearch: { component: screen("BookingSearchScreen"), path: "staff/bookings" },
+    StaffBooking: { component: screen("StaffBookingScreen"), path: "staff/bookings/:bookingId" },
 };

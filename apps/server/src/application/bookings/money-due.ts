@@ -6,11 +6,15 @@ import type { Work } from "../transaction";
 import { changeBooking } from "./decisions";
 import { withId, withIds, type BookingRecord } from "./record";
 
+export function concernsCaller({ renterId, ownerId }: BookingRecord, { userId }: Caller): boolean {
+    return userId === renterId || userId === ownerId;
+}
+
 /** Staff never act as staff on their own booking, vessel or payout. */
-export function staffActor({ userId }: Caller, { renterId, ownerId }: BookingRecord): Actor<"staff"> {
-    if (userId === renterId || userId === ownerId)
+export function staffActor(staff: Caller, booking: BookingRecord): Actor<"staff"> {
+    if (concernsCaller(booking, staff))
         throw forbidden("own_booking", "Another member of staff has to do this, since it concerns you.");
-    return { role: "staff", userId };
+    return { role: "staff", userId: staff.userId };
 }
 
 /**

@@ -1,6 +1,6 @@
 import { DAY_MS, MINUTE_MS } from "@boat-rental/core";
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from "vitest";
-import { ok } from "../../testing/api-client";
+import { everyPage, ok } from "../../testing/api-client";
 import { addVessel, book, pay, setClock } from "../../testing/fixtures";
 import { START, startTestServer } from "../../testing/test-server";
 
@@ -12,16 +12,6 @@ beforeAll(async () => {
 afterAll(() => server.close());
 beforeEach(() => setClock(server.visitor, START));
 
-async function everyPage(person, path) {
-    const url = new URL(path, server.url);
-    const items = [];
-    for (;;) {
-        const page = await ok(person.get(url.href));
-        items.push(...page.items);
-        if (!page.nextCursor) return items;
-        url.searchParams.set("cursor", page.nextCursor);
-    }
-}
 const names = async (person, path) => (await everyPage(person, path)).map(({ name }) => name);
 
 test("vessels are paged without repeats or gaps: the queue oldest first, the owner's newest first, staff's by name", async () => {

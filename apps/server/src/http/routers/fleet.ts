@@ -1,6 +1,5 @@
 import type { Context } from "../../application/context";
 import type { App } from "../router";
-import { moneyDueRoutes } from "./money-due";
 import { ownerRoutes } from "./owners";
 import { reviewRoutes } from "./review";
 import { uploadRoutes } from "./uploads";
@@ -10,5 +9,4 @@ export async function fleetRoutes(app: App, context: Context): Promise<void> {
     await app.register((scope: App) => uploadRoutes(scope, context));
     ownerRoutes(app, context);
     reviewRoutes(app, context);
-    moneyDueRoutes(app, context);
 }

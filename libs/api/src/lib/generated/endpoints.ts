@@ -507,9 +507,28 @@ const injectedRtkApi = api
                 }),
                 invalidatesTags: ["fleet", "catalogue", "bookings"],
             }),
+            listStaffTasks: build.query<ListStaffTasksApiResponse, ListStaffTasksApiArg>({
+                query: (queryArg) => ({
+                    url: `/staff/tasks`,
+                    params: {
+                        cursor: queryArg.cursor,
+                        topic: queryArg.topic,
+                    },
+                }),
+                providesTags: ["bookings"],
+            }),
             listMoneyDue: build.query<ListMoneyDueApiResponse, ListMoneyDueApiArg>({
                 query: (queryArg) => ({
                     url: `/staff/money-due`,
+                    params: {
+                        cursor: queryArg.cursor,
+                    },
+                }),
+                providesTags: ["bookings"],
+            }),
+            listPaidPayouts: build.query<ListPaidPayoutsApiResponse, ListPaidPayoutsApiArg>({
+                query: (queryArg) => ({
+                    url: `/staff/payouts`,
                     params: {
                         cursor: queryArg.cursor,
                     },
@@ -529,6 +548,41 @@ const injectedRtkApi = api
                     url: `/staff/refunds/${queryArg.id}/paid`,
                     method: "POST",
                     body: queryArg.body,
+                }),
+                invalidatesTags: ["bookings"],
+            }),
+            noteReversal: build.mutation<NoteReversalApiResponse, NoteReversalApiArg>({
+                query: (queryArg) => ({
+                    url: `/staff/refunds/${queryArg.id}/noted`,
+                    method: "POST",
+                }),
+                invalidatesTags: ["bookings"],
+            }),
+            findStaffBookings: build.query<FindStaffBookingsApiResponse, FindStaffBookingsApiArg>({
+                query: (queryArg) => ({
+                    url: `/staff/bookings`,
+                    params: {
+                        cursor: queryArg.cursor,
+                        q: queryArg.q,
+                    },
+                }),
+                providesTags: ["bookings"],
+            }),
+            getStaffBooking: build.query<GetStaffBookingApiResponse, GetStaffBookingApiArg>({
+                query: (queryArg) => ({ url: `/staff/bookings/${queryArg.id}` }),
+                providesTags: ["bookings"],
+            }),
+            askBankAgain: build.mutation<AskBankAgainApiResponse, AskBankAgainApiArg>({
+                query: (queryArg) => ({
+                    url: `/staff/bookings/${queryArg.id}/ask-bank`,
+                    method: "POST",
+                }),
+                invalidatesTags: ["bookings"],
+            }),
+            confirmStatement: build.mutation<ConfirmStatementApiResponse, ConfirmStatementApiArg>({
+                query: (queryArg) => ({
+                    url: `/staff/bookings/${queryArg.id}/statement-checked`,
+                    method: "POST",
                 }),
                 invalidatesTags: ["bookings"],
             }),
@@ -1097,11 +1151,26 @@ export type ReinstateVesselApiArg = {
         expectedRevision?: number | null;
     };
 };
+export type ListStaffTasksApiResponse = /** status 200 Default Response */ {
+    items: StaffTask[];
+    nextCursor: string | null;
+};
+export type ListStaffTasksApiArg = {
+    cursor?: string;
+    topic?: "all" | "payouts" | "refunds" | "vessels";
+};
 export type ListMoneyDueApiResponse = /** status 200 Default Response */ {
     items: MoneyDue[];
     nextCursor: string | null;
 };
 export type ListMoneyDueApiArg = {
+    cursor?: string;
+};
+export type ListPaidPayoutsApiResponse = /** status 200 Default Response */ {
+    items: PaidPayout[];
+    nextCursor: string | null;
+};
+export type ListPaidPayoutsApiArg = {
     cursor?: string;
 };
 export type MarkPayoutPaidApiResponse = /** status 200 Default Response */ Done;
@@ -1110,6 +1179,8 @@ export type MarkPayoutPaidApiArg = {
     body: {
         /** The transfer's identifier. */
         reference: string;
+        /** What staff were shown. */
+        expectedCents?: number | null;
     };
 };
 export type MarkRefundPaidApiResponse = /** status 200 Default Response */ Done;
@@ -1118,7 +1189,34 @@ export type MarkRefundPaidApiArg = {
     body: {
         /** The transfer's identifier. */
         reference: string;
+        /** What staff were shown. */
+        expectedCents?: number | null;
     };
+};
+export type NoteReversalApiResponse = /** status 200 Default Response */ Done;
+export type NoteReversalApiArg = {
+    id: string;
+};
+export type FindStaffBookingsApiResponse = /** status 200 Default Response */ {
+    items: StaffBooking[];
+    nextCursor: string | null;
+};
+export type FindStaffBookingsApiArg = {
+    cursor?: string;
+    /** A booking's code, a payment's reference, or the e-mail or CPF of a renter or owner. */
+    q: string;
+};
+export type GetStaffBookingApiResponse = /** status 200 Default Response */ StaffBooking;
+export type GetStaffBookingApiArg = {
+    id: string;
+};
+export type AskBankAgainApiResponse = /** status 200 Default Response */ BankAnswer;
+export type AskBankAgainApiArg = {
+    id: string;
+};
+export type ConfirmStatementApiResponse = /** status 200 Default Response */ Done;
+export type ConfirmStatementApiArg = {
+    id: string;
 };
 export type StartAttemptApiResponse = /** status 201 Default Response */ {
     paymentId: string;
@@ -1972,30 +2070,288 @@ export type BlockedRange = {
     /** The dates that stay with their bookings and holds. */
     taken: string[];
 };
-export type MoneyDue =
+export type StaffTask =
     | {
+          /** The booking's, since each has one payout. */
+          id: string;
+          /** ISO 8601 instant */
+          since: string;
+          vesselId: string;
           vesselName: string;
+          /** Why the caller must not act yet: it concerns them, the gateway did not answer, or a restore holds it. */
+          obstacle: ("own" | "unread" | "check_statement") | null;
+          bookingId: string;
+          code: string;
           /** The trip's. */
           date: string;
           amountCents: number;
           kind: "payout";
-          /** The booking's, since each has one payout. */
-          id: string;
           ownerName: string;
           ownerCpf: string | null;
           bankDetails: BankDetails | null;
       }
     | {
+          id: string;
+          /** ISO 8601 instant */
+          since: string;
+          vesselId: string;
           vesselName: string;
+          /** Why the caller must not act yet: it concerns them, the gateway did not answer, or a restore holds it. */
+          obstacle: ("own" | "unread" | "check_statement") | null;
+          bookingId: string;
+          code: string;
           /** The trip's. */
           date: string;
           amountCents: number;
-          kind: "refund";
-          id: string;
           method: "pix" | "card";
           /** The gateway's. The money goes back to the account that it came from. */
           paymentReference: string;
+          /** The gateway's latest answer or failure. */
+          lastWord: string | null;
+          kind: "refund";
+      }
+    | {
+          id: string;
+          /** ISO 8601 instant */
+          since: string;
+          vesselId: string;
+          vesselName: string;
+          /** Why the caller must not act yet: it concerns them, the gateway did not answer, or a restore holds it. */
+          obstacle: ("own" | "unread" | "check_statement") | null;
+          bookingId: string;
+          code: string;
+          /** The trip's. */
+          date: string;
+          amountCents: number;
+          method: "pix" | "card";
+          /** The gateway's. The money goes back to the account that it came from. */
+          paymentReference: string;
+          /** The gateway's latest answer or failure. */
+          lastWord: string | null;
+          kind: "stuck_refund";
+      }
+    | {
+          id: string;
+          /** ISO 8601 instant */
+          since: string;
+          vesselId: string;
+          vesselName: string;
+          /** Why the caller must not act yet: it concerns them, the gateway did not answer, or a restore holds it. */
+          obstacle: ("own" | "unread" | "check_statement") | null;
+          bookingId: string;
+          code: string;
+          /** The trip's. */
+          date: string;
+          amountCents: number;
+          method: "pix" | "card";
+          /** The gateway's. The money goes back to the account that it came from. */
+          paymentReference: string;
+          /** The gateway's latest answer or failure. */
+          lastWord: string | null;
+          kind: "reversal";
+      }
+    | {
+          id: string;
+          /** ISO 8601 instant */
+          since: string;
+          vesselId: string;
+          vesselName: string;
+          /** Why the caller must not act yet: it concerns them, the gateway did not answer, or a restore holds it. */
+          obstacle: ("own" | "unread" | "check_statement") | null;
+          bookingId: string;
+          code: string;
+          /** The trip's. */
+          date: string;
+          amountCents: number;
+          /** Confirmed, on a suspended or rejected vessel. */
+          kind: "stranded_trip";
+      }
+    | {
+          id: string;
+          /** ISO 8601 instant */
+          since: string;
+          vesselId: string;
+          vesselName: string;
+          /** Why the caller must not act yet: it concerns them, the gateway did not answer, or a restore holds it. */
+          obstacle: ("own" | "unread" | "check_statement") | null;
+          kind: "review";
       };
+export type MoneyDue =
+    | {
+          /** The booking's, since each has one payout. */
+          id: string;
+          /** ISO 8601 instant */
+          since: string;
+          vesselId: string;
+          vesselName: string;
+          /** Why the caller must not act yet: it concerns them, the gateway did not answer, or a restore holds it. */
+          obstacle: ("own" | "unread" | "check_statement") | null;
+          bookingId: string;
+          code: string;
+          /** The trip's. */
+          date: string;
+          amountCents: number;
+          kind: "payout";
+          ownerName: string;
+          ownerCpf: string | null;
+          bankDetails: BankDetails | null;
+      }
+    | {
+          id: string;
+          /** ISO 8601 instant */
+          since: string;
+          vesselId: string;
+          vesselName: string;
+          /** Why the caller must not act yet: it concerns them, the gateway did not answer, or a restore holds it. */
+          obstacle: ("own" | "unread" | "check_statement") | null;
+          bookingId: string;
+          code: string;
+          /** The trip's. */
+          date: string;
+          amountCents: number;
+          method: "pix" | "card";
+          /** The gateway's. The money goes back to the account that it came from. */
+          paymentReference: string;
+          /** The gateway's latest answer or failure. */
+          lastWord: string | null;
+          kind: "refund";
+      };
+export type PaidPayout = {
+    id: string;
+    code: string;
+    vesselName: string;
+    /** The trip's. */
+    date: string;
+    amountCents: number;
+    ownerName: string;
+    /** ISO 8601 instant */
+    paidAt: string;
+    reference: string | null;
+};
+export type StaffBooking = {
+    id: string;
+    /** Short, and readable aloud. */
+    code: string;
+    status: "pending_payment" | "confirmed" | "cancelled" | "expired" | "completed";
+    vesselId: string;
+    vesselName: string;
+    itineraryTitle: string;
+    date: string;
+    startTime: string;
+    totalCents: number;
+    /** The payment deadline, in every mode. */
+    holdUntil: string;
+    cancelReason: ("weather" | "breakdown" | "no_show" | "vessel_suspended" | "other") | null;
+    cancelNote: string | null;
+    standing: {
+        stage: "collecting" | "checking" | "confirmed" | "postponed" | "completed" | "cancelled" | "expired";
+        /** All that came in, whether or not it counted. */
+        receivedCents: number;
+        returnedCents: number;
+        /** Refunds that are still owed. */
+        returningCents: number;
+    };
+    /** The caller is its renter or owner, and so cannot act on it as staff. */
+    isOwn: boolean;
+    /** Null once their data is deleted. */
+    renter: {
+        name: string;
+        email: string;
+        emailConfirmed: boolean;
+        phone: string;
+        cpf: string;
+    } | null;
+    /** Null once their data is deleted. */
+    owner: {
+        name: string;
+        email: string;
+        emailConfirmed: boolean;
+        phone: string;
+        cpf: string;
+    } | null;
+    payments: {
+        id: string;
+        /** Empty for the whole amount, or the rest of a group's. */
+        shareIds: string[];
+        providerRef: string | null;
+        payerName: string | null;
+        amountCents: number;
+        countedCents: number;
+        /** Why some of it never counted. */
+        surplusReason: ("overlap" | "duplicate" | "late" | "heard_late" | "short" | "share_removed") | null;
+        paidAt: string | null;
+        method: "pix" | "card";
+        installments: number;
+        status: "pending" | "succeeded" | "failed" | "refunded";
+        /** The payer has done their part, and the provider has not answered yet. */
+        processing: boolean;
+        /** ISO 8601 instant */
+        createdAt: string;
+        reference: string;
+    }[];
+    refunds: {
+        id: string;
+        paymentId: string;
+        /** The share that was removed or became cheaper. */
+        shareId: string | null;
+        amountCents: number;
+        cause: "surplus" | "expiry" | "cancellation" | "group_change" | "reversal";
+        status: "pending" | "succeeded" | "manual";
+        /** ISO 8601 instant */
+        createdAt: string;
+        lastWord: string | null;
+        manualReference: string | null;
+        /** Who took a reversal off the staff's list. */
+        notedBy: string | null;
+    }[];
+    payout: {
+        amountCents: number;
+        status: "due" | "paid" | "void";
+        reference: string | null;
+    } | null;
+    history: {
+        kind:
+            | "created"
+            | "links_created"
+            | "payment"
+            | "surplus_payment"
+            | "confirmed"
+            | "date_changed"
+            | "cancelled"
+            | "expired"
+            | "completed"
+            | "refund_returned"
+            | "reversal"
+            | "group_changed"
+            | "share_added"
+            | "share_removed"
+            | "share_renamed"
+            | "party_changed"
+            | "mode_changed"
+            | "postponed"
+            | "rescheduled"
+            | "vessel_withdrawn"
+            | "payout_paid"
+            | "statement_checked";
+        /** ISO 8601 instant */
+        at: string;
+        shareId: string | null;
+        amountCents: number | null;
+        by: "renter" | "owner" | "staff" | "payer" | "gateway" | "system";
+        paymentId: string | null;
+        /** The new date, for date_changed and rescheduled. */
+        date: string | null;
+        previousDate: string | null;
+        /** Of shares, passengers or installments. */
+        count: number | null;
+        previousCount: number | null;
+        actorName: string | null;
+    }[];
+};
+export type BankAnswer = {
+    /** False when the gateway could not be read about some payment. */
+    answered: boolean;
+};
 export const {
     useCheckHealthQuery,
     useLazyCheckHealthQuery,
@@ -2086,10 +2442,21 @@ export const {
     useReviewVesselMutation,
     useSuspendVesselMutation,
     useReinstateVesselMutation,
+    useListStaffTasksQuery,
+    useLazyListStaffTasksQuery,
     useListMoneyDueQuery,
     useLazyListMoneyDueQuery,
+    useListPaidPayoutsQuery,
+    useLazyListPaidPayoutsQuery,
     useMarkPayoutPaidMutation,
     useMarkRefundPaidMutation,
+    useNoteReversalMutation,
+    useFindStaffBookingsQuery,
+    useLazyFindStaffBookingsQuery,
+    useGetStaffBookingQuery,
+    useLazyGetStaffBookingQuery,
+    useAskBankAgainMutation,
+    useConfirmStatementMutation,
     useStartAttemptMutation,
     useStartGroupAttemptMutation,
 } = injectedRtkApi;

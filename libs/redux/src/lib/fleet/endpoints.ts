@@ -4,7 +4,10 @@ import {
     type FleetVessel,
     type ListVesselBookingsApiArg,
     type LookUpVesselsApiArg,
-    type MoneyDue,
+    type ListStaffTasksApiArg,
+    type PaidPayout,
+    type StaffBooking,
+    type StaffTask,
     type Payout,
     type Upload,
     type VesselBooking,
@@ -55,9 +58,19 @@ export const fleetApi = generatedApi.injectEndpoints({
             query: ({ pageParam }) => pageRequest("/me/payouts", pageParam),
             providesTags: ["bookings"],
         }),
-        moneyDuePages: build.infiniteQuery<Page<MoneyDue>, void, string>({
+        staffTaskPages: build.infiniteQuery<Page<StaffTask>, ListStaffTasksApiArg, string>({
             infiniteQueryOptions,
-            query: ({ pageParam }) => pageRequest("/staff/money-due", pageParam),
+            query: ({ queryArg, pageParam }) => pageRequest("/staff/tasks", pageParam, queryArg),
+            providesTags: ["bookings", "fleet"],
+        }),
+        paidPayoutPages: build.infiniteQuery<Page<PaidPayout>, void, string>({
+            infiniteQueryOptions,
+            query: ({ pageParam }) => pageRequest("/staff/payouts", pageParam),
+            providesTags: ["bookings"],
+        }),
+        staffBookingPages: build.infiniteQuery<Page<StaffBooking>, string, string>({
+            infiniteQueryOptions,
+            query: ({ queryArg: q, pageParam }) => pageRequest("/staff/bookings", pageParam, { q }),
             providesTags: ["bookings"],
         }),
         sendFile: build.mutation<Upload, { kind: "photos" | "documents"; body: FormData }>({
