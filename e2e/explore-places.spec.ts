@@ -42,15 +42,15 @@ test("Near me finds the nearest city with a match, as it is when the renter asks
 test("a position that comes late never overrides a later choice", async ({ page, context, organiser }) => {
     await context.grantPermissions(["geolocation"]);
     await page.addInitScript((coords) => {
-        const waiting = (window.waitingForPosition = []);
-        navigator.geolocation.getCurrentPosition = (answer) => waiting.push(() => answer({ coords, timestamp: 0 }));
+        navigator.geolocation.getCurrentPosition = (answer) =>
+            (window.answerPosition = () => answer({ coords, timestamp: 0 }));
     }, SAO_PAULO);
     await organiser.open();
     await button(page, "Near me").click();
     await expect(button(page, "Locating…")).toBeVisible();
     await page.getByRole("radio", { name: /^Paraty, RJ/ }).click();
 
-    expect(await page.evaluate(() => window.waitingForPosition.map((answer) => answer()))).not.toEqual([]);
+    await page.evaluate(() => window.answerPosition());
     await pickPartySize(page, 2);
     await expect(button(page, "Where: Paraty")).toBeVisible();
     await expect(page.getByRole("link").first()).toContainText("Paraty, RJ");

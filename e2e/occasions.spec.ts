@@ -84,7 +84,10 @@ test("a family books a weekend with a toilet and shade from Leisure", async ({ p
 });
 
 test("a Réveillon is booked in installments from Luxury", async ({ page, server, organiser }) => {
-    const search = "occasion=luxury&city=Angra dos Reis&date=2030-12-31&pastMidnight=true";
+    // The demo's seasons are those of the years after its start.
+    const year = new Date().getFullYear() + 1;
+    await server.setClock(`${year}-03-04T09:00:00-03:00`);
+    const search = `occasion=luxury&city=Angra dos Reis&date=${year}-12-31&pastMidnight=true`;
     const [{ name, cabins, fromTotalCents }] = (await server.call("GET", `/vessels?${search}`)).items;
     const installment = `12 × R$${(Math.floor(fromTotalCents / 12) / 100).toLocaleString("en-US")}`;
     await organiser.open();
@@ -97,7 +100,7 @@ test("a Réveillon is booked in installments from Luxury", async ({ page, server
     const card = boat(page, name);
     await expect(card).toContainText("Réveillon na Ilha Grande");
     await expect(card).toContainText(installment);
-    await expect(card).toContainText(`Available on Tue, Dec 31${cabins} cabins`);
+    await expect(card).toContainText(`, Dec 31${cabins} cabins`);
     await expectFirstBoatInView(page);
 
     await card.click();
@@ -110,7 +113,7 @@ test("a Réveillon is booked in installments from Luxury", async ({ page, server
     await payByCard(await bookAndOpenPayment(page));
     await expect(shown(page, "Confirmed")).toBeVisible();
     expect(await organiser.bookings()).toMatchObject([
-        { date: "2030-12-31", totalCents: fromTotalCents, payments: [{ installments: 12, status: "succeeded" }] },
+        { date: `${year}-12-31`, totalCents: fromTotalCents, payments: [{ installments: 12, status: "succeeded" }] },
     ]);
 });
 

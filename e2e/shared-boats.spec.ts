@@ -19,7 +19,8 @@ test("someone without an account books a boat from the public page that a friend
     await boat(page, "Maré Mansa").click();
     const address = addressIn(await copyWith(page, "Share this boat"));
 
-    const friend = await browser.newPage();
+    const friendsPhone = await browser.newContext();
+    const friend = await friendsPhone.newPage();
     await friend.goto(address);
     await expect(friend.getByRole("heading", { name: "Maré Mansa" })).toBeVisible();
     await expect(friend.getByText(/R\$\s?250\b/).first()).toBeVisible();
@@ -51,7 +52,7 @@ test("someone without an account books a boat from the public page that a friend
     await payByPix(await paymentPage);
     await expect(shown(friend, "Confirmed")).toBeVisible();
     expect(await organiser.freeDates()).not.toContain(SATURDAY);
-    await friend.close();
+    await friendsPhone.close();
 });
 
 test("a link to the app's own boat screen opens the public page without a session, and the app with one", async ({

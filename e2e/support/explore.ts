@@ -77,8 +77,13 @@ export async function otherPeople(server: StandIn) {
             return listed;
         },
         reprice: ({ vessel, form }, price: string) =>
-            ok(owner.put(`/vessels/${vessel.id}`, { ...form, itineraries: [{ ...form.itineraries[0], price }] })),
-        block: (vesselId: string, date: string) => ok(owner.put(`/vessels/${vesselId}/blocks/${date}`)),
+            ok(
+                owner.send("PUT", `/vessels/${vessel.id}`, {
+                    ...form,
+                    itineraries: [{ ...form.itineraries[0], price }],
+                })
+            ),
+        block: (vesselId: string, date: string) => ok(owner.send("PUT", `/vessels/${vesselId}/blocks/${date}`)),
         suspend: (vesselId: string) => ok(staff.post(`/vessels/${vesselId}/suspend`, { reason: "Seguro vencido" })),
     };
 }

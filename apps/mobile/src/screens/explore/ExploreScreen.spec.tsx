@@ -101,7 +101,7 @@ test("a search made before shows at once with a spinner, and with the reason whe
     let answer = async () => searchPage();
     await openExplore({ "GET /vessels": () => answer() });
     await press("checkbox", /^Leisure/);
-    await settle();
+    await settle(5000);
     answer = failSlowly;
     await press("checkbox", /^Leisure/);
     expect(screen.getByText("Brisa")).toBeOnTheScreen();

@@ -32,13 +32,19 @@ export interface VesselSearch {
     retry: () => Promise<unknown>;
 }
 
+/** An answer that was asked for ahead of the screen is not asked for again at once. */
+const FRESH_FOR_SECONDS = 3;
+
 const countsKey = (filters: SearchFilters): string => searchKey({ ...filters, occasion: undefined, sort: undefined });
 
 /** `isSettled` is false while the renter is still putting the search together: only a settled one is saved. */
 export function useVesselSearch(filters: SearchFilters, isSettled: boolean): VesselSearch {
     const dispatch = useAppDispatch();
     // A search that is made again starts from its top, so it needs its first page alone.
-    const query = useVesselPagesInfiniteQuery(filters, { refetchCachedPages: false });
+    const query = useVesselPagesInfiniteQuery(filters, {
+        refetchCachedPages: false,
+        refetchOnMountOrArgChange: FRESH_FOR_SECONDS,
+    });
     const { currentData, isFetching, isFetchingNextPage, hasNextPage, fetchNextPage, refetch } = query;
     const refresh = useCallback(() => refetch({ refetchCachedPages: true }), [refetch]);
     useRefreshOnReturn(refresh);

@@ -1,5 +1,5 @@
 import type { Itinerary } from "@boat-rental/api";
-import { dateOf, MINUTE_MS, OCCASIONS, offersOn, pricesOf, type Occasion } from "@boat-rental/core";
+import { bookableWindow, MINUTE_MS, OCCASIONS, offersOn, pricesOf, type Occasion } from "@boat-rental/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Choice, type ChoiceOption } from "../../../components/form/Choice";
@@ -36,6 +36,7 @@ export function Itineraries({ plan }: { plan: TripPlan }): ReactElement {
     const now = useServerNow(MINUTE_MS);
     const changeWish = useWishChange();
     const { vessel, itinerary: chosen, occasion, date } = plan;
+    const { firstDate, lastDate } = bookableWindow(now);
     const bothClocks = useBothClocks(vessel.marina);
     const dayOffers = date ? offersOn(vessel.itineraries, date, now) : [];
     const offerOf = (id: string): (typeof dayOffers)[number] | undefined =>
@@ -52,7 +53,7 @@ export function Itineraries({ plan }: { plan: TripPlan }): ReactElement {
             count: startTimes.length,
         });
         const seasons = tariff.seasons
-            .filter(({ to }) => to >= dateOf(now))
+            .filter(({ from, to }) => to >= firstDate && from <= lastDate)
             .map(({ from, to }) => format.dateRange(from, to));
         const limit = tariff.seasonalOnly
             ? t("vessel.onlyOn", { days: format.list(seasons) })
