@@ -40,7 +40,7 @@ test("on coming back, the list drops a boat that was booked, blocked or suspende
     await button(page, "Book").click();
     await others.reprice(delta, "4.000");
     await button(page, "Back").click();
-    await expect(day(page, SATURDAY)).toContainText("4,400");
+    await expect(day(page, SATURDAY)).toHaveAccessibleName(/R\$4,400/);
 });
 
 test("a list that is refreshed keeps its place on a later page, though a boat above it has gone", async ({
@@ -130,7 +130,7 @@ test("when today's first trip has left, the evening's is offered, until someone 
     ).toBeInViewport();
     await expect(shown(page, "Available on Mon, Mar 4")).toBeVisible();
     await expect(page.getByRole("radio", { name: /^Pôr do sol/ })).toBeChecked();
-    await expect(day(page, "2030-03-04")).toContainText("2,750");
+    await expect(day(page, "2030-03-04")).toHaveAccessibleName(/R\$2,750/);
 
     await book(rival.api, { ...morning, itineraryId: vessel.itineraries[1].id }, "2030-03-04", { startTime: "17:00" });
     await day(page, "2030-03-04").click();

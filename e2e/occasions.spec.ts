@@ -139,8 +139,8 @@ test("any month is two taps away, a range is searched whole, and another year sa
 test("the calendar prices each free day, and the bar follows the chosen one", async ({ page, server, organiser }) => {
     await organiser.open(`boats/${await idOfBoat(server, "Angra dos Reis", "Alto Astral")}?occasion=celebration`);
     await page.getByRole("radio", { name: /^Festa na Gipoia.*from R\$4,620/ }).click();
-    await expect(page.getByTestId("day-2030-03-15")).toContainText("4,620");
-    await expect(page.getByTestId(`day-${SATURDAY}`)).toContainText("5,555");
+    await expect(page.getByTestId("day-2030-03-15").locator("..")).toContainText("4,620");
+    await expect(page.getByTestId(`day-${SATURDAY}`).locator("..")).toContainText("5,555");
     await page.getByTestId(`day-${SATURDAY}`).click();
     await expect(shown(page, "R$5,555").last()).toBeInViewport();
     await expect(shown(page, "Sat, Mar 16 · fee included")).toBeInViewport();

@@ -15,6 +15,11 @@ function webp(svg: string): Sharp {
     return sharp(Buffer.from(svg)).webp({ quality: 86, smartSubsample: true });
 }
 
+/** A third of a phone's width, at three pixels a point. They load beside the first boat's picture. */
+function poster(svg: string): Sharp {
+    return sharp(Buffer.from(svg)).resize(342).webp({ quality: 72, effort: 6, smartSubsample: true });
+}
+
 const ASSETS: Record<string, Sharp> = {
     // The App Store refuses an icon with an alpha channel.
     "icon.png": png(drawEmblem(1, "deep")).removeAlpha(),
@@ -23,9 +28,9 @@ const ASSETS: Record<string, Sharp> = {
     "splash-icon.png": png(drawEmblem(1, "none")),
     "favicon.png": png(drawEmblem(1.2, "deep")).resize(64),
     "welcome.webp": webp(drawWelcome()),
-    "occasion-celebration.webp": webp(drawCelebration()),
-    "occasion-leisure.webp": webp(drawLeisure()),
-    "occasion-luxury.webp": webp(drawLuxury()),
+    "occasion-celebration.webp": poster(drawCelebration()),
+    "occasion-leisure.webp": poster(drawLeisure()),
+    "occasion-luxury.webp": poster(drawLuxury()),
     "empty-trips.webp": webp(drawNoTrips()),
     "empty-search.webp": webp(drawNoResults()),
 };

@@ -31,23 +31,32 @@ export function CalendarDay(props: CalendarDayProps): ReactElement {
     const { ink, tint } = selected ? { ink: colors.onPrimary, tint: colors.primary } : unselected;
 
     return (
-        <Pressable
-            role="button"
-            testID={`day-${date}`}
-            aria-label={note ? `${name}, ${note}` : name}
-            disabled={disabled}
-            onPress={() => onPress(date)}
-            style={({ pressed }) => [styles.day, { backgroundColor: tint }, pressed && pressedLook]}
-        >
-            <Text
-                variant={disabled ? "bodyLarge" : "titleMedium"}
-                maxFontSizeMultiplier={1.5}
-                style={[tabular, { color: ink }, struck && styles.struck]}
+        <>
+            <Pressable
+                role="button"
+                testID={`day-${date}`}
+                aria-label={note ? `${name}, ${note}` : name}
+                disabled={disabled}
+                onPress={() => onPress(date)}
+                style={({ pressed }) => [
+                    styles.day,
+                    caption !== undefined && styles.overCaption,
+                    { backgroundColor: tint },
+                    pressed && pressedLook,
+                ]}
             >
-                {Number(date.slice(8))}
-            </Text>
-            {caption !== undefined && (
                 <Text
+                    variant={disabled ? "bodyLarge" : "titleMedium"}
+                    maxFontSizeMultiplier={1.5}
+                    style={[tabular, { color: ink }, struck && styles.struck]}
+                >
+                    {Number(date.slice(8))}
+                </Text>
+            </Pressable>
+            {caption ? (
+                // The button's name says it in full.
+                <Text
+                    aria-hidden
                     variant="titleLarge"
                     numberOfLines={1}
                     maxFontSizeMultiplier={1.1}
@@ -55,8 +64,8 @@ export function CalendarDay(props: CalendarDayProps): ReactElement {
                 >
                     {caption}
                 </Text>
-            )}
-        </Pressable>
+            ) : null}
+        </>
     );
 }
 
@@ -68,7 +77,17 @@ const styles = StyleSheet.create({
         justifyContent: "center",
         borderRadius: radius.control,
     },
+    overCaption: { paddingBottom: 14 },
     // The condensed face fits a six-figure price into a seventh of a small phone.
-    caption: { minHeight: 14, fontSize: 12, lineHeight: 14 },
+    caption: {
+        position: "absolute",
+        start: 0,
+        end: 0,
+        bottom: 6,
+        textAlign: "center",
+        fontSize: 12,
+        lineHeight: 14,
+        pointerEvents: "none",
+    },
     struck: { textDecorationLine: "line-through" },
 });

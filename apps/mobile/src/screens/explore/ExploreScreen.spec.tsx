@@ -66,13 +66,18 @@ test("a schooner is called one, a boat of another type is not called Other, and 
     expect(screen.getByText("32.5 ft · up to 12 people")).toBeOnTheScreen();
 });
 
-test("Réveillon asks for trips past midnight, and a day picked after it does not", async () => {
+test("Réveillon asks for trips past midnight, as does 31 December for an occasion, and no other day", async () => {
     const { lastSearch } = await openExplore();
     await press("checkbox", /^Réveillon/);
     expect(lastSearch()).toEqual({ date: "2027-12-31", pastMidnight: true });
     await press("button", "When: Réveillon");
     await press("button", /December 30, 2027/);
     expect(lastSearch()).toEqual({ date: "2027-12-30" });
+
+    await press("checkbox", /^Luxury/);
+    await press("button", /^When/);
+    await press("button", /December 31, 2027/);
+    expect(lastSearch()).toEqual({ occasion: "luxury", date: "2027-12-31", pastMidnight: true });
 });
 
 test("a boat opens from its card before the server has answered", async () => {

@@ -7,12 +7,12 @@ import { StyleSheet, View } from "react-native";
 import { LoadingState } from "../../../components/QueryView";
 import { QuietText } from "../../../components/QuietText";
 import { StaleNotice } from "../../../components/StaleNotice";
-import { useFormat } from "../../../hooks/useFormat";
 import { space, useAppTheme } from "../../../theme";
 import { DemoNote } from "../DemoNote";
 import { experienceOf } from "../experiences";
 import { offerOfCard } from "../pitch";
 import { OccasionEntries } from "../search/OccasionEntries";
+import { useTileWording } from "../tiles/useTileWording";
 import { useServerTraits } from "../useCatalogue";
 import type { SearchControl } from "../useFilters";
 import { NoMatches } from "./NoMatches";
@@ -26,7 +26,7 @@ const DRAW_DISTANCE = 200;
 export function VesselResults({ control, search }: { control: SearchControl; search: VesselSearch }): ReactElement {
     const { t } = useTranslation();
     const { colors } = useAppTheme();
-    const format = useFormat();
+    const wording = useTileWording();
     const { filters } = control;
     const { results, occasionCounts, error, isBare, isChecking, retry } = search;
     const { occasion, partySize } = filters;
@@ -55,13 +55,13 @@ export function VesselResults({ control, search }: { control: SearchControl; sea
         ({ item, index }: { item: VesselCard; index: number }) => (
             <Tile
                 offer={offerOfCard(item, { occasion, partySize })}
-                wording={{ t, format }}
+                wording={wording}
                 shape={shape}
                 takesCards={takesCards}
                 isFirst={index === 0}
             />
         ),
-        [Tile, shape, occasion, partySize, takesCards, t, format]
+        [Tile, shape, occasion, partySize, takesCards, wording]
     );
     const pull = (): void => {
         setRefreshing(true);

@@ -8,7 +8,7 @@ import { Choice } from "../../../components/form/Choice";
 import { space } from "../../../theme";
 import { ChipRow } from "../leads/ChipRow";
 import { GREAT_PARTIES, PeriodChips, WEEKENDS } from "../leads/PeriodChips";
-import { useSuggestions } from "../search/useSuggestions";
+import { daysOf, useSuggestions } from "../search/useSuggestions";
 import { useBookableDates } from "../useFilters";
 import type { PickerProps } from "./pickers";
 
@@ -30,7 +30,9 @@ export function DatePicker({ filters, onChange }: PickerProps): ReactElement {
         return { disabled: date < firstDate || date > lastDate || isPastRange };
     };
     const pickDay = (date: string): void => {
-        if (span === "day" || date === rangeStart) onChange({ date });
+        // With an occasion, 31 December means its Réveillon trips, where it has any.
+        const night = filters.occasion && periods?.find((period) => period.pastMidnight && period.from === date);
+        if (span === "day" || date === rangeStart) onChange(night ? daysOf(night) : { date });
         else if (rangeStart && date > rangeStart) onChange({ date: rangeStart, dateTo: date });
         else setRangeStart(date);
     };

@@ -22,7 +22,7 @@ export function FamilyTile({ offer, wording, shape, isFirst }: TileProps): React
                     <Text style={styles.small}>
                         {dotted(placeOf(vessel), t("vessel.upTo", { count: vessel.capacity }))}
                     </Text>
-                    <Text style={[styles.body, styles.grow]}>{outingOf(itinerary, format)}</Text>
+                    <Text style={styles.rowBody}>{outingOf(itinerary, format)}</Text>
                     {date && <Text style={styles.good}>{t("vessel.dateFree", { date: format.date(date) })}</Text>}
                     <Text style={styles.small}>
                         {offer.isFrom && `${t("vessel.price.from")} `}

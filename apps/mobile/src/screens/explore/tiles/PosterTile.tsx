@@ -33,18 +33,18 @@ export function PosterTile({ offer, wording, shape, takesCards, isFirst }: TileP
             />
             <View style={styles.words}>
                 <View style={styles.line}>
-                    <Text style={[isLuxury ? styles.grandName : styles.name, styles.fill]}>{vessel.name}</Text>
+                    <Text style={isLuxury ? styles.grandName : styles.lineName}>{vessel.name}</Text>
                     <Text style={styles.price}>
                         {offer.isFrom && <Text style={styles.small}>{`${t("vessel.price.from")} `}</Text>}
                         {stressed?.amount ?? total}
                     </Text>
                 </View>
                 <View style={styles.line}>
-                    <Text style={[styles.body, styles.fill]}>{outingOf(itinerary, format)}</Text>
+                    <Text style={styles.lineBody}>{outingOf(itinerary, format)}</Text>
                     <Text style={styles.small}>{stressed?.terms ?? t("vessel.price.withFee")}</Text>
                 </View>
                 <View style={styles.line}>
-                    <Text style={[styles.quiet, styles.fill]}>{facts}</Text>
+                    <Text style={styles.lineQuiet}>{facts}</Text>
                     {stressed && <Text style={styles.small}>{t("vessel.price.total", { total })}</Text>}
                 </View>
                 {date && <Text style={styles.good}>{t("vessel.dateFree", { date: format.date(date) })}</Text>}
