@@ -1,10 +1,10 @@
 import { apiClient, ok } from "../apps/server/src/testing/api-client";
 import { book } from "../apps/server/src/testing/fixtures";
-import { approve, submitVessel } from "../apps/server/src/testing/fleet-fixtures";
+import { approve, submitVessel, vesselForm } from "../apps/server/src/testing/fleet-fixtures";
 import { expect, expectAccessible, logIn, openApp, register } from "./support";
 import { field } from "./support/controls";
 import { button, SATURDAY, shown, test as withOrganiser } from "./support/organiser";
-import { group } from "./support/wizard";
+import { goOnTo, group } from "./support/wizard";
 
 /** A new owner's vessel that awaits review, and what they and staff can do to it from elsewhere. */
 async function newListing(server, page) {
@@ -208,4 +208,54 @@ test("a suspension outlasts the owner's edit, and lifting it leads to a review",
     await button(page, "Reinstate").click();
     await expect(button(page, "Approve")).toBeVisible();
     expect((await listing.file()).status).toBe("pending_review");
+});
+
+test("a draft that store version 1 kept opens whole, and can be submitted", async ({ page, server }) => {
+    const session = await register(server);
+    const { documentIds, newMarina } = await vesselForm(apiClient(server.url, session.token));
+    const itinerary = {
+        savedId: null,
+        title: "Ilhas",
+        description: "",
+        stops: "Anchieta",
+        durationHours: "6",
+        startTimes: "9h",
+        occasions: ["leisure"],
+        price: "2.000",
+    };
+    const draft = {
+        key: "draft-1",
+        revision: null,
+        isTouched: true,
+        step: 4,
+        values: {
+            name: "Vento Leste",
+            type: "sailboat",
+            lengthFt: "30",
+            capacity: 8,
+            amenities: ["shade"],
+            marinaSource: "new",
+            marinaId: "",
+            newMarina,
+            itineraries: [itinerary],
+            skipperName: "João da Silva",
+            skipperLicense: "MAC-123456",
+        },
+        files: Object.entries(documentIds).map(([slot, id]) => ({
+            key: id,
+            slot,
+            upload: { id, url: "", mediaType: "image/jpeg" },
+        })),
+    };
+    const slices = { session, fleet: { drafts: { new: draft } }, _persist: { version: 1, rehydrated: true } };
+    const stored = Object.fromEntries(Object.entries(slices).map(([name, slice]) => [name, JSON.stringify(slice)]));
+    await page.goto("/health");
+    await page.evaluate((text) => localStorage.setItem("persist:a-bordo", text), JSON.stringify(stored));
+
+    await page.goto("/app/my-vessels");
+    await button(page, "Continue the draft").click();
+    await expect(field(page, "Price in R$")).toHaveValue("2.000");
+    await goOnTo(page, "Skipper");
+    await button(page, "Submit for review").click();
+    await expectSaved(page, "Pending review");
 });

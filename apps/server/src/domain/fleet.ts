@@ -148,10 +148,8 @@ export const VesselBooking = z
         priceCents: z.number().describe("The owner's price, without the fee."),
         status: z.enum(BOOKING_STATUSES),
         stage: z.enum([...TRIP_STAGES, "under_way"]),
-        formerMarina: z
-            .string()
-            .nullable()
-            .describe("Where an open trip leaves from, when the vessel has since moved."),
+        marina: Marina,
+        keepsFormerMarina: z.boolean().describe("Of an open trip whose vessel has since moved."),
         postponedUntil: Instant.nullable(),
         cancelledBy: z.enum(CANCELLERS).nullable(),
         cancelNote: z.string().nullable(),

@@ -21,6 +21,7 @@ test.each([
     ["4:15", readDurationHours, 4.25],
     ["25", readDurationHours, null],
     ["14h30 e 9h, 09:00", readStartTimes, ["09:00", "14:30"]],
+    ["9\u200bh, 14:30\ufe0d", readStartTimes, ["09:00", "14:30"]],
     ["9, 25h", readStartTimes, null],
     ["9 am", readStartTimes, null],
     [",", readStartTimes, null],

@@ -1,6 +1,6 @@
 import { HOUR_MS, isClockTime } from "./calendar";
 import { MAX_PRICE_CENTS, MIN_PRICE_CENTS } from "./pricing";
-import { cityKey, readDecimal, readPrice, tidyText } from "./typed-input";
+import { cityKey, readDecimal, readPrice, tidyText, withoutInvisibles } from "./typed-input";
 import { DOCUMENT_KINDS, type DocumentKind, type Occasion, type VesselStatus } from "./vocabulary";
 
 export const MAX_PHOTOS = 15;
@@ -31,19 +31,21 @@ export function readItineraryPrice(typed: string): number | null {
 }
 
 export function readLengthFt(typed: string): number | null {
-    return within(readDecimal(typed.trim().replace(/(p[ée]s|ft|')$/i, "")), 10, 400);
+    return within(readDecimal(withoutInvisibles(typed).replace(/(p[ée]s|ft|')$/i, "")), 10, 400);
 }
 
 /** "4", "4,5", "4h30" or "4:30", as hours. */
 export function readDurationHours(typed: string): number | null {
-    const text = typed.replace(/\s/g, "").toLowerCase();
+    const text = withoutInvisibles(typed).replace(/\s/g, "").toLowerCase();
     const [, hours, minutes] = /^(\d{1,2})[h:]([0-5]\d)(?:min)?$/.exec(text) ?? [];
     return within(hours ? Number(hours) + Number(minutes) / 60 : readDecimal(text.replace(/h(oras?)?$/, "")), 0.5, 24);
 }
 
 /** A list such as "9h, 14:30", as `HH:mm` in order. */
 export function readStartTimes(typed: string): string[] | null {
-    const words = typed.split(/[\s,;]+/).filter((word) => !/^(e|and|)$/i.test(word));
+    const words = withoutInvisibles(typed)
+        .split(/[\s,;]+/)
+        .filter((word) => !/^(e|and|)$/i.test(word));
     const times = words.map((word) => {
         const [, hours, minutes = "00"] = /^(\d{1,2})(?:[h:](\d{2}))?h?$/i.exec(word) ?? [];
         return hours ? `${hours.padStart(2, "0")}:${minutes}` : "";
@@ -53,7 +55,7 @@ export function readStartTimes(typed: string): string[] | null {
 }
 
 export function readState(typed: string): string | null {
-    const state = typed.trim().toUpperCase();
+    const state = withoutInvisibles(typed).toUpperCase();
     return STATES.includes(state) ? state : null;
 }
 

@@ -98,9 +98,8 @@ test("an owner who moves a booked boat has to have seen each trip, and those kee
         marinaId,
     });
     expect((await ok(renter.get(`/bookings/${first.id}`))).marina.id).toBe(vessel.marinaId);
-    expect(
-        (await ok(owner.get(`/vessels/${vessel.id}/bookings`))).items.map(({ formerMarina }) => formerMarina)
-    ).toEqual([vessel.marina.name, vessel.marina.name]);
+    const left = { marina: { id: vessel.marinaId }, keepsFormerMarina: true };
+    expect((await ok(owner.get(`/vessels/${vessel.id}/bookings`))).items).toMatchObject([left, left]);
 });
 
 describe("the optional fields", () => {

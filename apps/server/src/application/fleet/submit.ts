@@ -104,7 +104,9 @@ async function changeVessel(work: Work, ownerId: string, vesselId: string, form:
     const asksForReview = savingAsksForReview(vessel, { ...form, addsMarina: !marina.listed });
     await recordActivity(work, { vesselId, kind: asksForReview ? "submit" : "edit", actorId: ownerId });
     if (asksForReview) {
-        await (vessel.isSuspended ? requestReviewOfSuspended(work, vessel) : requestReview(work, vesselId, ownerId));
+        await (vessel.status === "suspended"
+            ? requestReviewOfSuspended(work, vessel)
+            : requestReview(work, vesselId, ownerId));
     }
     return revision;
 }

@@ -21,7 +21,7 @@ function present(booking: BookingRecord, caller: Caller, home: Marina, now: numb
         renterName: booking.renterName ?? "",
         renterPhone: by === "owner" && showsContact(booking, now) ? booking.renterPhone : null,
         stage: status === "confirmed" && hasStarted(booking, now) ? "under_way" : tripStage(booking, now),
-        formerMarina: isOpen && !isSameMarina(marina, home) ? marina.name : null,
+        keepsFormerMarina: isOpen && !isSameMarina(marina, home),
         postponedUntil: postponedUntil === null ? null : new Date(postponedUntil).toISOString(),
         canCallOff: by !== null && !callOffRefusal(booking, by, now),
         canPostpone: by !== null && !postponeRefusal(booking, by, now),

@@ -17,8 +17,6 @@ import { presentDocument, presentPhoto } from "./uploads";
 type Filed = "revision" | "awaitsReview" | "owner" | "marina" | "itineraries" | "openTrips";
 
 export interface VesselRecord extends Selectable<VesselsTable>, Pick<VesselFile, Filed> {
-    /** Outlasts the draft status that asking for deletion gives. */
-    isSuspended: boolean;
     /** Whether staff have been asked to look at it, and not yet reminded. */
     isRequested: boolean;
     documents: { id: string; kind: DocumentKind; mediaType: Upload["mediaType"] }[];
@@ -27,7 +25,7 @@ export interface VesselRecord extends Selectable<VesselsTable>, Pick<VesselFile,
 async function loadVessel(db: Database, vesselId: string): Promise<VesselRecord> {
     const { rows } = await sql<VesselRecord>`
         select v.*, coalesce(f.revision, 0) as revision, to_json(m) as marina, ${AWAITS_REVIEW} as awaits_review,
-            v.status = 'suspended' or f.resumes_as is not null as is_suspended, f.remind_at is not null as is_requested,
+            f.remind_at is not null as is_requested,
             (select coalesce(json_agg(json_build_object(
                     'id', id, 'date', date, 'start_time', start_time, 'party_size', party_size) order by starts_at), '[]')
                 from bookings where vessel_id = v.id and marina_id = v.marina_id

@@ -47,7 +47,13 @@ export function BlockingCalendar({ vesselId: id }: { vesselId: string }): ReactE
 
     const lookOf = (date: string): DayLook => {
         if (date === range.anchor) return { selected: true };
-        if (held.includes(date)) return { disabled: true, tone: "waiting", note: t("vesselBookings.held") };
+        if (held.includes(date))
+            return {
+                disabled: true,
+                tone: "waiting",
+                caption: t("vesselBookings.heldShort"),
+                note: t("vesselBookings.held"),
+            };
         if (booked.includes(date)) return { disabled: true, tone: "paid", note: t("vesselBookings.booked") };
         if (blocked.includes(date)) return { struck: true, tone: "error", note: t("vesselBookings.blocked") };
         return date < today || date > lastDate ? { disabled: true } : { note: t("calendar.free") };

@@ -11,6 +11,7 @@ import { Notice } from "../../../components/Notice";
 import { Panel } from "../../../components/Panel";
 import { QuietText } from "../../../components/QuietText";
 import { StatusLabel } from "../../../components/StatusLabel";
+import { useBothClocks } from "../../../hooks/useBothClocks";
 import { useFormat } from "../../../hooks/useFormat";
 import { layout } from "../layout";
 import { lines } from "../lines";
@@ -18,7 +19,8 @@ import { lines } from "../lines";
 export function BookingRow({ booking, onCallOff }: { booking: VesselBooking; onCallOff: () => void }): ReactElement {
     const { t } = useTranslation();
     const format = useFormat();
-    const { stage, renterPhone, formerMarina, postponedUntil, cancelledBy, cancelReason } = booking;
+    const { stage, renterPhone, marina, postponedUntil, cancelledBy, cancelReason } = booking;
+    const onBothClocks = useBothClocks(marina);
     const when = `${format.date(booking.date, "medium")} · ${booking.startTime}`;
 
     return (
@@ -40,6 +42,7 @@ export function BookingRow({ booking, onCallOff }: { booking: VesselBooking; onC
                 </Text>
                 <QuietText selectable>
                     {lines(
+                        onBothClocks(booking.startTime),
                         `${booking.itineraryTitle} · ${format.money(booking.priceCents)}`,
                         [t("vesselBookings.code", { code: booking.code }), renterPhone && formatMobile(renterPhone)]
                             .filter(Boolean)
@@ -58,11 +61,11 @@ export function BookingRow({ booking, onCallOff }: { booking: VesselBooking; onC
                     )}
                 </QuietText>
             </View>
-            {formerMarina && (
+            {booking.keepsFormerMarina && (
                 <Notice
                     tone="waiting"
                     icon="map-marker-outline"
-                    text={t("vesselBookings.formerMarina", { marina: formerMarina })}
+                    text={t("vesselBookings.formerMarina", { marina: marina.name })}
                 />
             )}
             {renterPhone && <ContactButtons phone={renterPhone} />}

@@ -35,6 +35,7 @@ function ItineraryFields({ control, path, marina }: ItineraryProps & Pick<StepPr
     return (
         <>
             <FormTextField control={control} name={`${path}.title`} label={t("wizard.itineraries.name")} />
+            <PriceFields control={control} path={path} />
             <FormTextField
                 control={control}
                 name={`${path}.durationHours`}
@@ -63,9 +64,6 @@ function ItineraryFields({ control, path, marina }: ItineraryProps & Pick<StepPr
                 name={`${path}.description`}
                 label={t("wizard.itineraries.description")}
             />
-            <Section title={t("wizard.itineraries.prices")}>
-                <PriceFields control={control} path={path} />
-            </Section>
             <Section title={t("inclusion.title")} hint={t("wizard.inclusions.hint")}>
                 {INCLUSION_ITEMS.map((item) => (
                     <FormOptionalChoice
@@ -91,7 +89,7 @@ export function ItinerariesStep({ control, marina }: StepProps): ReactElement {
         <>
             {fields.map(({ id }, index) => (
                 <Panel key={id} role="group" aria-label={nameOf(index)}>
-                    <Text variant="titleMedium">{nameOf(index)}</Text>
+                    <Text variant="titleLarge">{nameOf(index)}</Text>
                     <ItineraryFields control={control} path={`itineraries.${index}`} marina={marina} />
                     {fields.length > 1 && (
                         <Button kind="text" label={t("wizard.itineraries.remove")} onPress={() => setRemoving(index)} />

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ConfirmDialog } from "../../../components/ConfirmDialog";
 import { InfoRow } from "../../../components/InfoRow";
+import { useBothClocks } from "../../../hooks/useBothClocks";
 import { useFormat } from "../../../hooks/useFormat";
 
 interface MoveDialogProps {
@@ -15,6 +16,7 @@ interface MoveDialogProps {
 export function MoveDialog({ vessel: { marina, openTrips }, confirm, dismiss }: MoveDialogProps): ReactElement {
     const { t } = useTranslation();
     const format = useFormat();
+    const onBothClocks = useBothClocks(marina);
     return (
         <ConfirmDialog
             visible
@@ -29,7 +31,7 @@ export function MoveDialog({ vessel: { marina, openTrips }, confirm, dismiss }: 
                 <InfoRow
                     key={id}
                     icon="calendar-blank-outline"
-                    title={`${format.date(date, "medium")} · ${startTime}`}
+                    title={`${format.date(date, "medium")} · ${onBothClocks(startTime) ?? startTime}`}
                     detail={t("common.people", { count: partySize })}
                 />
             ))}

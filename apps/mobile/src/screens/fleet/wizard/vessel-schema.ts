@@ -17,6 +17,7 @@ import {
     readStartTimes,
     readState,
     seasonProblems,
+    tidyText,
     VESSEL_STYLES,
     VESSEL_TYPES,
 } from "@boat-rental/core";
@@ -28,7 +29,7 @@ import { optionalLines, requiredText } from "../text-rules";
 import { stopsOf } from "./draft-form";
 
 const price = readableBy(readItineraryPrice, "invalid_price");
-const isBlank = (typed?: string): boolean => !typed?.trim();
+const isBlank = (typed: string): boolean => tidyText(typed) === "";
 
 const seasons = array(object({ from: string().defined(), to: string().defined(), price }))
     .defined()
