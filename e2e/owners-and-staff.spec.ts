@@ -80,7 +80,6 @@ test("an owner tells a hold from a booking, and blocks a day or a range around t
     await expect(page.getByText(/16.*17.* have bookings, and were not blocked/)).toBeInViewport();
     await expect(day(18)).toHaveAccessibleName(/Blocked/);
     await expectAccessible(page);
-    //SHOT calendar
     const freeInMidMarch = async () =>
         (await organiser.freeDates()).filter((date) => date > "2030-03-12" && date < "2030-03-22");
     expect(await freeInMidMarch()).toEqual(["2030-03-13", "2030-03-21"]);
@@ -98,7 +97,6 @@ test("an owner reaches the renter and postpones for weather, which blocks the da
     await openApp(page, await logIn(server, "owner"), `vessel-bookings/${vesselId}`);
     await expect(page.getByText(`Booking ${code} · (11) 98765-4321`)).toBeVisible();
     await expect(button(page, "Call")).toBeVisible();
-    await button(page, "Postpone or cancel").scrollIntoViewIfNeeded(); //SHOT row
     await button(page, "Postpone or cancel").click();
     const dialog = page.getByRole("dialog");
     await expect(dialog.getByRole("radio")).toHaveText([
@@ -110,17 +108,14 @@ test("an owner reaches the renter and postpones for weather, which blocks the da
     await expect(dialog.getByRole("radio", { checked: true })).toHaveCount(0);
     await button(page, "Confirm").click();
     await expect(shown(page, "Choose the reason.")).toBeInViewport();
-    //SHOT reason
     await dialog.getByRole("radio", { name: "Bad weather" }).click();
     await dialog.getByRole("radio", { name: /^Postpone/ }).click();
     await expectAccessible(page);
-    //SHOT postpone
     await button(page, "Postpone the trip").click();
 
     await expect(page.getByText("The renter picks another date or the refund by")).toBeVisible();
     await expect(page.getByTestId(`day-${SATURDAY}`)).toHaveAccessibleName(/Blocked/);
     expect(await organiser.bookings()).toMatchObject([{ status: "confirmed", postponeReason: "weather" }]);
-    //SHOT postponed
 });
 
 test("another reason needs a note, and a cancellation whose answer is lost still shows", async ({
@@ -190,5 +185,4 @@ test("staff mark a payout as paid, and the owner sees its reference", async ({ p
     await openApp(page, await logIn(server, "owner"), "my-vessels");
     await button(page, "Payouts").click();
     await expect(page.getByText(/Completed trip: .*, booked at R\$2,000.00.*Reference: E123/s)).toBeVisible();
-    //SHOT payouts
 });

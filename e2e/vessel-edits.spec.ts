@@ -53,7 +53,6 @@ test("a save after another device's keeps the draft, and undoes no newer price",
     await expect(shown(page, "This boat was saved after you began")).toBeInViewport();
     await expect(field(page, "About the boat (optional)")).toHaveValue("Convés amplo.\nSom novo.");
     await expectAccessible(page);
-    //SHOT conflict
     await button(page, "Save changes").click();
     await expectSaved(page, "Approved");
     expect(await listing.file()).toMatchObject({
@@ -101,7 +100,6 @@ test("an owner who moves a booked boat first sees the trips that stay, a new one
     await button(page, "Move the boat").click();
     await expect(dialog.getByText("4 people")).toHaveCount(2);
     await expectAccessible(page);
-    //SHOT move
     await button(page, "Move the boat").click();
     await expectSaved(page, "Approved");
     expect((await listing.file()).marina.name).toBe("Porto Veleiro");
@@ -116,7 +114,6 @@ test("an owner gives dated prices, inclusions, a contact and a marina in degrees
     await listing.edit();
     await page.getByRole("radio", { name: "Schooner" }).click();
     await page.getByRole("checkbox", { name: /life jackets/i }).click();
-    //SHOT details
     await part(page, "Marina");
     await field(page, "City").fill("Manaus");
     await field(page, "State (UF)").fill("am");
@@ -125,30 +122,25 @@ test("an owner gives dated prices, inclusions, a contact and a marina in degrees
     await part(page, "Skipper");
     await field(page, "Mobile for the day of the trip (optional)").fill("92 99876-5432");
     await field(page, "Boarding note (optional)").fill("Píer 3, às 8h40");
-    //SHOT skipper
 
     await part(page, "Itineraries");
     await field(page, "Start times").fill("10h");
     await expect(page.getByText(/10:00 .*\(09:00 in Manaus\)/)).toBeVisible();
-    //SHOT clocks
     await field(page, "Weekend price in R$ (optional)").fill("2.600");
     await group(page, "Itinerary 1")
         .getByRole("radiogroup", { name: "Fuel" })
         .getByRole("radio", { name: "Included" })
         .click();
-    //SHOT inclusions
     await addSeason(page, "2030-03-20", "2030-03-22", "4000");
     await addSeason(page, "2030-03-18", "2030-03-25", "3000");
     await button(page, "Save changes").click();
     await expect(page.getByText("Two seasons share some days").last()).toBeInViewport();
     await expectAccessible(page);
-    //SHOT overlap
 
     await button(page, /^[^R]*18.*25[^R]*$/)
         .first()
         .click();
     await page.getByTestId("day-2030-03-25").click();
-    //SHOT sheet
     await page.getByTestId("day-2030-03-23").click();
     await expect(page.getByText("Two seasons share some days")).toHaveCount(0);
     await button(page, "Save changes").click();
@@ -166,7 +158,6 @@ test("an owner gives dated prices, inclusions, a contact and a marina in degrees
     ]) {
         await expect(page.getByText(fact)).toBeVisible();
     }
-    await page.getByText(/Included: Fuel/).scrollIntoViewIfNeeded(); //SHOT review
     await expect(page.getByText(/^Otto Dono · /)).toHaveCount(2);
 });
 
@@ -204,7 +195,6 @@ test("a suspension outlasts the owner's edit, and lifting it leads to a review",
 
     await openApp(page, listing.staff, `review-queue/${listing.vessel.id}`);
     await expect(page.getByText("Reinstating approves nothing")).toBeInViewport();
-    //SHOT reinstate
     await button(page, "Reinstate").click();
     await expect(button(page, "Approve")).toBeVisible();
     expect((await listing.file()).status).toBe("pending_review");

@@ -2049,8 +2049,9 @@ export type VesselBooking = {
     priceCents: number;
     status: "pending_payment" | "confirmed" | "cancelled" | "expired" | "completed";
     stage: "collecting" | "checking" | "confirmed" | "postponed" | "completed" | "cancelled" | "expired" | "under_way";
-    /** Where an open trip leaves from, when the vessel has since moved. */
-    formerMarina: string | null;
+    marina: Marina;
+    /** Of an open trip whose vessel has since moved. */
+    keepsFormerMarina: boolean;
     postponedUntil: string | null;
     cancelledBy: ("renter" | "owner" | "staff") | null;
     cancelNote: string | null;

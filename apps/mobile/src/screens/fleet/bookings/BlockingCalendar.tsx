@@ -1,11 +1,9 @@
 import { useBlockRangeMutation, useGetVesselCalendarQuery, useUnblockRangeMutation } from "@boat-rental/api";
-import { bookableWindow, dateOf, type DateRange } from "@boat-rental/core";
+import type { DateRange } from "@boat-rental/core";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { DayLook } from "../../../components/calendar/CalendarDay";
-import { MonthCalendar } from "../../../components/calendar/MonthCalendar";
-import { monthOf } from "../../../components/calendar/months";
 import { ErrorNotice } from "../../../components/ErrorNotice";
 import { Choice } from "../../../components/form/Choice";
 import { Notice } from "../../../components/Notice";
@@ -14,7 +12,7 @@ import { QuietText } from "../../../components/QuietText";
 import { StatusLabel } from "../../../components/StatusLabel";
 import { useFormat } from "../../../hooks/useFormat";
 import { useRefreshOnReturn } from "../../../hooks/useRefreshOnReturn";
-import { useServerNow } from "../../../hooks/useServerNow";
+import { BookableCalendar } from "../BookableCalendar";
 import { layout } from "../layout";
 import { useRangePick } from "../useRangePick";
 
@@ -23,10 +21,6 @@ const REACHES = ["oneDay", "severalDays"] as const;
 export function BlockingCalendar({ vesselId: id }: { vesselId: string }): ReactElement {
     const { t } = useTranslation();
     const format = useFormat();
-    const now = useServerNow();
-    const today = dateOf(now);
-    const { lastDate } = bookableWindow(now);
-    const [month, setMonth] = useState(monthOf(today));
     const [reach, setReach] = useState<(typeof REACHES)[number]>("oneDay");
     const [outcome, setOutcome] = useState<{ error?: unknown; taken?: string[] }>({});
     const query = useGetVesselCalendarQuery({ id });
@@ -56,7 +50,7 @@ export function BlockingCalendar({ vesselId: id }: { vesselId: string }): ReactE
             };
         if (booked.includes(date)) return { disabled: true, tone: "paid", note: t("vesselBookings.booked") };
         if (blocked.includes(date)) return { struck: true, tone: "error", note: t("vesselBookings.blocked") };
-        return date < today || date > lastDate ? { disabled: true } : { note: t("calendar.free") };
+        return { note: t("calendar.free") };
     };
 
     const hint = range.anchor
@@ -83,11 +77,7 @@ export function BlockingCalendar({ vesselId: id }: { vesselId: string }): ReactE
                     <QuietText aria-live="polite" style={layout.twoLines}>
                         {hint}
                     </QuietText>
-                    <MonthCalendar
-                        month={month}
-                        onMonthChange={setMonth}
-                        firstDate={today}
-                        lastDate={lastDate}
+                    <BookableCalendar
                         lookOf={lookOf}
                         onDayPress={reach === "oneDay" ? (date) => toggle({ from: date, to: date }, date) : range.tap}
                         loading={query.isFetching || blocking.isLoading || unblocking.isLoading}
