@@ -1,8 +1,8 @@
-import { PAYOUT_STATUSES, type BookingStatus, type HistoryKind, type LiveEvent } from "@boat-rental/core";
+import type { BookingStatus, HistoryKind, LiveEvent } from "@boat-rental/core";
 import { countedCents, currentShares, keptCents, lackingOnShare } from "@boat-rental/core/ledger";
 import type { BookingMailKind } from "../mail/booking-letters";
-import { queueMail, type Mail } from "../mail/outbox";
-import { queuePayoutLetter } from "../mail/payout-letters";
+import type { Mail } from "../mail/outbox";
+import { payoutLetter } from "../mail/payout-letters";
 import { staffIds } from "../mail/staff";
 import type { Work } from "../transaction";
 import type { BookingRecord } from "./record";
@@ -83,21 +83,14 @@ async function lettersOf(work: Work, { before, after }: Change): Promise<Mail[]>
     return mail;
 }
 
-/** Writes the mail with the change, and sends the live events once it has committed. */
-export async function announce(work: Work, changes: Change[]): Promise<void> {
-    const mail: Mail[] = [];
-    for (const change of changes) {
-        publish(work, change);
-        mail.push(...(await lettersOf(work, change)));
-    }
-    await queueMail(work, mail);
-    for (const status of PAYOUT_STATUSES) {
-        const changed = changes.filter(({ before, after }) => after.payout !== before.payout);
-        const payouts = changed.flatMap(({ after: { id, ownerId, payout } }) =>
-            payout?.status === status ? { bookingId: id, ownerId } : []
-        );
-        await queuePayoutLetter(work, payouts, `payout_${status}`);
-    }
-    if (changes.some(({ before, after }) => after.refunds.length > before.refunds.length))
-        work.afterCommit((context) => context.wakeJobs());
+/** Sends the live events once the change has committed, and answers the mail that is to be written with it. */
+export async function announce(work: Work, change: Change): Promise<Mail[]> {
+    const { before, after } = change;
+    publish(work, change);
+    if (after.refunds.length > before.refunds.length) work.afterCommit((context) => context.wakeJobs());
+
+    const mail = await lettersOf(work, change);
+    if (after.payout && after.payout !== before.payout)
+        mail.push(payoutLetter(after.ownerId, after.id, after.payout.status));
+    return mail;
 }

@@ -14,7 +14,7 @@ import type { Caller } from "../caller";
 import type { Context } from "../context";
 import { inTransaction, type Work } from "../transaction";
 import { lockVesselAndBooking } from "./dates";
-import { decideOn, decideOnEach } from "./decisions";
+import { decideOn } from "./decisions";
 import { lockBookings, withId, type BookingRecord } from "./record";
 import { where } from "./record-query";
 import type { RefusalCode } from "./refusals";
@@ -73,7 +73,7 @@ export async function withdrawBookings(work: Work, vesselId: string, staffUserId
     // The list is hidden from the planner, as in IS_UNPAID.
     const isOpen = sql<boolean>`${where.ref("b.status")} = any(array(select unnest('{pending_payment,confirmed}'::text[])))`;
     const bookings = await lockBookings(work, where.and([where("b.vesselId", "=", vesselId), isOpen]));
-    await decideOnEach(work, bookings, (booking, moment) =>
-        decideWithdrawal(booking, { role: "staff", userId: staffUserId }, moment)
-    );
+    const staff = { role: "staff", userId: staffUserId } as const;
+    for (const booking of bookings)
+        await decideOn(work, booking, (ledger, moment) => decideWithdrawal(ledger, staff, moment));
 }

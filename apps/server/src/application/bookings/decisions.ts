@@ -1,10 +1,11 @@
 import { randomUUID } from "node:crypto";
-import type { Decision, Moment, Verdict } from "@boat-rental/core/ledger";
+import type { Moment, Verdict } from "@boat-rental/core/ledger";
 import { sql } from "kysely";
 import { newLinkToken } from "../../domain/tokens";
 import type { Context } from "../context";
+import { mailInsert } from "../mail/outbox";
 import { inTransaction, type Work } from "../transaction";
-import { announce, type Change } from "./announce";
+import { announce } from "./announce";
 import { entriesOf } from "./entries";
 import { lockBooking, type BookingFilter, type BookingRecord } from "./record";
 import { accepted, type RefusalCode } from "./refusals";
@@ -17,24 +18,18 @@ export function momentAt(now: number): Moment {
     return { now, newId: randomUUID, newToken: newLinkToken };
 }
 
-/** One statement for the whole decision. Keys and triggers are checked at its end, so the order is free. */
-async function write({ db }: Work, before: BookingRecord, { after }: Decision): Promise<Change> {
-    const entries = entriesOf(db, before, after).map((entry, index) => sql`${sql.raw(`entry${index}`)} as (${entry})`);
-    if (entries.length > 0) await sql`with ${sql.join(entries)} select`.execute(db);
-    return { before, after: { ...before, ...after } };
-}
+/**
+ * Decides on a booking that is already locked, and answers how it then stands. A refusal is thrown. The decision and
+ * its mail are one statement, at whose end keys and triggers are checked, so their order is free.
+ */
+export async function decideOn(work: Work, before: BookingRecord, decide: Decide): Promise<BookingRecord> {
+    const after = { ...before, ...accepted(decide(before, momentAt(work.now()))).after };
+    const entries = entriesOf(work.db, before, after);
+    const mail = await announce(work, { before, after });
+    if (mail.length > 0) entries.push(mailInsert(work, mail));
 
-/** Decides on bookings that are already locked, and answers how they then stand. A refusal is thrown. */
-export async function decideOnEach(work: Work, bookings: BookingRecord[], decide: Decide): Promise<BookingRecord[]> {
-    const changes: Change[] = [];
-    for (const booking of bookings)
-        changes.push(await write(work, booking, accepted(decide(booking, momentAt(work.now())))));
-    await announce(work, changes);
-    return changes.map((change) => change.after);
-}
-
-export async function decideOn(work: Work, booking: BookingRecord, decide: Decide): Promise<BookingRecord> {
-    const [after = booking] = await decideOnEach(work, [booking], decide);
+    const parts = entries.map((entry, index) => sql`${sql.raw(`entry${index}`)} as (${entry})`);
+    if (parts.length > 0) await sql`with ${sql.join(parts)} select`.execute(work.db);
     return after;
 }
 

@@ -51,7 +51,6 @@ export async function readOffer(
     order: BookingOrder,
     idempotencyKey: string | null
 ): Promise<Offer> {
-    const dayStart = new Date(instantOf(order.date, "00:00"));
     const { rows } = await sql<Offer>`
         select v.marina_id, v.status, v.capacity,
             t.date is not null as date_is_taken, t.booking_id, t.hold_until,
@@ -67,7 +66,8 @@ export async function readOffer(
                 select payment_mode, (date_part('epoch', hold_until) * 1000)::bigint as hold_until,
                     (date_part('epoch', coalesce(cancelled_at, hold_until)) * 1000)::bigint as ended_at
                 from bookings b
-                where vessel_id = v.id and starts_at >= ${dayStart} and starts_at < ${dayStart}::timestamptz + '24 hours'
+                where vessel_id = v.id and date = ${order.date}
+                and starts_at between ${order.date}::date - 1 and ${order.date}::date + 2
                 and renter_id = u.id and (status = 'expired' or cancelled_by = 'renter')
                 and not exists (select from payments
                     where booking_id = b.id and (counted_cents > 0 or surplus_reason = 'heard_late'))

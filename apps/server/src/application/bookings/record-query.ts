@@ -1,4 +1,12 @@
-import { expressionBuilder, sql, type Expression, type RawBuilder } from "kysely";
+import {
+    CompiledQuery,
+    expressionBuilder,
+    sql,
+    type Compilable,
+    type Expression,
+    type RawBuilder,
+    type SqlBool,
+} from "kysely";
 import { jsonBuildObject } from "kysely/helpers/postgres";
 import type { Database } from "../../database/connection";
 import { fieldPicker, jsonList } from "../../database/json-fields";
@@ -83,21 +91,36 @@ const RECORD = jsonBuildObject({
 
 export type StoredRecord = NonNullable<typeof RECORD.expressionType>;
 
-let compiled: RawBuilder<unknown> | undefined;
+let selectRecords: string | undefined;
+const statements = new Map<string, string>();
+
+function compileSelect(db: Database): string {
+    return db
+        .selectFrom("bookings as b")
+        .innerJoin("vessels", "vessels.id", "b.vesselId")
+        .innerJoin("itineraries", "itineraries.id", "b.itineraryId")
+        .innerJoin("marinas", "marinas.id", "b.marinaId")
+        .innerJoin("users", "users.id", "b.renterId")
+        .select(where.cast<string>(RECORD, "text").as("json"))
+        .compile().sql;
+}
 
 /**
- * Selects each booking as one JSON text, which is far cheaper to receive than nested values whose keys need renaming.
- * It has no parameters, so it is compiled once.
+ * Reads the bookings that match a filter, or the one that an insert makes. Each arrives as one JSON text, which is far
+ * cheaper than nested values whose keys need renaming. The long statement is put together once for each shape of part.
  */
-export function selectRecords(db: Database): RawBuilder<unknown> {
-    return (compiled ??= sql.raw(
-        db
-            .selectFrom("bookings as b")
-            .innerJoin("vessels", "vessels.id", "b.vesselId")
-            .innerJoin("itineraries", "itineraries.id", "b.itineraryId")
-            .innerJoin("marinas", "marinas.id", "b.marinaId")
-            .innerJoin("users", "users.id", "b.renterId")
-            .select(where.cast<string>(RECORD, "text").as("json"))
-            .compile().sql
-    ));
+export async function readStoredRecords(
+    db: Database,
+    part: { filter: Expression<SqlBool> } | { insert: Compilable }
+): Promise<StoredRecord[]> {
+    const { sql: text, parameters } = "filter" in part ? sql`${part.filter}`.compile(db) : part.insert.compile();
+    let statement = statements.get(text);
+    if (!statement) {
+        selectRecords ??= compileSelect(db);
+        // An inserted row stands in for the table, which saves reading it back.
+        statement = "filter" in part ? `${selectRecords} where ${text}` : `with bookings as (${text}) ${selectRecords}`;
+        statements.set(text, statement);
+    }
+    const { rows } = await db.executeQuery<{ json: string }>(CompiledQuery.raw(statement, [...parameters]));
+    return rows.map((row) => JSON.parse(row.json));
 }

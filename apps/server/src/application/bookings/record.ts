@@ -6,7 +6,7 @@ import type { BookingsTable } from "../../database/tables/bookings";
 import { notFound } from "../../domain/errors";
 import type { Marina } from "../../domain/marinas";
 import type { Work } from "../transaction";
-import { selectRecords, where, type StoredRecord } from "./record-query";
+import { readStoredRecords, where, type StoredRecord } from "./record-query";
 
 /** A booking's ledger with the names and places around it, as one statement saw them. */
 export interface BookingRecord extends Ledger {
@@ -59,8 +59,7 @@ export function ofRenter(renterId: string, bookingId: string): BookingFilter {
     return where.and([withId(bookingId), where("b.renterId", "=", renterId)]);
 }
 
-function parseRecord(json: string): BookingRecord {
-    const { booking, vessel, renter, ...rest }: StoredRecord = JSON.parse(json);
+function recordOf({ booking, vessel, renter, ...rest }: StoredRecord): BookingRecord {
     return Object.assign(booking, rest, {
         renterName: renter.anonymisedAt === null ? renter.name : null,
         renterPhone: renter.phone,
@@ -74,17 +73,13 @@ function parseRecord(json: string): BookingRecord {
     });
 }
 
-async function readRecords(db: Database, statement: RawBuilder<{ json: string }>): Promise<BookingRecord[]> {
-    return (await statement.execute(db)).rows.map((row) => parseRecord(row.json));
-}
-
 function theOne([booking]: BookingRecord[]): BookingRecord {
     if (!booking) throw notFound("booking");
     return booking;
 }
 
-export function loadBookings(db: Database, filter: BookingFilter): Promise<BookingRecord[]> {
-    return readRecords(db, sql`${selectRecords(db)} where ${filter}`);
+export async function loadBookings(db: Database, filter: BookingFilter): Promise<BookingRecord[]> {
+    return (await readStoredRecords(db, { filter })).map(recordOf);
 }
 
 export async function loadBooking(db: Database, filter: BookingFilter): Promise<BookingRecord> {
@@ -93,8 +88,7 @@ export async function loadBooking(db: Database, filter: BookingFilter): Promise<
 
 export async function insertBooking({ db }: Work, row: Insertable<BookingsTable>): Promise<BookingRecord> {
     const insert = db.insertInto("bookings").values(row).returningAll();
-    // The new row stands in for the table, which saves reading it back.
-    return theOne(await readRecords(db, sql`with bookings as (${insert}) ${selectRecords(db)}`));
+    return theOne((await readStoredRecords(db, { insert })).map(recordOf));
 }
 
 /**

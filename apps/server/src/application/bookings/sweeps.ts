@@ -2,7 +2,7 @@ import { decideCompletion, decideLapse, decidePostponementEnd } from "@boat-rent
 import { sql } from "kysely";
 import type { Context } from "../context";
 import { inTransaction, type Work } from "../transaction";
-import { decideOnEach, type Decide } from "./decisions";
+import { decideOn, type Decide } from "./decisions";
 import { lockDueBookings, type BookingRecord } from "./record";
 import { where } from "./record-query";
 
@@ -10,7 +10,11 @@ import { where } from "./record-query";
 // planner sees that the partial indexes apply.
 
 function sweep(context: Context, pick: (work: Work) => Promise<BookingRecord[]>, decide: Decide): Promise<number> {
-    return inTransaction(context, async (work) => (await decideOnEach(work, await pick(work), decide)).length);
+    return inTransaction(context, async (work) => {
+        const due = await pick(work);
+        for (const booking of due) await decideOn(work, booking, decide);
+        return due.length;
+    });
 }
 
 /** A lapsed hold that a word from the gateway could still confirm is left to `checkHolds`. */

@@ -12,12 +12,15 @@ type Addressee = { userId: string } | { userId: null; language?: Language };
 export type Mail<Kind extends LetterKind = LetterKind> = Addressee &
     { [One in Kind]: { kind: One; params: LetterParams[One] } }[Kind];
 
-export async function queueMail(work: Work, mail: Mail[], sendAt: Date = new Date(work.now())): Promise<void> {
-    if (mail.length === 0) return;
-    await work.db
+/** For a caller that writes the mail in one statement with its cause. */
+export function mailInsert(work: Work, mail: Mail[], sendAt: Date = new Date(work.now())) {
+    return work.db
         .insertInto("mailOutbox")
-        .values(mail.map((letter) => ({ ...letter, queuedAt: new Date(work.now()), sendAt })))
-        .execute();
+        .values(mail.map((letter) => ({ ...letter, queuedAt: new Date(work.now()), sendAt })));
+}
+
+export async function queueMail(work: Work, mail: Mail[], sendAt?: Date): Promise<void> {
+    if (mail.length > 0) await mailInsert(work, mail, sendAt).execute();
 }
 
 /** The `sendAt` of a letter that someone is waiting for, which puts it ahead of any backlog. */

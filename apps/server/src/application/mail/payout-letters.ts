@@ -1,6 +1,5 @@
 import type { PayoutStatus } from "@boat-rental/core";
-import type { Work } from "../transaction";
-import { queueMail } from "./outbox";
+import type { Mail } from "./outbox";
 
 export type PayoutMailKind = `payout_${PayoutStatus}`;
 
@@ -8,14 +7,7 @@ declare module "./outbox" {
     interface LetterParams extends Record<PayoutMailKind, { bookingId: string }> {}
 }
 
-/** Tells each owner that their payout has fallen due, been paid or become void. */
-export function queuePayoutLetter(
-    work: Work,
-    payouts: { bookingId: string; ownerId: string }[],
-    kind: PayoutMailKind
-): Promise<void> {
-    return queueMail(
-        work,
-        payouts.map(({ bookingId, ownerId }) => ({ userId: ownerId, kind, params: { bookingId } }))
-    );
+/** Tells an owner that their payout has fallen due, been paid or become void. */
+export function payoutLetter(ownerId: string, bookingId: string, status: PayoutStatus): Mail {
+    return { userId: ownerId, kind: `payout_${status}`, params: { bookingId } };
 }
