@@ -1,18 +1,21 @@
 import { apiClient } from "../apps/server/src/testing/api-client";
 import { reverse, setGatewayDown } from "../apps/server/src/testing/gateway-controls";
-import { expect, expectAccessible, logIn, openApp } from "./support";
+import { expect, expectAccessible, logIn, openApp, type StandIn } from "./support";
 import { field, press } from "./support/controls";
 import { shown, test } from "./support/organiser";
+
+async function asStaff(server: StandIn, { id }: { id: string }) {
+    const staff = await logIn(server, "staff");
+    return { client: apiClient(server.url), staff, booking: await server.call("GET", `/staff/bookings/${id}`, staff) };
+}
 
 test("staff find a booking, see its money and who did what, and ask the bank again", async ({
     page,
     server,
     organiser,
 }) => {
-    const client = apiClient(server.url);
-    const { id } = await organiser.bookConfirmed();
-    const staff = await logIn(server, "staff");
-    const { code, payments, renter } = await server.call("GET", `/staff/bookings/${id}`, staff);
+    const { client, staff, booking } = await asStaff(server, await organiser.bookConfirmed());
+    const { code, payments, renter } = booking;
     await reverse(client, payments[0].id, { amountCents: 55_000, callbacks: 0 });
 
     await openApp(page, staff, "profile");
@@ -44,11 +47,10 @@ test("one list holds what needs staff, offers no payout on the bank's silence, a
     server,
     organiser,
 }) => {
-    const client = apiClient(server.url);
-    const { id } = await organiser.bookConfirmed();
+    const trip = await organiser.bookConfirmed();
     await server.setClock("2030-03-17T09:00:00-03:00");
-    const staff = await logIn(server, "staff");
-    const { payments } = await server.call("GET", `/staff/bookings/${id}`, staff);
+    const { client, staff, booking } = await asStaff(server, trip);
+    const { payments } = booking;
     await reverse(client, payments[0].id, { amountCents: 110_000 });
     await setGatewayDown(client, true);
 

@@ -41,7 +41,11 @@ export const StaffBooking = Booking.pick({
         renter: Party,
         owner: Party,
         payments: z.array(
-            Payment.omit({ bookingId: true, shareId: true }).extend({ createdAt: Instant, reference: z.string() })
+            Payment.omit({ bookingId: true, shareId: true }).extend({
+                createdAt: Instant,
+                reference: z.string().describe("The gateway's."),
+                receiptNumber: z.string(),
+            })
         ),
         refunds: z.array(
             Refund.extend({

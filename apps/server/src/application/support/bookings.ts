@@ -1,6 +1,7 @@
 import { standingOf, type PaymentRecord } from "@boat-rental/core/ledger";
 import pMap from "p-map";
 import { notFound } from "../../domain/errors";
+import { receiptNumber } from "../../domain/receipt-number";
 import type { Party, StaffBooking } from "../../domain/staff-bookings";
 import { GATEWAY_CONCURRENCY } from "../payments/methods";
 import { concernsCaller, staffActor } from "../bookings/money-due";
@@ -59,6 +60,7 @@ export async function readStaffBookings(context: Context, caller: Caller, ids: s
         payments: booking.payments.map((payment) => ({
             ...payment,
             reference: referenceOf(payment),
+            receiptNumber: receiptNumber(payment.id),
             createdAt: iso(payment.createdAt),
             paidAt: payment.paidAt === null ? null : iso(payment.paidAt),
         })),

@@ -47,7 +47,8 @@ describe("finding a booking", () => {
         const [{ providerRef }] = (await scene.reload(trip)).payments;
 
         const code = ` ${trip.code.slice(0, 3)}-\u200e${trip.code.slice(3)}`.toLowerCase();
-        for (const q of [code, providerRef, trip.paymentId, trip.paymentId.replaceAll("-", "")]) {
+        const [, onReceipt] = /Referência\W[^]*?>([\dA-F]{8})</.exec((await renter.get(trip.paymentUrl)).body);
+        for (const q of [code, providerRef, onReceipt, trip.paymentId, trip.paymentId.replaceAll("-", "")]) {
             expect(await find(q), q).toEqual([trip.id]);
         }
         for (const q of [` ${renter.user.email.toUpperCase()}`, formatCpf(renter.user.cpf), owner.user.cpf]) {

@@ -2288,7 +2288,9 @@ export type StaffBooking = {
         processing: boolean;
         /** ISO 8601 instant */
         createdAt: string;
+        /** The gateway's. */
         reference: string;
+        receiptNumber: string;
     }[];
     refunds: {
         id: string;

@@ -66,6 +66,7 @@ export function Attempts({ booking }: SectionProps): ReactElement {
                         }),
                         surplusReason && t(`staffBooking.surplus.${surplusReason}`),
                         t("staffBooking.reference", { reference: payment.reference }),
+                        paidAt && t("staffBooking.onReceipt", { reference: payment.receiptNumber }),
                     ];
                     return (
                         <Entry
