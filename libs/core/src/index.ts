@@ -17,3 +17,4 @@ export * from "./lib/search";
 export * from "./lib/fleet";
 export * from "./lib/accounts";
 export * from "./lib/friend-list";
+export * from "./lib/contact-links";

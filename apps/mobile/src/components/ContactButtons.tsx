@@ -1,3 +1,4 @@
+import { chatUrl } from "@boat-rental/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Linking } from "react-native";
@@ -16,13 +17,17 @@ interface ContactButtonsProps {
 export function ContactButtons({ phone, message }: ContactButtonsProps): ReactElement {
     const { t } = useTranslation();
     const notify = useNotify();
-    const chatUrl = `https://wa.me/${phone.replace(/\D/g, "")}${message ? `?text=${encodeURIComponent(message)}` : ""}`;
     const open = (url: string): void => void Linking.openURL(url).catch(() => notify(t("contact.noApp")));
 
     return (
         <ButtonRow>
             <Button kind="tonal" icon="phone-outline" label={t("contact.call")} onPress={() => open(`tel:${phone}`)} />
-            <Button kind="tonal" icon="whatsapp" label={t("contact.message")} onPress={() => open(chatUrl)} />
+            <Button
+                kind="tonal"
+                icon="whatsapp"
+                label={t("contact.message")}
+                onPress={() => open(chatUrl(phone, message))}
+            />
         </ButtonRow>
     );
 }

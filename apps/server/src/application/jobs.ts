@@ -1,4 +1,5 @@
 import { ACCOUNT_JOBS } from "./accounts/jobs";
+import { eraseFollowers } from "./bookings/followers";
 import { completeTrips, endPostponements, expireHolds } from "./bookings/sweeps";
 import { FLEET_JOBS } from "./fleet/jobs";
 import type { Job } from "./job-runner";
@@ -17,6 +18,7 @@ export const JOBS: readonly Job[] = [
     endPostponements,
     sendRefunds,
     completeTrips,
+    eraseFollowers,
     ...FLEET_JOBS,
     sendMail,
     ...ACCOUNT_JOBS,

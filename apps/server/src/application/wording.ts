@@ -17,7 +17,8 @@ export interface Wording {
     /** A `count` among the values picks the plural form. */
     t(key: MessageKey, values?: Record<string, string | number>): string;
     money(cents: number): string;
-    date(date: string, style?: DateStyle): string;
+    /** Given `today`, a date in another year says its year. */
+    date(date: string, style?: DateStyle, today?: string): string;
     instant(instant: number): string;
     /** "25 min", "6 h" or "4 h 30 min". */
     span(ms: number): string;
@@ -47,7 +48,7 @@ function createWording(language: Language): Wording {
 
     return {
         t,
-        date: (date, style) => formatDate(date, language, style),
+        date: (date, style, today) => formatDate(date, language, style, today),
         money: (cents) => formatMoney(cents, language),
         instant: (instant) => formatInstant(instant, language),
         span(ms) {

@@ -1,4 +1,5 @@
 import { readEmail } from "@boat-rental/core";
+import { formatCnpj, isValidCnpj } from "@brazilian-utils/brazilian-utils";
 import { parsePhoneNumberFromString } from "libphonenumber-js";
 import addressparser from "nodemailer/lib/addressparser";
 import { z } from "zod";
@@ -12,7 +13,7 @@ import type { Mailer } from "../gateways/mailer";
 import { OidcIdentityProvider } from "../gateways/oidc/oidc-identity-provider";
 import { readSettings, readTogether } from "./settings";
 
-export type AccountGateways = Pick<Context, "mailer" | "identityProvider" | "helpContact">;
+export type AccountGateways = Pick<Context, "mailer" | "identityProvider" | "helpContact" | "operator">;
 
 function isLoopback(url: string): boolean {
     return ["localhost", "127.0.0.1", "[::1]"].includes(new URL(url).hostname);
@@ -67,6 +68,19 @@ function helpContactFrom(env: NodeJS.ProcessEnv): HelpContact {
     };
 }
 
+const OperatorSettings = z.object({
+    OPERATOR_NAME: z.string().default("A Bordo"),
+    OPERATOR_CNPJ: z
+        .string()
+        .refine((text) => isValidCnpj(text, { version: 2 }), "give a CNPJ with its check digits")
+        .optional(),
+});
+
+function operatorFrom(env: NodeJS.ProcessEnv): Context["operator"] {
+    const { OPERATOR_NAME: name, OPERATOR_CNPJ: cnpj } = readSettings(OperatorSettings, env);
+    return { name, cnpj: cnpj ? formatCnpj(cnpj, { version: 2 }) : null };
+}
+
 function mailerFrom(env: NodeJS.ProcessEnv, mailFolder: string | null): Mailer {
     if (mailFolder !== null && !env["SMTP_URL"]?.trim()) return folderMailer(mailFolder);
     const { SMTP_URL, MAIL_FROM } = readSettings(SmtpSettings, env);
@@ -91,5 +105,6 @@ export function accountGatewaysFrom(env: NodeJS.ProcessEnv, mailFolder: string |
         mailer: () => mailerFrom(env, mailFolder),
         identityProvider: () => identityProviderFrom(env),
         helpContact: () => helpContactFrom(env),
+        operator: () => operatorFrom(env),
     });
 }

@@ -94,6 +94,7 @@ export const AttemptRequest = z.object({
     // A form sends numbers as text.
     installments: z.coerce.number<number>().int().min(1).max(MAX_INSTALLMENTS).nullish(),
     payerName: textLine(MAX_NAME_LENGTH, 0).nullish(),
+    expectedCents: z.coerce.number<number>().int().optional().describe("Answers 409 when another amount is owed."),
 });
 export type AttemptRequest = z.infer<typeof AttemptRequest>;
 

@@ -24,3 +24,7 @@ export function calendarUrl(publicUrl: string, token: string): string {
 export function receiptUrl(publicUrl: string, token: string): string {
     return `${payLinkUrl(publicUrl, token)}/receipt`;
 }
+
+export function stopNewsUrl(publicUrl: string, token: string): string {
+    return `${publicUrl}/stop/${token}`;
+}

@@ -42,6 +42,7 @@ export async function startTestServer(
         guards: { rateLimits: false },
         mailer,
         identityProvider: null,
+        operator: { name: "Barcos de Teste Ltda.", cnpj: "11.222.333/0001-81" },
         helpContact: { email: "ajuda@example.com", phone: "+5521998765432" },
         ...overrides,
     });

@@ -5,13 +5,9 @@ import type { Mail } from "../mail/outbox";
 import { payoutLetter } from "../mail/payout-letters";
 import { staffIds } from "../mail/staff";
 import type { Work } from "../transaction";
-import type { BookingRecord } from "./record";
-
-/** A booking on either side of a decision. */
-export interface Change {
-    before: BookingRecord;
-    after: BookingRecord;
-}
+import { lettersToFollowers } from "./followers";
+import type { BookingRecord, Change } from "./record";
+import { remindersOf } from "./reminders";
 
 const STATUS_EVENTS: Partial<Record<BookingStatus, LiveEvent>> = {
     confirmed: "booking:confirmed",
@@ -73,6 +69,8 @@ async function lettersOf(work: Work, { before, after }: Change): Promise<Mail[]>
         return [toRenter, { userId: ownerId, kind, params: { bookingId, audience: "owner" } }];
     });
 
+    mail.push(...news.flatMap((entry) => remindersOf(after, entry)));
+
     const amountCents = keptCents(before) - keptCents(after);
     if (before.status !== "pending_payment" && amountCents > 0 && news.some((entry) => entry.kind === "reversal")) {
         for (const userId of new Set([ownerId, ...(await staffIds(work))])) {
@@ -89,7 +87,7 @@ export async function announce(work: Work, change: Change): Promise<Mail[]> {
     publish(work, change);
     if (after.refunds.length > before.refunds.length) work.afterCommit((context) => context.wakeJobs());
 
-    const mail = await lettersOf(work, change);
+    const mail = [...(await lettersOf(work, change)), ...(await lettersToFollowers(work, change))];
     if (after.payout && after.payout !== before.payout)
         mail.push(payoutLetter(after.ownerId, after.id, after.payout.status));
     return mail;

@@ -35,6 +35,12 @@ export interface BookingRecord extends Ledger {
     marina: Marina;
 }
 
+/** A booking on either side of a decision. */
+export interface Change {
+    before: BookingRecord;
+    after: BookingRecord;
+}
+
 /** A condition on `bookings b`. */
 export type BookingFilter = Expression<SqlBool>;
 

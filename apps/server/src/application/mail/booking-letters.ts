@@ -1,6 +1,9 @@
-import { firstName, hasStarted, type TripStage } from "@boat-rental/core";
+import { firstName, hasStarted, showsContact, type TripStage } from "@boat-rental/core";
 import { tripStage } from "@boat-rental/core/ledger";
+import { calendarUrl } from "../../domain/links";
 import { loadBooking, withId, type BookingRecord } from "../bookings/record";
+import type { Context } from "../context";
+import { boardingLines, marinaClock, organiserName, phoneLine } from "../trip-words";
 import type { Wording } from "../wording";
 import type { Content, Draft, LetterWriters } from "./content";
 
@@ -22,7 +25,14 @@ declare module "./outbox" {
     }
 }
 
-function tripValues(booking: BookingRecord, words: Wording) {
+export function stillHolds(kind: BookingMailKind, booking: BookingRecord, now: number): boolean {
+    const stage = tripStage(booking, now);
+    if (stage === "confirmed" && hasStarted(booking, now)) return false;
+    if (kind === "booking_vessel_withdrawn" && !booking.vesselWithdrawn) return false;
+    return STAGES[kind].some((wanted) => wanted === stage);
+}
+
+export function tripValues(booking: BookingRecord, words: Wording) {
     const { marina, postponedUntil } = booking;
     return {
         code: booking.code,
@@ -30,12 +40,30 @@ function tripValues(booking: BookingRecord, words: Wording) {
         itinerary: booking.itineraryTitle,
         date: words.date(booking.date),
         when: `${words.date(booking.date, "long")}, ${booking.startTime}`,
+        clock: [words.t("common.brasiliaTime"), marinaClock(booking, words)].filter(Boolean).join("; "),
         until: postponedUntil ? words.instant(postponedUntil) : "",
         partySize: booking.partySize,
         marina: `${marina.name}, ${marina.address}, ${marina.city}`,
         skipper: firstName(booking.skipperName),
-        renter: booking.renterName ? firstName(booking.renterName) : words.t("pages.unnamedOrganiser"),
+        renter: organiserName(booking, words),
     };
+}
+
+export function reasonLine({ cancelReason, postponeReason }: BookingRecord, { t }: Wording): string | null {
+    const reason = cancelReason ?? postponeReason;
+    return reason && t("mail.reason", { reason: t(`callOffReason.${reason}`) });
+}
+
+/** How the party gets aboard a confirmed trip, with the calendar file of the link that has this token. */
+export function forTheDay(
+    { clock, publicUrl }: Context,
+    booking: BookingRecord,
+    token: string,
+    words: Wording
+): string[] {
+    const now = clock.now();
+    const calendar = words.t("mail.calendar", { url: calendarUrl(publicUrl, token) });
+    return [...boardingLines(booking, words, now), ...(tripStage(booking, now) === "confirmed" ? [calendar] : [])];
 }
 
 async function aboutBooking({ context, kind, params, words }: Draft<BookingMailKind>): Promise<Content | null> {
@@ -43,13 +71,10 @@ async function aboutBooking({ context, kind, params, words }: Draft<BookingMailK
     const now = context.clock.now();
     const booking = await loadBooking(context.db, withId(params.bookingId));
     const { cancelledBy, refundCents } = booking;
-    const stage = tripStage(booking, now);
-    if (!STAGES[kind].some((wanted) => wanted === stage)) return null;
-    if (stage === "confirmed" && hasStarted(booking, now)) return null;
-    if (kind === "booking_vessel_withdrawn" && !booking.vesselWithdrawn) return null;
+    if (!stillHolds(kind, booking, now)) return null;
 
     const values = tripValues(booking, words);
-    const reason = booking.cancelReason ?? booking.postponeReason;
+    const renterPhone = showsContact(booking, now) ? booking.renterPhone : null;
     const refund = refundCents ? t("mail.refund", { amount: words.money(refundCents) }) : t("mail.noRefund");
     return {
         subject: t(`mail.${kind}.subject`, values),
@@ -58,9 +83,12 @@ async function aboutBooking({ context, kind, params, words }: Draft<BookingMailK
                 ? t(`mail.${kind}.renter`)
                 : t(`mail.${kind}.${params.audience}`, values),
             cancelledBy && cancelledBy !== params.audience ? t(`mail.cancelledBy.${cancelledBy}`) : null,
-            reason && t("mail.reason", { reason: t(`callOffReason.${reason}`) }),
+            reasonLine(booking, words),
             booking.cancelNote,
             t("mail.trip", values),
+            ...(params.audience === "renter"
+                ? forTheDay(context, booking, booking.payToken, words)
+                : [renterPhone && phoneLine("renter", renterPhone, words)]),
             refundCents === null ? null : refund,
         ],
         path: params.audience === "renter" ? `trips/${booking.id}` : "my-vessels",

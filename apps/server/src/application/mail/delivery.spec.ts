@@ -21,7 +21,7 @@ beforeEach(async () => {
 });
 afterEach(() => smtp.stop());
 
-const outbox = () => scene.server.db.selectFrom("mailOutbox").select("id").execute();
+const outbox = () => scene.server.db.selectFrom("mailOutbox").select("id").where("kind", "!=", "trip_near").execute();
 
 function queueNotices(addresses) {
     const notice = (to) => ({ userId: scene.renter.user.id, kind: "email_changed", params: { to, at: 0 } });

@@ -39,6 +39,7 @@ test("renter and owner hear of each step, each in their own language", async () 
         "Booking confirmed",
         "New date",
         "Booking cancelled",
+        "A payout of R$1,000.00 is due",
     ]);
     expect(JSON.stringify(server.letters)).not.toMatch(/{{|mail\.\w+\./);
 });

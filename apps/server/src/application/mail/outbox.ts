@@ -9,14 +9,22 @@ export type LetterKind = keyof LetterParams;
 /** A letter to someone without an account has no `userId`. Its writer gives the address. */
 type Addressee = { userId: string } | { userId: null; language?: Language };
 
-export type Mail<Kind extends LetterKind = LetterKind> = Addressee &
-    { [One in Kind]: { kind: One; params: LetterParams[One] } }[Kind];
+export type Mail<Kind extends LetterKind = LetterKind> = Addressee & {
+    /** For a letter that is written now and leaves later. */
+    dueAt?: number;
+} & { [One in Kind]: { kind: One; params: LetterParams[One] } }[Kind];
 
 /** For a caller that writes the mail in one statement with its cause. */
 export function mailInsert(work: Work, mail: Mail[], sendAt: Date = new Date(work.now())) {
     return work.db
         .insertInto("mailOutbox")
-        .values(mail.map((letter) => ({ ...letter, queuedAt: new Date(work.now()), sendAt })));
+        .values(
+            mail.map(({ dueAt, ...letter }) => ({
+                ...letter,
+                queuedAt: new Date(dueAt ?? work.now()),
+                sendAt: dueAt ? new Date(dueAt) : sendAt,
+            }))
+        );
 }
 
 export async function queueMail(work: Work, mail: Mail[], sendAt?: Date): Promise<void> {

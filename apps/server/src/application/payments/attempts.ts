@@ -39,10 +39,17 @@ async function start(
     context: Context,
     filter: BookingFilter,
     shareIdsOf: (booking: BookingRecord) => readonly string[],
-    { method, installments = null, payerName, payerKey = null }: PayersRequest
+    { method, installments = null, payerName, payerKey = null, expectedCents }: PayersRequest
 ): Promise<StartedAttempt> {
     const gateway = gatewayFor(context, method);
-    const order = { gateway: gateway.name, method, installments, payerName: payerName || null, payerKey };
+    const order = {
+        gateway: gateway.name,
+        method,
+        installments,
+        payerName: payerName || null,
+        payerKey,
+        expectedCents,
+    };
     const booking = await changeBooking(context, filter, (before, moment) =>
         decideAttempt(before, { ...order, shareIds: shareIdsOf(before) }, moment)
     );

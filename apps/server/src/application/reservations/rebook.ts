@@ -1,5 +1,5 @@
 import { isLive, PAYMENT_MODES, type PaymentMode } from "@boat-rental/core";
-import { currentShares } from "@boat-rental/core/ledger";
+import { currentShares, type ShareRecord } from "@boat-rental/core/ledger";
 import type { BookingOrder, RebookRequest } from "../../domain/booking-requests";
 import type { Booking, RebookingPreview } from "../../domain/bookings";
 import type { Database } from "../../database/connection";
@@ -28,9 +28,15 @@ function orderAgain(expired: BookingRecord, paymentMode: PaymentMode): BookingOr
     return { vesselId, itineraryId, date, startTime, partySize, paymentMode, installments };
 }
 
-/** A rebooking may have ended and been rebooked in its turn. This is the last of the line. */
-export async function latestRebooking(db: Database, booking: BookingRecord): Promise<BookingRecord> {
-    return booking.rebookedAs ? latestRebooking(db, await loadBooking(db, withId(booking.rebookedAs))) : booking;
+/** A rebooking may have ended and been rebooked in its turn. This is the last of the line, and the share's heir in it. */
+export async function followRebookings(
+    db: Database,
+    booking: BookingRecord,
+    share?: ShareRecord
+): Promise<{ booking: BookingRecord; share: ShareRecord | undefined }> {
+    if (!booking.rebookedAs) return { booking, share };
+    const next = await loadBooking(db, withId(booking.rebookedAs));
+    return followRebookings(db, next, share && next.shares[currentShares(booking).indexOf(share)]);
 }
 
 /** Puts the order of each mode through the checks that placing it would. */
@@ -80,7 +86,7 @@ export async function rebook(
 
     const booking = await inDateTransaction(context, async (work) => {
         await lockAccountAndVessel(work, renterId, expired.vesselId);
-        const latest = await latestRebooking(work.db, await loadBooking(work.db, withId(bookingId)));
+        const { booking: latest } = await followRebookings(work.db, await loadBooking(work.db, withId(bookingId)));
         if (isLive(latest.status)) return latest;
 
         const placed = await placeOrder(work, renterId, order, null);

@@ -2,6 +2,7 @@ import type { AccountTables } from "./accounts";
 import type { BookingTables } from "./bookings";
 import type { CatalogueTables } from "./catalogue";
 import type { FleetTables } from "./fleet";
+import type { FollowerTables } from "./followers";
 import type { OperationsTables } from "./operations";
 import type { OriginTables } from "./origins";
 import type { SandboxTables } from "./sandbox";
@@ -14,6 +15,7 @@ export interface Tables
         BookingTables,
         CatalogueTables,
         FleetTables,
+        FollowerTables,
         OperationsTables,
         OriginTables,
         SandboxTables,

@@ -24,6 +24,9 @@ const BAD_RECIPIENT = new Set(["5.1.1", "5.1.2", "5.1.3", "5.1.6", "5.1.10", "5.
 export function smtpMailer({ url, from, requireTls }: SmtpSettings): Mailer {
     const transport = createTransport({
         url,
+        // A connection for each letter would cost as much as the booking that it is about. The outbox does the retrying.
+        pool: true,
+        maxRequeues: 0,
         requireTLS: requireTls,
         dnsTimeout: 10_000,
         connectionTimeout: 10_000,

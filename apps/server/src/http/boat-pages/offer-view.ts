@@ -1,7 +1,6 @@
 import {
     boatPageUrl,
     evenPlan,
-    groupInclusions,
     HOUR_MS,
     marinaTime,
     maxInstallments,
@@ -10,7 +9,6 @@ import {
     pricesOf,
     sizedPhoto,
     wishQuery,
-    type InclusionTerm,
     type TripWish,
 } from "@boat-rental/core";
 import type { PublicBoat } from "../../application/catalogue/public-boats";
@@ -18,9 +16,9 @@ import type { Context } from "../../application/context";
 import { availableMethods } from "../../application/payments/methods";
 import type { Vessel } from "../../domain/vessels";
 import { words } from "../pages/html";
+import { inclusionLines, type InclusionLine } from "../pages/inclusions-view";
 
 const { t, money } = words;
-const LIST = new Intl.ListFormat("pt-BR");
 
 /** What both public pages say about one boat's offer. */
 export interface OfferView {
@@ -40,7 +38,7 @@ export interface OfferView {
     total: string;
     installments: string | null;
     payersNote: string | null;
-    inclusions: { term: InclusionTerm; label: string; items: string }[];
+    inclusions: InclusionLine[];
     amenities: string[];
     /** Where the offer departs from the link. */
     notices: string[];
@@ -124,11 +122,7 @@ export function offerView(context: Context, boat: PublicBoat, wish: TripWish): O
         installments: installmentsOf(context, totalCents),
         payersNote:
             maxShares(people) < people ? t("boatPages.payersNote", { people, payers: maxShares(people) }) : null,
-        inclusions: groupInclusions(itinerary.inclusions).map(({ term, items }) => ({
-            term,
-            label: t(`inclusion.term.${term}`),
-            items: LIST.format(items.map((item) => t(`inclusion.item.${item}`).toLowerCase())),
-        })),
+        inclusions: inclusionLines(itinerary.inclusions),
         amenities: vessel.amenities.map((amenity) => t(`amenity.${amenity}`)),
         notices: noticesOf(boat, wish),
         bookPath: `/app/boats/${vessel.id}/book${wishQuery(kept)}`,

@@ -6,23 +6,25 @@ import {
     MAX_NAME_LENGTH,
     methodsOfMode,
     PAYMENT_METHODS,
+    POSTPONE_DAYS,
     type EvenPlan,
     type PaymentMethod,
 } from "@boat-rental/core";
-import type { PayLink } from "../../application/payments/links";
+import type { BookingRecord } from "../../application/bookings/record";
 import type { Refusal } from "../../domain/errors";
+import type { Bill } from "./bill";
 import { words } from "./html";
-import type { LinkStage } from "./link-stage";
+import { inclusionLines, type InclusionLine } from "./inclusions-view";
+import type { ChoiceStage } from "./link-stage";
+import type { RefusedForm } from "./page-scope";
 
 const { t, money } = words;
 
-const POLICY = t("pages.choice.policyText", { days: FULL_REFUND_HOURS / 24, hours: HALF_REFUND_HOURS });
-
-/** A form that was turned down, with what it held. */
-export interface RefusedForm {
-    refusal: Refusal;
-    typed: Partial<Record<"method" | "installments" | "payerName", unknown>>;
-}
+const POLICY = t("pages.choice.policyText", {
+    days: FULL_REFUND_HOURS / 24,
+    hours: HALF_REFUND_HOURS,
+    postponeDays: POSTPONE_DAYS,
+});
 
 interface PlanWords {
     each: string;
@@ -30,7 +32,7 @@ interface PlanWords {
     first: string | null;
 }
 
-export interface ChoiceView {
+export interface ChoiceView extends Bill {
     methods: { method: PaymentMethod; available: boolean; checked: boolean; note: string }[];
     plans: (PlanWords & { count: number; checked: boolean })[];
     /** Null where the name is not asked. */
@@ -38,8 +40,9 @@ export interface ChoiceView {
     problem: string | null;
     faultyField: string | undefined;
     isRetry: boolean;
-    /** One line on the ways to pay, for those who do not scroll to the form. */
-    summary: string;
+    /** There is no card gateway, and the payer may want installments. */
+    suggestsSpreadingPix: boolean;
+    inclusions: InclusionLine[];
     policy: string;
 }
 
@@ -59,6 +62,9 @@ export function wordPayment(payment: { method: PaymentMethod; amountCents: numbe
 }
 
 function wordRefusal({ status, body }: Refusal, mostInstallments: number): string {
+    if (body.code === "amount_changed") return t("pages.refused.amountChanged");
+    if (body.code === "unknown_share") return t("pages.refused.groupChanged");
+    if (body.code === "mode_locked") return t("pages.refused.modeLocked");
     if (body.fields?.["payerName"]) return t("pages.refused.payerName", { most: MAX_NAME_LENGTH });
     if (body.fields?.["installments"]) return t("pages.refused.installments", { most: mostInstallments });
     if (body.fields?.["method"]) return t("pages.refused.method");
@@ -66,17 +72,18 @@ function wordRefusal({ status, body }: Refusal, mostInstallments: number): strin
 }
 
 export function choiceView(
-    { booking, share }: PayLink,
-    { owedCents, last, setback }: Extract<LinkStage, { name: "choose" }>,
-    onOffer: PaymentMethod[],
-    refused?: RefusedForm
+    booking: BookingRecord,
+    bill: Bill,
+    { last, setback }: ChoiceStage,
+    { onOffer, asksName, refused }: { onOffer: PaymentMethod[]; asksName: boolean; refused?: RefusedForm }
 ): ChoiceView {
+    const { owedCents } = bill;
     const plans = booking.paymentMode === "full" ? [] : installmentPlans(owedCents);
     const most = Math.max(1, plans.length);
     const allowed = methodsOfMode(booking.paymentMode);
     const usable = allowed.filter((method) => onOffer.includes(method));
 
-    const { method: wanted, installments, payerName } = refused?.typed ?? { ...last, payerName: "" };
+    const { method: wanted, installments, payerName } = refused?.typed ?? { ...last };
     const chosen = usable.find((method) => method === wanted) ?? usable[0];
     const count = Math.min(most, Math.max(1, Math.trunc(Number(installments)) || booking.installments));
 
@@ -86,7 +93,19 @@ export function choiceView(
         return most > 1 ? t("pages.choice.cardNote", { most }) : t("pages.choice.cardOnceNote");
     }
 
+    function wordSetback(): string | null {
+        if (setback !== "failed") return setback && t(`pages.setback.${setback}`);
+        return t(
+            last?.method === "pix"
+                ? "pages.setback.pix"
+                : onOffer.includes("pix")
+                  ? "pages.setback.cardOrPix"
+                  : "pages.setback.card"
+        );
+    }
+
     return {
+        ...bill,
         methods: PAYMENT_METHODS.filter((method) => allowed.includes(method)).map((method) => ({
             method,
             available: usable.includes(method),
@@ -97,17 +116,12 @@ export function choiceView(
             most > 1 && usable.includes("card")
                 ? plans.map((plan) => ({ ...wordPlan(plan), count: plan.count, checked: plan.count === count }))
                 : [],
-        payerName: share || payerName ? String(payerName ?? "") : null,
-        problem: refused
-            ? wordRefusal(refused.refusal, most)
-            : setback && t(`pages.setback.${setback === "failed" && last ? last.method : "outdated"}`),
+        payerName: asksName || payerName ? String(payerName ?? "") : null,
+        problem: refused ? wordRefusal(refused.refusal, most) : wordSetback(),
         faultyField: Object.keys(refused?.refusal.body.fields ?? {}).at(-1),
         isRetry: setback === "failed",
-        summary: usable
-            .map((method) =>
-                t(`pages.choice.summary.${method === "card" && most > 1 ? "installments" : method}`, { most })
-            )
-            .join(" · "),
+        suggestsSpreadingPix: !onOffer.includes("card") && usable.includes("pix"),
+        inclusions: inclusionLines(booking.inclusions),
         policy: POLICY,
     };
 }

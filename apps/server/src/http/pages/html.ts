@@ -11,6 +11,9 @@ import { helpLinks } from "./help-links";
 /** The pages speak Portuguese to everyone. */
 export const words = WORDING["pt-BR"];
 
+const LIST = new Intl.ListFormat("pt-BR");
+export const allOf = (items: string[]): string => LIST.format(items);
+
 const FOLDER = fileURLToPath(new URL("templates", import.meta.url));
 const read = (file: string): string => readFileSync(join(FOLDER, file), "utf8");
 

@@ -2,7 +2,7 @@ import formBody from "@fastify/formbody";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import { z } from "zod";
 import type { Context } from "../../application/context";
-import type { Refusal } from "../../domain/errors";
+import { notFound, type Refusal } from "../../domain/errors";
 import { refusalFor, replyWithError } from "../error-replies";
 import type { App } from "../router";
 import { sendPage, words } from "./html";
@@ -18,6 +18,12 @@ export const FORM_ROUTE = {
     config: { access: "public", rateLimit: { max: 30, timeWindow: "1 minute" } },
 } as const;
 export const LinkParams = z.object({ token: z.string().regex(/^[\w-]{22}$/) });
+export const LINK_ROUTE = { ...PAGE_ROUTE, schema: { hide: true, params: LinkParams } };
+
+export function found<Thing>(thing: Thing | undefined | null): Thing {
+    if (!thing) throw notFound("page");
+    return thing;
+}
 
 export function isTestMode({ gateways }: Context): boolean {
     return gateways.some((gateway) => !gateway.movesRealMoney);
@@ -25,6 +31,19 @@ export function isTestMode({ gateways }: Context): boolean {
 
 export function isFormPost(request: FastifyRequest): boolean {
     return request.headers["content-type"]?.startsWith("application/x-www-form-urlencoded") ?? false;
+}
+
+/** A form that was turned down, with what it held. */
+export interface RefusedForm {
+    refusal: Refusal;
+    typed: Record<string, unknown>;
+}
+
+/** For a route's error handler, to show the form again. Any other error goes on to the scope's. */
+export function refusedFormOf(error: FastifyError, request: FastifyRequest): RefusedForm & { token: string } {
+    const token = LinkParams.safeParse(request.params).data?.token;
+    if (!token || !isFormPost(request) || !request.body) throw error;
+    return { token, refusal: refusalFor(error, request), typed: { ...request.body } };
 }
 
 function sendErrorPage(reply: FastifyReply, { status }: Refusal, testMode: boolean): FastifyReply {

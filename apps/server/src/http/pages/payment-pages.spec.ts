@@ -36,7 +36,7 @@ describe("an unpaid link", () => {
             "Barco de Teste",
             "sábado, 13 de março de 2027 09:00 horário de Brasília",
             "1 de 3 cotas pagas",
-            "Prazo: qua, 3 mar, 09:00 Termina em 48 h",
+            "Prazo: qua, 3 mar, 09:00 (faltam 48 h)",
             "nenhum dinheiro é movimentado",
         ])
             expect(text).toContain(fact);
@@ -80,6 +80,7 @@ describe("an unpaid link", () => {
         expect(offered(html, "method")).toEqual(["pix checked", "card disabled"]);
         expect(offered(html, "installments")).toEqual([]);
         expect(textOf(html)).toContain("Indisponível: este site ainda não recebe cartões");
+        expect(textOf(html)).toContain("O app do seu banco pode oferecer o parcelamento do Pix");
     });
 
     it("has a QR picture of itself, as the group link has", async () => {
@@ -186,7 +187,7 @@ describe("an attempt", () => {
 
 describe("every page", () => {
     async function busyGroup(labels: string[]) {
-        const outing = await newOuting(server);
+        const outing = await newOuting(server, 200_000, { vessel: { capacity: 20 } });
         const booking = await outing.asGroup(labels);
         const [first, second, third] = booking.shares.map((share) => share.linkUrl);
         const { paymentId } = await ok(
@@ -213,15 +214,16 @@ describe("every page", () => {
                 '<meta property="og:title" content="Passeio de barco: Barco de Teste, sáb, 13 mar">'
             );
             const { cpf, email } = renter.user;
-            for (const secret of [cpf, email, "987654321", "Sobrenome", "Oculto", "Otto", "MAC-", "<script>"])
+            for (const secret of [cpf, email, "987654321", "Sobrenome", "Otto", "MAC-", "<script>"])
                 expect(body).not.toContain(secret);
+            expect(body.includes("Oculto")).toBe(url === urls[0]);
         }
         expect(await read(urls[2])).toContain("Parte de &quot;&gt;&lt;script&gt;{{amount}}$&amp;&lt;/script&gt;");
         expect(await reload(booking)).toEqual(before);
     });
 
     it("takes at most 14 KB compressed, with its style and script", async () => {
-        for (const url of (await busyGroup(["Ana", ...Array.from({ length: 7 }, () => randomUUID())])).urls) {
+        for (const url of (await busyGroup(["Ana", ...Array.from({ length: 19 }, () => randomUUID())])).urls) {
             const page = await download(url);
             const assets = String(gunzipSync(page)).match(/\/pages\/\w+\.(css|js)/g);
             expect(assets).toHaveLength(2);

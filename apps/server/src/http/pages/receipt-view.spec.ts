@@ -29,12 +29,12 @@ describe("a link as a receipt", () => {
         expect(await read(bia)).toMatch(/Sua parte está paga.*R\$ 333,33 Pago Forma Pix Quando seg, 1 mar, 09:00/);
 
         await pay(visitor, booking.paymentUrl);
-        expect(await read(bia)).toMatch(/Passeio confirmado!.*Marina de Teste Cais 1 Marinheiro: João Como chegar/);
+        expect(await read(bia)).toMatch(/Passeio confirmado!.*Marina de Teste Cais 1 Marinheiro: João .*Como chegar/);
         expect(await ok(visitor.get(bia))).toContain("destination=-23,-44.2");
         expect(await read(caio)).toContain("Ana pagou esta parte");
 
         await act("change-date", { date: "2027-03-21" });
-        expect(await read(bia)).toContain("domingo, 21 de março de 2027");
+        expect(await read(bia)).toMatch(/A data mudou de sáb, 13 mar para dom, 21 mar.*domingo, 21 de março de 2027/);
 
         await setClock(visitor, START + 21 * DAY_MS);
         expect(await read(bia)).toContain("Passeio concluído");

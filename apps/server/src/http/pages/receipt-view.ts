@@ -1,9 +1,13 @@
+import { sumCents, type CallOffReason } from "@boat-rental/core";
 import { attemptsOf, keptOf, paymentsCovering, refundsOf, type PaymentRecord } from "@boat-rental/core/ledger";
 import type { BookingRecord } from "../../application/bookings/record";
 import type { PayLink } from "../../application/payments/links";
+import { receiptNumber } from "../../domain/receipt-number";
+import { wordShares } from "./bill";
 import { wordPayment } from "./choice-view";
 import { words } from "./html";
 import type { TripView } from "./trip-view";
+import { isOwn, type Viewer } from "./viewer";
 
 const { t, money } = words;
 
@@ -16,57 +20,90 @@ export interface Outcome {
 export interface ReceiptEntry {
     amount: string;
     how: string;
+    payer: string | null;
+    /** Set when it was for several shares. */
+    subject: string | null;
     when: string | null;
     reference: string;
     refunds: { amount: string; cause: string; returned: boolean; status: string; detail: string }[];
 }
 
+function wordReason(reason: CallOffReason): string {
+    return t("pages.outcome.cancelled.calledOff", { reason: t(`callOffReason.${reason}`).toLowerCase() });
+}
+
 /** What became of the trip, in words that hold for anyone in the group. */
 export function tripOutcome(booking: BookingRecord, { state, organiser }: TripView): Outcome {
     const title = t(`pages.outcome.${state}.title`);
+    if (booking.postponedUntil && booking.postponeReason && state === "postponed") {
+        const text = t("pages.outcome.postponed.text", { organiser, until: words.instant(booking.postponedUntil) });
+        return { tone: "waiting", title, lines: [wordReason(booking.postponeReason), text] };
+    }
     if (state !== "cancelled") {
-        const tone =
-            state === "expired" ? "closed" : state === "checking" || state === "postponed" ? "waiting" : "paid";
+        const tone = state === "expired" ? "closed" : state === "checking" ? "waiting" : "paid";
         return { tone, title, lines: [t(`pages.outcome.${state}.text`)] };
     }
     const { cancelReason } = booking;
-    const why = cancelReason
-        ? t("pages.outcome.cancelled.calledOff", { reason: t(`callOffReason.${cancelReason}`).toLowerCase() })
-        : t("pages.outcome.cancelled.byRenter", { organiser });
+    const why = cancelReason ? wordReason(cancelReason) : t("pages.outcome.cancelled.byRenter", { organiser });
     return { tone: "closed", title, lines: [why] };
 }
 
-function wordOwnMoney(link: PayLink, { state, organiser }: TripView): string | null {
-    const { booking, share } = link;
-    const isOff = state === "cancelled" || state === "expired";
-    if (share && paymentsCovering(booking, share.id).some(({ shareIds }) => shareIds.length === 0)) {
-        return t(isOff ? "pages.money.coveredAndOff" : "pages.money.covered", { organiser });
-    }
-    if (!isOff) return null;
-
-    const attempts = attemptsOf(booking, share?.id ?? null);
-    const counted = attempts.find((payment) => payment.countedCents > 0);
-    if (!counted) return attempts.some((payment) => payment.paidAt !== null) ? null : t("pages.money.nothingPaid");
-    const refundCents = counted.countedCents - keptOf(booking, counted);
+function wordRefund(booking: BookingRecord, counted: PaymentRecord[]): string {
+    const paidCents = sumCents(counted.map((payment) => payment.countedCents));
+    const refundCents = paidCents - sumCents(counted.map((payment) => keptOf(booking, payment)));
     if (refundCents === 0) return t("pages.money.noRefund");
-    const amounts = { refund: money(refundCents), paid: money(counted.countedCents) };
-    return t(refundCents < counted.countedCents ? "pages.money.partRefund" : "pages.money.fullRefund", amounts);
+    const amounts = { refund: money(refundCents), paid: money(paidCents) };
+    return t(refundCents < paidCents ? "pages.money.partRefund" : "pages.money.fullRefund", amounts);
 }
 
-export function linkOutcome(link: PayLink, trip: TripView): Outcome {
+function wordOwnMoney({ booking, share }: PayLink, { state, organiser }: TripView): string | null {
+    const isOff = state === "cancelled" || state === "expired";
+    const attempts = attemptsOf(booking, share?.id ?? null);
+    const counted = attempts.filter((payment) => payment.countedCents > 0);
+    if (counted.length > 0) return isOff ? wordRefund(booking, counted) : null;
+    if (share && paymentsCovering(booking, share.id).length > 0) {
+        return t(isOff ? "pages.money.coveredAndOff" : "pages.money.covered", { organiser });
+    }
+    if (!isOff || attempts.some((payment) => payment.paidAt !== null)) return null;
+    // An attempt that the gateway has not closed may yet turn out to be paid.
+    return t(
+        attempts.every(({ status }) => status === "failed") ? "pages.money.nothingPaid" : "pages.money.nothingKnown"
+    );
+}
+
+/** Two friends may have picked one share, and only one of them has paid it. */
+function paidByAnother({ booking, share }: PayLink, viewer: Viewer): Outcome | null {
+    const attempts = share ? attemptsOf(booking, share.id) : [];
+    const counted = attempts.filter((payment) => payment.countedCents > 0);
+    if (counted.length === 0 || counted.some((payment) => isOwn(payment, viewer))) return null;
+    const name = counted.findLast(({ payerName }) => payerName)?.payerName;
+    const who = name ? [t("pages.outcome.taken.by", { name })] : [];
+    if (!attempts.some((payment) => isOwn(payment, viewer))) {
+        return { tone: "paid", title: t("pages.outcome.taken.title"), lines: who };
+    }
+    return { tone: "waiting", title: t("pages.outcome.taken.first"), lines: [...who, t("pages.outcome.taken.text")] };
+}
+
+export function linkOutcome(link: PayLink, trip: TripView, viewer: Viewer): Outcome {
     if (link.share?.removedAt)
         return { tone: "closed", title: t("pages.outcome.removed.title"), lines: [t("pages.outcome.removed.text")] };
-    const outcome = tripOutcome(link.booking, trip);
+    const taken = trip.state === "collecting" && paidByAnother(link, viewer);
+    const outcome = taken || tripOutcome(link.booking, trip);
     const ownMoney = wordOwnMoney(link, trip);
     return ownMoney ? { ...outcome, lines: [...outcome.lines, ownMoney] } : outcome;
 }
 
-function receiptEntry(booking: BookingRecord, payment: PaymentRecord): ReceiptEntry {
+export function receiptEntry(booking: BookingRecord, payment: PaymentRecord): ReceiptEntry {
     return {
         amount: money(payment.amountCents),
         how: wordPayment(payment),
+        payer: payment.payerName,
+        subject:
+            payment.shareIds.length > 1
+                ? wordShares(booking.shares.filter(({ id }) => payment.shareIds.includes(id)))
+                : null,
         when: payment.paidAt === null ? null : words.instant(payment.paidAt),
-        reference: payment.id.slice(0, 8).toUpperCase(),
+        reference: receiptNumber(payment.id),
         refunds: refundsOf(booking, payment.id).map(({ amountCents, cause, status }) => ({
             amount: money(amountCents),
             cause: t(`pages.refund.cause.${cause === "surplus" ? (payment.surplusReason ?? "duplicate") : cause}`),

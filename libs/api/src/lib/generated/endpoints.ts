@@ -1228,6 +1228,8 @@ export type StartAttemptApiArg = {
         method: "pix" | "card";
         installments?: number | null;
         payerName?: string | null;
+        /** Answers 409 when another amount is owed. */
+        expectedCents?: number;
     };
 };
 export type StartGroupAttemptApiResponse = /** status 201 Default Response */ {
@@ -1240,6 +1242,8 @@ export type StartGroupAttemptApiArg = {
         method: "pix" | "card";
         installments?: number | null;
         payerName?: string | null;
+        /** Answers 409 when another amount is owed. */
+        expectedCents?: number;
         shareIds: string[];
     };
 };

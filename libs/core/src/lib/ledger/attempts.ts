@@ -21,17 +21,23 @@ export interface AttemptOrder {
     installments: number | null;
     payerName: string | null;
     payerKey: string | null;
+    /** What the payer was shown. */
+    expectedCents?: number;
 }
 
 export type AttemptRefusal =
     | "unknown_share"
     | "nothing_to_pay"
+    | "amount_changed"
     | "card_only"
     | "too_many_installments"
     | "too_many_attempts";
 
 /** Two people who use one link each get an attempt of their own, when their browsers or names tell them apart. */
-function isSamePayer(attempt: PaymentRecord, { payerKey, payerName }: AttemptOrder): boolean {
+export function isSamePayer(
+    attempt: PaymentRecord,
+    { payerKey, payerName }: Pick<AttemptOrder, "payerKey" | "payerName">
+): boolean {
     if (attempt.payerName && payerName) return attempt.payerName.toLowerCase() === payerName.toLowerCase();
     return attempt.payerKey === payerKey;
 }
@@ -48,6 +54,8 @@ export function decideAttempt(ledger: Ledger, order: AttemptOrder, moment: Momen
     if (sharesFor(ledger, order.shareIds).length < new Set(order.shareIds).size) return { refusal: "unknown_share" };
     const amountCents = owedCents(ledger, order.shareIds, now);
     if (amountCents === 0) return { refusal: "nothing_to_pay" };
+    if ((order.expectedCents ?? amountCents) !== amountCents)
+        return { refusal: "amount_changed", figures: { amountCents } };
     if (!methodsOfMode(ledger.paymentMode).includes(method)) return { refusal: "card_only" };
     const installments = order.installments ?? ledger.installments;
     if (installments > (method === "card" && ledger.paymentMode !== "full" ? maxInstallments(amountCents) : 1))

@@ -19,9 +19,13 @@ export function whyNotMovable(ledger: Ledger, now: number): DateChangeRefusal | 
     return dateChangeRefusal({ status, startsAt, postponedUntil, vesselWithdrawn, itineraryIsActive, wasMoved }, now);
 }
 
-/** The latest change of date, whether it was the free one or followed a postponement. */
+/** The changes of date: the free one, and those that followed a postponement. */
+export function movesOf(ledger: Ledger): HistoryEntry[] {
+    return ledger.history.filter(({ kind }) => kind === "date_changed" || kind === "rescheduled");
+}
+
 export function lastMove(ledger: Ledger): HistoryEntry | undefined {
-    return ledger.history.filter(({ kind }) => kind === "date_changed" || kind === "rescheduled").pop();
+    return movesOf(ledger).pop();
 }
 
 export interface Move {

@@ -1,6 +1,3 @@
-.bag {
-    --icon: url("data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 24 24' fill='none' stroke='black' stroke-width='2' stroke-linecap='round' stroke-linejoin='round'%3E%3Cpath d='M5 8h14l1 12H4zM9 11V7a3 3 0 0 1 6 0v4'/%3E%3C/svg%3E");
-}
 .boat-gallery {
     display: flex;
     gap: 8px;
@@ -40,7 +37,6 @@
 .boat-title + .ticket h2 {
     font-size: 1.25rem;
 }
-.boat-inclusions,
 .boat-amenities,
 .boat-stops,
 .boat-rows {
@@ -48,23 +44,7 @@
     font-size: 1rem;
     list-style: none;
 }
-.boat-inclusions {
-    display: grid;
-    gap: 8px;
-}
-.boat-inclusions li {
-    display: flex;
-    gap: 10px;
-    margin: 0;
-    align-items: center;
-}
-.boat-inclusions .i {
-    flex: none;
-    padding: 4px 5px;
-    border-radius: 10px;
-    font-size: 0.875rem;
-}
-.boat-inclusions + .boat-total {
+.inclusions + .boat-total {
     padding-top: 12px;
     border-top: 1px solid var(--line);
 }

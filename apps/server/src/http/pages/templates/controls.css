@@ -198,3 +198,41 @@ details {
 .bar .button {
     flex: 1 0 auto;
 }
+
+.methods {
+    grid-template-columns: repeat(auto-fit, minmax(10.5rem, 1fr));
+}
+.methods .option {
+    gap: 8px;
+    padding: 8px 10px;
+}
+.methods small {
+    font-size: 0.75rem;
+}
+.due.panel {
+    gap: 0;
+}
+details.panel {
+    display: block;
+    margin: 0;
+    padding-block: 0;
+}
+details.panel form {
+    gap: 8px;
+    padding-bottom: 16px;
+}
+@media print {
+    .button {
+        display: none;
+    }
+    :root {
+        --ground: #fff;
+        --surface: #fff;
+        --text: #000;
+        --quiet: #333;
+    }
+}
+.floating {
+    position: sticky;
+    bottom: 12px;
+}

@@ -42,12 +42,6 @@ function echoChoice(form: HTMLFormElement, bar: HTMLElement): void {
     form.addEventListener("change", show);
 }
 
-/** The server never shows a payer's name on a link that others hold, so the tab keeps it for a retry. */
-function rememberPayer(form: HTMLFormElement, name: HTMLInputElement): void {
-    name.value ||= sessionStorage.getItem("payer-name") ?? "";
-    form.addEventListener("submit", () => sessionStorage.setItem("payer-name", name.value));
-}
-
 /** Straight after the form, go on to the gateway. Coming back from there must not bounce. */
 function skipToGateway(form: HTMLFormElement | null, link: HTMLAnchorElement | null): void {
     form?.addEventListener("submit", () => sessionStorage.setItem("just-submitted", "yes"));
@@ -56,20 +50,20 @@ function skipToGateway(form: HTMLFormElement | null, link: HTMLAnchorElement | n
 }
 
 function enhancePage(): void {
-    for (const element of document.querySelectorAll<HTMLElement>("#copy, .scripted")) element.hidden = false;
+    for (const element of document.querySelectorAll<HTMLElement>("#copy, #print, .scripted")) element.hidden = false;
 
     const code = document.querySelector<HTMLTextAreaElement>("#pix-code");
     const copy = document.querySelector<HTMLButtonElement>("#copy");
     if (code && copy) offerCopying(code, copy);
+
+    document.getElementById("print")?.addEventListener("click", () => print());
 
     const main = document.querySelector("main");
     if (main?.dataset["url"]) keepUpToDate(main, main.dataset["url"]);
 
     const form = document.querySelector<HTMLFormElement>("#pay");
     const bar = document.getElementById("chosen");
-    const payerName = document.querySelector<HTMLInputElement>("input[name=payerName]");
     if (form && bar) echoChoice(form, bar);
-    if (form && payerName) rememberPayer(form, payerName);
     skipToGateway(form, document.querySelector<HTMLAnchorElement>("#hosted"));
 }
 

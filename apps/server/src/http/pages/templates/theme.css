@@ -279,3 +279,9 @@ iframe {
     color: inherit;
     overflow-wrap: anywhere;
 }
+dl.panel {
+    gap: 6px 16px;
+}
+.panel {
+    break-inside: avoid;
+}

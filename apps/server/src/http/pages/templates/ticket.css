@@ -116,3 +116,46 @@
     border-width: 2px 2px 0 0;
     rotate: 45deg;
 }
+
+.inclusions {
+    display: grid;
+    gap: 8px;
+    padding: 0;
+    list-style: none;
+}
+.inclusions li {
+    display: flex;
+    gap: 10px;
+    margin: 0;
+    align-items: center;
+}
+.inclusions .i {
+    flex: none;
+    padding: 4px 5px;
+    border-radius: 10px;
+    font-size: 0.875rem;
+}
+
+/* Leaves room for the form or the names on a phone's first screen. */
+.brief > img {
+    aspect-ratio: 4/1;
+}
+.brief .ticket-head {
+    gap: 2px;
+    padding: 10px 16px 14px;
+}
+.brief .ticket-stub {
+    padding: 12px 16px;
+}
+.boarding {
+    display: grid;
+    gap: 8px;
+}
+.boarding-note {
+    white-space: pre-line;
+}
+.pair {
+    display: grid;
+    grid-template-columns: repeat(auto-fit, minmax(7.5rem, 1fr));
+    gap: 8px;
+}
