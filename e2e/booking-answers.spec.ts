@@ -69,3 +69,14 @@ test("an order that never arrived goes through on Retry", async ({ page, organis
     await expect(tripScreen(page)).toBeVisible();
     expect(await organiser.bookings()).toHaveLength(1);
 });
+
+test("a restart while Book is unanswered opens the booking that it made", async ({ page, organiser }) => {
+    await organiser.openBooking({ date: SATURDAY });
+    await page.route("**/bookings", (route) => route.fetch(), { times: 1 });
+    await button(page, "Book").click();
+    await expect.poll(organiser.bookings).toHaveLength(1);
+    await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain("sentAt");
+
+    await page.reload();
+    await expect(tripScreen(page)).toBeVisible();
+});

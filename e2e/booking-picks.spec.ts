@@ -54,13 +54,11 @@ test("a double tap on the boat page's Book holds nothing", async ({ page, organi
 });
 
 test("a start time that passes while the screen is open is asked for again", async ({ page, server, organiser }) => {
-    const { vessel } = organiser;
-    const { id, startTimes } = vessel.itineraries.find((itinerary) => itinerary.startTimes.length > 1);
-    const [first, second] = startTimes;
-    await organiser.openBooking({ itineraryId: id, date: "2030-03-05" });
+    const [first, second] = ["09:00", "10:00"];
+    await organiser.openBooking({ date: "2030-03-05" });
     await expect(page.getByRole("radio", { name: first })).toBeChecked();
 
-    await server.setClock(`2030-03-05T${first}:00-03:00`);
+    await server.setClock("2030-03-05T07:30:00-03:00");
     // The app may or may not have heard the new time by now.
     await button(page, "Book").click({ force: true });
     await expect(shown(page, `The ${first} start is no longer available. Pick another time.`)).toBeInViewport();

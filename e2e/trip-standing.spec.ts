@@ -118,7 +118,7 @@ test("a suspended boat's renter is told, and leaves at no cost", async ({ page, 
     const { id, vesselId } = await organiser.bookConfirmed("2030-03-09");
     await organiser.open(`trips/${id}`);
     await expect(shown(page, "All set!")).toBeVisible();
-    await ok(staff.post(`/vessels/${vesselId}/suspend`, {}));
+    await ok(staff.post(`/vessels/${vesselId}/suspend`, { reason: "Seguro vencido" }));
     await expect(shown(page, "This boat was suspended")).toBeVisible();
     await expect(shown(page, "All set!")).toHaveCount(0);
     await expect(shown(page, /· by the A Bordo team$/)).toBeVisible();

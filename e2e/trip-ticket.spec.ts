@@ -1,6 +1,7 @@
 import { DEMO_PASSWORD } from "../apps/server/src/demo/accounts";
 import { apiClient, newRegistration, ok } from "../apps/server/src/testing/api-client";
 import { book } from "../apps/server/src/testing/fixtures";
+import version1 from "../libs/redux/src/lib/migrations/version-1.sample.json" with { type: "json" };
 import { expect, expectAccessible, openApp, type Session } from "./support";
 import { button, pageOpenedBy, SATURDAY, shown, test } from "./support/organiser";
 
@@ -53,4 +54,24 @@ test("a trip tells a renter whose e-mail is unconfirmed", async ({ page, server,
     const { id } = await book(apiClient(server.url, session.token), boat, SATURDAY, { startTime });
     await openApp(page, session, `trips/${id}`);
     await expect(shown(page, new RegExp(body.email))).toBeVisible();
+});
+
+test("tickets that release 0.1.0 saved open with the server out of reach", async ({ page }) => {
+    const slices = Object.entries(version1).map(([name, slice]) => [name, JSON.stringify(slice)]);
+    await page.goto("/health");
+    await page.evaluate(
+        (stored) => localStorage.setItem("persist:a-bordo", stored),
+        JSON.stringify(Object.fromEntries(slices))
+    );
+    await page.route(
+        (url) => !url.pathname.startsWith("/app/"),
+        (route) => route.abort()
+    );
+
+    expect(version1.savedTrips.bookings).not.toEqual([]);
+    for (const { id, marina, shares } of version1.savedTrips.bookings) {
+        await page.goto(`/app/trips/${id}`);
+        await expect(shown(page, marina.name)).toBeVisible();
+        await expect(page.getByRole("listitem")).toHaveCount(shares.length);
+    }
 });

@@ -1,19 +1,26 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
-/** By vessel, the Idempotency-Key of an order that got no answer, and so may have made a booking. */
+export interface SentOrder {
+    /** Its Idempotency-Key. */
+    key: string;
+    /** By the device's clock. */
+    sentAt: number;
+}
+
+/** By vessel, the order that has had no answer, and so may have made a booking. */
 export const unansweredOrdersSlice = createSlice({
     name: "unansweredOrders",
-    initialState: {} as Record<string, string>,
+    initialState: {} as Record<string, SentOrder>,
     reducers: {
-        orderUnanswered(state, { payload }: PayloadAction<{ vesselId: string; key: string }>): void {
-            state[payload.vesselId] = payload.key;
+        orderSent(state, { payload: { vesselId, ...order } }: PayloadAction<SentOrder & { vesselId: string }>): void {
+            state[vesselId] = order;
         },
         orderAnswered(state, { payload }: PayloadAction<{ vesselId: string }>): void {
             delete state[payload.vesselId];
         },
     },
-    selectors: { selectUnansweredKey: (state, vesselId: string): string | undefined => state[vesselId] },
+    selectors: { selectUnansweredOrder: (state, vesselId: string): SentOrder | undefined => state[vesselId] },
 });
 
-export const { orderAnswered, orderUnanswered } = unansweredOrdersSlice.actions;
-export const { selectUnansweredKey } = unansweredOrdersSlice.selectors;
+export const { orderAnswered, orderSent } = unansweredOrdersSlice.actions;
+export const { selectUnansweredOrder } = unansweredOrdersSlice.selectors;

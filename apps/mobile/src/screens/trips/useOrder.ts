@@ -2,26 +2,17 @@ import {
     generatedApi,
     toApiError,
     useCreateBookingMutation,
-    useFindBookingByKeyQuery,
     type Booking,
     type CreateBookingApiArg,
 } from "@boat-rental/api";
 import { isLive } from "@boat-rental/core";
-import {
-    orderAnswered,
-    orderUnanswered,
-    selectUnansweredKey,
-    useAppDispatch,
-    useAppSelector,
-} from "@boat-rental/redux";
-import { skipToken } from "@reduxjs/toolkit/query";
-import { useIsFocused } from "@react-navigation/native";
+import { orderAnswered, orderSent, selectUnansweredOrder, useAppDispatch, useAppSelector } from "@boat-rental/redux";
 import { randomUUID } from "expo-crypto";
-import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 import { useNotify } from "../../components/SnackbarHost";
 import { useAction, type Action } from "../../hooks/useAction";
 import { useOpenNewTrip } from "./useOpenNewTrip";
+import { useOrderInquiry } from "./useOrderInquiry";
 
 export type Order = CreateBookingApiArg["body"];
 
@@ -30,9 +21,9 @@ export interface Ordering extends Action<[]> {
     isUndecided: boolean;
 }
 
-const POLL_MS = 2000;
 const FRESH = { subscribe: false, forceRefetch: true };
 const UNKNOWN = { status: null, code: "order_unknown" };
+const NOT_MADE = { status: null, code: "order_not_made" };
 
 /** The order may have reached the server, and nothing says how it ended. */
 function isUnanswered(error: unknown): boolean {
@@ -55,7 +46,7 @@ export function useOrder(vesselId: string, order: Order, finish: (booking: Booki
     const notify = useNotify();
     const { show } = useOpenNewTrip();
     const [createBooking] = useCreateBookingMutation();
-    const unansweredKey = useAppSelector((state) => selectUnansweredKey(state, vesselId));
+    const unanswered = useAppSelector((state) => selectUnansweredOrder(state, vesselId));
 
     async function open(booking: Booking): Promise<void> {
         dispatch(orderAnswered({ vesselId }));
@@ -72,35 +63,33 @@ export function useOrder(vesselId: string, order: Order, finish: (booking: Booki
         return bookingId ? dispatch(getBooking.initiate({ id: bookingId }, FRESH)).unwrap() : undefined;
     }
 
-    async function place(body: Order, key: string): Promise<Booking> {
-        const { data, error } = await createBooking({ "idempotency-key": key, body });
+    async function place(key: string): Promise<Booking> {
+        dispatch(orderSent({ vesselId, key, sentAt: Date.now() }));
+        const { data, error } = await createBooking({ "idempotency-key": key, body: order });
         const booking = data ?? (await obstacleOf(error, key));
         // A hold that ended before anyone heard of it has used the key up.
-        if (booking) return isLive(booking.status) ? booking : place(body, randomUUID());
+        if (booking) return isLive(booking.status) ? booking : place(randomUUID());
 
-        if (isUnanswered(error)) dispatch(orderUnanswered({ vesselId, key }));
-        if (isUnanswered(error) || (unansweredKey && toApiError(error).status === null)) throw UNKNOWN;
-        // A refusal often means that the boat's price, times or capacity changed since it was shown.
-        if (toApiError(error).status)
+        const { status } = toApiError(error);
+        if (isUnanswered(error) || (unanswered && status === null)) throw UNKNOWN;
+        // A refusal of this order says nothing of an earlier one.
+        if (!unanswered) dispatch(orderAnswered({ vesselId }));
+        // It often means that the boat's price, times or capacity changed since it was shown.
+        if (status === 404 || status === 409 || status === 422) {
             await dispatch(generatedApi.endpoints.getVessel.initiate({ id: vesselId }, FRESH));
+        }
         throw error;
     }
 
-    const action = useAction(async (found?: Booking) => {
-        await open(found ?? (await place(order, unansweredKey ?? randomUUID())));
-    });
-
-    const asks = useIsFocused() && !action.running;
-    const { found } = useFindBookingByKeyQuery(asks && unansweredKey ? { key: unansweredKey } : skipToken, {
-        pollingInterval: POLL_MS,
-        selectFromResult: ({ currentData }) => ({ found: currentData }),
-    });
-    const onFound = useEffectEvent((booking: Booking) =>
-        booking.status === "pending_payment" ? action.run(booking) : dispatch(orderAnswered({ vesselId }))
+    const action = useAction(async (found?: Booking) => open(found ?? (await place(unanswered?.key ?? randomUUID()))));
+    useOrderInquiry(action.running ? undefined : unanswered, (booking) =>
+        booking?.status === "pending_payment" ? action.run(booking) : dispatch(orderAnswered({ vesselId }))
     );
-    useEffect(() => {
-        if (found) onFound(found);
-    }, [found]);
 
-    return { ...action, run: () => action.run(), isUndecided: action.running || unansweredKey !== undefined };
+    return {
+        ...action,
+        run: () => action.run(),
+        error: action.error === UNKNOWN && !unanswered ? NOT_MADE : action.error,
+        isUndecided: action.running || unanswered !== undefined,
+    };
 }

@@ -1,4 +1,4 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { act, screen, userEvent } from "@testing-library/react-native";
 import { openBrowserAsync } from "expo-web-browser";
 import { Refusal, renderScreen } from "../../../testing/render";
 import { aBoat, aBooking } from "../../../testing/trips";
@@ -112,6 +112,16 @@ test("whatever is ordered after an unanswered order carries its key", async () =
 
     const [first, ...later] = orders(requests).map(({ headers }) => headers["idempotency-key"]);
     expect(later).toEqual([first, first]);
+});
+
+test("an unanswered order that made no booking is said so, once it can no longer arrive", async () => {
+    await openBooking({}, { "POST /bookings": new Refusal(500, { code: "server_error" }) });
+    await book();
+    expect(await screen.findByText(/^No answer came/)).toBeOnTheScreen();
+
+    jest.setSystemTime(Date.now() + 121_000);
+    await act(() => jest.advanceTimersByTimeAsync(2500));
+    expect(await screen.findByText(/^We checked: no booking/)).toBeOnTheScreen();
 });
 
 test("a boat that was suspended says so", async () => {

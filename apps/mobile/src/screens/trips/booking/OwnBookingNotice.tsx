@@ -14,7 +14,10 @@ export function useOwnBooking(vesselId: string, date: string): Booking | undefin
     useTripPagesInfiniteQuery("pending", { selectFromResult: () => ({}) });
     return useAppSelector((state) => {
         const own = selectSavedTrips(state).filter((trip) => trip.vesselId === vesselId && isLive(trip.status));
-        return own.find((trip) => trip.date === date) ?? own.find(({ status }) => status === "pending_payment");
+        return (
+            own.find((trip) => trip.date === date && !trip.postponedUntil) ??
+            own.find(({ status }) => status === "pending_payment")
+        );
     });
 }
 

@@ -2,6 +2,7 @@ import type { Itinerary, Vessel } from "@boat-rental/api";
 import {
     instantOf,
     maxInstallments,
+    offersOn,
     priceOn,
     quote,
     type Occasion,
@@ -9,7 +10,6 @@ import {
     type PaymentMode,
     type Quote,
 } from "@boat-rental/core";
-import { openTimesOn } from "../../../components/calendar/open-times";
 import { modeRefusals, suggestedMode, type ModeRefusals } from "./payment-modes";
 
 /** What the screen shows as chosen. Only the renter's own edits change it. */
@@ -40,7 +40,7 @@ export interface Plan extends Picks {
     price: Quote | undefined;
     startsAt: number | undefined;
     /** The itinerary's start times that can still be booked on the date. */
-    openTimes: string[];
+    openTimes: readonly string[];
     refusals: ModeRefusals;
     installments: number;
     obstacle: Obstacle | undefined;
@@ -55,9 +55,8 @@ export function quoteOn(itinerary: Itinerary, date: string): Quote | undefined {
 export function planOf(picks: Picks, { vessel, methods, now }: Circumstances): Plan {
     const { date, startTime, partySize, paymentMode } = picks;
     const itinerary = vessel.itineraries.find(({ id }) => id === picks.itineraryId);
-    const dayPrice = itinerary && quoteOn(itinerary, date);
-    const price = dayPrice ?? (itinerary && quote(itinerary.priceCents));
-    const openTimes = itinerary ? openTimesOn(itinerary, date, now) : [];
+    const price = itinerary && (quoteOn(itinerary, date) ?? quote(itinerary.priceCents));
+    const openTimes = (itinerary && date ? offersOn([itinerary], date, now)[0] : itinerary)?.startTimes ?? [];
     const startsAt = date && startTime ? instantOf(date, startTime) : undefined;
     const refusals = modeRefusals({ startsAt, partySize, methods, now });
     const most = maxInstallments(price?.totalCents ?? 0);
@@ -67,7 +66,7 @@ export function planOf(picks: Picks, { vessel, methods, now }: Circumstances): P
         ["itinerary", !itinerary],
         ["party", partySize < 1],
         ["capacity", partySize > vessel.capacity],
-        ["date", !dayPrice || openTimes.length === 0],
+        ["date", openTimes.length === 0],
         ["time", !openTimes.includes(startTime)],
         ["mode", refusals[paymentMode] !== null],
         ["installments", paymentMode === "installments" && installments > most],

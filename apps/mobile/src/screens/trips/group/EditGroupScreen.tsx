@@ -1,16 +1,11 @@
 import { useChangeGroupMutation, type Booking, type GroupChangePreview } from "@boat-rental/api";
-import { MAX_SHARES } from "@boat-rental/core";
-import { randomUUID } from "expo-crypto";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/Button";
 import { DiscardGuard } from "../../../components/DiscardGuard";
 import { ErrorNotice } from "../../../components/ErrorNotice";
 import { Stepper } from "../../../components/form/Stepper";
-import { InfoRow } from "../../../components/InfoRow";
-import { QuietText } from "../../../components/QuietText";
 import { Screen } from "../../../components/Screen";
-import { Section } from "../../../components/Section";
 import { useAction } from "../../../hooks/useAction";
 import { useKeptState } from "../../../hooks/useKeptForm";
 import type { RouteProps } from "../../../navigation/types";
@@ -22,7 +17,7 @@ import { summarise, type ChangeSummary } from "./change-summary";
 import { ChangePreviewSheet } from "./ChangePreviewSheet";
 import { applyEdits, NO_EDITS, seatsOf, type EditedGroup, type GroupEdits } from "./group-edits";
 import { LinkSheet } from "./LinkSheet";
-import { NameGrid } from "./NameGrid";
+import { MembersSection } from "./MembersSection";
 import { partyProblem, rosterProblem } from "./roster";
 import { GuestsNotice, NamesakesNotice } from "./RosterNotices";
 import { useGroupChange } from "./useGroupChange";
@@ -38,66 +33,6 @@ function problemOf(booking: Booking, group: EditedGroup): string | undefined {
     if (!booking.standing.can.editParty) return booking.cancelRefusal ?? undefined;
     if (booking.shares.length === 0) return partyProblem(group.partySize, seatsOf(booking));
     return (group.resplits ? lockOf(booking) : undefined) ?? rosterProblem(group, seatsOf(booking));
-}
-
-interface MembersProps {
-    booking: Booking;
-    group: EditedGroup;
-    edits: GroupEdits;
-    onEdit: (changes: Partial<GroupEdits>) => void;
-}
-
-function Members({ booking, group: { members, leaving }, edits, onEdit }: MembersProps): ReactElement {
-    const { t } = useTranslation();
-    const { shareName } = useTripWords();
-    const { can, stage, groupChangesLeft } = booking.standing;
-    const keyAt = (index: number): string => members[index]?.key ?? "";
-    const lockedHint = t(stage === "collecting" ? "groupEdit.usedUpHint" : "groupEdit.lockedHint");
-
-    return (
-        <Section title={t("groupSetup.names")} hint={can.changeShares ? t("groupEdit.hint") : lockedHint}>
-            <NameGrid
-                cells={members.map(({ key, id, number, label }, index) => ({
-                    key,
-                    label,
-                    title: index === 0 ? t("checkout.mine") : t("board.unnamed", { number }),
-                    removable: index > 0 && (can.changeShares || !id),
-                    autoFocus: !id,
-                }))}
-                onRename={(index, label) => onEdit({ labels: { ...edits.labels, [keyAt(index)]: label } })}
-                onRemove={(index) =>
-                    onEdit({
-                        removed: [...edits.removed, keyAt(index)],
-                        added: edits.added.filter((key) => key !== keyAt(index)),
-                    })
-                }
-            />
-            {can.changeShares && members.length < MAX_SHARES && (
-                <Button
-                    kind="tonal"
-                    icon="account-plus-outline"
-                    label={t("groupEdit.add")}
-                    onPress={() => onEdit({ added: [...edits.added, randomUUID()] })}
-                />
-            )}
-            {leaving.map(({ id }) => (
-                <InfoRow
-                    key={id}
-                    icon="account-minus-outline"
-                    title={t("groupEdit.leaves", { count: 1, names: shareName(booking, id) })}
-                >
-                    <Button
-                        kind="text"
-                        label={t("groupEdit.undo")}
-                        accessibilityLabel={t("groupEdit.undoOf", { name: shareName(booking, id) })}
-                        onPress={() => onEdit({ removed: edits.removed.filter((other) => other !== id) })}
-                        style={{ marginVertical: -11 }}
-                    />
-                </InfoRow>
-            ))}
-            {can.changeShares && <QuietText>{t("groupEdit.changesLeft", { count: groupChangesLeft })}</QuietText>}
-        </Section>
-    );
 }
 
 function EditGroup({ booking }: { booking: Booking }): ReactElement {
@@ -154,7 +89,7 @@ function EditGroup({ booking }: { booking: Booking }): ReactElement {
             {booking.shares.length > 0 && (
                 <>
                     {group.partySize > group.members.length && <GuestsNotice roster={group} />}
-                    <Members booking={booking} group={group} edits={edits} onEdit={edit} />
+                    <MembersSection booking={booking} group={group} edits={edits} onEdit={edit} />
                 </>
             )}
             {preview && !done && (

@@ -36,9 +36,16 @@ export function ShareList({ booking, shares, renderActions }: ShareListProps): R
     const { shareName } = useTripWords();
     if (shares.length === 0) return null;
 
-    function paidBy({ coveredByOrganiser, payerNames, label }: Share): string | undefined {
-        if (coveredByOrganiser) return t("board.paidByYou");
-        return payerNames.some((name) => name !== label) ? t("board.paidBy", { names: list(payerNames) }) : undefined;
+    function paidBy({ id, coveredByOrganiser, payerNames, label }: Share): string {
+        const wasPartPaid = booking.payments.some(
+            ({ shareIds, countedCents }) => countedCents > 0 && shareIds.includes(id)
+        );
+        return [
+            payerNames.some((name) => name !== label) && t("board.paidBy", { names: list(payerNames) }),
+            coveredByOrganiser && t(wasPartPaid ? "board.restByYou" : "board.paidByYou"),
+        ]
+            .filter(Boolean)
+            .join(", ");
     }
 
     return (
@@ -58,7 +65,7 @@ export function ShareList({ booking, shares, renderActions }: ShareListProps): R
                                         : money(share.amountCents)}
                                 </QuietText>
                                 <StatusLabel tone={TONES[share.stage]} label={t(`shareStatus.${share.stage}`)} />
-                                {payer && <QuietText>{payer}</QuietText>}
+                                {payer ? <QuietText>{payer}</QuietText> : null}
                             </View>
                         </View>
                         {renderActions?.(share, name)}

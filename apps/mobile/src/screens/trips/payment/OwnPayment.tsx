@@ -37,7 +37,9 @@ export function OwnPayment({ booking }: { booking: Booking }): ReactElement {
 
     function caption(): string {
         if (mine) return t(mine.paidCents > 0 ? "checkout.difference" : "checkout.mine");
-        return installments > 1 ? t("checkout.cardPlan", { plan: plan(owedCents, installments) }) : t("checkout.whole");
+        return installments > 1 && !offersPix
+            ? t("checkout.cardPlan", { plan: plan(owedCents, installments) })
+            : t("checkout.whole");
     }
     function label(): string {
         if (stage === "pix_open") return t("checkout.seePix");
