@@ -1,5 +1,4 @@
 import { ok } from "../apps/server/src/testing/api-client";
-import { settle } from "../apps/server/src/testing/fixtures";
 import { expect, expectAccessible } from "./support";
 import { addPerson, button, copyWith, pageOpenedBy, pasteList, shareRow, shown, test } from "./support/organiser";
 import { payByCard, payByPix } from "./support/payment-pages";
@@ -14,7 +13,6 @@ test("a group of 14 with a couple, a dropout who had paid, a newcomer and rain c
     staff,
 }) => {
     test.slow();
-    const { api } = organiser;
     const trip = async () => (await organiser.bookings())[0];
     const shareOf = async (name: string) => (await trip()).shares.find(({ label }) => label === name);
 
@@ -33,9 +31,13 @@ test("a group of 14 with a couple, a dropout who had paid, a newcomer and rain c
     const { id, groupUrl, totalCents } = await trip();
 
     await test.step("a couple pays once, and Duda pays too", async () => {
-        const shareIds = [(await shareOf("Bia")).id, (await shareOf("Caio")).id];
-        const attempt = { shareIds, method: "pix", payerName: "Caio Prado" };
-        await settle(api, (await ok(api.post(`${groupUrl}/attempts`, attempt))).paymentId);
+        const caio = await page.context().newPage();
+        await caio.goto(groupUrl);
+        await caio.getByText("Pagar por mais de uma pessoa").click();
+        for (const name of [/^Bia/, /^Caio/]) await caio.getByRole("checkbox", { name }).check();
+        await caio.getByRole("button", { name: "Continuar" }).click();
+        await payByPix(caio, { payerName: "Caio Prado" });
+        await page.bringToFront();
         await server.pay((await shareOf("Duda")).linkUrl);
 
         await expect(shown(page, "3 of 14 paid")).toBeVisible();

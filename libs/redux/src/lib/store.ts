@@ -47,11 +47,17 @@ const PERSISTED: (keyof RootState)[] = [
     "serverClock",
     "savedTrips",
     "shareNames",
+    "unansweredOrders",
     "explore",
     "fleet",
 ];
-const PERSONAL: Partial<RootState> = { savedTrips: undefined, shareNames: undefined, fleet: undefined };
-const UNFINISHED_WORK: (keyof RootState)[] = ["shareNames", "fleet"];
+const PERSONAL: Partial<RootState> = {
+    savedTrips: undefined,
+    shareNames: undefined,
+    unansweredOrders: undefined,
+    fleet: undefined,
+};
+const UNFINISHED_WORK: (keyof RootState)[] = ["shareNames", "unansweredOrders", "fleet"];
 
 function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {
     if (workResumed.match(action)) return combined({ ...state, ...action.payload }, action);
