@@ -27,13 +27,10 @@ export function BookingRow({ booking, onCallOff }: { booking: VesselBooking; onC
         <Panel role="group" aria-label={when}>
             <View style={layout.spread}>
                 <Text variant="titleMedium">{when}</Text>
-                {stage === "under_way" || stage === "checking" || stage === "postponed" ? (
-                    <StatusLabel
-                        tone={stage === "under_way" ? "info" : "waiting"}
-                        label={t(`vesselBookings.stage.${stage}`)}
-                    />
+                {stage === "under_way" ? (
+                    <StatusLabel tone="info" icon="sail-boat" label={t("vesselBookings.underWay")} />
                 ) : (
-                    <BookingStatusLabel status={booking.status} />
+                    <BookingStatusLabel status={stage === "collecting" ? "pending_payment" : stage} />
                 )}
             </View>
             <View style={layout.lines}>
