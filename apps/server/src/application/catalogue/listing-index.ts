@@ -12,6 +12,7 @@ const MAX_SEASONAL_FILTERS = 64;
 const MAX_RANKINGS = 8000;
 /** Past this many changes at once, sorting again costs less than moving each vessel. */
 const MAX_PATCHED = 200;
+const NO_MARINA = -1;
 
 interface Facet {
     test(listing: Listing): boolean;
@@ -42,7 +43,7 @@ export class ListingIndex {
         let number = this.numbers.get(vesselId);
         if (number === undefined) {
             number = this.listings.push(undefined) - 1;
-            this.marinas.push(-1);
+            this.marinas.push(NO_MARINA);
             this.numbers.set(vesselId, number);
         }
         return number;
@@ -125,14 +126,19 @@ export class ListingIndex {
         return ranking;
     }
 
-    atMarina(marinaId: string): TypedFastBitSet {
-        return this.facet(`marina ${marinaId}`, (listing) => listing.marina.id === marinaId);
+    /** Reads numbers only, since the first map asks this for every marina. */
+    private atMarina(marinaId: string): number[] {
+        const { marinas } = this;
+        const marina = this.marinaNumbers.get(marinaId) ?? NaN;
+        const numbers: number[] = [];
+        for (let at = marinas.indexOf(marina); at >= 0; at = marinas.indexOf(marina, at + 1)) numbers.push(at);
+        return numbers;
     }
 
     private put(number: number, listing: Listing | undefined): void {
         const before = this.listings[number];
         this.listings[number] = listing;
-        if (listing) this.marinas[number] = this.marinaNumberOf(listing.marina.id);
+        this.marinas[number] = listing ? this.marinaNumberOf(listing.marina.id) : NO_MARINA;
         for (const ranking of this.rankings.values()) ranking.update(number, before);
         for (const trips of this.seasonalTrips.values()) trips.update(number, before, listing);
         for (const { test, members } of this.facets.values()) {

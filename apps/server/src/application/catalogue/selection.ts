@@ -22,7 +22,7 @@ export function vesselsPassing(index: ListingIndex, filters: VesselFilters): Typ
     const facets = [
         city !== undefined && index.facet(`city ${city}`, (listing) => listing.marina.cityKey === city),
         state && index.facet(`state ${state}`, (listing) => listing.marina.state === state),
-        marinaId && index.atMarina(marinaId),
+        marinaId && index.facet(`marina ${marinaId}`, (listing) => listing.marina.id === marinaId),
         partySize && index.facet(`party ${partySize}`, (listing) => listing.capacity >= partySize),
         type && index.facet(`type ${type}`, (listing) => listing.type === type),
         sizeBand && index.facet(`size ${sizeBand}`, (listing) => sizeBandOf(listing.lengthFt) === sizeBand),
