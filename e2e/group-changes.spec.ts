@@ -85,7 +85,7 @@ test("once the trip is confirmed nobody leaves the split, and names still change
     await expect(shown(page, /so nobody can join or leave the split\.$/)).toBeInViewport();
     await expect(button(page, "See what changes")).toBeDisabled();
 
-    await button(page, "Keep on the split: Caio").click();
+    await button(page, "Undo: Caio").click();
     await field(page, "Share 2").fill("Beatriz");
     await button(page, "Save").click();
     await expect(shareRow(page, "Beatriz")).toContainText(/Paid.*by you/);

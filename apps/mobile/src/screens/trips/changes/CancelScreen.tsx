@@ -1,5 +1,6 @@
 import { toApiError, useCancelBookingMutation, type Booking, type CancellationPreview } from "@boat-rental/api";
 import { isLive } from "@boat-rental/core";
+import { StackActions, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/Button";
@@ -10,17 +11,14 @@ import { QuietText } from "../../../components/QuietText";
 import { Screen } from "../../../components/Screen";
 import { useErrorText } from "../../../hooks/useErrorText";
 import { useFormat } from "../../../hooks/useFormat";
-import type { RouteProps } from "../../../navigation/types";
 import { TripSummary } from "../parts/BoatSummary";
-import { TripLoader } from "../parts/TripLoader";
+import { tripScreen } from "../trip-screen";
 import { useReturnToTrip } from "../useReturnToTrip";
 import { RefundPreview } from "./RefundPreview";
 import { useRefundOffer } from "./useRefundOffer";
 
-function Cancel({
-    booking,
-    navigation,
-}: { booking: Booking } & Pick<RouteProps<"Cancel">, "navigation">): ReactElement {
+function Cancel({ booking }: { booking: Booking }): ReactElement {
+    const navigation = useNavigation();
     const { t } = useTranslation();
     const { money } = useFormat();
     const errorText = useErrorText();
@@ -67,7 +65,7 @@ function Cancel({
             <Button
                 kind="text"
                 label={t("cancelTrip.keep")}
-                onPress={() => navigation.popTo("BookingDetail", { bookingId: id })}
+                onPress={() => navigation.dispatch(StackActions.popTo("BookingDetail", { bookingId: id }))}
             />
         </>
     );
@@ -81,7 +79,7 @@ function Cancel({
                 <Notice icon="calendar-sync-outline" text={t("cancelTrip.moveInstead")}>
                     <Button
                         label={t("changeDate.title")}
-                        onPress={() => navigation.replace("ChangeDate", { bookingId: id })}
+                        onPress={() => navigation.dispatch(StackActions.replace("ChangeDate", { bookingId: id }))}
                     />
                 </Notice>
             )}
@@ -90,11 +88,4 @@ function Cancel({
     );
 }
 
-export function CancelScreen({ route, navigation }: RouteProps<"Cancel">): ReactElement {
-    const { t } = useTranslation();
-    return (
-        <TripLoader bookingId={route.params.bookingId} title={t("cancelTrip.title")}>
-            {(booking) => <Cancel booking={booking} navigation={navigation} />}
-        </TripLoader>
-    );
-}
+export const CancelScreen = tripScreen("cancelTrip.title", Cancel);

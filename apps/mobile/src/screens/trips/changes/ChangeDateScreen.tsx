@@ -13,11 +13,10 @@ import { useNotify } from "../../../components/SnackbarHost";
 import { useErrorText } from "../../../hooks/useErrorText";
 import { useFormat } from "../../../hooks/useFormat";
 import { useServerNow } from "../../../hooks/useServerNow";
-import type { RouteProps } from "../../../navigation/types";
 import { LinkSheet } from "../group/LinkSheet";
 import { useGroupMessages } from "../group/useGroupMessages";
 import { TripSummary } from "../parts/BoatSummary";
-import { TripLoader } from "../parts/TripLoader";
+import { tripScreen } from "../trip-screen";
 import { useReturnToTrip } from "../useReturnToTrip";
 
 /** Refund tiers count from the new date, so a nearer one can cost the renter their way out. */
@@ -105,11 +104,4 @@ function ChangeDate({ booking }: { booking: Booking }): ReactElement {
     );
 }
 
-export function ChangeDateScreen({ route }: RouteProps<"ChangeDate">): ReactElement {
-    const { t } = useTranslation();
-    return (
-        <TripLoader bookingId={route.params.bookingId} title={t("changeDate.title")}>
-            {(booking) => <ChangeDate booking={booking} />}
-        </TripLoader>
-    );
-}
+export const ChangeDateScreen = tripScreen("changeDate.title", ChangeDate);

@@ -1,13 +1,13 @@
 import type { Booking } from "@boat-rental/api";
-import type { ReactElement } from "react";
+import { useEffect, useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import type { ScrollView } from "react-native";
 import { Inclusions } from "../../../components/Inclusions";
 import { Screen } from "../../../components/Screen";
-import type { RouteProps } from "../../../navigation/types";
 import { HelpContact } from "../../account/HelpContact";
 import { UnconfirmedEmailNotice } from "../../account/UnconfirmedEmailNotice";
 import { Ticket } from "../parts/Ticket";
-import { TripLoader } from "../parts/TripLoader";
+import { tripScreen } from "../trip-screen";
 import { TripStanding } from "../parts/TripStanding";
 import { PayStep } from "../payment/PayStep";
 import { SwitchModeButton } from "../payment/SwitchModeButton";
@@ -48,8 +48,17 @@ function BookingDetail({ booking }: { booking: Booking }): ReactElement {
     const board = booking.shares.length > 0 && <GroupBoard booking={booking} />;
     useClosePageAfter(isPending && ownLink(booking).stage !== "paid");
 
+    // A new stage is told on the ticket, however far down the board the renter was.
+    const { stage } = booking.standing;
+    const scroll = useRef<ScrollView>(null);
+    const toldStage = useRef(stage);
+    useEffect(() => {
+        if (toldStage.current !== stage) scroll.current?.scrollTo({ y: 0 });
+        toldStage.current = stage;
+    }, [stage]);
+
     return (
-        <Screen title={t("trip.title")} footer={nextStepOf(booking)}>
+        <Screen title={t("trip.title")} footer={nextStepOf(booking)} scrollRef={scroll}>
             <Ticket booking={booking}>
                 <TripStanding booking={booking} />
                 <TicketFacts booking={booking} />
@@ -63,18 +72,11 @@ function BookingDetail({ booking }: { booking: Booking }): ReactElement {
             <RefundsSection booking={booking} />
             {!isPending && board}
             <PriceSection booking={booking} />
-            {isAhead && booking.standing.stage !== "postponed" && <ChangesSection booking={booking} />}
+            {isAhead && stage !== "postponed" && <ChangesSection booking={booking} />}
             <HistorySection booking={booking} />
             <HelpContact bookingCode={booking.code || undefined} />
         </Screen>
     );
 }
 
-export function BookingDetailScreen({ route }: RouteProps<"BookingDetail">): ReactElement {
-    const { t } = useTranslation();
-    return (
-        <TripLoader bookingId={route.params.bookingId} title={t("trip.title")}>
-            {(booking) => <BookingDetail key={booking.id} booking={booking} />}
-        </TripLoader>
-    );
-}
+export const BookingDetailScreen = tripScreen("trip.title", BookingDetail);

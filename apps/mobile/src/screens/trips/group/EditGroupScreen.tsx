@@ -8,9 +8,8 @@ import { Stepper } from "../../../components/form/Stepper";
 import { Screen } from "../../../components/Screen";
 import { useAction } from "../../../hooks/useAction";
 import { useKeptState } from "../../../hooks/useKeptForm";
-import type { RouteProps } from "../../../navigation/types";
 import { TripSummary } from "../parts/BoatSummary";
-import { TripLoader } from "../parts/TripLoader";
+import { tripScreen } from "../trip-screen";
 import { useReturnToTrip } from "../useReturnToTrip";
 import { useTripWords } from "../useTripWords";
 import { summarise, type ChangeSummary } from "./change-summary";
@@ -108,11 +107,4 @@ function EditGroup({ booking }: { booking: Booking }): ReactElement {
     );
 }
 
-export function EditGroupScreen({ route }: RouteProps<"EditGroup">): ReactElement {
-    const { t } = useTranslation();
-    return (
-        <TripLoader bookingId={route.params.bookingId} title={t("groupEdit.title")}>
-            {(booking) => <EditGroup booking={booking} />}
-        </TripLoader>
-    );
-}
+export const EditGroupScreen = tripScreen("groupEdit.title", EditGroup);

@@ -9,9 +9,8 @@ import { Panel } from "../../../components/Panel";
 import { Screen } from "../../../components/Screen";
 import { Section } from "../../../components/Section";
 import { useShare } from "../../../hooks/useShare";
-import type { RouteProps } from "../../../navigation/types";
 import { HoldCountdown } from "../parts/HoldCountdown";
-import { TripLoader } from "../parts/TripLoader";
+import { tripScreen } from "../trip-screen";
 import { TripStanding } from "../parts/TripStanding";
 import { useReturnToTrip } from "../useReturnToTrip";
 import { LinkSheet } from "./LinkSheet";
@@ -85,11 +84,4 @@ function GroupLinks({ booking }: { booking: Booking }): ReactElement {
     );
 }
 
-export function GroupLinksScreen({ route }: RouteProps<"GroupLinks">): ReactElement {
-    const { t } = useTranslation();
-    return (
-        <TripLoader bookingId={route.params.bookingId} title={t("groupLinks.title")}>
-            {(booking) => <GroupLinks booking={booking} />}
-        </TripLoader>
-    );
-}
+export const GroupLinksScreen = tripScreen("groupLinks.title", GroupLinks);

@@ -1,11 +1,9 @@
 import type { Booking } from "@boat-rental/api";
 import { tellApart } from "@boat-rental/core";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { useAction } from "../../../hooks/useAction";
-import type { RouteProps } from "../../../navigation/types";
 import { TripSummary } from "../parts/BoatSummary";
-import { TripLoader } from "../parts/TripLoader";
+import { tripScreen } from "../trip-screen";
 import { SharesForm } from "./SharesForm";
 import { useNewRoster } from "./useNewRoster";
 import { useSplit } from "./useSplit";
@@ -30,11 +28,4 @@ function ResumeGroupSetup({ booking }: { booking: Booking }): ReactElement {
 }
 
 /** For a group booking that holds its date but was interrupted before its links were made. */
-export function ResumeGroupSetupScreen({ route }: RouteProps<"ResumeGroupSetup">): ReactElement {
-    const { t } = useTranslation();
-    return (
-        <TripLoader bookingId={route.params.bookingId} title={t("groupSetup.title")}>
-            {(booking) => <ResumeGroupSetup booking={booking} />}
-        </TripLoader>
-    );
-}
+export const ResumeGroupSetupScreen = tripScreen("groupSetup.title", ResumeGroupSetup);
