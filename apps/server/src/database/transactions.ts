@@ -14,7 +14,8 @@ function attempt<Result>(pool: Database, run: (db: Database) => Promise<Result>)
             await db.executeQuery(COMMIT);
             return result;
         } catch (error) {
-            await db.executeQuery(ROLLBACK);
+            // It fails only on a connection that is gone, which has rolled back, and must not hide why.
+            await db.executeQuery(ROLLBACK).catch(() => {});
             throw error;
         }
     });
