@@ -9,7 +9,7 @@ type Fields<Row, Columns extends keyof Row> = {
 };
 
 /**
- * Picks a table's columns for `jsonBuildObject`, each under its own name. Instants are listed apart, and arrive as
+ * Picks a table's columns for `jsonObject`, each under its own name. Instants are listed apart, and arrive as
  * milliseconds since 1970.
  */
 export function fieldPicker<Scope>() {
@@ -24,6 +24,23 @@ export function fieldPicker<Scope>() {
             ...instants.map((column) => [column, sql`(date_part('epoch', ${ref(column)}) * 1000)::bigint`]),
         ]);
     };
+}
+
+type ValuesOf<Expressions> = {
+    [Key in keyof Expressions]: Expressions[Key] extends Expression<infer Value>
+        ? Value extends Date
+            ? string
+            : Value
+        : never;
+};
+
+/** Like Kysely's `jsonBuildObject`, without its limit of 50 keys. */
+export function jsonObject<Expressions extends Record<string, Expression<unknown>>>(
+    fields: Expressions
+): RawBuilder<ValuesOf<Expressions>> {
+    // Raw, so that the keys are not turned into column names.
+    const columns = Object.entries(fields).map(([key, value]) => sql`${value} as ${sql.raw(`"${key}"`)}`);
+    return sql`(select to_json(fields) from (select ${sql.join(columns)}) fields)`;
 }
 
 /** The rows of a subquery as a JSON array, which is empty when there are none. */

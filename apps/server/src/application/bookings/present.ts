@@ -15,6 +15,7 @@ import {
     standingOf,
     whyNotMovable,
     type HistoryEntry,
+    type PaymentRecord,
     type ShareRecord,
 } from "@boat-rental/core/ledger";
 import type { Activity, Booking, Share } from "../../domain/bookings";
@@ -41,10 +42,29 @@ function isForRenter(entry: HistoryEntry): entry is HistoryEntry & { kind: Activ
     return ACTIVITY_KINDS.some((kind) => kind === entry.kind);
 }
 
-function presentHistory(booking: BookingRecord): Activity[] {
-    return historyOf(booking)
-        .filter(isForRenter)
-        .map((entry) => ({ ...entry, at: iso(entry.at), by: entry.actorRole }));
+function presentEntry(entry: HistoryEntry & { kind: ActivityKind }): Activity {
+    const { kind, shareId, paymentId, amountCents, date, previousDate, count, previousCount } = entry;
+    const at = iso(entry.at);
+    return { kind, at, by: entry.actorRole, shareId, paymentId, amountCents, date, previousDate, count, previousCount };
+}
+
+function presentPayment(bookingId: string, payment: PaymentRecord): Booking["payments"][number] {
+    return {
+        id: payment.id,
+        bookingId,
+        shareId: payment.shareIds[0] ?? null,
+        shareIds: payment.shareIds,
+        providerRef: payment.providerRef,
+        payerName: payment.payerName,
+        amountCents: payment.amountCents,
+        countedCents: payment.countedCents,
+        surplusReason: payment.surplusReason,
+        method: payment.method,
+        installments: payment.installments,
+        status: payment.status,
+        processing: payment.processing,
+        paidAt: isoOrNull(payment.paidAt),
+    };
 }
 
 function presentShare(publicUrl: string, booking: BookingRecord, share: ShareRecord, now: number): Share {
@@ -68,34 +88,74 @@ function presentShare(publicUrl: string, booking: BookingRecord, share: ShareRec
     };
 }
 
-/** The booking as its renter sees it. The route's schema drops the record's other fields. */
+function presentStanding(publicUrl: string, booking: BookingRecord, now: number): Booking["standing"] {
+    const standing = standingOf(booking, now);
+    const { stage: payStage, owedCents, attempt } = standing.link;
+    const isOwnAndOpen = STAGES_WITH_ATTEMPT.includes(payStage) && attempt?.shareIds.length === 0;
+    return {
+        stage: standing.stage,
+        payStage,
+        owedCents,
+        attemptUrl: isOwnAndOpen ? attemptUrl(publicUrl, booking.payToken, attempt.id) : null,
+        checkingUntil: isoOrNull(standing.checkingUntil),
+        receivedCents: standing.receivedCents,
+        returnedCents: standing.returnedCents,
+        returningCents: standing.returningCents,
+        refundPercent: standing.refundPercent,
+        groupChangesLeft: standing.groupChangesLeft,
+        can: standing.can,
+    };
+}
+
+/** The booking as its renter sees it. Fields are named one by one, since spreading a record this wide is slow. */
 export function presentBooking({ publicUrl, clock }: Context, booking: BookingRecord): Booking {
     const now = clock.now();
     const { payToken } = booking;
-    const { link, ...standing } = standingOf(booking, now);
-    const attempt = STAGES_WITH_ATTEMPT.includes(link.stage) && link.attempt?.shareIds.length === 0 && link.attempt;
+    const standing = presentStanding(publicUrl, booking, now);
+    const holdUntil = iso(booking.holdUntil);
     const sharesWhere = (isRemoved: boolean): Share[] =>
         booking.shares
             .filter((share) => (share.removedAt !== null) === isRemoved)
             .map((share) => presentShare(publicUrl, booking, share, now));
     return {
-        ...booking,
+        id: booking.id,
+        code: booking.code,
+        status: booking.status,
+        renterId: booking.renterId,
+        vesselId: booking.vesselId,
+        vesselName: booking.vesselName,
+        vesselType: booking.vesselType,
+        vesselWithdrawn: booking.vesselWithdrawn,
+        capacity: booking.capacity,
+        itineraryId: booking.itineraryId,
+        itineraryTitle: booking.itineraryTitle,
+        inclusions: booking.inclusions,
+        marina: booking.marina,
+        date: booking.date,
+        startTime: booking.startTime,
+        partySize: booking.partySize,
+        priceCents: booking.priceCents,
+        feeCents: booking.feeCents,
+        totalCents: booking.totalCents,
+        paymentMode: booking.paymentMode,
+        installments: booking.installments,
+        cancelledBy: booking.cancelledBy,
+        cancelReason: booking.cancelReason,
+        cancelNote: booking.cancelNote,
+        refundCents: booking.refundCents,
+        postponeReason: booking.postponeReason,
+        rebookedAs: booking.rebookedAs,
+        refunds: booking.refunds,
         revision: revisionOf(booking),
-        standing: {
-            ...standing,
-            payStage: link.stage,
-            owedCents: link.owedCents,
-            attemptUrl: attempt ? attemptUrl(publicUrl, payToken, attempt.id) : null,
-            checkingUntil: isoOrNull(standing.checkingUntil),
-        },
+        standing,
         photoUrl: booking.coverPhotoId && photoUrl(publicUrl, booking.coverPhotoId, "card"),
         skipperName: firstName(booking.skipperName),
         contact: showsContact(booking, now) ? booking.contact : null,
         startsAt: iso(booking.startsAt),
         durationHours: (booking.endsAt - booking.startsAt) / HOUR_MS,
         paidCents: countedCents(booking),
-        holdUntil: iso(booking.holdUntil),
-        groupDeadline: booking.paymentMode === "group" ? iso(booking.holdUntil) : null,
+        holdUntil,
+        groupDeadline: booking.paymentMode === "group" ? holdUntil : null,
         createdAt: iso(booking.createdAt),
         cancelledAt: isoOrNull(booking.cancelledAt),
         postponedUntil: isoOrNull(booking.postponedUntil),
@@ -107,12 +167,7 @@ export function presentBooking({ publicUrl, clock }: Context, booking: BookingRe
         dateChangeRefusal: whyNotMovable(booking, now),
         shares: sharesWhere(false),
         removedShares: sharesWhere(true),
-        payments: booking.payments.map((payment) => ({
-            ...payment,
-            bookingId: booking.id,
-            shareId: payment.shareIds[0] ?? null,
-            paidAt: isoOrNull(payment.paidAt),
-        })),
-        history: presentHistory(booking),
+        payments: booking.payments.map((payment) => presentPayment(booking.id, payment)),
+        history: historyOf(booking).filter(isForRenter).map(presentEntry),
     };
 }

@@ -7,9 +7,8 @@ import {
     type RawBuilder,
     type SqlBool,
 } from "kysely";
-import { jsonBuildObject } from "kysely/helpers/postgres";
 import type { Database } from "../../database/connection";
-import { fieldPicker, jsonList } from "../../database/json-fields";
+import { fieldPicker, jsonList, jsonObject } from "../../database/json-fields";
 import type { Tables } from "../../database/tables";
 
 type Scope = Tables & { b: Tables["bookings"] };
@@ -28,11 +27,6 @@ const BOOKING = fieldsOf(
     // oxfmt-ignore
     ["startsAt", "endsAt", "holdUntil", "createdAt", "checkingUntil", "settleAt", "postponedUntil", "cancelledAt",
         "heldAt"]
-);
-const VESSEL = fieldsOf(
-    "vessels",
-    // oxfmt-ignore
-    ["ownerId", "name", "type", "capacity", "skipperName", "contactPhone", "boardingNote", "status", "rejectReason"]
 );
 const MARINA = fieldsOf("marinas", ["id", "name", "address", "city", "state", "lat", "lng"]);
 const SHARE = fieldsOf("shares", ["id", "position", "label", "amountCents", "token"], ["removedAt"]);
@@ -74,19 +68,27 @@ function children<Table extends ChildTable, Row>(
 
 const from = expressionBuilder<Scope, "b" | "vessels" | "itineraries" | "users">();
 
-const RECORD = jsonBuildObject({
-    booking: jsonBuildObject(BOOKING),
-    vessel: jsonBuildObject(VESSEL),
+const RECORD = jsonObject({
+    ...BOOKING,
+    ...fieldsOf("vessels", ["ownerId", "capacity", "skipperName"]),
+    vesselName: from.ref("vessels.name"),
+    vesselType: from.ref("vessels.type"),
+    vesselReview: jsonObject(fieldsOf("vessels", ["status", "rejectReason"])),
     coverPhotoId: sql<string | null>`${from.ref("vessels.photoIds")}[1]`,
+    contact: jsonObject({
+        phone: from.ref("vessels.contactPhone"),
+        boardingNote: sql<string | null>`nullif(${from.ref("vessels.boardingNote")}, '')`,
+    }),
     itineraryIsActive: from.ref("itineraries.active"),
-    renter: jsonBuildObject(fieldsOf("users", ["name", "phone"], ["anonymisedAt"])),
-    marina: jsonBuildObject(MARINA),
-    shares: children("shares", "position", jsonBuildObject(SHARE)),
-    payments: children("payments", "serial", jsonBuildObject(PAYMENT)),
-    allocations: children("allocations", "serial", jsonBuildObject(ALLOCATION)),
-    refunds: children("refunds", "serial", jsonBuildObject(REFUND)),
-    payout: ofBooking("payouts", jsonBuildObject(PAYOUT)),
-    history: children("bookingActivity", "id", jsonBuildObject(HISTORY_ENTRY)),
+    renterName: from.case().when("users.anonymisedAt", "is", null).then(from.ref("users.name")).end(),
+    renterPhone: from.ref("users.phone"),
+    marina: jsonObject(MARINA),
+    shares: children("shares", "position", jsonObject(SHARE)),
+    payments: children("payments", "serial", jsonObject(PAYMENT)),
+    allocations: children("allocations", "serial", jsonObject(ALLOCATION)),
+    refunds: children("refunds", "serial", jsonObject(REFUND)),
+    payout: ofBooking("payouts", jsonObject(PAYOUT)),
+    history: children("bookingActivity", "id", jsonObject(HISTORY_ENTRY)),
 });
 
 export type StoredRecord = NonNullable<typeof RECORD.expressionType>;

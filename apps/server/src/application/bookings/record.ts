@@ -65,18 +65,8 @@ export function ofRenter(renterId: string, bookingId: string): BookingFilter {
     return where.and([withId(bookingId), where("b.renterId", "=", renterId)]);
 }
 
-function recordOf({ booking, vessel, renter, ...rest }: StoredRecord): BookingRecord {
-    return Object.assign(booking, rest, {
-        renterName: renter.anonymisedAt === null ? renter.name : null,
-        renterPhone: renter.phone,
-        ownerId: vessel.ownerId,
-        vesselName: vessel.name,
-        vesselType: vessel.type,
-        vesselWithdrawn: isWithdrawn(vessel),
-        capacity: vessel.capacity,
-        skipperName: vessel.skipperName,
-        contact: { phone: vessel.contactPhone, boardingNote: vessel.boardingNote || null },
-    });
+function recordOf(stored: StoredRecord): BookingRecord {
+    return Object.assign(stored, { vesselWithdrawn: isWithdrawn(stored.vesselReview) });
 }
 
 function theOne([booking]: BookingRecord[]): BookingRecord {
