@@ -68,7 +68,7 @@ describe("the store", () => {
         store.dispatch(languageChosen("en"));
         await store.dispatch(getBooking.initiate({ id: "secret-trip" }));
         store.dispatch(signedOut());
-        expect(JSON.stringify(store.getState())).not.toMatch(/secret-trip|first/);
+        await expect.poll(() => JSON.stringify(store.getState())).not.toMatch(/secret-trip|first/);
         expect(store.getState().preferences.language).toBe("en");
     });
 

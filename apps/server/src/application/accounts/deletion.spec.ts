@@ -2,7 +2,7 @@ import { DAY_MS, HOUR_MS } from "@boat-rental/core";
 import { expect, test, vi } from "vitest";
 import { ok, PASSWORD } from "../../testing/api-client";
 import { setUpBookingScene, TRIP_DATE } from "../../testing/booking-scene";
-import { addVessel, book, orderFor, pay, settle } from "../../testing/fixtures";
+import { addVessel, book, bookAsGroup, orderFor, pay, settle } from "../../testing/fixtures";
 import { approve, ITINERARY, pdfSaying, submitVessel, upload } from "../../testing/fleet-fixtures";
 import { listenTo } from "../../testing/live-events";
 import { searchDatabase } from "../../testing/search-database";
@@ -174,6 +174,23 @@ test("a deletion that waits can be withdrawn, and each vessel is then as it was"
     await scene.wait(HOUR_MS);
     expect(await statuses()).toEqual(["approved", "pending_review", "suspended"]);
     await book(renter, boat, "2027-03-21");
+});
+
+test("friends' e-mails go with the organiser, and the person's own goes from a friend's trip", async () => {
+    const { server, renter, boat } = scene;
+    const leaver = await server.signUp();
+    async function followGroup(organiser, date, email) {
+        const { id, shares } = await bookAsGroup(organiser, boat, date);
+        await pay(organiser, shares[1].linkUrl);
+        await follow(server.context, id, shares[1].id, email);
+        return id;
+    }
+    await followGroup(renter, "2027-03-21", leaver.user.email);
+    await ok(leaver.post(`/bookings/${await followGroup(leaver, TRIP_DATE, "amiga@example.com")}/cancel`));
+    await scene.wait(0);
+
+    expect((await leave(leaver)).deleted).toBe(true);
+    expect(await searchDatabase(server.db, ["amiga@example.com", leaver.user.email])).toEqual([]);
 });
 
 test("the last staff member cannot leave, and one who is already leaving is not counted", async () => {

@@ -23,6 +23,7 @@ async function scrubBookings({ db }: Work, user: UserRecord): Promise<void> {
         sql`update bookings set idempotency_key = null where id in (${rented})`,
         sql`update bookings set cancel_note = null where id in (${rented} union ${hosted}) and cancel_note is not null`,
         sql`update shares set label = '' where booking_id in (${rented})`,
+        sql`delete from followers where booking_id in (${rented}) or email = ${user.email}`,
         sql`update payments set payer_name = null, payer_key = null where booking_id in (${rented})`,
         sql`update bookings set itinerary_title = ${withoutMentions("itinerary_title", user)} where id in (${hosted})`,
         // The sandbox gateway keeps its books in this database, and they quote the vessel's name.

@@ -18,11 +18,13 @@ export async function findBookings(
     // A receipt shows the first eight digits of the payment's id.
     const idStart = /^([\da-f]{8}|[\da-f]{32})$/i.test(bare) ? bare : null;
     const ids = sql`${idStart?.padEnd(32, "0") ?? null} and ${idStart?.padEnd(32, "f") ?? null}`;
-    const people = sql`array(select id from users where email = ${readAccountEmail(text)} or cpf = ${readCpf(text)})`;
+    const email = readAccountEmail(text);
+    const people = sql`array(select id from users where email = ${email} or cpf = ${readCpf(text)})`;
     const { rows } = await sql<PageKey>`
         select id, created_at as at from bookings where id = any(array(
             select id from bookings where code = ${bare.toUpperCase()}
             union select booking_id from payments where id between ${ids} or provider_ref = any(${[text, text.toLowerCase(), text.toUpperCase()]})
+            union select booking_id from followers where email = ${email}
             union select id from bookings where renter_id = any(${people})
             union select id from bookings where vessel_id = any(array(select id from vessels where owner_id = any(${people})))))
         ${pageAfter(cursor, ["created_at", "id"], "desc")}`.execute(context.db);

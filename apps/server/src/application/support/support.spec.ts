@@ -5,6 +5,7 @@ import { setUpBookingScene, TRIP_DATE } from "../../testing/booking-scene";
 import { addVessel, book, bookAsGroup, openAttempt, pay, settle } from "../../testing/fixtures";
 import { submitVessel } from "../../testing/fleet-fixtures";
 import { reverse } from "../../testing/gateway-controls";
+import { follow } from "../bookings/followers";
 import { holdForStatement } from "../bookings/money-due";
 import { inTransaction } from "../transaction";
 
@@ -56,6 +57,13 @@ describe("finding a booking", () => {
         }
         for (const q of ["%", "nobody@example.com", "' or true --"]) expect(await find(q), q).toEqual([]);
         expect((await staff.get("/staff/bookings?q=%20")).body.fields).toEqual({ q: "required" });
+    });
+
+    test("by the e-mail that a friend left on their link", async () => {
+        const { id, shares } = await bookAsGroup(scene.renter, scene.boat, TRIP_DATE);
+        await pay(scene.renter, shares[1].linkUrl);
+        await follow(scene.server.context, id, shares[1].id, "bia@example.com");
+        expect(await find("Bia@example.com")).toEqual([id]);
     });
 
     test("shows each attempt, the refunds, the payout and who did what, but no payment link", async () => {
