@@ -14,7 +14,7 @@ function isWesternAmazonas({ state, lat, lng }: Place): boolean {
 }
 
 /** Brazil keeps no summer time, so the difference holds all year. */
-export function hoursFromBrasilia(place: Place): number {
+function hoursFromBrasilia(place: Place): number {
     if (place.lng > ISLANDS_EAST_OF) return 1;
     return isWesternAmazonas(place) ? -2 : (HOURS_FROM_BRASILIA[place.state] ?? 0);
 }
