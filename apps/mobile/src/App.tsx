@@ -36,16 +36,13 @@ function StartedApp(): ReactElement {
     );
 }
 
-export function App(): ReactElement | null {
+export function App(): ReactElement {
     const [isStarted, setStarted] = useState(false);
     useEffect(() => void starting.then(() => setStarted(true)), []);
-    if (!isStarted) return null;
 
     return (
         <Provider store={store}>
-            <SafeAreaProvider>
-                <StartedApp />
-            </SafeAreaProvider>
+            <SafeAreaProvider>{isStarted && <StartedApp />}</SafeAreaProvider>
         </Provider>
     );
 }

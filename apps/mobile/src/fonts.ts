@@ -5,12 +5,14 @@ import { Platform } from "react-native";
 import { DISPLAY_FACE } from "./theme";
 
 /**
- * Resolves when text may be drawn. The web page has asked for the fonts long before, and an installed app has the
- * lettering built in. Only Expo Go waits, since a phone does not redraw text when its font comes.
+ * Resolves when text may be drawn. A browser redraws text when its font comes, so there the fonts download while the
+ * first screen is being drawn. A phone does not, and waits for them to be read from the device.
  */
 export async function prepareFonts(): Promise<void> {
     // Without its font, text is drawn in the system's.
-    const loading = loadAsync(DISPLAY_FACE, BarlowSemiCondensed_600SemiBold).catch(() => {});
-    MaterialCommunityIcons.loadFont().catch(() => {});
+    const loading = Promise.allSettled([
+        loadAsync(DISPLAY_FACE, BarlowSemiCondensed_600SemiBold),
+        MaterialCommunityIcons.loadFont(),
+    ]);
     if (Platform.OS !== "web") await loading;
 }

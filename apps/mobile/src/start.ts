@@ -17,19 +17,19 @@ async function startLiveUpdates(): Promise<void> {
 
 /** Sets going, side by side, all that the first screen needs, and resolves when it can be drawn. */
 export async function start(): Promise<void> {
-    const fonts = prepareFonts();
     await whenRestored;
     // The opening screen stays up until the browser has left.
     if (receiveBoatLink(store) === "leaving") return new Promise(() => {});
     const state = store.getState();
     const isSignedIn = selectIsSignedIn(state);
-    if (isSignedIn && opensOnExplore(getLinkingURL())) searchAhead(store);
+    const search = isSignedIn && opensOnExplore(getLinkingURL()) && searchAhead(store);
 
     forwardDeviceSignals(store.dispatch);
     startReconnecting(store);
     later(startLiveUpdates, { preload: true });
     await Promise.allSettled([
-        fonts,
+        search,
+        prepareFonts(),
         speak(selectChosenLanguage(state) ?? deviceLanguage()),
         isSignedIn || loadSignIn(),
     ]);

@@ -1,5 +1,5 @@
 import { DarkTheme, DefaultTheme, type Theme as NavigationTheme } from "@react-navigation/native";
-import { Platform, type TextStyle } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import { MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from "react-native-paper";
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
@@ -11,7 +11,7 @@ export const DISPLAY_FACE = Platform.OS === "ios" ? "BarlowSemiCondensed-SemiBol
 export const DISPLAY_FONT = Platform.OS === "web" ? `${DISPLAY_FACE}, system-ui, sans-serif` : DISPLAY_FACE;
 
 /** For amounts and countdowns, so that digits keep their place. */
-export const tabular: TextStyle = { fontVariant: ["tabular-nums"] };
+export const { tabular } = StyleSheet.create({ tabular: { fontVariant: ["tabular-nums"] } });
 export const pressedLook = { opacity: 0.65 } as const;
 
 const LIGHT = {
@@ -79,8 +79,8 @@ function system(fontSize: number, lineHeight: number, fontWeight: "400" | "600")
     return { fontFamily: "System", fontWeight, letterSpacing: 0, fontSize, lineHeight };
 }
 
-const fonts: MD3Theme["fonts"] = {
-    ...MD3LightTheme.fonts,
+// On the web, a style from a style sheet is a ready class, and any other is worked out again for each text drawn.
+const ownFonts = StyleSheet.create({
     default: { fontFamily: "System", fontWeight: "400", letterSpacing: 0 },
     headlineLarge: lettering(32, 38),
     headlineSmall: lettering(24, 30),
@@ -92,13 +92,13 @@ const fonts: MD3Theme["fonts"] = {
     bodyLarge: system(16, 22, "400"),
     bodyMedium: system(14, 20, "400"),
     bodySmall: system(12, 16, "400"),
-};
+});
 
 function buildTheme(base: MD3Theme, navigationBase: NavigationTheme, palette: Palette, opposite: Palette): AppTheme {
     const { surface } = palette;
     return {
         ...base,
-        fonts,
+        fonts: { ...base.fonts, ...ownFonts },
         roundness: 2.5,
         colors: {
             ...base.colors,

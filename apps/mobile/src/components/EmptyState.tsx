@@ -1,6 +1,5 @@
-import { Image } from "expo-image";
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { Image, StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { space } from "../theme";
 import { Icon, type IconName } from "./Icon";
@@ -20,7 +19,7 @@ export function EmptyState({ picture, icon = "sail-boat", title, text, children 
     return (
         <View style={styles.state}>
             {picture ? (
-                <Image source={picture} accessibilityLabel="" contentFit="contain" style={styles.picture} />
+                <Image source={picture} alt="" resizeMode="contain" style={styles.picture} />
             ) : (
                 <Icon name={icon} size={48} />
             )}

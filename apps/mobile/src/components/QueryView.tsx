@@ -38,6 +38,13 @@ export interface QueryState<Data> {
     refetch: () => unknown;
 }
 
+type Answer<Data> = Omit<QueryState<Data>, "refetch">;
+
+/** A query's `selectFromResult`, with which a refetch draws nothing until it brings something new. */
+export function quietRefetch<Data>({ currentData, error, isFetching }: Answer<Data>): Answer<Data> {
+    return { currentData, error, isFetching: isFetching && currentData === undefined };
+}
+
 /** What shows in place of data that has not come: a spinner, or the error with Retry. */
 export function QueryPlaceholder({ query }: { query: QueryState<unknown> }): ReactElement {
     return query.error && !query.isFetching ? (

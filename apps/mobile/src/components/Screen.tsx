@@ -1,10 +1,11 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { useNavigation } from "@react-navigation/native";
-import { useContext, useLayoutEffect, type ReactElement, type ReactNode, type Ref } from "react";
+import { useContext, type ReactElement, type ReactNode, type Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useWindowTitle } from "../hooks/useWindowTitle";
 import { space, useAppTheme } from "../theme";
 import { IconButton } from "./IconButton";
 import { OfflineBanner } from "./OfflineBanner";
@@ -35,7 +36,7 @@ export function Screen(props: ScreenProps): ReactElement {
     const showsBack = !isTab && navigation.canGoBack();
     const bottomInset = isTab ? 0 : insets.bottom;
 
-    useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
+    useWindowTitle(title);
 
     return (
         <KeyboardAvoidingView

@@ -23,6 +23,12 @@ export interface Format {
     list: (items: readonly string[]) => string;
 }
 
+/** `toLocaleString` builds one of these at every call. */
+const DECIMALS: Record<Language, Intl.NumberFormat> = {
+    "pt-BR": new Intl.NumberFormat("pt-BR"),
+    en: new Intl.NumberFormat("en"),
+};
+
 const twoDigits = (value: number): string => String(value).padStart(2, "0");
 
 function createFormat(t: TFunction, language: Language, clockOffset: number): Format {
@@ -45,7 +51,7 @@ function createFormat(t: TFunction, language: Language, clockOffset: number): Fo
             if (hours > 0) return t("dates.hoursMinutes", { hours, minutes });
             return `${minutes}:${twoDigits(Math.floor(whole / 1000) % 60)}`;
         },
-        decimal: (value) => value.toLocaleString(language),
+        decimal: (value) => DECIMALS[language].format(value),
         list: (items) =>
             items.length < 2
                 ? items.join("")

@@ -17,10 +17,6 @@ const navigation = createNavigationContainerRef<RootParams>();
 /** By then Explore has its pictures, which the download would otherwise slow. */
 const PRELOAD_AFTER_MS = 2500;
 
-const documentTitle = {
-    formatter: (options?: { title?: string }): string => [options?.title, "A Bordo"].filter(Boolean).join(" · "),
-};
-
 export function Navigation(): ReactElement {
     const theme = useAppTheme();
     const isSignedIn = useAppSelector(selectIsSignedIn);
@@ -49,7 +45,7 @@ export function Navigation(): ReactElement {
             onStateChange={onNavigated}
             theme={theme.navigation}
             linking={linking}
-            documentTitle={documentTitle}
+            documentTitle={{ enabled: false }}
         >
             {/* A link that needs a session opens once its user has signed in. */}
             <Stack.Navigator screenOptions={{ headerShown: false }} UNSTABLE_routeNamesChangeBehavior="lastUnhandled">

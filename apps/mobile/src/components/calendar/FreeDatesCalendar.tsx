@@ -33,6 +33,12 @@ interface FreeDatesCalendarProps extends Pick<FreeDaysOptions, "trip"> {
 
 const TICK_MS = 60_000;
 
+/** Apart from the calendar, which is then not drawn again when its screen is covered. */
+function PollWhileInView({ vesselId, trip }: Pick<FreeDatesCalendarProps, "vesselId" | "trip">): null {
+    useFreeDays(vesselId, { polls: useIsFocused(), trip });
+    return null;
+}
+
 /** A vessel's free days, each with its total. Someone else may take one at any time, so a tap also reads them again. */
 export function FreeDatesCalendar(props: FreeDatesCalendarProps): ReactElement {
     const { vesselId, itinerary, standInOn, accepts, value, onChange, openAt, message } = props;
@@ -40,7 +46,7 @@ export function FreeDatesCalendar(props: FreeDatesCalendarProps): ReactElement {
     const format = useFormat();
     const now = useServerNow(TICK_MS);
     const { firstDate, lastDate } = bookableWindow(now);
-    const free = useFreeDays(vesselId, { polls: useIsFocused(), trip: props.trip });
+    const free = useFreeDays(vesselId, { trip: props.trip });
     useRefreshOnReturn(free.refetch);
     const freeDays = free.currentData;
 
@@ -90,6 +96,7 @@ export function FreeDatesCalendar(props: FreeDatesCalendarProps): ReactElement {
 
     return (
         <View style={{ gap: space.sm }}>
+            <PollWhileInView vesselId={vesselId} trip={props.trip} />
             {message ??
                 (value && freeDays && !isOpen(value) ? (
                     <Notice

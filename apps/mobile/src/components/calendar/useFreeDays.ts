@@ -1,5 +1,5 @@
 import { useGetFreeDatesQuery, type FreeDates } from "@boat-rental/api";
-import type { QueryState } from "../QueryView";
+import { quietRefetch, type QueryState } from "../QueryView";
 
 const POLL_MS = 30_000;
 
@@ -19,7 +19,7 @@ export function useFreeDays(
 ): QueryState<string[]> & Pick<FreeDates, "days"> {
     const { currentData, error, isFetching, refetch } = useGetFreeDatesQuery(
         { id: vesselId, ...trip },
-        { pollingInterval: polls ? POLL_MS : 0, skipPollingIfUnfocused: true }
+        { pollingInterval: polls ? POLL_MS : 0, skipPollingIfUnfocused: true, selectFromResult: quietRefetch }
     );
     return { currentData: currentData?.dates, days: currentData?.days, error, isFetching, refetch };
 }

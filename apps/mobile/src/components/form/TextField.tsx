@@ -1,7 +1,7 @@
 import { useId, useState, type ReactElement, type Ref } from "react";
 import type { FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 import { Text } from "react-native-paper";
 import { radius, space, useAppTheme } from "../../theme";
 import { IconButton } from "../IconButton";
@@ -102,6 +102,8 @@ const styles = StyleSheet.create({
         fontSize: 16,
         outlineStyle: "solid",
         outlineWidth: 0,
+        // A browser scrolls to a focused field alone, which would leave its label and its error out of sight.
+        ...Platform.select<object>({ web: { scrollMarginTop: space.xxl, scrollMarginBottom: 48 } }),
     },
     multiline: { minHeight: 96, paddingVertical: space.md, textAlignVertical: "top" },
 });

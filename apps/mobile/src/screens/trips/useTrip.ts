@@ -2,7 +2,7 @@ import { useGetBookingQuery, type Booking } from "@boat-rental/api";
 import { hasLapsed } from "@boat-rental/core";
 import { selectSavedTrip, useAppSelector } from "@boat-rental/redux";
 import { useIsFocused } from "@react-navigation/native";
-import type { QueryState } from "../../components/QueryView";
+import { quietRefetch, type QueryState } from "../../components/QueryView";
 import { useServerNow } from "../../hooks/useServerNow";
 import { ownLink } from "./progress";
 
@@ -26,6 +26,7 @@ export function useTrip(id: string): QueryState<Booking> {
             pollingInterval: isFocused && saved ? pollingInterval(saved) : 0,
             skipPollingIfUnfocused: true,
             refetchOnFocus: true,
+            selectFromResult: quietRefetch,
         }
     );
     return { ...query, currentData: saved ?? query.currentData };

@@ -1,9 +1,8 @@
 import type { OccasionCounts } from "@boat-rental/api";
 import { OCCASIONS, type Occasion } from "@boat-rental/core";
-import { Image } from "expo-image";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
+import { Image, Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Text } from "react-native-paper";
 import celebration from "../../../../assets/occasion-celebration.webp";
 import leisure from "../../../../assets/occasion-leisure.webp";
@@ -49,12 +48,7 @@ export function OccasionEntries({
                         ]}
                     >
                         {!filters.occasion && (
-                            <Image
-                                source={POSTERS[occasion]}
-                                accessibilityLabel=""
-                                priority="low"
-                                style={{ height: posterHeight }}
-                            />
+                            <Image source={POSTERS[occasion]} alt="" style={{ width: "100%", height: posterHeight }} />
                         )}
                         <View style={styles.words}>
                             <Text

@@ -4,7 +4,7 @@ import { selectSaved, useAppSelector } from "@boat-rental/redux";
 import { useFreeDays } from "../../../components/calendar/useFreeDays";
 import { useRefreshOnReturn } from "../../../hooks/useRefreshOnReturn";
 import { useServerNow } from "../../../hooks/useServerNow";
-import type { QueryState } from "../../../components/QueryView";
+import { quietRefetch, type QueryState } from "../../../components/QueryView";
 import type { Offer } from "../pitch";
 
 /** The nearest true offer to what the renter came with. All of it goes on to Booking. */
@@ -33,14 +33,14 @@ export const knownOccasion = (wish: TripWish): Offer["occasion"] => OCCASIONS.fi
 /** Reads a boat and its free days, again whenever the screen comes back into view, and holds the wish against them. */
 export function useTripPlan(vesselId: string, wish: TripWish): PlannedBoat {
     const now = useServerNow(TICK_MS);
-    const query = useGetVesselQuery({ id: vesselId });
+    const query = useGetVesselQuery({ id: vesselId }, { selectFromResult: quietRefetch });
     const free = useFreeDays(vesselId);
     useRefreshOnReturn(() => [query.refetch(), free.refetch()]);
     const vessel = useAppSelector(
         (state) => query.currentData ?? selectSaved(state).vessels.find(({ id }) => id === vesselId)
     );
 
-    const wasRefused = query.isError && GONE_STATUSES.includes(toApiError(query.error).status);
+    const wasRefused = GONE_STATUSES.includes(toApiError(query.error).status);
     if (!vessel || wasRefused) return { query, isGone: wasRefused };
 
     const freeDays = free.currentData;

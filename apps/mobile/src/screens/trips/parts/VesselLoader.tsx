@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/Button";
 import { EmptyState } from "../../../components/EmptyState";
-import { QueryPlaceholder } from "../../../components/QueryView";
+import { QueryPlaceholder, quietRefetch } from "../../../components/QueryView";
 import { Screen } from "../../../components/Screen";
 import { useErrorText } from "../../../hooks/useErrorText";
 
@@ -33,19 +33,8 @@ interface VesselLoaderProps {
     children: (vessel: Vessel) => ReactElement;
 }
 
-/** A refetch that brings nothing new draws nothing. */
 export function VesselLoader({ vesselId, title, children }: VesselLoaderProps): ReactElement {
-    const query = useGetVesselQuery(
-        { id: vesselId },
-        {
-            refetchOnFocus: true,
-            selectFromResult: ({ currentData, error, isFetching }) => ({
-                currentData,
-                error,
-                isFetching: isFetching && !currentData,
-            }),
-        }
-    );
+    const query = useGetVesselQuery({ id: vesselId }, { refetchOnFocus: true, selectFromResult: quietRefetch });
     const vessel = query.currentData;
     if (toApiError(query.error).status === 404 || vessel?.itineraries.length === 0) {
         return <Unbookable title={title} reason="vessel_unavailable" />;

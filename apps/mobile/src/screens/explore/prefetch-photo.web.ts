@@ -1,0 +1,3 @@
+export function prefetchPhoto(url: string): void {
+    Object.assign(new Image(), { fetchPriority: "high", src: url });
+}
