@@ -75,6 +75,8 @@ test("a day taken while the calendar is open is said so beside it, and nothing c
     organiser,
     rival,
 }) => {
+    // The socket's first connection would also read the days again, perhaps before the tap.
+    await page.routeWebSocket(/socket\.io/, () => {});
     await organiser.open(`boats/${await idOfBoat(server, "Angra dos Reis", "Maré Mansa")}`);
     await expect(day(page, SATURDAY)).toHaveAccessibleName("Saturday, March 16, 2030, R$1,000, free");
     await rival.book(SATURDAY);
