@@ -6,7 +6,6 @@ import type { SearchControl } from "../useFilters";
 import { ChipRow } from "./ChipRow";
 import { Lead } from "./Lead";
 import { GREAT_PARTIES, PeriodChips } from "./PeriodChips";
-import { Suggestion } from "./Suggestion";
 
 const MOST_CITIES = 12;
 
@@ -29,11 +28,12 @@ export function LuxuryLead({ filters, onChange, onOpen }: SearchControl): ReactE
         <Lead key="place" title={t("explore.lead.destination")}>
             <ChipRow>
                 {cities?.slice(0, MOST_CITIES).map(({ city, state, count }) => (
-                    <Suggestion
+                    <Chip
+                        role="checkbox"
                         key={city + state}
                         label={`${city}, ${state}`}
-                        detail={t("explore.boats", { count })}
-                        selected={false}
+                        caption={t("explore.boats", { count })}
+
                         onPress={() => onChange({ city, state })}
                     />
                 ))}

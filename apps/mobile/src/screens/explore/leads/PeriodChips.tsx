@@ -2,9 +2,9 @@ import type { PeriodName } from "@boat-rental/core";
 import type { SearchFilters } from "@boat-rental/redux";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { Chip } from "../../../components/form/Chip";
 import { useFormat } from "../../../hooks/useFormat";
 import { daysOf, isChosen, type SuggestedPeriod } from "../search/useSuggestions";
-import { Suggestion } from "./Suggestion";
 
 export const GREAT_PARTIES: readonly PeriodName[] = ["reveillon", "carnival"];
 export const WEEKENDS: readonly PeriodName[] = ["this_weekend", "next_weekend"];
@@ -26,10 +26,11 @@ export function PeriodChips({ periods = [], first, filters, onChange }: PeriodCh
     return [...new Set([...leading, ...periods])].map((period) => {
         const selected = isChosen(period, filters);
         return (
-            <Suggestion
+            <Chip
+                role="checkbox"
                 key={period.name}
                 label={t(`period.${period.name}`)}
-                detail={format.dateRange(period.from, period.to)}
+                caption={format.dateRange(period.from, period.to)}
                 selected={selected}
                 onPress={() => onChange(selected ? { date: undefined } : daysOf(period))}
             />

@@ -1,7 +1,7 @@
 import type { VesselCard } from "@boat-rental/api";
 import { searchKey, selectIsOffline, useAppSelector } from "@boat-rental/redux";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { useCallback, useLayoutEffect, useMemo, useRef, useState, type ReactElement } from "react";
+import { memo, useCallback, useLayoutEffect, useMemo, useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { LoadingState } from "../../../components/QueryView";
@@ -23,7 +23,12 @@ import type { VesselSearch } from "./useVesselSearch";
 /** About one boat beyond each edge. Each that is drawn fetches its picture, at the cost of those in view. */
 const DRAW_DISTANCE = 200;
 
-export function VesselResults({ control, search }: { control: SearchControl; search: VesselSearch }): ReactElement {
+interface VesselResultsProps {
+    control: SearchControl;
+    search: VesselSearch;
+}
+
+export const VesselResults = memo(function VesselResults({ control, search }: VesselResultsProps): ReactElement {
     const { t } = useTranslation();
     const { colors } = useAppTheme();
     const wording = useTileWording();
@@ -71,6 +76,7 @@ export function VesselResults({ control, search }: { control: SearchControl; sea
     const total = results?.total ?? 0;
     const hasMore = results !== undefined && results.items.length < total;
     const failure = total > 0 && error !== undefined && <StaleNotice error={error} onRetry={retry} />;
+    const whyNoMore = isOffline ? <QuietText>{t("explore.moreWhenOnline")}</QuietText> : failure;
     // Each page and each refresh redraws the list: these parts are redrawn only when they change.
     const entries = useMemo(() => <OccasionEntries {...control} counts={occasionCounts} />, [control, occasionCounts]);
     const lead = useMemo(() => <Lead {...control} />, [Lead, control]);
@@ -115,14 +121,13 @@ export function VesselResults({ control, search }: { control: SearchControl; sea
                 total > 0 ? (
                     <View style={[styles.gutter, styles.footer]}>
                         {search.isLoadingMore && <LoadingState />}
-                        {hasMore && (isOffline ? <QuietText>{t("explore.moreWhenOnline")}</QuietText> : failure)}
-                        {!hasMore && <DemoNote />}
+                        {hasMore ? whyNoMore : <DemoNote />}
                     </View>
                 ) : null
             }
         />
     );
-}
+});
 
 const styles = StyleSheet.create({
     header: { gap: space.md, paddingVertical: space.sm },

@@ -45,14 +45,17 @@ export function useVesselSearch(filters: SearchFilters, isSettled: boolean): Ves
         refetchCachedPages: false,
         refetchOnMountOrArgChange: FRESH_FOR_SECONDS,
     });
-    const { currentData, isFetching, isFetchingNextPage, hasNextPage, fetchNextPage, refetch } = query;
+    const { currentData, isFetching, isFetchingNextPage: isLoadingMore, hasNextPage, fetchNextPage, refetch } = query;
     const refresh = useCallback(() => refetch({ refetchCachedPages: true }), [refetch]);
     useRefreshOnReturn(refresh);
 
     const live = useMemo(() => currentData && joinPages(currentData.pages), [currentData]);
+    // Only the top of a search is saved, so its later pages cost a scroll no writing.
+    const [first, second] = currentData?.pages ?? [];
     useEffect(() => {
-        if (live && isSettled) dispatch(searchShown({ filters, answer: live }));
-    }, [dispatch, filters, live, isSettled]);
+        if (first && isSettled)
+            dispatch(searchShown({ filters, answer: joinPages(second ? [first, second] : [first]) }));
+    }, [dispatch, filters, first, second, isSettled]);
 
     const searches = useAppSelector((state) => (live ? undefined : selectSaved(state).searches));
     const isOffline = useAppSelector(selectIsOffline);
@@ -70,15 +73,23 @@ export function useVesselSearch(filters: SearchFilters, isSettled: boolean): Ves
         if (shouldLoad) void fetchNextPage();
     }, [shouldLoad, fetchNextPage]);
 
-    return {
-        results,
-        occasionCounts: counted?.occasionCounts,
-        isChecking: isFetching && !isFetchingNextPage && !isOffline,
-        isLoadingMore: isFetchingNextPage,
-        isBare: results ? results.items.length === 0 : isOffline || error !== undefined,
-        error,
-        loadMore: useCallback(() => setReachedEnd(listEnd), [listEnd]),
-        refresh,
-        retry: query.isFetchNextPageError ? fetchNextPage : refresh,
-    };
+    const occasionCounts = counted?.occasionCounts;
+    const isChecking = isFetching && !isLoadingMore && !isOffline;
+    const isBare = results ? results.items.length === 0 : isOffline || error !== undefined;
+    const retry = query.isFetchNextPageError ? fetchNextPage : refresh;
+    // The list is redrawn only when one of these changes.
+    return useMemo(
+        () => ({
+            results,
+            occasionCounts,
+            isChecking,
+            isLoadingMore,
+            isBare,
+            error,
+            refresh,
+            retry,
+            loadMore: () => setReachedEnd(listEnd),
+        }),
+        [results, occasionCounts, isChecking, isLoadingMore, isBare, error, refresh, retry, listEnd]
+    );
 }

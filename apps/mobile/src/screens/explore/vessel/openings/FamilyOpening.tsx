@@ -3,12 +3,12 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
+import { Chip } from "../../../../components/form/Chip";
 import { Icon } from "../../../../components/Icon";
 import { Panel } from "../../../../components/Panel";
 import { useFormat } from "../../../../hooks/useFormat";
 import { space, useAppTheme } from "../../../../theme";
 import { ChipRow } from "../../leads/ChipRow";
-import { Suggestion } from "../../leads/Suggestion";
 import type { Offer } from "../../pitch";
 import { FAMILY_MUST_HAVES, meets, nameOfMustHave } from "../../search/must-haves";
 import type { TripPlan } from "../useTripPlan";
@@ -36,10 +36,11 @@ function FreeWeekends({ plan }: { plan?: TripPlan }): ReactElement | null {
             </Text>
             <ChipRow>
                 {days.map(({ date, totalCents }) => (
-                    <Suggestion
+                    <Chip
+                        role="checkbox"
                         key={date}
                         label={format.date(date)}
-                        detail={format.money(totalCents, "short")}
+                        caption={format.money(totalCents, "short")}
                         selected={date === plan?.date}
                         onPress={() => changeWish({ date: date === plan?.date ? undefined : date })}
                     />
