@@ -83,10 +83,8 @@ export function FreeDatesCalendar(props: FreeDatesCalendarProps): ReactElement {
         return {
             selected,
             tone: itinerary?.tariff.seasonalOnly && ownTotalOn(date) !== undefined ? "info" : undefined,
-            caption: total ? format.decimal(Math.ceil(total / 100)) : "",
-            note: [total && format.money(total, "short"), t(selected ? "calendar.selected" : "calendar.free")]
-                .filter(Boolean)
-                .join(", "),
+            caption: format.decimal(Math.ceil(total / 100)),
+            note: `${format.money(total, "short")}, ${t(selected ? "calendar.selected" : "calendar.free")}`,
         };
     };
     const choose = (date: string): void => {

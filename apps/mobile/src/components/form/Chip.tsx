@@ -6,6 +6,8 @@ import { Icon, type IconName } from "../Icon";
 
 interface ChipProps {
     label: string;
+    /** A second, smaller line. */
+    caption?: string;
     role?: "radio" | "checkbox" | "button";
     selected?: boolean;
     disabled?: boolean;
@@ -13,18 +15,20 @@ interface ChipProps {
     onPress: () => void;
 }
 
-export function Chip({ label, role = "button", selected = false, disabled, icon, onPress }: ChipProps): ReactElement {
+export function Chip(props: ChipProps): ReactElement {
+    const { label, caption, role = "button", selected = false, disabled, icon, onPress } = props;
     const { colors } = useAppTheme();
     const ink = selected ? colors.onPrimary : colors.onSurface;
     return (
         <Pressable
             role={role}
-            aria-label={label}
+            aria-label={caption ? `${label}, ${caption}` : label}
             aria-checked={role === "button" ? undefined : selected}
             disabled={disabled}
             onPress={() => onPress()}
             style={({ pressed }) => [
                 styles.chip,
+                Boolean(caption) && styles.twoLines,
                 selected
                     ? { backgroundColor: colors.primary, borderColor: colors.primary }
                     : { backgroundColor: colors.surface, borderColor: colors.outline },
@@ -36,6 +40,11 @@ export function Chip({ label, role = "button", selected = false, disabled, icon,
             <Text variant="labelLarge" style={{ color: ink, flexShrink: 1 }}>
                 {label}
             </Text>
+            {caption ? (
+                <Text variant="bodySmall" style={{ color: selected ? ink : colors.onSurfaceVariant }}>
+                    {caption}
+                </Text>
+            ) : null}
         </Pressable>
     );
 }
@@ -53,5 +62,6 @@ const styles = StyleSheet.create({
         borderWidth: 1,
         borderRadius: radius.control,
     },
+    twoLines: { flexDirection: "column", alignItems: "flex-start", gap: 0 },
     disabled: { opacity: 0.45 },
 });
