@@ -6,6 +6,7 @@ import { addVessel, book, bookAsGroup, orderFor, pay, settle } from "../../testi
 import { approve, ITINERARY, pdfSaying, submitVessel, upload } from "../../testing/fleet-fixtures";
 import { listenTo } from "../../testing/live-events";
 import { searchDatabase } from "../../testing/search-database";
+import { follow } from "../bookings/followers";
 
 const NOTHING = { trips: 0, vesselBookings: 0, refunds: 0, payouts: 0 };
 const scene = setUpBookingScene();
