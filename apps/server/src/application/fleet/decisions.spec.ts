@@ -150,6 +150,23 @@ describe("suspension", () => {
         expect(await found()).toBe(1);
     });
 
+    test("and rejection are left to a colleague by staff who have booked the vessel", async () => {
+        const trip = await book(staff, boat, "2027-03-20");
+        await save({ capacity: 12 });
+        const expectRefusals = async () => {
+            for (const action of ["suspend", "review"]) {
+                const answer = await decide(action, { decision: "reject", reason: "Denúncia" });
+                expect(answer).toMatchObject({ status: 403, body: { code: "own_trip" } });
+            }
+        };
+        await expectRefusals();
+        await pay(staff, trip.paymentUrl);
+        await expectRefusals();
+
+        await ok(staff.post(`/bookings/${trip.id}/cancel`, {}));
+        expect((await ok(decide("suspend", { reason: "Denúncia" }))).status).toBe("suspended");
+    });
+
     test("of a vessel that was waiting for review ends in the queue", async () => {
         await save({ capacity: 12 });
         await ok(decide("suspend", { reason: "Denúncia" }));

@@ -30,6 +30,19 @@ async function approve(work: Work, vessel: VesselRecord): Promise<void> {
     await updateFiling(work, vessel.id, { remindAt: null, resumesAs: null });
 }
 
+/** Withdrawing a vessel opens a full refund to its renters, so none of them may decide it. */
+async function refuseOwnTrip(work: Work, staff: Caller, vesselId: string): Promise<void> {
+    const ownTrip = await work.db
+        .selectFrom("bookings")
+        .select("id")
+        .where("renterId", "=", staff.userId)
+        .where("vesselId", "=", vesselId)
+        .where("status", "in", ["pending_payment", "confirmed"])
+        .executeTakeFirst();
+    if (ownTrip)
+        throw forbidden("own_trip", "Another member of staff has to do this, since you have booked this vessel.");
+}
+
 async function withdraw(
     work: Work,
     vessel: VesselRecord,
@@ -67,6 +80,7 @@ export async function decideOnVessel(
         if (status === "approved") await approve(work, vessel);
         else if (status === "pending_review") await joinQueue(work, vesselId);
         else {
+            await refuseOwnTrip(work, staff, vesselId);
             await withdraw(work, vessel, status, reason);
             await withdrawBookings(work, vesselId, staff.userId);
         }
