@@ -5,6 +5,8 @@ import { press, settle } from "../../../testing/touch";
 import { ExploreScreen } from "../ExploreScreen";
 
 jest.mock("expo-constants", () => ({ __esModule: true, default: { expoConfig: { extra: { hasMapsKey: true } } } }));
+// As in a store build: Expo Go on Android draws stock pins.
+jest.mock("expo", () => ({ ...jest.requireActual("expo"), isRunningInExpoGo: () => false }));
 
 const markerOf = ({ name }) => screen.UNSAFE_getAllByProps({ title: name }).find(({ props }) => props.coordinate);
 
