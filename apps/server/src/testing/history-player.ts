@@ -93,7 +93,8 @@ export async function startHistory(server: TestServer, { renter, owner, staff, b
         const links = [...shown.shares, ...shown.removedShares];
         const chosen = trip.shares.filter((_share, place) => shares.some((at) => at % trip.shares.length === place));
         const shareIds = chosen.map(({ id }) => id);
-        const cents = model.askedFor(trip, shareIds, world.now);
+        // Whoever picked a share that has since been removed is asked to pick again.
+        const cents = chosen.some((share) => share.cents === 0) ? 0 : model.askedFor(trip, shareIds, world.now);
         const url =
             shareIds.length > 1
                 ? shown.groupUrl

@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from "vitest";
-import { apiClient, signUp } from "../../testing/api-client";
+import { apiClient, ok, signUp } from "../../testing/api-client";
 import { addVessel, book, bookAsGroup, openAttempt, orderFor, pay, setClock, settle } from "../../testing/fixtures";
 import { listenTo } from "../../testing/live-events";
 import { RACE_LOST, widenRaces } from "../../testing/races";
@@ -22,17 +22,18 @@ function setUpTwoProcesses(env) {
         await pair.database.close();
     });
 
-    /** One renter, signed in at both processes, and a new boat. */
+    /** One renter, signed in at both processes, and a new boat whose owner uses the second. */
     pair.newScene = async () => {
         const urls = pair.processes.map((process) => process.url);
         await Promise.all(urls.map((url) => setClock(apiClient(url), START)));
-        const { token, user } = await signUp(urls[0]);
+        const { token } = await signUp(urls[0]);
         const [a, b] = urls.map((url) => apiClient(url, token));
         const reload = async (booking) => (await a.get(`/bookings/${booking.id}`)).body;
         // Signing up is slow, so the rounds share one crowd.
         const crowd = () =>
             (pair.crowd ??= Promise.all(Array.from({ length: 50 }, (_, index) => signUp(urls[index % 2]))));
-        return { a, b, urls, crowd, token, reload, boat: await addVessel(pair.database.db, user.id) };
+        const owner = await (pair.owner ??= signUp(urls[1]));
+        return { a, b, urls, crowd, token, reload, owner, boat: await addVessel(pair.database.db, owner.user.id) };
     };
     return pair;
 }
@@ -42,6 +43,10 @@ async function paidTrip({ a, boat }, date = DATE) {
     await pay(a, booking.paymentUrl);
     return booking;
 }
+
+const changeGroup = (side, booking, shares) =>
+    side.send("PUT", `/bookings/${booking.id}/group`, { shares: shares.map(({ id }) => ({ id })), partySize: 8 });
+const postpone = (owner, booking) => owner.post(`/bookings/${booking.id}/postpone`, { reason: "weather" });
 
 const RACES = {
     async "the last two shares, paid at once, confirm the trip"(race, { a, b, boat, reload }) {
@@ -82,6 +87,116 @@ const RACES = {
         );
         const { status, refunds } = await reload(booking);
         expect([status, sum(refunds)]).toEqual(["cancelled", 220_000]);
+    },
+
+    async "a chargeback against cancellation returns the money once"(race, scene) {
+        const { id, payments } = await scene.reload(await paidTrip(scene));
+        await race(
+            () => scene.a.post(`/stand-in/payments/${payments[0].id}/reversal`, { amountCents: 20_000 }),
+            () => scene.b.post(`/bookings/${id}/cancel`)
+        );
+        await setClock(scene.b, START);
+        const { status, refunds } = await scene.reload({ id });
+        expect([status, sum(refunds)]).toEqual(["cancelled", 220_000]);
+        expect(refunds.filter((refund) => refund.status === "manual")).toEqual([]);
+    },
+
+    async "a share that is paid as it is removed gets all of it back"(race, { a, b, boat, reload }) {
+        const booking = await bookAsGroup(a, boat, DATE);
+        const [ana, bia, caio] = booking.shares;
+        const attempt = await openAttempt(a, caio.linkUrl);
+        await race(
+            () => settle(a, attempt),
+            () => changeGroup(b, booking, [ana, bia])
+        );
+        const { shares, paidCents, refunds } = await reload(booking);
+        expect([shares.length, paidCents, sum(refunds)]).toEqual([2, 0, 73_333]);
+    },
+
+    async "a friend added as the last share is paid is refused, or makes that share cheaper"(
+        race,
+        { a, b, boat, reload }
+    ) {
+        const booking = await bookAsGroup(a, boat, DATE, ["Ana", "Bia"]);
+        await pay(a, booking.shares[0].linkUrl);
+        const last = await openAttempt(a, booking.shares[1].linkUrl);
+        const [, change] = await race(
+            () => settle(a, last),
+            () => changeGroup(b, booking, [...booking.shares, {}])
+        );
+        const { status, shares, refunds } = await reload(booking);
+        expect([
+            [409, "confirmed", [110_000, 110_000], 0],
+            [200, "pending_payment", [73_334, 73_333, 0], 73_333],
+        ]).toContainEqual([change.status, status, shares.map(({ paidCents }) => paidCents), sum(refunds)]);
+    },
+
+    async "a change of group against the deadline refunds each cent once"(race, { a, b, boat, reload }) {
+        const booking = await bookAsGroup(a, boat, DATE, ["Ana", "Bia"]);
+        await pay(a, booking.shares[0].linkUrl);
+        const [change] = await race(
+            () => changeGroup(a, booking, [...booking.shares, {}, {}]),
+            () => setClock(b, booking.groupDeadline)
+        );
+        // The sweep passes over a booking that is being changed, and takes it at its next turn.
+        await setClock(b, booking.groupDeadline);
+        const { status, shares, refunds } = await reload(booking);
+        expect([
+            [200, "expired", 4, 110_000],
+            [409, "expired", 2, 110_000],
+        ]).toContainEqual([change.status, status, shares.length, sum(refunds)]);
+    },
+
+    async "of two changes to one list, the later is refused"(race, { a, b, boat, reload }) {
+        const booking = await bookAsGroup(a, boat, DATE);
+        const [ana, bia, caio] = booking.shares;
+        const changes = await race(
+            () => changeGroup(a, booking, [ana, bia]),
+            () => changeGroup(b, booking, [ana, caio])
+        );
+        expect([statusesOf(changes), sum((await reload(booking)).shares)]).toEqual([[200, 409], 220_000]);
+    },
+
+    async "a share paid by its friend and by someone who pays for several counts once"(race, { a, b, boat, reload }) {
+        const booking = await bookAsGroup(a, boat, DATE);
+        const [, bia, caio] = booking.shares;
+        const forBoth = { method: "pix", shareIds: [bia.id, caio.id] };
+        const { paymentId } = await ok(a.post(`${new URL(booking.groupUrl).pathname}/attempts`, forBoth));
+        const own = await openAttempt(b, caio.linkUrl);
+        await race(
+            () => settle(a, paymentId),
+            () => settle(b, own)
+        );
+        const { shares, refunds } = await reload(booking);
+        expect([shares.map(({ paidCents }) => paidCents), sum(refunds)]).toEqual([[0, 73_333, 73_333], 73_333]);
+    },
+
+    async "a cancellation against postponing refunds half and ends it, or refunds all"(race, scene) {
+        const booking = await paidTrip(scene, "2027-03-06");
+        const [cancelling, postponing] = await race(
+            () => scene.a.post(`/bookings/${booking.id}/cancel`),
+            () => postpone(scene.owner, booking)
+        );
+        const { status, refunds } = await scene.reload(booking);
+        expect([
+            [200, 409, "cancelled", 110_000],
+            [200, 200, "cancelled", 220_000],
+        ]).toContainEqual([cancelling.status, postponing.status, status, sum(refunds)]);
+    },
+
+    async "a new date against the end of a postponement keeps the trip or refunds it"(race, scene) {
+        const booking = await paidTrip(scene);
+        await ok(postpone(scene.owner, booking));
+        const { postponedUntil } = await scene.reload(booking);
+        const [move] = await race(
+            () => scene.a.post(`/bookings/${booking.id}/change-date`, { date: "2027-04-10" }),
+            () => setClock(scene.b, postponedUntil)
+        );
+        const { status, refunds } = await scene.reload(booking);
+        expect([
+            [200, "confirmed", 0],
+            [409, "cancelled", 220_000],
+        ]).toContainEqual([move.status, status, sum(refunds)]);
     },
 
     async "two cancellations refund once"(race, scene) {
