@@ -44,12 +44,12 @@ async function payForTrip(name: string, daysAhead: number) {
 
 async function cancel(name: string) {
     await ok(as("renter").post(`/bookings/${trips[name].id}/cancel`));
-    async function refundsOwed() {
+    async function isRefunded() {
         bank.endRefunds();
         await bank.sendCallback(server.url);
-        return (await reload(name)).refunds.filter(({ status }) => status !== "succeeded");
+        return (await reload(name)).refunds.every(({ status }) => status === "succeeded");
     }
-    await expect.poll(refundsOwed, PATIENTLY).toEqual([]);
+    await vi.waitUntil(isRefunded, PATIENTLY);
 }
 
 async function payOwner(name: string) {

@@ -6,18 +6,23 @@ import type { Database } from "../database/connection";
 export const RACE_LOST = { name: "AssertionError" };
 
 const PAUSE_MS = 120;
-const GUARDED_TABLES = ["bookings", "booking_activity", "taken_dates", "vessels"];
+/** Every decision about a booking writes its history. A job's lease does not, and is left alone. */
+const PAUSED_WRITES = [
+    "insert on bookings",
+    "insert on booking_activity",
+    "insert on taken_dates",
+    "update on vessels",
+];
 /** How long the second side of a race waits in each round. Negative means that it goes first. */
 const HEAD_STARTS_MS = [0, PAUSE_MS / 3, -PAUSE_MS / 3];
 
 /**
- * Makes a race wide: while it runs, every transaction pauses between what it has read and its first write. The
+ * Makes a race wide: while it runs, every transaction pauses between what it has read and what it writes. The
  * database does the pausing, so it is the same for a server with its locks and for one without.
  */
 export async function widenRaces(db: Database) {
-    const triggers = GUARDED_TABLES.map(
-        (table) =>
-            `create trigger pause_race before insert or update on ${table} for each statement execute function pause_race();`
+    const triggers = PAUSED_WRITES.map(
+        (write) => `create trigger pause_race before ${write} for each statement execute function pause_race();`
     );
     await sql
         .raw(

@@ -92,11 +92,13 @@ test(
         select (select count(*) from bookings) as bookings,
             (select count(*) from refunds) as owed,
             (select count(*) from refunds where status = 'succeeded') as returned,
+            (select count(*) from database_origins where lost_until is not null) as restores,
             (select count(*) from sandbox_refunds) as made`.execute(database.db);
-        const [{ bookings, owed, returned, made }] = rows;
+        const [{ bookings, owed, returned, made, restores }] = rows;
         console.log(`${bookings} bookings, ${owed} refunds`);
         expect(bookings).toBe(load.acknowledged.filter(Boolean).length);
         expect(owed).toBeGreaterThan(KILLS);
         expect([returned, made]).toEqual([owed, owed]);
+        expect(restores, "a crash is no restore").toBe(0);
     }
 );

@@ -23,7 +23,9 @@ export async function playScene(server, released) {
         for (const name of Object.keys(people)) people[name] = await released.logInAgain(server.url, people[name]);
     }
     async function addVessel(name, decide?) {
-        vessels[name] = await released.submitVessel(people.owner, { name: `Barco ${name}` });
+        const place = { address: "Cais 1", city: "Ubatuba", state: "SP", coordinates: "-23.5, -45.12" };
+        const newMarina = { ...place, name: `Marina ${name}` };
+        vessels[name] = await released.submitVessel(people.owner, { name: `Barco ${name}`, newMarina });
         await decide?.(vessels[name].vessel.id);
     }
     const approve = (id) => released.approve(people.staff, id);
