@@ -7,11 +7,12 @@ import { dropLapsedCounters } from "./operations/rate-counters";
 import { checkHolds } from "./payments/holds";
 import { pollPayments } from "./payments/polling";
 import { sendRefunds } from "./payments/refunds";
-import { noticeRestore } from "./payments/restores";
+import { noticeRestore, rereadAfterRestore } from "./payments/restores";
 import { sendMail } from "./send-mail";
 
 export const JOBS: readonly Job[] = [
     noticeRestore,
+    rereadAfterRestore,
     pollPayments,
     expireHolds,
     checkHolds,

@@ -5,7 +5,7 @@ import type { Database } from "../database/connection";
 /** What a test of a race rejects with when the race was lost, as opposed to a test that could not run. */
 export const RACE_LOST = { name: "AssertionError" };
 
-const PAUSE_MS = 120;
+const PAUSE_MS = 150;
 /** Every decision about a booking writes its history. A job's lease does not, and is left alone. */
 const PAUSED_WRITES = [
     "insert on bookings",
@@ -14,7 +14,7 @@ const PAUSED_WRITES = [
     "update on vessels",
 ];
 /** How long the second side of a race waits in each round. Negative means that it goes first. */
-const HEAD_STARTS_MS = [0, PAUSE_MS / 3, -PAUSE_MS / 3];
+const HEAD_STARTS_MS = [0, PAUSE_MS / 2, -PAUSE_MS / 2];
 
 /**
  * Makes a race wide: while it runs, every transaction pauses between what it has read and what it writes. The

@@ -60,22 +60,33 @@ const RACES = {
         expect((await reload(booking)).status).toBe("confirmed");
     },
 
-    async "the last payment against expiry confirms the trip or refunds everyone"(race, { a, b, boat, reload }) {
+    async "the last payment, heard of twice at the deadline, confirms the trip once"(race, { a, b, boat, reload }) {
         const booking = await bookAsGroup(a, boat, DATE, ["Ana", "Bia"]);
         await pay(a, booking.shares[0].linkUrl);
         const last = await openAttempt(a, booking.shares[1].linkUrl);
-        // Only the second process reaches the deadline.
+        await settle(a, last, "succeeded", 0);
+        // Its callback comes to the first process, while the second reaches the deadline and asks the gateway.
         await race(
             () => settle(a, last),
             () => setClock(b, booking.groupDeadline)
         );
 
         const { status, refunds, history } = await reload(booking);
-        expect([
-            ["confirmed", 0],
-            ["expired", 220_000],
-        ]).toContainEqual([status, sum(refunds)]);
-        expect(history.filter(({ kind }) => kind === "confirmed" || kind === "expired")).toHaveLength(1);
+        expect([status, sum(refunds)]).toEqual(["confirmed", 0]);
+        expect(history.filter(({ kind }) => kind === "confirmed")).toHaveLength(1);
+    },
+
+    async "a share paid as its group expires is refunded"(race, { a, b, boat, reload }) {
+        const booking = await bookAsGroup(a, boat, DATE);
+        const attempt = await openAttempt(a, booking.shares[1].linkUrl);
+        // Only the second process reaches the deadline.
+        await race(
+            () => settle(a, attempt),
+            () => setClock(b, booking.groupDeadline)
+        );
+        await setClock(b, booking.groupDeadline);
+        const { status, refunds } = await reload(booking);
+        expect([status, sum(refunds)]).toEqual(["expired", 73_333]);
     },
 
     async "a payment against cancellation is refunded in full"(race, { a, b, boat, reload }) {

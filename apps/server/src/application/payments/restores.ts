@@ -3,14 +3,15 @@ import { sql } from "kysely";
 import type { Database } from "../../database/connection";
 import { holdForStatement } from "../bookings/money-due";
 import type { Context } from "../context";
-import { inTransaction, type Work } from "../transaction";
+import { inTransaction } from "../transaction";
 
 // Restored books lack what happened after their dump. The gateway remembers its part, and is read again. What staff
 // paid by hand is only in the bank's statement, so whatever they could have paid waits until they have looked there.
 
 /** Rereading is spread out, so that it neither floods the bank nor delays the polling of new payments. */
 const REREADS_PER_TURN = 100;
-const TURN_SECONDS = 10;
+const TURN_MS = 10_000;
+const HOLDS_PER_TRANSACTION = 2000;
 
 export interface LostPeriod {
     from: Date;
@@ -33,47 +34,63 @@ async function periodSinceLastAttempt(db: Database, now: number): Promise<LostPe
 }
 
 /** A booking that is still open may since have ended, and been paid out or refunded by hand. */
-async function holdUnsettledBookings(work: Work): Promise<number> {
+async function holdUnsettledBookings(context: Context): Promise<void> {
     const { rows } = await sql<{ id: string }>`
-        select id from bookings where status in ('pending_payment', 'confirmed')
-        union select booking_id from payouts where status = 'due'
-        union select booking_id from refunds where status <> 'succeeded'`.execute(work.db);
-    await holdForStatement(
-        work,
-        rows.map(({ id }) => id)
-    );
-    return rows.length;
+        select id from bookings where held_at is null and (
+            status in ('pending_payment', 'confirmed')
+            or id in (select booking_id from payouts where status = 'due')
+            or id in (select booking_id from refunds where status <> 'succeeded'))`.execute(context.db);
+    for (let start = 0; start < rows.length; start += HOLDS_PER_TRANSACTION) {
+        const ids = rows.slice(start, start + HOLDS_PER_TRANSACTION).map(({ id }) => id);
+        await inTransaction(context, (work) => holdForStatement(work, ids));
+    }
 }
 
-/** Unpaid attempts are polled anyway. */
-async function rereadPaidCharges({ db, now }: Work): Promise<void> {
-    await sql`
-        update payments set check_at = ${new Date(now())}::timestamptz + queue.turn * ${TURN_SECONDS} * interval '1 second'
-        from (
-            select p.id as payment_id,
-                (row_number() over (order by b.held_at is null, p.serial desc) - 1) / ${REREADS_PER_TURN} as turn
-            from payments p join bookings b on b.id = p.booking_id where p.paid_at is not null
-        ) queue
-        where id = queue.payment_id`.execute(db);
-}
-
-/** A job, which also runs before a server listens. */
+/** A job, which also runs before a server listens. The restore is put on record last, so a crash only repeats it. */
 export async function noticeRestore(context: Context): Promise<number> {
     if (!(await isRestored(context.db))) return 0;
-    return inTransaction(context, async (work) => {
-        await sql`lock table database_origins in exclusive mode`.execute(work.db);
-        if (!(await isRestored(work.db))) return 0;
-        const { from, until } = await periodSinceLastAttempt(work.db, work.now());
-        const held = await holdUnsettledBookings(work);
-        await rereadPaidCharges(work);
-        await work.db.insertInto("databaseOrigins").values({ lostFrom: from, lostUntil: until }).execute();
-        work.afterCommit(({ log }) =>
-            log.warn(
-                { held, lostFrom: from },
-                "the database was restored: transfers by hand wait for a statement check"
-            )
+    await holdUnsettledBookings(context);
+    return inTransaction(context, async ({ db, now, afterCommit }) => {
+        await sql`lock table database_origins in exclusive mode`.execute(db);
+        if (!(await isRestored(db))) return 0;
+        const { from: lostFrom, until: lostUntil } = await periodSinceLastAttempt(db, now());
+        await db.insertInto("databaseOrigins").values({ lostFrom, lostUntil }).execute();
+        await db.deleteFrom("rereading").execute();
+        await db.insertInto("rereading").values({ nextTurnAt: lostUntil }).execute();
+        afterCommit(({ log }) =>
+            log.warn({ lostFrom }, "the database was restored: transfers by hand wait for a statement check")
         );
         return 1;
+    });
+}
+
+/** Hands polling the next paid charges. Unpaid ones are polled anyway, and any is read before its money moves. */
+export async function rereadAfterRestore(context: Context): Promise<number> {
+    const now = new Date(context.clock.now());
+    const dueTurn = (db: Database) =>
+        db.selectFrom("rereading").select("afterPaymentId").where("nextTurnAt", "<=", now);
+    if (!(await dueTurn(context.db).executeTakeFirst())) return 0;
+
+    return inTransaction(context, async ({ db }) => {
+        const turn = await dueTurn(db).forUpdate().skipLocked().executeTakeFirst();
+        if (!turn) return 0;
+        const next = db.selectFrom("payments").select("id").where("paidAt", "is not", null);
+        const { afterPaymentId: after } = turn;
+        const batch = await (after ? next.where("id", ">", after) : next)
+            .orderBy("id")
+            .limit(REREADS_PER_TURN)
+            .execute();
+        const ids = batch.map(({ id }) => id);
+        await db
+            .updateTable("payments")
+            .set({ checkAt: now })
+            .where("id", "=", sql<string>`any(${ids})`)
+            .execute();
+
+        const nextTurn = { afterPaymentId: ids.at(-1), nextTurnAt: new Date(now.getTime() + TURN_MS) };
+        if (ids.length < REREADS_PER_TURN) await db.deleteFrom("rereading").execute();
+        else await db.updateTable("rereading").set(nextTurn).execute();
+        return ids.length;
     });
 }
 

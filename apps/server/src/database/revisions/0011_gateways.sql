@@ -25,3 +25,11 @@ create table database_origins (
 );
 
 insert into database_origins default values;
+
+-- Has a row while the paid charges are being read again after a restore, in order of id.
+create table rereading (
+    only_row boolean primary key default true check (only_row),
+    -- Null at the start.
+    after_payment_id uuid,
+    next_turn_at timestamptz not null
+);

@@ -8,4 +8,5 @@ export interface OriginTables {
         lostFrom: Date | null;
         lostUntil: Date | null;
     };
+    rereading: { afterPaymentId: string | null; nextTurnAt: Date };
 }
