@@ -24,17 +24,25 @@ test("Explore shows boats with at most 400 KB of JavaScript, and without its fon
     expect(scripts.reduce((sum, headers) => sum + Number(headers["content-length"]), 0)).toBeLessThanOrEqual(400_000);
 });
 
-test("Explore's first search leaves before anything is drawn", async ({ page, organiser }) => {
+test("Explore's first search and first picture leave before anything is drawn", async ({ page, organiser }) => {
     // Nothing is drawn until the language has come.
     let release;
     const released = new Promise((resolve) => (release = resolve));
     await page.route(/\/en-\w+\.js$/, (route) => released.then(() => route.continue()));
-    const search = page.waitForRequest(/\/vessels(\?|$)/);
+    const picture = page.waitForRequest(/\/photos\//);
     const opening = organiser.open();
-    await search;
+    const address = (await picture).url();
     await expect(page.locator("#splash")).toBeVisible();
     release();
     await opening;
+    await expect(page.getByRole("link", { name: /R\$/ }).first().locator("img")).toHaveAttribute("src", address);
+});
+
+test("Explore is drawn while its first search hangs", async ({ page, organiser }) => {
+    await page.route(/\/vessels(\?|$)/, () => {});
+    await organiser.open();
+    await expect(button(page, /^Where/)).toBeVisible({ timeout: 10_000 });
+    await expect(page.locator("#splash")).toHaveCount(0);
 });
 
 test("a part that failed to download opens on Retry", async ({ page, organiser }) => {

@@ -19,7 +19,7 @@ export function EmptyState({ picture, icon = "sail-boat", title, text, children 
     return (
         <View style={styles.state}>
             {picture ? (
-                <Image source={picture} alt="" resizeMode="contain" style={styles.picture} />
+                <Image source={picture} resizeMode="contain" style={styles.picture} />
             ) : (
                 <Icon name={icon} size={48} />
             )}

@@ -48,7 +48,7 @@ export function OccasionEntries({
                         ]}
                     >
                         {!filters.occasion && (
-                            <Image source={POSTERS[occasion]} alt="" style={{ width: "100%", height: posterHeight }} />
+                            <Image source={POSTERS[occasion]} style={{ width: "100%", height: posterHeight }} />
                         )}
                         <View style={styles.words}>
                             <Text
