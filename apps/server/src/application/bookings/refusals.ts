@@ -23,7 +23,7 @@ const ANSWERS = {
 
     date_change_used: [409, "The free change of date was already used. Cancel and book again."],
     date_change_too_late: [409, `The date can be changed until ${DATE_CHANGE_HOURS} hours before the trip.`],
-    date_change_not_offered: [409, "This boat or itinerary is no longer on offer, so the trip keeps its date."],
+    date_change_not_offered: [409, "This boat or itinerary is no longer on offer, so it takes no new date."],
     date_change_price_differs: [409, "That date has another price. Pick another, or cancel and book again."],
     same_date: [422, "The trip is already on that date.", "date"],
     too_soon: [422, OUT_OF_REACH, "date"],

@@ -1,4 +1,4 @@
-import { statusAfterDecision, type StaffDecision } from "@boat-rental/core";
+import { isWithdrawn, statusAfterDecision, type StaffDecision } from "@boat-rental/core";
 import { conflict, forbidden, invalid } from "../../domain/errors";
 import type { VesselFile } from "../../domain/fleet";
 import type { DecisionRequest } from "../../domain/fleet-requests";
@@ -20,6 +20,24 @@ const MAIL_KINDS = {
     pending_review: "vessel_reinstated",
 } as const;
 
+/** They were promised a full refund while the vessel was withdrawn, so they hear when that ends. */
+async function tellRentersOfClearance(work: Work, vesselId: string): Promise<void> {
+    const trips = await work.db
+        .selectFrom("bookings")
+        .select(["id", "renterId"])
+        .where("vesselId", "=", vesselId)
+        .where("status", "=", "confirmed")
+        .execute();
+    await queueMail(
+        work,
+        trips.map(({ id, renterId }) => ({
+            userId: renterId,
+            kind: "booking_vessel_cleared",
+            params: { bookingId: id, audience: "renter" },
+        }))
+    );
+}
+
 async function approve(work: Work, vessel: VesselRecord): Promise<void> {
     const marinaId = await listMarina(work, vessel.marina);
     await work.db
@@ -28,6 +46,7 @@ async function approve(work: Work, vessel: VesselRecord): Promise<void> {
         .where("id", "=", vessel.id)
         .execute();
     await updateFiling(work, vessel.id, { remindAt: null, resumesAs: null });
+    if (isWithdrawn(vessel)) await tellRentersOfClearance(work, vessel.id);
 }
 
 /** Withdrawing a vessel opens a full refund to its renters, so none of them may decide it. */

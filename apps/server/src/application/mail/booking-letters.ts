@@ -1,5 +1,5 @@
 import { firstName, hasStarted, showsContact, type TripStage } from "@boat-rental/core";
-import { tripStage } from "@boat-rental/core/ledger";
+import { countedCents, tripStage } from "@boat-rental/core/ledger";
 import { calendarUrl } from "../../domain/links";
 import { loadBooking, withId, type BookingRecord } from "../bookings/record";
 import type { Context } from "../context";
@@ -13,6 +13,7 @@ const STAGES = {
     booking_date_changed: ["confirmed"],
     booking_postponed: ["postponed"],
     booking_vessel_withdrawn: ["confirmed", "postponed"],
+    booking_vessel_cleared: ["confirmed", "postponed"],
     booking_cancelled: ["cancelled"],
     booking_expired: ["expired"],
 } satisfies Record<string, TripStage[]>;
@@ -29,6 +30,7 @@ export function stillHolds(kind: BookingMailKind, booking: BookingRecord, now: n
     const stage = tripStage(booking, now);
     if (stage === "confirmed" && hasStarted(booking, now)) return false;
     if (kind === "booking_vessel_withdrawn" && !booking.vesselWithdrawn) return false;
+    if (kind === "booking_vessel_cleared" && booking.vesselWithdrawn) return false;
     return STAGES[kind].some((wanted) => wanted === stage);
 }
 
@@ -66,30 +68,46 @@ export function forTheDay(
     return [...boardingLines(booking, words, now), ...(tripStage(booking, now) === "confirmed" ? [calendar] : [])];
 }
 
+function cancellerLine(
+    { cancelledBy, history }: BookingRecord,
+    reader: "renter" | "owner",
+    { t }: Wording
+): string | null {
+    if (history.some(({ kind, actorRole }) => kind === "cancelled" && actorRole === "system"))
+        return t("mail.noDayPicked");
+    return cancelledBy && cancelledBy !== reader ? t(`mail.cancelledBy.${cancelledBy}`) : null;
+}
+
+function refundLine(booking: BookingRecord, { t, money }: Wording): string | null {
+    const { refundCents, payments } = booking;
+    if (refundCents === null) return null;
+    if (refundCents > 0) return t("mail.refund", { amount: money(refundCents) });
+    // Money can still land on any attempt, and no later letter would take back "nothing".
+    return t(payments.length > 0 && countedCents(booking) === 0 ? "mail.nothingKnown" : "mail.noRefund");
+}
+
 async function aboutBooking({ context, kind, params, words }: Draft<BookingMailKind>): Promise<Content | null> {
     const { t } = words;
     const now = context.clock.now();
     const booking = await loadBooking(context.db, withId(params.bookingId));
-    const { cancelledBy, refundCents } = booking;
     if (!stillHolds(kind, booking, now)) return null;
 
     const values = tripValues(booking, words);
     const renterPhone = showsContact(booking, now) ? booking.renterPhone : null;
-    const refund = refundCents ? t("mail.refund", { amount: words.money(refundCents) }) : t("mail.noRefund");
     return {
         subject: t(`mail.${kind}.subject`, values),
         paragraphs: [
-            kind === "booking_vessel_withdrawn"
+            kind === "booking_vessel_withdrawn" || kind === "booking_vessel_cleared"
                 ? t(`mail.${kind}.renter`)
                 : t(`mail.${kind}.${params.audience}`, values),
-            cancelledBy && cancelledBy !== params.audience ? t(`mail.cancelledBy.${cancelledBy}`) : null,
+            cancellerLine(booking, params.audience, words),
             reasonLine(booking, words),
             booking.cancelNote,
             t("mail.trip", values),
             ...(params.audience === "renter"
                 ? forTheDay(context, booking, booking.payToken, words)
                 : [renterPhone && phoneLine("renter", renterPhone, words)]),
-            refundCents === null ? null : refund,
+            refundLine(booking, words),
         ],
         path: params.audience === "renter" ? `trips/${booking.id}` : "my-vessels",
     };
@@ -113,6 +131,7 @@ export const BOOKING_LETTERS: LetterWriters<BookingMailKind | "booking_reversal"
     booking_date_changed: aboutBooking,
     booking_postponed: aboutBooking,
     booking_vessel_withdrawn: aboutBooking,
+    booking_vessel_cleared: aboutBooking,
     booking_cancelled: aboutBooking,
     booking_expired: aboutBooking,
     booking_reversal: aboutReversal,

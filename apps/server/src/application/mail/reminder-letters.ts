@@ -58,7 +58,7 @@ async function aboutTrip({ context, params, words }: Draft<"trip_near">): Promis
     return {
         subject: words.t("mail.trip_near.subject", values),
         paragraphs: [
-            words.t("mail.trip_near.body", values),
+            words.t(booking.vesselWithdrawn ? "mail.booking_vessel_withdrawn.renter" : "mail.trip_near.body", values),
             words.t("mail.trip", values),
             ...forTheDay(context, booking, booking.payToken, words),
         ],

@@ -27,7 +27,10 @@ export function noticesOf(booking: BookingRecord, share: ShareRecord | null): st
     const from = isOn && !booking.postponedUntil && lastMove(booking)?.previousDate;
     return [
         wordGroupChange(booking, share),
-        from && t("pages.notice.moved", { from: words.date(from), to: words.date(booking.date) }),
+        // A postponed trip may come back to its own day.
+        from &&
+            from !== booking.date &&
+            t("pages.notice.moved", { from: words.date(from), to: words.date(booking.date) }),
         isOn && booking.vesselWithdrawn && t("pages.notice.withdrawn"),
     ].flatMap((notice) => notice || []);
 }

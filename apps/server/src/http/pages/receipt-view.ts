@@ -39,6 +39,9 @@ export function tripOutcome(booking: BookingRecord, { state, organiser }: TripVi
         const text = t("pages.outcome.postponed.text", { organiser, until: words.instant(booking.postponedUntil) });
         return { tone: "waiting", title, lines: [wordReason(booking.postponeReason), text] };
     }
+    // The page's notice says the rest.
+    if (state === "confirmed" && booking.vesselWithdrawn)
+        return { tone: "waiting", title: t("pages.outcome.withdrawn"), lines: [] };
     if (state !== "cancelled") {
         const tone = state === "expired" ? "closed" : state === "checking" ? "waiting" : "paid";
         return { tone, title, lines: [t(`pages.outcome.${state}.text`)] };
@@ -53,7 +56,9 @@ function wordRefund(booking: BookingRecord, counted: PaymentRecord[]): string {
     const refundCents = paidCents - sumCents(counted.map((payment) => keptOf(booking, payment)));
     if (refundCents === 0) return t("pages.money.noRefund");
     const amounts = { refund: money(refundCents), paid: money(paidCents) };
-    return t(refundCents < paidCents ? "pages.money.partRefund" : "pages.money.fullRefund", amounts);
+    if (refundCents >= paidCents) return t("pages.money.fullRefund", amounts);
+    const wasReversed = counted.some(({ id }) => refundsOf(booking, id).some(({ cause }) => cause === "reversal"));
+    return t(wasReversed ? "pages.money.partReversed" : "pages.money.partRefund", amounts);
 }
 
 function wordOwnMoney({ booking, share }: PayLink, { state, organiser }: TripView): string | null {
