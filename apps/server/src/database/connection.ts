@@ -18,6 +18,8 @@ export const LOCK_PATIENCE_MS = 8000;
 export const POOL_SIZE = 10;
 const CONNECT_TIMEOUT_MS = 10_000;
 const ANSWER_TIMEOUT_MS = 30_000;
+/** PostgreSQL ends a slow statement itself. Our own limit is for one that says nothing at all. */
+const SERVERS_HEAD_START_MS = 1000;
 const MAX_PREPARED_STATEMENTS = 1000;
 const MAX_PREPARED_PARAMETERS = 40;
 
@@ -56,7 +58,8 @@ export function databaseOver(pool: pg.Pool, answerTimeoutMs?: number): Database 
         const run = client.query.bind(client);
         async function query(text: string, values: unknown[]): Promise<pg.QueryResult> {
             // Revisions have no parameters, and may take as long as they need.
-            const limit = values.length > 0 && { query_timeout: answerTimeoutMs };
+            const limit = values.length > 0 &&
+                answerTimeoutMs && { query_timeout: answerTimeoutMs + SERVERS_HEAD_START_MS };
             const standsAlone = client.getTransactionStatus() === "I";
             try {
                 return await run({ text, values, name: statementName(text, values.length), ...limit });

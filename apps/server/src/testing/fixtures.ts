@@ -33,6 +33,7 @@ export async function addVessel(
             skipperName: "João da Silva",
             skipperLicense: "MAC-123456",
             status: "approved",
+            submittedAt: new Date(),
             createdAt: new Date(),
             ...vessel,
         })
