@@ -48,7 +48,7 @@ async function buildServer(): Promise<void> {
     // The package's types: what an operator needs to write a gateway.
     cpSync("apps/server/src/gateways/payment-gateway.ts", "dist/gateway.d.ts");
     // The server reads these from beside its own file.
-    for (const folder of ["database/revisions", "http/pages/templates"]) {
+    for (const folder of ["database/revisions", "database/code", "http/pages/templates"]) {
         const copy = join("dist", folder.split("/").at(-1) ?? folder);
         rmSync(copy, { recursive: true, force: true });
         cpSync(join("apps/server/src", folder), copy, { recursive: true });

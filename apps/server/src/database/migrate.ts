@@ -2,15 +2,23 @@ import { readdir, readFile } from "node:fs/promises";
 import { Migrator, sql, type Migration } from "kysely";
 import type { Database } from "./connection";
 
-const REVISIONS = new URL("revisions/", import.meta.url);
+async function readFolder(name: "revisions" | "code"): Promise<{ file: string; text: string }[]> {
+    const folder = new URL(`${name}/`, import.meta.url);
+    const files = (await readdir(folder)).sort();
+    return Promise.all(files.map(async (file) => ({ file, text: await readFile(new URL(file, folder), "utf8") })));
+}
 
+/** `code` holds today's version of the bookings' triggers. It runs with the newest revision, so a change needs one too. */
 async function readRevisions(): Promise<Record<string, Migration>> {
-    const revisions: Record<string, Migration> = {};
-    for (const file of await readdir(REVISIONS)) {
-        const text = await readFile(new URL(file, REVISIONS), "utf8");
-        revisions[file] = { up: async (db) => void (await sql.raw(text).execute(db)) };
-    }
-    return revisions;
+    const [revisions, code] = await Promise.all([readFolder("revisions"), readFolder("code")]);
+    return Object.fromEntries(
+        revisions.map((revision) => {
+            const parts = revision === revisions.at(-1) ? [revision, ...code] : [revision];
+            const up: Migration["up"] = async (db) =>
+                void (await sql.raw(parts.map(({ text }) => text).join("\n")).execute(db));
+            return [revision.file, { up }];
+        })
+    );
 }
 
 /** Applies the missing revisions in one transaction, under a lock, and returns their names. */

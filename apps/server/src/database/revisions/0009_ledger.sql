@@ -57,27 +57,6 @@ where chosen.booking_id = b.id and b.payment_mode = 'installments';
 drop index payments_count_once_per_link;
 alter table payments drop column share_id;
 
--- It takes the booking's lock itself, so it holds even against a writer that forgot to.
-create function refuse_miscounted_payment() returns trigger language plpgsql as $$
-declare
-    booking record;
-begin
-    select total_cents, payment_mode into booking from bookings where id = new.booking_id for no key update;
-    if (select sum(counted_cents) from payments where booking_id = new.booking_id) > booking.total_cents then
-        raise check_violation using message = 'more than its total counts toward booking ' || new.booking_id;
-    end if;
-    if booking.payment_mode = 'group' and exists (
-        select from shares s where booking_id = new.booking_id
-        and amount_cents < (select sum(cents) from allocations where booking_id = s.booking_id and share_id = s.id)
-    ) then
-        raise check_violation using message = 'a share of booking ' || new.booking_id || ' is paid beyond its amount';
-    end if;
-    return null;
-end $$;
-
-create trigger payments_stay_within_total after update of counted_cents on payments
-    for each row execute function refuse_miscounted_payment();
-
 alter table refunds
     drop constraint refunds_payment_id_cause_key,
     drop constraint refunds_cause_check,
