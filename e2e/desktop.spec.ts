@@ -47,11 +47,15 @@ for (const [mode, actions, arrival] of [
             return document.body.innerText.includes("Your trip");
         });
         for (const action of actions) await press(page, action);
-        expect(await paintsTrip).toBe(false);
+        expect(await paintsTrip).toBe(mode === "Full");
         await expect(button(page, arrival)).toBeVisible();
-        await expect(page).toHaveURL(/\/(pay|links)$/);
 
-        await page.goBack();
+        // The payment page has a window of its own.
+        if (mode === "Group split") {
+            await expect(page).toHaveURL(/\/links$/);
+            await page.goBack();
+        }
+        await expect(page).toHaveURL(/\/trips\/[\da-f-]+$/);
         await expect(shown(page, "Your trip")).toBeVisible();
         await page.goBack();
         await expect(page.getByRole("tab", { name: "My trips" })).toBeVisible();
