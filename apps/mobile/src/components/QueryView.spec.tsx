@@ -13,6 +13,7 @@ test("a quiet refetch draws nothing until it brings something new", async () => 
     const slowReply = () => new Promise((resolve) => setTimeout(() => resolve({ items }), 50));
     const { requests } = await renderScreen(Marinas, { replies: { "GET /marinas": slowReply } });
     await act(() => jest.advanceTimersByTimeAsync(100));
+    expect(draws.map(({ isFetching }) => isFetching)).toEqual([true, false]);
     const { refetch } = draws.at(-1);
     async function drawsOfRefetch() {
         draws.length = 0;

@@ -42,7 +42,8 @@ type Answer<Data> = Omit<QueryState<Data>, "refetch">;
 
 /** A query's `selectFromResult`, with which a refetch draws nothing until it brings something new. */
 export function quietRefetch<Data>({ currentData, error, isFetching }: Answer<Data>): Answer<Data> {
-    return { currentData, error, isFetching: isFetching && currentData === undefined };
+    // A request that is about to leave counts as under way, so that its leaving draws nothing either.
+    return { currentData, error, isFetching: currentData === undefined && (isFetching || !error) };
 }
 
 /** What shows in place of data that has not come: a spinner, or the error with Retry. */
