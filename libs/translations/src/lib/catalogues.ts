@@ -1,6 +1,6 @@
 import type { Language } from "@boat-rental/core";
 import { english } from "./english";
-import ptBR from "./pt-BR";
+import ptBR from "./pt-BR.json";
 
 export type Messages = typeof ptBR;
 

@@ -1,5 +1,5 @@
-import en from "./en";
-import type ptBR from "./pt-BR";
+import en from "./en.json";
+import type ptBR from "./pt-BR.json";
 
 /** Typed so that a key missing from English fails the type check. */
 export const english: { translation: typeof ptBR } = { translation: en };
