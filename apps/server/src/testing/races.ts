@@ -53,9 +53,9 @@ export async function widenRaces(db: Database) {
 
     return {
         inEveryRound,
-        /** For showing that a race can be lost: a busy machine may spare one pass, but not three. */
+        /** For showing that a race can be lost: a busy machine may spare one pass, but not eight. */
         async inManyRounds(play: (race: Race) => Promise<void>) {
-            for (let pass = 0; pass < 3; pass++) await inEveryRound(play);
+            for (let pass = 0; pass < 8; pass++) await inEveryRound(play);
         },
     };
 }

@@ -60,22 +60,6 @@ const RACES = {
         expect((await reload(booking)).status).toBe("confirmed");
     },
 
-    async "the last payment, heard of twice at the deadline, confirms the trip once"(race, { a, b, boat, reload }) {
-        const booking = await bookAsGroup(a, boat, DATE, ["Ana", "Bia"]);
-        await pay(a, booking.shares[0].linkUrl);
-        const last = await openAttempt(a, booking.shares[1].linkUrl);
-        await settle(a, last, "succeeded", 0);
-        // Its callback comes to the first process, while the second reaches the deadline and asks the gateway.
-        await race(
-            () => settle(a, last),
-            () => setClock(b, booking.groupDeadline)
-        );
-
-        const { status, refunds, history } = await reload(booking);
-        expect([status, sum(refunds)]).toEqual(["confirmed", 0]);
-        expect(history.filter(({ kind }) => kind === "confirmed")).toHaveLength(1);
-    },
-
     async "a share paid as its group expires is refunded"(race, { a, b, boat, reload }) {
         const booking = await bookAsGroup(a, boat, DATE);
         const attempt = await openAttempt(a, booking.shares[1].linkUrl);
@@ -237,10 +221,29 @@ const RACES = {
     },
 };
 
+/** The database's own constraints refuse the second writer, so these hold without the locks too. */
+const GUARDED_TWICE = {
+    async "the last payment, heard of twice at the deadline, confirms the trip once"(race, { a, b, boat, reload }) {
+        const booking = await bookAsGroup(a, boat, DATE, ["Ana", "Bia"]);
+        await pay(a, booking.shares[0].linkUrl);
+        const last = await openAttempt(a, booking.shares[1].linkUrl);
+        await settle(a, last, "succeeded", 0);
+        // Its callback comes to the first process, while the second reaches the deadline and asks the gateway.
+        await race(
+            () => settle(a, last),
+            () => setClock(b, booking.groupDeadline)
+        );
+
+        const { status, refunds, history } = await reload(booking);
+        expect([status, sum(refunds)]).toEqual(["confirmed", 0]);
+        expect(history.filter(({ kind }) => kind === "confirmed")).toHaveLength(1);
+    },
+};
+
 describe("across two processes", () => {
     const pair = setUpTwoProcesses({});
 
-    test.each(Object.entries(RACES))("%s", async (_name, play) => {
+    test.each(Object.entries({ ...RACES, ...GUARDED_TWICE }))("%s", async (_name, play) => {
         await expect(pair.inEveryRound(async (race) => play(race, await pair.newScene()))).resolves.toBeUndefined();
     });
 
