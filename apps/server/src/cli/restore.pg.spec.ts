@@ -18,7 +18,7 @@ const folder = mkdtempSync(join(tmpdir(), "boat-dump-"));
 const dumpFile = join(folder, "boats.dump");
 const databases: Awaited<ReturnType<typeof createTestDatabase>>[] = [];
 const tokens = { renter: "", staff: "" };
-const trips: Record<string, { id: string; paymentId: string }> = {};
+const trips: Record<string, { id: string; code: string; paymentId: string }> = {};
 let bank: LocalBank;
 let settings: Record<string, string>;
 let server: ServerProcess;
@@ -36,8 +36,8 @@ async function useNewDatabase() {
 
 /** Cancelling refunds half of a trip 5 days ahead, and all of one 30 days ahead. */
 async function payForTrip(name: string, daysAhead: number) {
-    const { id, paymentUrl } = await book(as("renter"), boat, inDays(daysAhead));
-    trips[name] = { id, paymentId: await openAttempt(as("renter"), paymentUrl) };
+    const { id, code, paymentUrl } = await book(as("renter"), boat, inDays(daysAhead));
+    trips[name] = { id, code, paymentId: await openAttempt(as("renter"), paymentUrl) };
     bank.pay(trips[name].paymentId);
     await bank.sendCallback(server.url);
 }
@@ -132,6 +132,7 @@ test("a booking from after the restore is not held, unless the operator declares
         await payForTrip(name, daysAhead);
         await cancel(name);
     }
+    expect(trips.fresh.code, "a lost booking's code is not given out again").not.toBe(trips.lost.code);
     expect(await payOwner("fresh")).toBe("paid");
 
     expect((await runCommand(["admin", "declare-restore"], settings)).code).toBe(0);

@@ -20,6 +20,7 @@ const run = (db: Database, statements: string[]) => sql.raw(statements.join(";\n
 export async function emptyBooks(db: Database) {
     await run(db, [
         `truncate ${BOOKS}, sandbox_charges cascade`,
+        "alter sequence booking_numbers restart",
         "truncate database_origins",
         "insert into database_origins default values",
     ]);

@@ -55,6 +55,10 @@ export async function noticeRestore(context: Context): Promise<number> {
         if (!(await isRestored(db))) return 0;
         const { from: lostFrom, until: lostUntil } = await periodSinceLastAttempt(db, now());
         await db.insertInto("databaseOrigins").values({ lostFrom, lostUntil }).execute();
+        // People still hold the codes of lost bookings. The jump varies, since one dump may be restored twice.
+        await sql`select setval('booking_numbers', nextval('booking_numbers') + (1e6 * (1 + random()))::bigint)`.execute(
+            db
+        );
         await db.deleteFrom("rereading").execute();
         await db.insertInto("rereading").values({ nextTurnAt: lostUntil }).execute();
         afterCommit(({ log }) =>
