@@ -23,7 +23,8 @@ const bookGroup = step("book", { date: farDate, isGroup: fc.constant(true) });
 const open = step("open", link);
 const pay = step("pay", { ...link, ...ending });
 const payAll = step("pay", { ...link, ...ending, shares: fc.constant([]) });
-const paySurely = fc.constant({ do: "pay", trip: 1, shares: [], method: "pix", outcome: "succeeded", callbacks: 1 });
+const PAY_ALL = { do: "pay", trip: 1, shares: [], method: "pix", outcome: "succeeded", callbacks: 1 };
+const paySurely = fc.constant(PAY_ALL);
 const settleEarlier = step("settleEarlier", { attempt, ...ending });
 const reverse = step("reverse", { attempt, callbacks, percent: fc.constantFrom(100, 100, 50, 10) });
 const changeGroup = step("changeGroup", { trip, leaving: fc.subarray([1, 2, 3]), joining: fc.nat(2) });
@@ -67,6 +68,36 @@ const episode = fc.oneof(
     run(1, fc.oneof(dump, restore, down, up))
 );
 
+const paidTrip = (day: string) => [{ do: "book", date: `2027-${day}`, isGroup: false }, PAY_ALL];
+const CANCEL_AND_PAY_OWNER = [
+    { do: "cancel", trip: 5 },
+    { do: "payOwner", trip: 1 },
+];
+
+/** Played first, so that no kind of happening is left to luck. Trip 1 is the first that fits a step, and 5 the second. */
+const TOUR = [
+    [
+        { do: "book", date: "2027-04-10", isGroup: true },
+        { ...PAY_ALL, shares: [1, 2] },
+        { do: "changeGroup", trip: 1, leaving: [2], joining: 2 },
+        { ...PAY_ALL, do: "open", method: "card" },
+        PAY_ALL,
+        { do: "settleEarlier", attempt: 1, outcome: "succeeded", callbacks: 1 },
+        { do: "reverse", attempt: 0, percent: 10, callbacks: 1 },
+        { do: "move", trip: 1, date: "2027-04-11" },
+        { do: "postpone", trip: 1 },
+        { do: "move", trip: 1, date: "2027-04-12" },
+    ],
+    [...paidTrip("03-06"), { do: "dump" }, ...CANCEL_AND_PAY_OWNER, ...paidTrip("04-20")],
+    [{ do: "restore" }, ...CANCEL_AND_PAY_OWNER, ...paidTrip("03-03")],
+    [
+        { do: "book", date: "2027-04-21", isGroup: false },
+        { ...PAY_ALL, method: "card", outcome: "pending" },
+        { do: "reachDeadline", trip: 1, minutes: 0 },
+        { do: "gateway", down: true },
+    ],
+];
+
 const met = new Set<string>();
 let server: TestServer;
 let cast: Awaited<ReturnType<typeof castHistories>>;
@@ -90,7 +121,13 @@ test.each(seeds)("random histories from seed %i agree with the model", { timeout
             await end();
         }
     );
-    await fc.assert(agrees, { seed, numRuns: HISTORIES_PER_SEED, unbiased: true, endOnFailure: true });
+    await fc.assert(agrees, {
+        seed,
+        numRuns: HISTORIES_PER_SEED,
+        examples: [[TOUR]],
+        unbiased: true,
+        endOnFailure: true,
+    });
 });
 
 test("between them, the histories met all that can happen to a booking's money and date", () => {
