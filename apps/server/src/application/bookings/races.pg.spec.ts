@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from "node:timers/promises";
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from "vitest";
 import { apiClient, ok, signUp } from "../../testing/api-client";
 import { addVessel, book, bookAsGroup, openAttempt, orderFor, pay, setClock, settle } from "../../testing/fixtures";
@@ -48,6 +49,14 @@ const changeGroup = (side, booking, shares) =>
     side.send("PUT", `/bookings/${booking.id}/group`, { shares: shares.map(({ id }) => ({ id })), partySize: 8 });
 const postpone = (owner, booking) => owner.post(`/bookings/${booking.id}/postpone`, { reason: "weather" });
 
+/** The sweep passes over a booking that the other process has locked, even for its own background work. */
+async function onceSwept({ b, reload }, booking) {
+    for (let turn = 0; turn < 50 && (await reload(booking)).status === "pending_payment"; turn++) {
+        await setClock(b, booking.groupDeadline).then(() => sleep(turn * 10));
+    }
+    return reload(booking);
+}
+
 const RACES = {
     async "the last two shares, paid at once, confirm the trip"(race, { a, b, boat, reload }) {
         const booking = await bookAsGroup(a, boat, DATE, ["Ana", "Bia"]);
@@ -68,8 +77,7 @@ const RACES = {
             () => settle(a, attempt),
             () => setClock(b, booking.groupDeadline)
         );
-        await setClock(b, booking.groupDeadline);
-        const { status, refunds } = await reload(booking);
+        const { status, refunds } = await onceSwept({ b, reload }, booking);
         expect([status, sum(refunds)]).toEqual(["expired", 73_333]);
     },
 
@@ -133,9 +141,7 @@ const RACES = {
             () => changeGroup(a, booking, [...booking.shares, {}, {}]),
             () => setClock(b, booking.groupDeadline)
         );
-        // The sweep passes over a booking that is being changed, and takes it at its next turn.
-        await setClock(b, booking.groupDeadline);
-        const { status, shares, refunds } = await reload(booking);
+        const { status, shares, refunds } = await onceSwept({ b, reload }, booking);
         expect([
             [200, "expired", 4, 110_000],
             [409, "expired", 2, 110_000],
