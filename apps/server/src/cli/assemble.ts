@@ -4,6 +4,7 @@ import type { Logger } from "pino";
 import type { Context } from "../application/context";
 import { JobRunner } from "../application/job-runner";
 import { JOBS } from "../application/jobs";
+import { receiveCallback } from "../application/payments/callbacks";
 import type { Storage } from "../database/connection";
 import { addControlRoutes } from "../demo/control-routes";
 import { StoppableClock } from "../demo/stoppable-clock";
@@ -64,7 +65,13 @@ export async function assemble({
         db,
         clock,
         publicUrl,
-        deliver: ({ headers, body }) => app.inject({ method: "POST", url: "/callbacks/sandbox", headers, body }),
+        // As a request, a test can delay or fail it. Elsewhere all of them would count against one address's limit.
+        deliver: (callback) =>
+            payments === "stand-in"
+                ? app.inject({ method: "POST", url: "/callbacks/sandbox", ...callback })
+                : receiveCallback(context, sandbox.name, callback).catch((error: unknown) =>
+                      log.warn({ err: error }, "could not take the sandbox's callback")
+                  ),
     });
 
     const io = createSocketServer();

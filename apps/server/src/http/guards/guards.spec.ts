@@ -1,8 +1,8 @@
 import { gunzipSync } from "node:zlib";
-import { MINUTE_MS } from "@boat-rental/core";
-import { afterAll, beforeAll, describe, expect, test } from "vitest";
+import { addDays, dateOf, MINUTE_MS } from "@boat-rental/core";
+import { afterAll, beforeAll, describe, expect, onTestFinished, test } from "vitest";
 import { newRegistration } from "../../testing/api-client";
-import { setClock } from "../../testing/fixtures";
+import { book, openAttempt, setClock } from "../../testing/fixtures";
 import { START, startTestServer, type TestServer } from "../../testing/test-server";
 import { MAX_BODY_BYTES } from ".";
 import { GENERAL_LIMIT } from "./rate-limits";
@@ -114,4 +114,24 @@ test("a large answer is compressed and a small one is not", async () => {
     const get = (url: string) => server.app.inject({ url, headers: { "accept-encoding": "gzip, br" } });
     expect(JSON.parse(gunzipSync((await get("/vessels")).rawPayload).toString()).items).toHaveLength(3);
     expect((await get("/health")).headers["content-encoding"]).toBeUndefined();
+});
+
+test("the sandbox's callbacks arrive even while this machine's own address is past its limit", async () => {
+    const trial = await startTestServer({ payments: "sandbox", guards: { rateLimits: true } });
+    onTestFinished(() => trial.close());
+    const [{ boat }, renter] = [await trial.addBoat(), await trial.signUp()];
+    const { id, paymentUrl } = await book(renter, boat, addDays(dateOf(Date.now()), 30));
+    const { reference } = await trial.context.gateways[0].findCharge(
+        "paymentId",
+        await openAttempt(renter, paymentUrl)
+    );
+    for (let count = 0; count < GENERAL_LIMIT.max; count++) await trial.app.inject("/nowhere");
+
+    const fromElsewhere = (request) => trial.app.inject({ remoteAddress: "192.0.2.1", ...request });
+    await fromElsewhere({ method: "POST", url: `/sandbox/checkout/${reference}`, body: { outcome: "succeeded" } });
+    const booking = await fromElsewhere({
+        url: `/bookings/${id}`,
+        headers: { authorization: `Bearer ${renter.token}` },
+    });
+    expect(booking.json().status).toBe("confirmed");
 });
