@@ -16,15 +16,13 @@ export type Mail<Kind extends LetterKind = LetterKind> = Addressee & {
 
 /** For a caller that writes the mail in one statement with its cause. */
 export function mailInsert(work: Work, mail: Mail[], sendAt: Date = new Date(work.now())) {
-    return work.db
-        .insertInto("mailOutbox")
-        .values(
-            mail.map(({ dueAt, ...letter }) => ({
-                ...letter,
-                queuedAt: new Date(dueAt ?? work.now()),
-                sendAt: dueAt ? new Date(dueAt) : sendAt,
-            }))
-        );
+    return work.db.insertInto("mailOutbox").values(
+        mail.map(({ dueAt, ...letter }) => ({
+            ...letter,
+            queuedAt: new Date(dueAt ?? work.now()),
+            sendAt: dueAt ? new Date(dueAt) : sendAt,
+        }))
+    );
 }
 
 export async function queueMail(work: Work, mail: Mail[], sendAt?: Date): Promise<void> {
