@@ -1,5 +1,5 @@
 import { dateOf, dateParts, timeOf, type Language } from "@boat-rental/core";
-import { catalogues, fillBlanks } from "./catalogues";
+import { catalogues } from "./catalogues";
 
 /** "13 mar", "sáb, 13 mar", "sáb, 13 mar 2027", "sábado, 13 de março de 2027", "março de 2027". */
 export type DateStyle = "short" | "weekday" | "medium" | "long" | "month";
@@ -11,6 +11,11 @@ const WITH_YEAR = {
     long: "long",
     month: "month",
 } as const;
+
+/** Fills a date pattern's `{{blanks}}`. A calendar words too many dates to call i18next for each. */
+function fillBlanks(message: string, values: Record<string, string | number>): string {
+    return message.replace(/{{(\w+)}}/g, (blank, name: string) => String(values[name] ?? blank));
+}
 
 const inAnotherYear = (date: string, today: string = date): boolean => date.slice(0, 4) !== today.slice(0, 4);
 

@@ -2,13 +2,11 @@ import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import { z } from "zod";
 import { follow, isFollowing, MAX_FOLLOWERS_OF_A_SHARE, stopFollowing } from "../../application/bookings/followers";
 import type { Context } from "../../application/context";
-import { findPayLink } from "../../application/payments/links";
 import { Email } from "../../domain/fields";
-import { payLinkUrl } from "../../domain/links";
 import type { App } from "../router";
 import { sendPage, words } from "./html";
 import { sendLinkPage } from "./link-page";
-import { FORM_ROUTE, found, isTestMode, LINK_ROUTE, LinkParams, refusedFormOf } from "./page-scope";
+import { FORM_ROUTE, found, isTestMode, LINK_ROUTE, LinkParams, payLinkAt, refusedFormOf } from "./page-scope";
 
 const { t } = words;
 
@@ -18,8 +16,6 @@ function wordProblem(code: string, status: number): string {
 }
 
 export function followerRoutes(app: App, context: Context): void {
-    const linkOf = async (token: string) => found(await findPayLink(context, token));
-
     async function showRefusal(
         error: FastifyError,
         request: FastifyRequest,
@@ -30,7 +26,9 @@ export function followerRoutes(app: App, context: Context): void {
             email: String(typed["email"] ?? ""),
             problem: wordProblem(refusal.body.code, refusal.status),
         };
-        return sendLinkPage(reply.code(refusal.status), context, await linkOf(token), "resume", { followForm });
+        return sendLinkPage(reply.code(refusal.status), context, await payLinkAt(context, token), "resume", {
+            followForm,
+        });
     }
 
     app.post(
@@ -41,13 +39,12 @@ export function followerRoutes(app: App, context: Context): void {
             errorHandler: showRefusal,
         },
         async ({ params: { token }, body: { email } }, reply) => {
-            const link = await linkOf(token);
+            const link = await payLinkAt(context, token);
             await follow(context, link.booking.id, found(link.share).id, email);
             // The address is shown once, to the person who typed it, and never on the link.
             return sendLinkPage(reply, context, link, "resume", { followForm: { email, isSaved: true } });
         }
     );
-    app.get("/pay/:token/news", LINK_ROUTE, ({ params }, reply) => reply.redirect(payLinkUrl("", params.token)));
 
     function showStopPage(reply: FastifyReply, state: "asking" | "stopped"): FastifyReply {
         const view = { title: t(`pages.stop.${state}.title`), text: t(`pages.stop.${state}.text`), state };

@@ -3,7 +3,7 @@ import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import type { z } from "zod";
 import type { Context } from "../../application/context";
 import { startAttempt, switchPaymentMode } from "../../application/payments/attempts";
-import { findPayLink, type PayLink } from "../../application/payments/links";
+import type { PayLink } from "../../application/payments/links";
 import { AttemptRequest } from "../../domain/booking-requests";
 import { Id } from "../../domain/fields";
 import { attemptUrl, payLinkUrl } from "../../domain/links";
@@ -13,7 +13,7 @@ import { sendCalendarFile } from "./calendar-file";
 import { sendPage } from "./html";
 import { sendLinkPage } from "./link-page";
 import { linkStage } from "./link-stage";
-import { FORM_ROUTE, found, LINK_ROUTE, LinkParams, PAGE_ROUTE, refusedFormOf } from "./page-scope";
+import { FORM_ROUTE, found, LINK_ROUTE, LinkParams, PAGE_ROUTE, payLinkAt, refusedFormOf } from "./page-scope";
 import { sendPrintedReceipt } from "./printed-receipt";
 import { sendQrCode } from "./qr-code";
 import { payerKeyOf } from "./viewer";
@@ -23,10 +23,8 @@ const ATTEMPT_ROUTE = { ...PAGE_ROUTE, schema: { hide: true, params: AttemptPara
 
 /** A share's link, and the renter's own. */
 export function linkRoutes(app: App, context: Context): void {
-    const linkOf = async (token: string): Promise<PayLink> => found(await findPayLink(context, token));
-
     async function loadAttempt(params: z.infer<typeof AttemptParams>): Promise<[PayLink, PaymentRecord]> {
-        const link = await linkOf(params.token);
+        const link = await payLinkAt(context, params.token);
         return [
             link,
             found(attemptsOf(link.booking, link.share?.id ?? null).find(({ id }) => id === params.paymentId)),
@@ -39,11 +37,18 @@ export function linkRoutes(app: App, context: Context): void {
         reply: FastifyReply
     ): Promise<FastifyReply> {
         const { token, ...refused } = refusedFormOf(error, request);
-        return sendLinkPage(reply.code(refused.refusal.status), context, await linkOf(token), "choose", { refused });
+        return sendLinkPage(reply.code(refused.refusal.status), context, await payLinkAt(context, token), "choose", {
+            refused,
+        });
     }
 
     app.get("/pay/:token", LINK_ROUTE, async ({ params, query }, reply) =>
-        sendLinkPage(reply, context, await linkOf(params.token), "trocar" in (query as object) ? "choose" : "resume")
+        sendLinkPage(
+            reply,
+            context,
+            await payLinkAt(context, params.token),
+            "trocar" in (query as object) ? "choose" : "resume"
+        )
     );
 
     app.post(
@@ -71,7 +76,7 @@ export function linkRoutes(app: App, context: Context): void {
         "/pay/:token/pix",
         { ...FORM_ROUTE, schema: LINK_ROUTE.schema, errorHandler: showRefusal },
         async (request, reply) => {
-            const { booking, token } = await linkOf(request.params.token);
+            const { booking, token } = await payLinkAt(context, request.params.token);
             await switchPaymentMode(context, booking.renterId, booking.id, { paymentMode: "full" });
             const { url } = await startAttempt(context, token, { method: "pix", payerKey: payerKeyOf(request) });
             return reply.redirect(url, 303);
@@ -79,7 +84,7 @@ export function linkRoutes(app: App, context: Context): void {
     );
 
     // A refused form leaves these in the address bar.
-    for (const form of ["attempts", "pix"]) {
+    for (const form of ["attempts", "pix", "news"]) {
         app.get(`/pay/:token/${form}`, LINK_ROUTE, ({ params }, reply) => reply.redirect(payLinkUrl("", params.token)));
     }
 
@@ -102,14 +107,14 @@ export function linkRoutes(app: App, context: Context): void {
 
     // The app shows and shares it, for a friend to scan.
     app.get("/pay/:token/qr.png", LINK_ROUTE, async ({ params }, reply) =>
-        sendQrCode(reply, payLinkUrl(context.publicUrl, (await linkOf(params.token)).token))
+        sendQrCode(reply, payLinkUrl(context.publicUrl, (await payLinkAt(context, params.token)).token))
     );
 
     app.get("/pay/:token/trip.ics", LINK_ROUTE, async ({ params: { token } }, reply) =>
-        sendCalendarFile(reply, context, await linkOf(token), payLinkUrl(context.publicUrl, token))
+        sendCalendarFile(reply, context, await payLinkAt(context, token), payLinkUrl(context.publicUrl, token))
     );
 
     app.get("/pay/:token/receipt", LINK_ROUTE, async ({ params }, reply) =>
-        sendPrintedReceipt(reply, context, await linkOf(params.token))
+        sendPrintedReceipt(reply, context, await payLinkAt(context, params.token))
     );
 }

@@ -2,6 +2,7 @@ import formBody from "@fastify/formbody";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import { z } from "zod";
 import type { Context } from "../../application/context";
+import { findPayLink, type PayLink } from "../../application/payments/links";
 import { notFound, type Refusal } from "../../domain/errors";
 import { refusalFor, replyWithError } from "../error-replies";
 import type { App } from "../router";
@@ -23,6 +24,10 @@ export const LINK_ROUTE = { ...PAGE_ROUTE, schema: { hide: true, params: LinkPar
 export function found<Thing>(thing: Thing | undefined | null): Thing {
     if (!thing) throw notFound("page");
     return thing;
+}
+
+export async function payLinkAt(context: Context, token: string): Promise<PayLink> {
+    return found(await findPayLink(context, token));
 }
 
 export function isTestMode({ gateways }: Context): boolean {
