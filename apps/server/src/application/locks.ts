@@ -1,27 +1,33 @@
-import { sql } from "kysely";
-import type { Work } from "./transaction";
+import { sql, type RawBuilder } from "kysely";
+import { prepared, type Blanks } from "../database/prepared";
+import { sendWithNext, type Work } from "./transaction";
 
 // Locks are taken in this order: the account, the vessel, the booking row, the booking's children.
 
 const ACCOUNT_LOCKS = 1;
 const VESSEL_LOCKS = 2;
 
-async function advisoryLocks(work: Work, ...locks: [family: number, id: string][]): Promise<void> {
-    // A select list is evaluated from left to right.
-    const calls = locks.map(([family, id]) => sql`pg_advisory_xact_lock(${family}, hashtext(${id}))`);
-    await sql`select ${sql.join(calls)}`.execute(work.db);
+function lockOf(family: number, id: string | RawBuilder<string>): RawBuilder<unknown> {
+    return sql`pg_advisory_xact_lock(${family}, hashtext(${id}))`;
 }
 
 /** Guards an account's limit of holds, its idempotency keys and its deletion. */
-export function lockAccount(work: Work, userId: string): Promise<void> {
-    return advisoryLocks(work, [ACCOUNT_LOCKS, userId]);
+export async function lockAccount(work: Work, userId: string): Promise<void> {
+    await sql`select ${lockOf(ACCOUNT_LOCKS, userId)}`.execute(work.db);
 }
 
 /** Guards who gets a vessel's dates, and the status, capacity and prices that a new booking relies on. */
-export function lockVessel(work: Work, vesselId: string): Promise<void> {
-    return advisoryLocks(work, [VESSEL_LOCKS, vesselId]);
+export async function lockVessel(work: Work, vesselId: string): Promise<void> {
+    await sql`select ${lockOf(VESSEL_LOCKS, vesselId)}`.execute(work.db);
 }
 
-export function lockAccountAndVessel(work: Work, userId: string, vesselId: string): Promise<void> {
-    return advisoryLocks(work, [ACCOUNT_LOCKS, userId], [VESSEL_LOCKS, vesselId]);
+// A select list is evaluated from left to right.
+const bothLocks = prepared(
+    ({ userId, vesselId }: Blanks<{ userId: string; vesselId: string }>) =>
+        sql`select ${lockOf(ACCOUNT_LOCKS, userId)}, ${lockOf(VESSEL_LOCKS, vesselId)}`
+);
+
+/** They are held from the next statement on. */
+export async function lockAccountAndVessel(work: Work, userId: string, vesselId: string): Promise<void> {
+    await sendWithNext(work, bothLocks({ userId, vesselId }));
 }

@@ -1,4 +1,7 @@
-import { isLockTimeout, type Database } from "../database/connection";
+import type { CompiledQuery } from "kysely";
+import type { Database } from "../database/connection";
+import { aheadOfNext } from "../database/driver";
+import { isLockTimeout } from "../database/errors";
 import { runTransaction } from "../database/transactions";
 import { busy } from "../domain/errors";
 import type { Context } from "./context";
@@ -9,6 +12,11 @@ export interface Work {
     /** Reads the clock. Call it after taking a lock, since waiting for one takes time. */
     now(): number;
     afterCommit(effect: (context: Context) => void): void;
+}
+
+/** Saves a round trip: the statement leaves just ahead of the next one or the commit, which fails if it does. */
+export function sendWithNext({ db }: Work, statement: CompiledQuery): Promise<unknown> {
+    return db.executeQuery(aheadOfNext(statement));
 }
 
 /** `run` starts over when it meets a held lock, so it must change nothing but the database. */

@@ -20,6 +20,6 @@ test("a connection that stays silent is given up, and the next statement gets an
     const { db, backend } = await impatientDatabase();
     await sql`set statement_timeout = 0`.execute(db);
     const first = await backend();
-    await expect(sql`select pg_sleep(${600})`.execute(db)).rejects.toThrow("read timeout");
+    await expect(sql`select pg_sleep(${600})`.execute(db)).rejects.toThrow("did not answer");
     expect(await backend()).not.toBe(first);
 });

@@ -1,8 +1,10 @@
 import { CompiledQuery } from "kysely";
 import pRetry from "p-retry";
-import { isLockTimeout, isOutdatedPlan, LOCK_PATIENCE_MS, type Database } from "./connection";
+import { LOCK_PATIENCE_MS, type Database } from "./connection";
+import { aheadOfNext } from "./driver";
+import { isLockTimeout, isOutdatedPlan } from "./errors";
 
-const BEGIN = CompiledQuery.raw("begin; set local lock_timeout = '200ms'");
+const BEGIN = aheadOfNext(CompiledQuery.raw("begin; set local lock_timeout = '200ms'"));
 const COMMIT = CompiledQuery.raw("commit");
 const ROLLBACK = CompiledQuery.raw("rollback");
 

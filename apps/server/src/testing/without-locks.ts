@@ -9,5 +9,6 @@ pg.Client.prototype.query = function (config, ...rest) {
     const text = config.text
         .replace(/pg_advisory_xact_lock\((\$\d), hashtext\((\$\d)\)\)/g, "$1::int, $2::text")
         .replace(/(from "?bookings"? [^]*)for (no key )?update( of "?b"?)?( skip locked)?/, "$1");
-    return query.call(this, text === config.text ? config : { ...config, text, name: undefined }, ...rest);
+    if (text !== config.text) Object.assign(config, { text, name: undefined });
+    return query.call(this, config, ...rest);
 };

@@ -1,5 +1,6 @@
 import { DAY_MS } from "@boat-rental/core";
 import { sql } from "kysely";
+import { prepared, type Blanks } from "../../database/prepared";
 import { unauthenticated, type Refusal } from "../../domain/errors";
 import { hashToken, newSecretToken } from "../../domain/tokens";
 import type { Caller } from "../caller";
@@ -25,11 +26,15 @@ export async function startSession(work: Work, userId: string): Promise<string> 
     return token;
 }
 
-export async function findCaller({ db, clock }: Context, token: string): Promise<Caller | undefined> {
-    const { rows } = await sql<Caller>`
+const selectCaller = prepared(
+    ({ tokenHash }: Blanks<{ tokenHash: string }>) => sql<Caller>`
         select s.user_id, u.roles, s.token_hash, s.created_at as signed_in_at, s.expires_at
         from sessions s join users u on u.id = s.user_id
-        where s.token_hash = ${hashToken(token)}`.execute(db);
+        where s.token_hash = ${tokenHash}`
+);
+
+export async function findCaller({ db, clock }: Context, token: string): Promise<Caller | undefined> {
+    const { rows } = await db.executeQuery(selectCaller({ tokenHash: hashToken(token) }));
     return rows.find((caller) => clock.now() < caller.expiresAt.getTime());
 }
 

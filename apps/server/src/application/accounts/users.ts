@@ -1,6 +1,7 @@
 import { suggestEmail } from "@boat-rental/core/email-suggestion";
 import type { Insertable, Selectable, Updateable } from "kysely";
-import { violatedConstraint, type Database } from "../../database/connection";
+import type { Database } from "../../database/connection";
+import { violatedConstraint } from "../../database/errors";
 import type { UsersTable } from "../../database/tables/accounts";
 import { conflict } from "../../domain/errors";
 import type { User } from "../../domain/users";

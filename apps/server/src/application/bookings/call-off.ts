@@ -15,7 +15,8 @@ import type { Context } from "../context";
 import { inTransaction, type Work } from "../transaction";
 import { lockVesselAndBooking } from "./dates";
 import { decideOn } from "./decisions";
-import { lockBookings, withId, type BookingRecord } from "./record";
+import { withId } from "./filters";
+import { lockBookings, type BookingRecord } from "./record";
 import { where } from "./record-query";
 import type { RefusalCode } from "./refusals";
 
@@ -70,7 +71,7 @@ export function postpone(context: Context, caller: Caller, bookingId: string, re
 
 /** Staff have suspended or rejected a vessel, whose lock they hold. Its holds end, and its other renters are told. */
 export async function withdrawBookings(work: Work, vesselId: string, staffUserId: string): Promise<void> {
-    // The list is hidden from the planner, as in IS_UNPAID.
+    // The list is hidden from the planner, which would otherwise read the index of all unpaid bookings.
     const isOpen = sql<boolean>`${where.ref("b.status")} = any(array(select unnest('{pending_payment,confirmed}'::text[])))`;
     const bookings = await lockBookings(work, where.and([where("b.vesselId", "=", vesselId), isOpen]));
     const staff = { role: "staff", userId: staffUserId } as const;

@@ -4,7 +4,8 @@ import type { Booking, CancellationPreview } from "../../domain/bookings";
 import type { Context } from "../context";
 import { changeBooking } from "./decisions";
 import { presentBooking } from "./present";
-import { loadBooking, ofRenter } from "./record";
+import { ofRenter } from "./filters";
+import { loadBooking } from "./record";
 import { refusalFor } from "./refusals";
 
 export async function previewCancellation(

@@ -1,8 +1,10 @@
 import { hasLapsed } from "@boat-rental/core";
+import { around, firstRow } from "../../database/prepared";
 import { conflict, notFound } from "../../domain/errors";
 import { lockVessel } from "../locks";
 import type { Work } from "../transaction";
-import { lockBooking, type BookingFilter, type BookingRecord } from "./record";
+import type { BookingFilter } from "./filters";
+import { lockBooking, type BookingRecord } from "./record";
 
 /** `inDateTransaction` catches it, settles the hold, and runs again. */
 export class LapsedHoldInTheWay extends Error {
@@ -17,9 +19,11 @@ export interface DateHolder {
     holdUntil: Date | null;
 }
 
+const selectVessel = around<{ vesselId: string }>((filter) => `select vessel_id from bookings b where ${filter}`);
+
 /** For a change that may take or free a date, or that relies on the vessel's capacity or prices. */
 export async function lockVesselAndBooking(work: Work, filter: BookingFilter): Promise<BookingRecord> {
-    const found = await work.db.selectFrom("bookings as b").select("vesselId").where(filter).executeTakeFirst();
+    const found = await firstRow(work.db, selectVessel(filter));
     if (!found) throw notFound("booking");
     await lockVessel(work, found.vesselId);
     return lockBooking(work, filter);

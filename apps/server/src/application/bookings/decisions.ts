@@ -1,13 +1,14 @@
 import { randomUUID } from "node:crypto";
 import type { Moment, Verdict } from "@boat-rental/core/ledger";
-import { sql } from "kysely";
+import { compileWrite, together } from "../../database/writes";
 import { newLinkToken } from "../../domain/tokens";
 import type { Context } from "../context";
 import { mailInsert } from "../mail/outbox";
-import { inTransaction, type Work } from "../transaction";
+import { inTransaction, sendWithNext, type Work } from "../transaction";
 import { announce } from "./announce";
 import { entriesOf } from "./entries";
-import { lockBooking, type BookingFilter, type BookingRecord } from "./record";
+import type { BookingFilter } from "./filters";
+import { lockBooking, type BookingRecord } from "./record";
 import { accepted, type RefusalCode } from "./refusals";
 
 // Every change to a booking goes: lock, load, decide, write, and tell after the commit.
@@ -20,16 +21,14 @@ export function momentAt(now: number): Moment {
 
 /**
  * Decides on a booking that is already locked, and answers how it then stands. A refusal is thrown. The decision and
- * its mail are one statement, at whose end keys and triggers are checked, so their order is free.
+ * its mail are one statement.
  */
 export async function decideOn(work: Work, before: BookingRecord, decide: Decide): Promise<BookingRecord> {
     const after = { ...before, ...accepted(decide(before, momentAt(work.now()))).after };
-    const entries = entriesOf(work.db, before, after);
+    const entries = entriesOf(before, after);
     const mail = await announce(work, { before, after });
     if (mail.length > 0) entries.push(mailInsert(work, mail));
-
-    const parts = entries.map((entry, index) => sql`${sql.raw(`entry${index}`)} as (${entry})`);
-    if (parts.length > 0) await sql`with ${sql.join(parts)} select`.execute(work.db);
+    if (entries.length > 0) await sendWithNext(work, compileWrite(together(entries)));
     return after;
 }
 

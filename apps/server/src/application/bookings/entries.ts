@@ -1,11 +1,8 @@
 import type { Allocation, BookingTerms, Ledger } from "@boat-rental/core/ledger";
-import type { Compilable, OperationNodeSource } from "kysely";
-import type { Database } from "../../database/connection";
+import { deleting, inserting, updating, type Write } from "../../database/writes";
 
-// Turns the difference between a record and a decision on it into statements. Only changed columns are written, so
+// Turns the difference between a record and a decision on it into writes. Only changed columns are written, so
 // the leases that jobs take on payments and refunds are left alone.
-
-export type Entry = Compilable & OperationNodeSource;
 
 /** Fields that hold an instant are named for it. */
 type InstantField = "at" | `${string}${"At" | "Until"}`;
@@ -16,9 +13,12 @@ type Columns<Fields> = {
 };
 
 function columnsOf<Fields extends object>(fields: Fields, isWanted: (field: keyof Fields) => boolean): Columns<Fields> {
-    const columns = Object.entries(fields)
-        .filter(([field]) => isWanted(field as keyof Fields))
-        .map(([field, value]) => [field, value !== null && INSTANT_FIELD.test(field) ? new Date(value) : value]);
+    const columns = Object.keys(fields)
+        .filter((field) => isWanted(field as keyof Fields))
+        .map((field) => {
+            const value = fields[field as keyof Fields];
+            return [field, typeof value === "number" && INSTANT_FIELD.test(field) ? new Date(value) : value];
+        });
     return Object.fromEntries(columns);
 }
 
@@ -76,58 +76,50 @@ function termsOf(ledger: Ledger): BookingTerms {
 
 type Stored = Ledger & { id: string; ownerId: string };
 
-function* rowEntries(db: Database, before: Stored, after: Ledger): Generator<Entry> {
+function* rowEntries(before: Stored, after: Ledger): Generator<Write> {
     const byId = (row: { id: string }): string => row.id;
     const shares = difference(before.shares, after.shares, byId);
-    if (shares.added.length > 0) yield db.insertInto("shares").values(newRows(before.id, shares.added));
-    for (const [{ id }, columns] of shares.changed) yield db.updateTable("shares").set(columns).where("id", "=", id);
+    if (shares.added.length > 0) yield inserting("shares", newRows(before.id, shares.added));
+    for (const [{ id }, columns] of shares.changed) yield updating("shares", { id }, columns);
 
     const payments = difference(before.payments, after.payments, byId);
-    if (payments.added.length > 0) yield db.insertInto("payments").values(newRows(before.id, payments.added));
-    for (const [{ id }, columns] of payments.changed)
-        yield db.updateTable("payments").set(columns).where("id", "=", id);
+    if (payments.added.length > 0) yield inserting("payments", newRows(before.id, payments.added));
+    for (const [{ id }, columns] of payments.changed) yield updating("payments", { id }, columns);
 
     const refunds = difference(before.refunds, after.refunds, byId);
-    if (refunds.added.length > 0) yield db.insertInto("refunds").values(newRows(before.id, refunds.added));
-    for (const [{ id }, columns] of refunds.changed) yield db.updateTable("refunds").set(columns).where("id", "=", id);
-    for (const { id } of refunds.removed) yield db.deleteFrom("refunds").where("id", "=", id);
+    if (refunds.added.length > 0) yield inserting("refunds", newRows(before.id, refunds.added));
+    for (const [{ id }, columns] of refunds.changed) yield updating("refunds", { id }, columns);
+    for (const { id } of refunds.removed) yield deleting("refunds", { id });
 }
 
-function* allocationEntries(db: Database, before: Stored, after: Ledger): Generator<Entry> {
+function* allocationEntries(before: Stored, after: Ledger): Generator<Write> {
     const keyOf = ({ paymentId, shareId }: Allocation) => ({ bookingId: before.id, paymentId, shareId });
     const { added, changed, removed } = difference(
         before.allocations,
         after.allocations,
         (part) => part.paymentId + part.shareId
     );
-    if (added.length > 0) yield db.insertInto("allocations").values(newRows(before.id, added));
-    for (const [part, columns] of changed)
-        yield db
-            .updateTable("allocations")
-            .set(columns)
-            .where((row) => row.and(keyOf(part)));
-    for (const part of removed) yield db.deleteFrom("allocations").where((row) => row.and(keyOf(part)));
+    if (added.length > 0) yield inserting("allocations", newRows(before.id, added));
+    for (const [part, columns] of changed) yield updating("allocations", keyOf(part), columns);
+    for (const part of removed) yield deleting("allocations", keyOf(part));
 }
 
-function* bookingEntries(db: Database, before: Stored, after: Ledger): Generator<Entry> {
+function* bookingEntries(before: Stored, after: Ledger): Generator<Write> {
     const { id: bookingId, ownerId } = before;
     const terms = changedColumns(termsOf(before), termsOf(after));
-    if (terms) yield db.updateTable("bookings").set(terms).where("id", "=", bookingId);
+    if (terms) yield updating("bookings", { id: bookingId }, terms);
 
-    if (after.payout && !before.payout)
-        yield db.insertInto("payouts").values(newRows(bookingId, [{ ...after.payout, ownerId }]));
+    if (after.payout && !before.payout) yield inserting("payouts", newRows(bookingId, [{ ...after.payout, ownerId }]));
     const payout = before.payout && after.payout && changedColumns(before.payout, after.payout);
-    if (payout) yield db.updateTable("payouts").set(payout).where("bookingId", "=", bookingId);
+    if (payout) yield updating("payouts", { bookingId }, payout);
 
     const news = after.history.slice(before.history.length);
-    if (news.length > 0) yield db.insertInto("bookingActivity").values(newRows(bookingId, news));
+    if (news.length > 0) yield inserting("bookingActivity", newRows(bookingId, news));
     // This table's key is the database's own guard of the one free change.
     for (const { at } of news.filter((entry) => entry.kind === "date_changed"))
-        yield db
-            .insertInto("bookingChanges")
-            .values({ bookingId, oldDate: before.date, newDate: after.date, at: new Date(at) });
+        yield inserting("bookingChanges", [{ bookingId, oldDate: before.date, newDate: after.date, at: new Date(at) }]);
 }
 
-export function entriesOf(db: Database, before: Stored, after: Ledger): Entry[] {
-    return [rowEntries, allocationEntries, bookingEntries].flatMap((entries) => [...entries(db, before, after)]);
+export function entriesOf(before: Stored, after: Ledger): Write[] {
+    return [...rowEntries(before, after), ...allocationEntries(before, after), ...bookingEntries(before, after)];
 }

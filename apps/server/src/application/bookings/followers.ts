@@ -7,7 +7,8 @@ import type { Context } from "../context";
 import type { FollowerNews } from "../mail/follower-letters";
 import { queueMail, type Mail } from "../mail/outbox";
 import { inTransaction, type Work } from "../transaction";
-import { loadBookings, lockBooking, withId, withIds, type BookingRecord, type Change } from "./record";
+import { withId, withIds } from "./filters";
+import { loadBookings, lockBooking, type BookingRecord, type Change } from "./record";
 
 // A follower is a friend who has paid and left an e-mail. They have no account.
 

@@ -6,7 +6,8 @@ import { inTransaction } from "../transaction";
 import { lockVesselAndBooking } from "./dates";
 import { changeBooking, decideOn, momentAt, type Decide } from "./decisions";
 import { presentBooking } from "./present";
-import { loadBooking, ofRenter } from "./record";
+import { ofRenter } from "./filters";
+import { loadBooking } from "./record";
 import { accepted } from "./refusals";
 
 export function splitInto(labels: string[]): Decide {

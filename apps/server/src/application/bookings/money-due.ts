@@ -1,10 +1,12 @@
 import { decideStatementChecked, type Actor } from "@boat-rental/core/ledger";
+import { sql } from "kysely";
 import { forbidden } from "../../domain/errors";
 import type { Caller } from "../caller";
 import type { Context } from "../context";
 import type { Work } from "../transaction";
 import { changeBooking } from "./decisions";
-import { withId, withIds, type BookingRecord } from "./record";
+import { withId } from "./filters";
+import type { BookingRecord } from "./record";
 
 export function concernsCaller({ renterId, ownerId }: BookingRecord, { userId }: Caller): boolean {
     return userId === renterId || userId === ownerId;
@@ -25,7 +27,7 @@ export async function holdForStatement(work: Work, bookingIds: readonly string[]
     await work.db
         .updateTable("bookings as b")
         .set({ heldAt: new Date(work.now()) })
-        .where(withIds(bookingIds))
+        .where("b.id", "=", sql<string>`any(${bookingIds})`)
         .execute();
 }
 

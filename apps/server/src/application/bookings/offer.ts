@@ -17,11 +17,11 @@ import {
 } from "@boat-rental/core";
 import { mostInstallments } from "@boat-rental/core/ledger";
 import { sql } from "kysely";
+import { prepared, type Blanks } from "../../database/prepared";
 import type { BookingOrder } from "../../domain/booking-requests";
 import { conflict, invalid, notFound } from "../../domain/errors";
 import type { Work } from "../transaction";
 import type { DateHolder } from "./dates";
-import { IS_UNPAID } from "./record";
 import { refusalFor } from "./refusals";
 
 interface OfferedItinerary extends Tariff {
@@ -45,29 +45,36 @@ export interface Offer extends DateHolder {
     renterIsLeaving: boolean;
 }
 
-export async function readOffer(
-    work: Pick<Work, "db" | "now">,
-    renterId: string,
-    order: BookingOrder,
-    idempotencyKey: string | null
-): Promise<Offer> {
-    const { rows } = await sql<Offer>`
+type OfferKey = Pick<BookingOrder, "vesselId" | "itineraryId" | "date"> & {
+    renterId: string;
+    idempotencyKey: string | null;
+    now: Date;
+};
+
+/**
+ * The subquery hides the value from the planner: statistics taken at a quiet hour make the index of all unpaid
+ * bookings look empty, and it would then read that whole index at every call.
+ */
+const IS_UNPAID = sql`b.status = (select 'pending_payment')`;
+
+const selectOffer = prepared(
+    ({ renterId, vesselId, itineraryId, date, idempotencyKey, now }: Blanks<OfferKey>) => sql<Offer>`
         select v.marina_id, v.status, v.capacity,
             t.date is not null as date_is_taken, t.booking_id, t.hold_until,
             exists (select from bookings where id = t.booking_id and renter_id = u.id) as is_callers_own,
             (select to_json(i) from (
                 select title, price_cents, weekend_price_cents, seasons, seasonal_only, duration_hours, start_times,
                     inclusions
-                from itineraries where id = ${order.itineraryId} and vessel_id = v.id and active) i) as itinerary,
+                from itineraries where id = ${itineraryId} and vessel_id = v.id and active) i) as itinerary,
             (select id from bookings where renter_id = u.id and idempotency_key = ${idempotencyKey}) as earlier_booking_id,
             (select count(*) from bookings b
-                where renter_id = u.id and ${IS_UNPAID} and hold_until > ${new Date(work.now())}) as unpaid_holds,
+                where renter_id = u.id and ${IS_UNPAID} and hold_until > ${now}) as unpaid_holds,
             (select coalesce(json_agg(wasted), '[]') from (
                 select payment_mode, (date_part('epoch', hold_until) * 1000)::bigint as hold_until,
                     (date_part('epoch', coalesce(cancelled_at, hold_until)) * 1000)::bigint as ended_at
                 from bookings b
-                where vessel_id = v.id and date = ${order.date}
-                and starts_at between ${order.date}::date - 1 and ${order.date}::date + 2
+                where vessel_id = v.id and date = ${date}
+                and starts_at between ${date}::date - 1 and ${date}::date + 2
                 and renter_id = u.id and (status = 'expired' or cancelled_by = 'renter')
                 and not exists (select from payments
                     where booking_id = b.id and (counted_cents > 0 or surplus_reason = 'heard_late'))
@@ -75,8 +82,20 @@ export async function readOffer(
             u.deletion_requested_at is not null as renter_is_leaving
         from vessels v
         join users u on u.id = ${renterId}
-        left join taken_dates t on t.vessel_id = v.id and t.date = ${order.date}
-        where v.id = ${order.vesselId}`.execute(work.db);
+        left join taken_dates t on t.vessel_id = v.id and t.date = ${date}
+        where v.id = ${vesselId}`
+);
+
+export async function readOffer(
+    work: Pick<Work, "db" | "now">,
+    renterId: string,
+    { vesselId, itineraryId, date }: BookingOrder,
+    idempotencyKey: string | null
+): Promise<Offer> {
+    const now = new Date(work.now());
+    const { rows } = await work.db.executeQuery(
+        selectOffer({ renterId, vesselId, itineraryId, date, idempotencyKey, now })
+    );
     if (!rows[0]) throw notFound("vessel");
     return rows[0];
 }

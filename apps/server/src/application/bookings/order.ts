@@ -4,7 +4,8 @@ import { newLinkToken } from "../../domain/tokens";
 import type { Work } from "../transaction";
 import { requireNoHolder } from "./dates";
 import { readOffer, requireHoldAllowed, requireValidPayment, requireValidTrip } from "./offer";
-import { insertBooking, loadBooking, withId, type BookingRecord } from "./record";
+import { withId } from "./filters";
+import { insertBooking, loadBooking, type BookingRecord } from "./record";
 
 /** A retry may come after the renter went on with the booking, so it is compared with the booking as it was made. */
 function requireSameOrder(booking: BookingRecord, order: BookingOrder): BookingRecord {

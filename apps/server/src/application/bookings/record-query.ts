@@ -1,14 +1,7 @@
-import {
-    CompiledQuery,
-    expressionBuilder,
-    sql,
-    type Compilable,
-    type Expression,
-    type RawBuilder,
-    type SqlBool,
-} from "kysely";
+import { expressionBuilder, sql, type CompiledQuery, type Expression, type RawBuilder } from "kysely";
 import type { Database } from "../../database/connection";
 import { fieldPicker, jsonList, jsonObject } from "../../database/json-fields";
+import { around, QUERIES } from "../../database/prepared";
 import type { Tables } from "../../database/tables";
 
 type Scope = Tables & { b: Tables["bookings"] };
@@ -93,36 +86,23 @@ const RECORD = jsonObject({
 
 export type StoredRecord = NonNullable<typeof RECORD.expressionType>;
 
-let selectRecords: string | undefined;
-const statements = new Map<string, string>();
+const SELECT_RECORDS = QUERIES.selectFrom("bookings as b")
+    .innerJoin("vessels", "vessels.id", "b.vesselId")
+    .innerJoin("itineraries", "itineraries.id", "b.itineraryId")
+    .innerJoin("marinas", "marinas.id", "b.marinaId")
+    .innerJoin("users", "users.id", "b.renterId")
+    .select(where.cast<string>(RECORD, "text").as("json"))
+    .compile().sql;
 
-function compileSelect(db: Database): string {
-    return db
-        .selectFrom("bookings as b")
-        .innerJoin("vessels", "vessels.id", "b.vesselId")
-        .innerJoin("itineraries", "itineraries.id", "b.itineraryId")
-        .innerJoin("marinas", "marinas.id", "b.marinaId")
-        .innerJoin("users", "users.id", "b.renterId")
-        .select(where.cast<string>(RECORD, "text").as("json"))
-        .compile().sql;
-}
+export const selectRecords = around<{ json: string }>((filter) => `${SELECT_RECORDS} where ${filter}`);
 
-/**
- * Reads the bookings that match a filter, or the one that an insert makes. Each arrives as one JSON text, which is far
- * cheaper than nested values whose keys need renaming. The long statement is put together once for each shape of part.
- */
-export async function readStoredRecords(
-    db: Database,
-    part: { filter: Expression<SqlBool> } | { insert: Compilable }
-): Promise<StoredRecord[]> {
-    const { sql: text, parameters } = "filter" in part ? sql`${part.filter}`.compile(db) : part.insert.compile();
-    let statement = statements.get(text);
-    if (!statement) {
-        selectRecords ??= compileSelect(db);
-        // An inserted row stands in for the table, which saves reading it back.
-        statement = "filter" in part ? `${selectRecords} where ${text}` : `with bookings as (${text}) ${selectRecords}`;
-        statements.set(text, statement);
-    }
-    const { rows } = await db.executeQuery<{ json: string }>(CompiledQuery.raw(statement, [...parameters]));
+/** The inserted row stands in for the table, which saves reading it back. */
+export const selectInserted = around<{ json: string }>(
+    (insert) => `with bookings as (${insert} returning *) ${SELECT_RECORDS}`
+);
+
+/** Each booking arrives as one JSON text, which is far cheaper than nested values whose keys need renaming. */
+export async function readStoredRecords(db: Database, query: CompiledQuery<{ json: string }>): Promise<StoredRecord[]> {
+    const { rows } = await db.executeQuery(query);
     return rows.map((row) => JSON.parse(row.json));
 }

@@ -7,7 +7,8 @@ import type { Context } from "../context";
 import { lockAccount } from "../locks";
 import { inTransaction } from "../transaction";
 import { presentBooking } from "./present";
-import { loadBooking, loadBookings, ofRenter } from "./record";
+import { matching, ofRenter } from "./filters";
+import { loadBooking, loadBookings } from "./record";
 import { where } from "./record-query";
 
 export async function readTrip(context: Context, renterId: string, bookingId: string): Promise<Booking> {
@@ -18,7 +19,10 @@ export async function readTrip(context: Context, renterId: string, bookingId: st
 export async function findTripByKey(context: Context, renterId: string, idempotencyKey: string): Promise<Booking> {
     const booking = await inTransaction(context, async (work) => {
         await lockAccount(work, renterId);
-        return loadBooking(work.db, where.and({ "b.renterId": renterId, "b.idempotencyKey": idempotencyKey }));
+        return loadBooking(
+            work.db,
+            matching(where.and({ "b.renterId": renterId, "b.idempotencyKey": idempotencyKey }))
+        );
     });
     return presentBooking(context, booking);
 }
@@ -38,13 +42,13 @@ export async function listTrips(
     // A page of each status comes straight off the index, so the cost does not grow with the account.
     const bookings = await loadBookings(
         context.db,
-        sql`b.id = any(array(
+        matching(sql`b.id = any(array(
             select id from unnest(${tab ? STATUSES_OF_TAB[tab] : BOOKING_STATUSES}::text[]) wanted, lateral (
                 select id, starts_at from bookings b
                 where renter_id = ${renterId} and status = wanted ${afterCursor}
                 order by ${order} limit ${limit}
             ) b order by ${order} limit ${limit}
-        )) order by ${order}`
+        )) order by ${order}`)
     );
     return pageOf(
         bookings,

@@ -1,4 +1,4 @@
-import { violatedConstraint } from "../../database/connection";
+import { violatedConstraint } from "../../database/errors";
 import { notFound } from "../../domain/errors";
 import type { Context } from "../context";
 import { resizeInTurn } from "../heavy-work";

@@ -1,7 +1,8 @@
 import { firstName, hasStarted, showsContact, type TripStage } from "@boat-rental/core";
 import { countedCents, tripStage } from "@boat-rental/core/ledger";
 import { calendarUrl } from "../../domain/links";
-import { loadBooking, withId, type BookingRecord } from "../bookings/record";
+import { withId } from "../bookings/filters";
+import { loadBooking, type BookingRecord } from "../bookings/record";
 import type { Context } from "../context";
 import { boardingLines, marinaClock, organiserName, phoneLine } from "../trip-words";
 import type { Wording } from "../wording";

@@ -1,6 +1,7 @@
 import { attemptsOf, refundsOf, totalOf, type ShareRecord } from "@boat-rental/core/ledger";
 import { payLinkUrl, stopNewsUrl } from "../../domain/links";
-import { loadBooking, withId, type BookingRecord } from "../bookings/record";
+import { withId } from "../bookings/filters";
+import { loadBooking, type BookingRecord } from "../bookings/record";
 import { shareNow } from "../trip-words";
 import { forTheDay, reasonLine, stillHolds, tripValues } from "./booking-letters";
 import type { Content, Draft, LetterWriters } from "./content";

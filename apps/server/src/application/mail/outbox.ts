@@ -1,4 +1,5 @@
 import type { Language } from "@boat-rental/core";
+import { compileWrite, inserting, type Write } from "../../database/writes";
 import type { Work } from "../transaction";
 
 /** Every kind of letter, with what it is queued with. The file that words a kind adds it here, by augmentation. */
@@ -15,8 +16,9 @@ export type Mail<Kind extends LetterKind = LetterKind> = Addressee & {
 } & { [One in Kind]: { kind: One; params: LetterParams[One] } }[Kind];
 
 /** For a caller that writes the mail in one statement with its cause. */
-export function mailInsert(work: Work, mail: Mail[], sendAt: Date = new Date(work.now())) {
-    return work.db.insertInto("mailOutbox").values(
+export function mailInsert(work: Work, mail: Mail[], sendAt: Date = new Date(work.now())): Write {
+    return inserting(
+        "mailOutbox",
         mail.map(({ dueAt, ...letter }) => ({
             ...letter,
             queuedAt: new Date(dueAt ?? work.now()),
@@ -26,7 +28,7 @@ export function mailInsert(work: Work, mail: Mail[], sendAt: Date = new Date(wor
 }
 
 export async function queueMail(work: Work, mail: Mail[], sendAt?: Date): Promise<void> {
-    if (mail.length > 0) await mailInsert(work, mail, sendAt).execute();
+    if (mail.length > 0) await work.db.executeQuery(compileWrite(mailInsert(work, mail, sendAt)));
 }
 
 /** The `sendAt` of a letter that someone is waiting for, which puts it ahead of any backlog. */

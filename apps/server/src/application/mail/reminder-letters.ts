@@ -1,7 +1,8 @@
 import { hasStarted, HOUR_MS } from "@boat-rental/core";
 import { currentShares, lackingCents, movesOf, shareStanding, tripStage } from "@boat-rental/core/ledger";
 import { groupLinkUrl } from "../../domain/links";
-import { loadBooking, withId } from "../bookings/record";
+import { withId } from "../bookings/filters";
+import { loadBooking } from "../bookings/record";
 import { shareName } from "../trip-words";
 import { forTheDay, tripValues } from "./booking-letters";
 import type { Content, Draft, LetterWriters } from "./content";

@@ -1,4 +1,5 @@
 import { sql } from "kysely";
+import { onlyRow, prepared, QUERIES, type Blanks } from "../../database/prepared";
 import { hashToken } from "../../domain/tokens";
 import type { Context } from "../context";
 
@@ -9,21 +10,24 @@ export interface RateCount {
     resetsInMs: number;
 }
 
-/** Counts a hit in a fixed window that every process shares. Only a hash of the key is stored. */
-export async function countHit({ db, clock }: Context, key: string, windowMs: number): Promise<RateCount> {
-    const now = clock.now();
-    const lapsed = sql`rate_counters.resets_at <= ${new Date(now)}`;
-    const { hits, resetsAt } = await db
-        .insertInto("rateCounters")
-        .values({ key: hashToken(key), hits: 1, resetsAt: new Date(now + windowMs) })
+const addHit = prepared(({ key, now, resetsAt }: Blanks<{ key: string; now: Date; resetsAt: Date }>) => {
+    const lapsed = sql`rate_counters.resets_at <= ${now}`;
+    return QUERIES.insertInto("rateCounters")
+        .values({ key, hits: 1, resetsAt })
         .onConflict((conflict) =>
             conflict.column("key").doUpdateSet({
                 hits: sql`case when ${lapsed} then 1 else rate_counters.hits + 1 end`,
                 resetsAt: sql`case when ${lapsed} then excluded.resets_at else rate_counters.resets_at end`,
             })
         )
-        .returning(["hits", "resetsAt"])
-        .executeTakeFirstOrThrow();
+        .returning(["hits", "resetsAt"]);
+});
+
+/** Counts a hit in a fixed window that every process shares. Only a hash of the key is stored. */
+export async function countHit({ db, clock }: Context, key: string, windowMs: number): Promise<RateCount> {
+    const now = clock.now();
+    const hit = addHit({ key: hashToken(key), now: new Date(now), resetsAt: new Date(now + windowMs) });
+    const { hits, resetsAt } = await onlyRow(db, hit);
     return { hits, resetsInMs: resetsAt.getTime() - now };
 }
 

@@ -1,4 +1,5 @@
 import { decideAttempt, decideModeSwitch, latestOf } from "@boat-rental/core/ledger";
+import { compileWrite, updating } from "../../database/writes";
 import type { AttemptRequest, ModeRequest } from "../../domain/booking-requests";
 import type { Booking } from "../../domain/bookings";
 import { Refusal } from "../../domain/errors";
@@ -6,9 +7,10 @@ import { attemptUrl } from "../../domain/links";
 import type { ChargeRequest, PaymentGateway } from "../../gateways/payment-gateway";
 import { changeBooking } from "../bookings/decisions";
 import { presentBooking } from "../bookings/present";
-import { ofRenter, type BookingFilter, type BookingRecord } from "../bookings/record";
+import { ofRenter, withGroupToken, withPayToken, type BookingFilter } from "../bookings/filters";
+import type { BookingRecord } from "../bookings/record";
 import type { Context } from "../context";
-import { payLinkOf, withGroupToken, withPayToken } from "./links";
+import { payLinkOf } from "./links";
 import { gatewayFor, requireModeOnOffer } from "./methods";
 
 export interface StartedAttempt {
@@ -27,11 +29,9 @@ async function openAtGateway({ db, log }: Context, gateway: PaymentGateway, requ
             message: "The payment provider did not answer. Nothing was charged; try again.",
         });
     });
-    await db
-        .updateTable("payments")
-        .set({ providerRef, pixCode, hostedUrl })
-        .where("id", "=", request.paymentId)
-        .execute();
+    await db.executeQuery(
+        compileWrite(updating("payments", { id: request.paymentId }, { providerRef, pixCode, hostedUrl }))
+    );
 }
 
 /** The attempt is committed before the gateway hears of it, so asking again after any failure resumes the same one. */

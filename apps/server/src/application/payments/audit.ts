@@ -5,7 +5,8 @@ import { sql } from "kysely";
 import pMap from "p-map";
 import { orUnknown, type Unknown } from "../../gateways/answers";
 import type { PaymentGateway } from "../../gateways/payment-gateway";
-import { loadBookings, withIds, type BookingRecord } from "../bookings/record";
+import { matching, withIds } from "../bookings/filters";
+import { loadBookings, type BookingRecord } from "../bookings/record";
 import type { Context } from "../context";
 import { bookProblems, gatewayProblems } from "./audit-checks";
 import { GATEWAY_CONCURRENCY, gatewayNamed } from "./methods";
@@ -138,7 +139,7 @@ export async function auditBooks(
     for (let afterId: string | undefined = BEFORE_ANY_ID; afterId;) {
         const batch: BookingRecord[] = await loadBookings(
             context.db,
-            sql`b.id > ${afterId} order by b.id limit ${sql.lit(BATCH_SIZE)}`
+            matching(sql`b.id > ${afterId} order by b.id limit ${sql.lit(BATCH_SIZE)}`)
         );
         const check = (booking: BookingRecord): Promise<Findings> => checkTwice(context, ask, booking);
         for (const findings of await pMap(batch, check, { concurrency: GATEWAY_CONCURRENCY })) add(findings);

@@ -1,27 +1,39 @@
 import { sql } from "kysely";
 import pMap from "p-map";
 import { z } from "zod";
+import { prepared, QUERIES, type Blanks } from "../../database/prepared";
 import { busy, notFound, unauthenticated } from "../../domain/errors";
 import type { CallbackSubject, GatewayCallback, PaymentGateway } from "../../gateways/payment-gateway";
 import type { Context } from "../context";
 import { countHit } from "../operations/rate-counters";
 import { GATEWAY_CONCURRENCY } from "./methods";
-import { checkPayment, selectCharges, type Charge } from "./readings";
+import { checkPayment, type Charge } from "./readings";
 
 /** Enough for the real news of one charge: a review, its end, a refund. */
 const READS_PER_WINDOW = 3;
 const WINDOW_MS = 10_000;
 const READ_LATER_MS = 5000;
 
-function findCharges({ db }: Context, gateway: string, subjects: CallbackSubject[]): Promise<Charge[]> {
-    const paymentIds = subjects
-        .flatMap((subject) => ("paymentId" in subject ? subject.paymentId : []))
-        .filter((id) => z.guid().safeParse(id).success);
-    const providerRefs = subjects.flatMap((subject) => ("providerRef" in subject ? subject.providerRef : []));
-    return selectCharges(db)
+const PaymentId = z.guid();
+
+// The subqueries hide the lists from the planner, which would otherwise plan afresh for each callback.
+const selectCharges = prepared(({ gateway, ids, refs }: Blanks<{ gateway: string; ids: string[]; refs: string[] }>) =>
+    QUERIES.selectFrom("payments")
+        .innerJoin("bookings", "bookings.id", "payments.bookingId")
+        .select(["payments.id as paymentId", "bookingId", "gateway", "providerRef", "holdUntil as expiresAt"])
         .where("gateway", "=", gateway)
-        .where(sql<boolean>`(payments.id = any(${paymentIds}) or provider_ref = any(${providerRefs}))`)
-        .execute();
+        .where(
+            sql<boolean>`(payments.id = any(array(select unnest(${ids}::uuid[])))
+                    or provider_ref = any(array(select unnest(${refs}::text[]))))`
+        )
+);
+
+async function findCharges({ db }: Context, gateway: string, subjects: CallbackSubject[]): Promise<Charge[]> {
+    const ids = subjects
+        .flatMap((subject) => ("paymentId" in subject ? subject.paymentId : []))
+        .filter((id) => PaymentId.safeParse(id).success);
+    const refs = subjects.flatMap((subject) => ("providerRef" in subject ? subject.providerRef : []));
+    return (await db.executeQuery(selectCharges({ gateway, ids, refs }))).rows;
 }
 
 /** Reading the sandbox costs no call to anyone, and its clock may stand still. */

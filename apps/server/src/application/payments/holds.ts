@@ -2,7 +2,8 @@ import { MINUTE_MS } from "@boat-rental/core";
 import { decideCheckedHold, needsAnswers } from "@boat-rental/core/ledger";
 import { sql } from "kysely";
 import { changeBooking } from "../bookings/decisions";
-import { loadBooking, withId } from "../bookings/record";
+import { withId } from "../bookings/filters";
+import { loadBooking } from "../bookings/record";
 import type { Context } from "../context";
 import { askAbout } from "./readings";
 

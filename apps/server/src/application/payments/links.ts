@@ -1,6 +1,6 @@
 import type { ShareRecord } from "@boat-rental/core/ledger";
-import { loadBookings, type BookingFilter, type BookingRecord } from "../bookings/record";
-import { where } from "../bookings/record-query";
+import { withGroupToken, withPayToken } from "../bookings/filters";
+import { loadBookings, type BookingRecord } from "../bookings/record";
 import type { Context } from "../context";
 
 export interface PayLink {
@@ -8,16 +8,6 @@ export interface PayLink {
     booking: BookingRecord;
     /** Null on the renter's own link, which pays all that is left. */
     share: ShareRecord | null;
-}
-
-export function withPayToken(token: string): BookingFilter {
-    const ofShare = where.selectFrom("shares").select("bookingId").where("token", "=", token);
-    const ofRenter = where.selectFrom("bookings").select("bookings.id").where("bookings.payToken", "=", token);
-    return where("b.id", "=", where.fn.coalesce(ofShare, ofRenter));
-}
-
-export function withGroupToken(token: string): BookingFilter {
-    return where("b.groupToken", "=", token);
 }
 
 export function payLinkOf(booking: BookingRecord, token: string): PayLink {

@@ -1,6 +1,7 @@
 import { sql } from "kysely";
 import pMap from "p-map";
-import { loadBookings, withIds } from "../bookings/record";
+import { withIds } from "../bookings/filters";
+import { loadBookings } from "../bookings/record";
 import type { Context } from "../context";
 import { GATEWAY_CONCURRENCY } from "./methods";
 import { reread } from "./readings";

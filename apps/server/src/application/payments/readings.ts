@@ -1,12 +1,12 @@
 import { decideReadings, shouldClose, type PaymentRecord, type Reading } from "@boat-rental/core/ledger";
 import { sql } from "kysely";
 import pMap from "p-map";
-import type { Database } from "../../database/connection";
 import { orUnknown, type ChargeAnswer } from "../../gateways/answers";
 import type { ChargeKey } from "../../gateways/payment-gateway";
 import { changeBooking, momentAt } from "../bookings/decisions";
 import { entriesOf } from "../bookings/entries";
-import { loadBookings, withId, withIds, type BookingRecord } from "../bookings/record";
+import { withId, withIds } from "../bookings/filters";
+import { loadBookings, type BookingRecord } from "../bookings/record";
 import type { Context } from "../context";
 import { GATEWAY_CONCURRENCY, gatewayNamed } from "./methods";
 
@@ -15,13 +15,6 @@ import { GATEWAY_CONCURRENCY, gatewayNamed } from "./methods";
 export interface Charge extends ChargeKey {
     bookingId: string;
     gateway: string;
-}
-
-export function selectCharges(db: Database) {
-    return db
-        .selectFrom("payments")
-        .innerJoin("bookings", "bookings.id", "payments.bookingId")
-        .select(["payments.id as paymentId", "bookingId", "gateway", "providerRef", "holdUntil as expiresAt"]);
 }
 
 export function keyOf({ paymentId, providerRef, expiresAt }: Charge): ChargeKey {
@@ -74,7 +67,7 @@ export async function reread(context: Context, booking: BookingRecord, payments:
     try {
         // Most readings tell nothing new, and need no lock.
         const { after } = decideReadings(booking, readings, momentAt(context.clock.now()));
-        const isNews = entriesOf(context.db, booking, after).length > 0;
+        const isNews = entriesOf(booking, after).length > 0;
         const { payments: recorded } = isNews ? await record(context, booking.id, readings) : booking;
         return readings.every(
             ({ paymentId, status }) =>

@@ -3,7 +3,7 @@ import { sql } from "kysely";
 import pMap from "p-map";
 import { orUnknown, type RefundAnswer } from "../../gateways/answers";
 import { changeBooking } from "../bookings/decisions";
-import { withId } from "../bookings/record";
+import { withId } from "../bookings/filters";
 import type { Context } from "../context";
 import { GATEWAY_CONCURRENCY, gatewayNamed } from "./methods";
 import { askGateway, keyOf, readingOf, type Charge } from "./readings";

@@ -6,7 +6,8 @@ import { setUpBookingScene, TRIP_DATE } from "../../testing/booking-scene";
 import { book, bookAsGroup, openAttempt, pay, setClock, settle } from "../../testing/fixtures";
 import { mailTo, reverse, setGatewayDown } from "../../testing/gateway-controls";
 import { holdForStatement, confirmStatement } from "../bookings/money-due";
-import { loadBooking, withId } from "../bookings/record";
+import { withId } from "../bookings/filters";
+import { loadBooking } from "../bookings/record";
 import { inTransaction } from "../transaction";
 
 const scene = setUpBookingScene();

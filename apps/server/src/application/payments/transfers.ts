@@ -2,7 +2,7 @@ import { decidePayoutPaid, decideRefundByHand } from "@boat-rental/core/ledger";
 import { notFound } from "../../domain/errors";
 import { changeBooking } from "../bookings/decisions";
 import { staffActor } from "../bookings/money-due";
-import { withId } from "../bookings/record";
+import { withId } from "../bookings/filters";
 import type { Caller } from "../caller";
 import type { Context } from "../context";
 import { rereadBookings } from "./readings";

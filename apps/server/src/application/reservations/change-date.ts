@@ -4,7 +4,7 @@ import type { Booking } from "../../domain/bookings";
 import { findDateHolder, lockVesselAndBooking, requireNoHolder } from "../bookings/dates";
 import { decideOn } from "../bookings/decisions";
 import { presentBooking } from "../bookings/present";
-import { ofRenter } from "../bookings/record";
+import { ofRenter } from "../bookings/filters";
 import { accepted } from "../bookings/refusals";
 import type { Context } from "../context";
 import { inDateTransaction } from "./date-transaction";
