@@ -1,8 +1,9 @@
 import { createHash, randomBytes } from "node:crypto";
+import { nanoid } from "nanoid";
 
-/** 128 random bits, safe in a URL. */
+/** 132 random bits, safe in a URL. */
 export function newLinkToken(): string {
-    return randomBytes(16).toString("base64url");
+    return nanoid(22);
 }
 
 /** 256 random bits, for secrets that are stored only as their hash. */

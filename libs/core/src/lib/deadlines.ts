@@ -20,16 +20,17 @@ export interface BookableWindow {
     lastDate: string;
 }
 
+const earliestStartAt = (now: number): number => now + MIN_NOTICE_HOURS * HOUR_MS;
+const latestStartAt = (now: number): number => addMonths(now, MAX_NOTICE_MONTHS);
+
 export function bookableWindow(now: number): BookableWindow {
-    const earliestStart = now + MIN_NOTICE_HOURS * HOUR_MS;
-    const latestStart = addMonths(now, MAX_NOTICE_MONTHS);
+    const [earliestStart, latestStart] = [earliestStartAt(now), latestStartAt(now)];
     return { earliestStart, latestStart, firstDate: dateOf(earliestStart), lastDate: dateOf(latestStart) };
 }
 
 export function startRefusal(startsAt: number, now: number): "too_soon" | "too_far_ahead" | null {
-    const { earliestStart, latestStart } = bookableWindow(now);
-    if (startsAt < earliestStart) return "too_soon";
-    return startsAt > latestStart ? "too_far_ahead" : null;
+    if (startsAt < earliestStartAt(now)) return "too_soon";
+    return startsAt > latestStartAt(now) ? "too_far_ahead" : null;
 }
 
 export function groupRefusal(

@@ -1,8 +1,7 @@
 import { firstName, hasStarted, showsContact, type TripStage } from "@boat-rental/core";
 import { countedCents, tripStage } from "@boat-rental/core/ledger";
 import { calendarUrl } from "../../domain/links";
-import { withId } from "../bookings/filters";
-import { loadBooking, type BookingRecord } from "../bookings/record";
+import type { BookingRecord } from "../bookings/record";
 import type { Context } from "../context";
 import { boardingLines, marinaClock, organiserName, phoneLine } from "../trip-words";
 import type { Wording } from "../wording";
@@ -87,10 +86,16 @@ function refundLine(booking: BookingRecord, { t, money }: Wording): string | nul
     return t(payments.length > 0 && countedCents(booking) === 0 ? "mail.nothingKnown" : "mail.noRefund");
 }
 
-async function aboutBooking({ context, kind, params, words }: Draft<BookingMailKind>): Promise<Content | null> {
+async function aboutBooking({
+    context,
+    kind,
+    params,
+    words,
+    readBooking,
+}: Draft<BookingMailKind>): Promise<Content | null> {
     const { t } = words;
     const now = context.clock.now();
-    const booking = await loadBooking(context.db, withId(params.bookingId));
+    const booking = await readBooking(params.bookingId);
     if (!stillHolds(kind, booking, now)) return null;
 
     const values = tripValues(booking, words);
@@ -114,8 +119,8 @@ async function aboutBooking({ context, kind, params, words }: Draft<BookingMailK
     };
 }
 
-async function aboutReversal({ context, params, words }: Draft<"booking_reversal">): Promise<Content> {
-    const booking = await loadBooking(context.db, withId(params.bookingId));
+async function aboutReversal({ params, words, readBooking }: Draft<"booking_reversal">): Promise<Content> {
+    const booking = await readBooking(params.bookingId);
     const values = { ...tripValues(booking, words), amount: words.money(params.amountCents) };
     return {
         subject: words.t("mail.booking_reversal.subject", values),

@@ -1,6 +1,7 @@
 import type { Language, Role } from "@boat-rental/core";
 import type { Context } from "../context";
 import type { Wording } from "../wording";
+import type { BookingReader } from "./batch-bookings";
 import type { LetterKind, LetterParams } from "./outbox";
 
 export interface Recipient {
@@ -22,6 +23,7 @@ export interface Draft<Kind extends LetterKind> {
     /** Null for someone without an account. */
     recipient: Recipient | null;
     words: Wording;
+    readBooking: BookingReader;
 }
 
 export interface Content {

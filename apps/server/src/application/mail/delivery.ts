@@ -2,16 +2,18 @@ import { setImmediate, setTimeout } from "node:timers/promises";
 import { HOUR_MS, MINUTE_MS, type Language } from "@boat-rental/core";
 import { sql } from "kysely";
 import pMap from "p-map";
+import { compileWrite, deleting } from "../../database/writes";
 import { LetterRefused } from "../../gateways/mailer";
 import type { Context } from "../context";
 import { WORDING } from "../wording";
+import { readerOfBatch, type BookingReader } from "./batch-bookings";
 import type { LetterWriters, Recipient } from "./content";
 import { wordLetter } from "./letters";
 import type { Mail } from "./outbox";
 
-const BATCH_SIZE = 20;
-/** Few enough to leave most database connections to requests. */
-const CONCURRENCY = 3;
+const BATCH_SIZE = 35;
+/** As many as the mailer keeps connections, and few enough to leave database connections to requests. */
+const CONCURRENCY = 5;
 /** Longer than a batch can take, so that only a process that died loses its lease. */
 const LEASE_MS = 10 * MINUTE_MS;
 const PATIENCE_MS = 3000;
@@ -39,7 +41,7 @@ function nextTry({ clock }: Context, { tries }: Leased): Date {
 }
 
 async function remove({ db }: Context, { id }: Leased): Promise<void> {
-    await db.deleteFrom("mailOutbox").where("id", "=", id).execute();
+    await db.executeQuery(compileWrite(deleting("mailOutbox", { id })));
 }
 
 async function retryOrGiveUp(context: Context, mail: Leased, error: unknown): Promise<void> {
@@ -56,11 +58,16 @@ async function retryOrGiveUp(context: Context, mail: Leased, error: unknown): Pr
 }
 
 /** Answers false when no mail can be sent, which says nothing about this letter. */
-async function deliver(context: Context, writers: LetterWriters, mail: Leased): Promise<boolean> {
+async function deliver(
+    context: Context,
+    writers: LetterWriters,
+    mail: Leased,
+    readBooking: BookingReader
+): Promise<boolean> {
     let worded = false;
     try {
         const words = WORDING[mail.recipient?.language ?? mail.language ?? "pt-BR"];
-        const letter = await wordLetter(writers, { ...mail, context, words });
+        const letter = await wordLetter(writers, { ...mail, context, words, readBooking });
         worded = true;
         if (letter) await context.mailer.send(letter);
     } catch (error) {
@@ -87,11 +94,12 @@ async function waitOutOutage(context: Context, unsent: Leased[], until: Date): P
 
 async function sendBatch(context: Context, writers: LetterWriters): Promise<number> {
     const batch = await leaseDueMail(context);
+    const readBooking = readerOfBatch(context, batch);
     const unsent: Leased[] = [];
     async function send(mail: Leased): Promise<void> {
         // Lets waiting requests in: the embedded database answers without yielding to them.
         await setImmediate();
-        if (unsent.length > 0 || !(await deliver(context, writers, mail))) unsent.push(mail);
+        if (unsent.length > 0 || !(await deliver(context, writers, mail, readBooking))) unsent.push(mail);
     }
     await pMap(batch, send, { concurrency: CONCURRENCY });
     if (unsent[0]) await waitOutOutage(context, unsent, nextTry(context, unsent[0]));

@@ -1,8 +1,6 @@
 import { hasStarted, HOUR_MS } from "@boat-rental/core";
 import { currentShares, lackingCents, movesOf, shareStanding, tripStage } from "@boat-rental/core/ledger";
 import { groupLinkUrl } from "../../domain/links";
-import { withId } from "../bookings/filters";
-import { loadBooking } from "../bookings/record";
 import { shareName } from "../trip-words";
 import { forTheDay, tripValues } from "./booking-letters";
 import type { Content, Draft, LetterWriters } from "./content";
@@ -17,10 +15,10 @@ declare module "./outbox" {
     }
 }
 
-async function aboutDeadline({ context, params, words }: Draft<"deadline_near">): Promise<Content | null> {
+async function aboutDeadline({ context, params, words, readBooking }: Draft<"deadline_near">): Promise<Content | null> {
     const { t, money } = words;
     const now = context.clock.now();
-    const booking = await loadBooking(context.db, withId(params.bookingId));
+    const booking = await readBooking(params.bookingId);
     const leftMs = booking.holdUntil - now;
     const isOvertaken = DEADLINE_WARNING_HOURS.some((hours) => hours < params.hours && leftMs <= hours * HOUR_MS);
     if (tripStage(booking, now) !== "collecting" || isOvertaken) return null;
@@ -50,9 +48,9 @@ async function aboutDeadline({ context, params, words }: Draft<"deadline_near">)
     };
 }
 
-async function aboutTrip({ context, params, words }: Draft<"trip_near">): Promise<Content | null> {
+async function aboutTrip({ context, params, words, readBooking }: Draft<"trip_near">): Promise<Content | null> {
     const now = context.clock.now();
-    const booking = await loadBooking(context.db, withId(params.bookingId));
+    const booking = await readBooking(params.bookingId);
     const stillHolds = tripStage(booking, now) === "confirmed" && movesOf(booking).length === params.moves;
     if (!stillHolds || hasStarted(booking, now)) return null;
     const values = tripValues(booking, words);

@@ -1,4 +1,7 @@
+import { randomUUID } from "node:crypto";
+import { domainToASCII } from "node:url";
 import { createTransport } from "nodemailer";
+import addressparser from "nodemailer/lib/addressparser";
 import { z } from "zod";
 import { LetterRefused, type Mailer } from "../mailer";
 
@@ -33,10 +36,21 @@ export function smtpMailer({ url, from, requireTls }: SmtpSettings): Mailer {
         greetingTimeout: 10_000,
         socketTimeout: 30_000,
     });
+    // Left to itself, nodemailer reads the sender again and draws random bytes for each letter: a quarter of its cost.
+    const [sender] = addressparser(from, { flatten: true });
+    const domain = domainToASCII(sender?.address.split("@").at(-1) ?? "");
     return {
         async send({ to, subject, text }) {
             try {
-                await transport.sendMail({ from, to: { name: "", address: to }, subject, text });
+                const id = randomUUID();
+                await transport.sendMail({
+                    from: sender,
+                    to: { name: "", address: to },
+                    subject,
+                    text,
+                    messageId: `<${id}@${domain}>`,
+                    baseBoundary: id,
+                });
             } catch (error) {
                 const refusal = RefusedLetter.safeParse(error).data;
                 if (!refusal || refusal.responseCode === SHUTTING_DOWN) throw error;

@@ -11,8 +11,9 @@ import { sendPage, words } from "./html";
 export const PAGE_ROUTE = {
     config: { access: "public" },
     schema: { hide: true },
-    // A page is a few kilobytes, for which a trip to the thread pool costs more than compressing it on the spot.
-    compress: { threshold: 1024, syncThreshold: 64 * 1024, zlibOptions: { level: 2 } },
+    // A page is a few kilobytes, for which a trip to the thread pool costs more than compressing it on the spot,
+    // and zlib's usual tables more to set up than to use.
+    compress: { threshold: 1024, syncThreshold: 64 * 1024, zlibOptions: { level: 1, windowBits: 13, memLevel: 5 } },
 } as const;
 export const FORM_ROUTE = {
     ...PAGE_ROUTE,
