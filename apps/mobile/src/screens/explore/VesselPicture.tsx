@@ -1,10 +1,14 @@
 import { sizedPhoto, type PhotoShape } from "@boat-rental/core";
 import { selectIsOffline, useAppSelector } from "@boat-rental/redux";
-import { useState, type ReactElement } from "react";
+import { use, useState, type ReactElement } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { Icon } from "../../components/Icon";
 import { useAppTheme } from "../../theme";
 import { Photo, type PhotoProps } from "./Photo";
+import { PicturesWait } from "./pictures-wait";
+
+/** The device has these, so showing one again costs no request. */
+const loaded = new Set<string>();
 
 interface VesselPictureProps extends Pick<PhotoProps, "urgent"> {
     /** Null for a boat without a picture. Left out, the frame waits empty. */
@@ -31,6 +35,7 @@ export function VesselPicture(props: VesselPictureProps): ReactElement {
     const { url, shape, cachedShape = shape, label, urgent, onSettled, style } = props;
     const { colors } = useAppTheme();
     const [failed, setFailed] = useState<string[]>([]);
+    const mustWait = use(PicturesWait);
     const layers = url ? [...new Set([sizedPhoto(url, cachedShape), sizedPhoto(url, shape)])] : [];
 
     return (
@@ -41,22 +46,25 @@ export function VesselPicture(props: VesselPictureProps): ReactElement {
             {url !== undefined && layers.every((layer) => failed.includes(layer)) && (
                 <Icon name="sail-boat" size={28} color={colors.outline} />
             )}
-            {layers.map((layer, index) =>
-                failed.includes(layer) ? (
-                    <FailedPhoto key={layer} url={layer} />
-                ) : (
+            {layers.map((layer, index) => {
+                if (failed.includes(layer)) return <FailedPhoto key={layer} url={layer} />;
+                if (mustWait && !loaded.has(layer)) return null;
+                return (
                     <Photo
                         key={index}
                         url={layer}
                         urgent={urgent}
-                        onLoad={index === layers.length - 1 ? onSettled : undefined}
+                        onLoad={() => {
+                            loaded.add(layer);
+                            if (index === layers.length - 1) onSettled?.();
+                        }}
                         onError={() => {
                             setFailed((others) => [...others, layer]);
                             onSettled?.();
                         }}
                     />
-                )
-            )}
+                );
+            })}
         </View>
     );
 }

@@ -1,6 +1,6 @@
 import type { VesselCard } from "@boat-rental/api";
 import { searchKey, selectIsOffline, useAppSelector } from "@boat-rental/redux";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
 import { memo, useCallback, useLayoutEffect, useMemo, useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -15,13 +15,11 @@ import { OccasionEntries } from "../search/OccasionEntries";
 import { useTileWording } from "../tiles/useTileWording";
 import { useServerTraits } from "../useCatalogue";
 import type { SearchControl } from "../useFilters";
+import { BoatList } from "./BoatList";
 import { NoMatches } from "./NoMatches";
 import { ResultsHeading } from "./ResultsHeading";
 import { Unanswered } from "./Unanswered";
 import type { VesselSearch } from "./useVesselSearch";
-
-/** About one boat beyond each edge. Each that is drawn fetches its picture, at the cost of those in view. */
-const DRAW_DISTANCE = 200;
 
 interface VesselResultsProps {
     control: SearchControl;
@@ -86,14 +84,13 @@ export const VesselResults = memo(function VesselResults({ control, search }: Ve
     );
 
     return (
-        <FlashList
+        <BoatList
             ref={list}
             testID="vessel-results"
             style={{ backgroundColor: colors.background }}
             data={results?.items}
             keyExtractor={keyOf}
             renderItem={renderTile}
-            drawDistance={DRAW_DISTANCE}
             onContentSizeChange={showWayOut}
             onEndReached={search.loadMore}
             onEndReachedThreshold={4}
