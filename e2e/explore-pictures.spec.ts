@@ -42,7 +42,7 @@ test("a fling skips the pictures that it passes, and shows those where it stops"
     // From here on no picture comes, as on a weak signal.
     await page.route(/\/photos\//, () => {});
     asked.length = 0;
-    await scrollResults(page, 400);
+    await scrollResults(page, 900);
     await expect.poll(() => asked.length).toBeGreaterThan(0);
     const [stuck] = asked;
 

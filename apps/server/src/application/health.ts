@@ -1,6 +1,6 @@
-import { sql } from "kysely";
+import { timed } from "../database/driver";
 import type { Context } from "./context";
 
 export async function checkDatabase({ db }: Context): Promise<void> {
-    await sql`select 1`.execute(db);
+    await db.executeQuery(timed("select 1"));
 }

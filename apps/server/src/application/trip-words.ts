@@ -1,5 +1,5 @@
 import { chatUrl, firstName, formatMobile, marinaTime, showsContact } from "@boat-rental/core";
-import { lackingOnShare, paidOnShare, type ShareRecord } from "@boat-rental/core/ledger";
+import { lackingOnShare, paidOnShare, shareNumber, type ShareRecord } from "@boat-rental/core/ledger";
 import type { BookingRecord } from "./bookings/record";
 import type { Wording } from "./wording";
 
@@ -9,8 +9,8 @@ export function organiserName({ renterName }: BookingRecord, { t }: Wording): st
     return renterName ? firstName(renterName) : t("pages.unnamedOrganiser");
 }
 
-export function shareName({ label, position }: ShareRecord, { t }: Wording): string {
-    return label || t("pages.unnamedShare", { number: position + 1 });
+export function shareName(share: ShareRecord, { t }: Wording): string {
+    return share.label || t("pages.unnamedShare", { number: shareNumber(share) });
 }
 
 /** "08:00 em Manaus", or null where the marina keeps Brasília's time. */

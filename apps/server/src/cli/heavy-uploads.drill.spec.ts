@@ -1,3 +1,4 @@
+import { execFileSync } from "node:child_process";
 import { readFile } from "node:fs/promises";
 import { setTimeout as sleep } from "node:timers/promises";
 import { deflateSync } from "node:zlib";
@@ -13,13 +14,22 @@ let site, server, owners;
 beforeAll(async () => {
     site = await startProductionSite();
     [server] = site.servers;
+    await allowMore(GIGABYTE - (await memory("VmRSS")));
     owners = await Promise.all(Array.from({ length: 10 }, () => signUp(server.url)));
 });
 afterAll(() => site.close());
 
+async function memory(figure) {
+    const status = await readFile(`/proc/${server.pid}/status`, "utf8");
+    return Number(status.match(new RegExp(`${figure}:\\s+(\\d+)`))[1]) * 1024;
+}
+
 /** The most that the kernel has seen the process hold. */
-async function peakBytes() {
-    return Number((await readFile(`/proc/${server.pid}/status`, "utf8")).match(/VmHWM:\s+(\d+)/)[1]) * 1024;
+const peakBytes = () => memory("VmHWM");
+
+/** Past this, the kernel refuses the process any more memory. */
+async function allowMore(bytes) {
+    execFileSync("prlimit", [`--pid=${server.pid}`, `--data=${(await memory("VmData")) + bytes}:`]);
 }
 
 /** Sends a file as the app does, again while the server is busy. */
@@ -70,4 +80,12 @@ test("a file that would not fit in memory is refused as too heavy, and not as da
         .toBuffer();
     expect([await send(wholeColour, 0), await send(swellingPdf(), 1)]).toEqual(["file_too_heavy", "file_too_heavy"]);
     expect(await peakBytes()).toBeLessThan(GIGABYTE);
+});
+
+test("a sound picture for which memory has run out is busy, and not damaged", SLOW, async () => {
+    const file = await picture(10_000, 10_000).ensureAlpha().png({ progressive: true, compressionLevel: 3 }).toBuffer();
+    await allowMore(0.2 * GIGABYTE);
+    expect((await owners[2].post("/uploads/documents", fileForm(file))).body.code).toBe("busy");
+    await allowMore(GIGABYTE);
+    expect(await send(file, 2)).toBe(201);
 });

@@ -3,6 +3,7 @@ import { pino } from "pino";
 import { expect, onTestFinished, test } from "vitest";
 import { createTestDatabase } from "../testing/databases";
 import { openPostgres } from "./connection";
+import { timed } from "./driver";
 
 async function impatientDatabase() {
     const { url, drop } = await createTestDatabase();
@@ -22,4 +23,10 @@ test("a connection that stays silent is given up, and the next statement gets an
     const first = await backend();
     await expect(sql`select pg_sleep(${600})`.execute(db)).rejects.toThrow("did not answer");
     expect(await backend()).not.toBe(first);
+});
+
+test("so is one that stays silent at a timed statement without parameters, as a commit is", async () => {
+    const { db } = await impatientDatabase();
+    await sql`set statement_timeout = 0`.execute(db);
+    await expect(db.executeQuery(timed("select pg_sleep(600)"))).rejects.toThrow("did not answer");
 });

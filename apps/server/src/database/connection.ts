@@ -17,7 +17,7 @@ export interface Storage {
 
 /** How long any work waits for a lock in all. */
 export const LOCK_PATIENCE_MS = 8000;
-export const POOL_SIZE = 10;
+const POOL_SIZE = 10;
 const CONNECT_TIMEOUT_MS = 10_000;
 const ANSWER_TIMEOUT_MS = 30_000;
 /** PostgreSQL ends a slow statement itself. Our own limit is for one that says nothing at all. */

@@ -62,7 +62,7 @@ test("a prepared query takes each call's values, wherever they stand", async () 
 test("writes keep text as text, and leave a missing column to its default", async () => {
     const write = (...writes) => server.db.executeQuery(compileWrite(together(writes)));
     await write(inserting("seaNotes", [{ id: 1 }, { id: 2, saidBy: null }, { id: 3, saidBy: "Bia" }, { id: 4 }]));
-    await write(updating("seaNotes", { id: 3 }, { saidBy: "'); --" }), deleting("seaNotes", { id: 4 }));
+    await write(updating("seaNotes", { id: 3 }, { id: undefined, saidBy: "'); --" }), deleting("seaNotes", { id: 4 }));
     expect(await notes()).toEqual([
         { id: 1, saidBy: "nobody" },
         { id: 2, saidBy: null },

@@ -23,7 +23,12 @@ function statementName({ sql, parameters }: CompiledQuery): string | undefined {
     return statementNames.get(sql);
 }
 
-type Statement = CompiledQuery & { waitsForNext?: true };
+type Statement = CompiledQuery & { waitsForNext?: true; isTimed?: true };
+
+/** A statement without parameters that, unlike a revision, must be answered in time. */
+export function timed(text: string): Statement {
+    return { ...CompiledQuery.raw(text), isTimed: true };
+}
 
 /** For a statement inside a transaction. It leaves just ahead of the next one, which fails if this one does. */
 export function aheadOfNext(statement: CompiledQuery): Statement {
@@ -31,7 +36,7 @@ export function aheadOfNext(statement: CompiledQuery): Statement {
 }
 
 class PipelinedConnection implements DatabaseConnection {
-    private readonly waiting: CompiledQuery[] = [];
+    private readonly waiting: Statement[] = [];
 
     constructor(
         readonly client: pg.PoolClient,
@@ -60,11 +65,11 @@ class PipelinedConnection implements DatabaseConnection {
     }
 
     /** One write for them all. Answers as the last one does, or fails as the first that fails. */
-    private send(statements: CompiledQuery[]): Promise<pg.QueryResult> {
+    private send(statements: Statement[]): Promise<pg.QueryResult> {
         const socket = this.client.connection.stream;
         // Revisions have no parameters, and may take as long as they need.
         const silence =
-            this.silenceLimitMs && statements.some(({ parameters }) => parameters.length > 0)
+            this.silenceLimitMs && statements.some(({ parameters, isTimed }) => isTimed || parameters.length > 0)
                 ? setTimeout(() => socket.destroy(new Error("The database did not answer")), this.silenceLimitMs)
                 : undefined;
 

@@ -31,15 +31,16 @@ export function updating<Table extends keyof Tables>(
     key: Key<Table>,
     columns: Updateable<Tables[Table]>
 ): Write {
+    const given = Object.fromEntries(Object.entries(columns).filter(([, value]) => value !== undefined));
     return (place) =>
-        `update ${quoted(table)} set ${equations(columns, place).join()} where ${equations(key, place).join(" and ")}`;
+        `update ${quoted(table)} set ${equations(given, place).join()} where ${equations(key, place).join(" and ")}`;
 }
 
 export function deleting<Table extends keyof Tables>(table: Table, key: Key<Table>): Write {
     return (place) => `delete from ${quoted(table)} where ${equations(key, place).join(" and ")}`;
 }
 
-/** Keys and triggers are checked at the end of the statement, so the order of these writes is free. */
+/** They run in no set order, so none may touch another's row or take a unique key that another frees. */
 export function together(writes: Write[]): Write {
     return (place) => `with ${writes.map((write, index) => `write${index} as (${write(place)})`).join()} select`;
 }

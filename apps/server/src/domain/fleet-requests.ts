@@ -26,6 +26,7 @@ import {
     VESSEL_STATUSES,
     VESSEL_STYLES,
     VESSEL_TYPES,
+    type DocumentKind,
 } from "@boat-rental/core";
 import { readCoordinates } from "@boat-rental/core/coordinates";
 import { z } from "zod";
@@ -116,7 +117,7 @@ export const VesselForm = z
             .default([])
             .describe("From POST /uploads/photos. The first is the cover."),
         documentIds: z
-            .object({ registration: Id, insurance: Id, owner_id: Id })
+            .object({ registration: Id, insurance: Id, owner_id: Id } satisfies Record<DocumentKind, unknown>)
             .refine((ids) => distinct(Object.values(ids)).length === DOCUMENT_KINDS.length, "same_document_twice")
             .describe("From POST /uploads/documents."),
         marinaId: Id.nullish().describe("Give this or newMarina."),

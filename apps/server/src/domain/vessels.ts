@@ -6,6 +6,8 @@ import {
     SIZE_BANDS,
     VESSEL_STYLES,
     VESSEL_TYPES,
+    type InclusionItem,
+    type Occasion,
 } from "@boat-rental/core";
 import { z } from "zod";
 import { Marina } from "./marinas";
@@ -15,7 +17,7 @@ const TotalCents = z.number().describe("With the service fee.");
 
 const InclusionTerm = z.enum(INCLUSION_TERMS).optional();
 
-export const TripInclusions = z
+const TripInclusions = z
     .object({
         fuel: InclusionTerm,
         ice: InclusionTerm,
@@ -23,7 +25,7 @@ export const TripInclusions = z
         drinks: InclusionTerm,
         food: InclusionTerm,
         cleaning: InclusionTerm,
-    })
+    } satisfies Record<InclusionItem, unknown>)
     .meta({ id: "TripInclusions", description: "What the owner has not answered is left out." });
 
 const Tariff = z
@@ -95,7 +97,7 @@ const VesselCard = CardFacts.extend({
 }).meta({ id: "VesselCard", description: "A vessel with its cheapest itinerary that matches the search." });
 
 const OccasionCounts = z
-    .object({ celebration: z.number(), leisure: z.number(), luxury: z.number() })
+    .object({ celebration: z.number(), leisure: z.number(), luxury: z.number() } satisfies Record<Occasion, unknown>)
     .meta({ id: "OccasionCounts", description: "How many vessels each occasion would list, under the other filters." });
 export type OccasionCounts = z.infer<typeof OccasionCounts>;
 

@@ -1,5 +1,5 @@
 import { sumCents } from "@boat-rental/core";
-import type { ChargeReturn, ChargeState, PaidCharge, RefundState } from "./payment-gateway";
+import type { ChargeState, PaidCharge, RefundState } from "./payment-gateway";
 
 /** The gateway did not answer. It may or may not have the money, or have done what was asked. */
 export interface Unknown {
@@ -19,6 +19,6 @@ export async function orUnknown<Answer>(call: () => Promise<Answer>): Promise<An
     }
 }
 
-export function returnedCents({ returns }: PaidCharge, status: ChargeReturn["status"]): number {
-    return sumCents(returns.filter((part) => part.status === status).map((part) => part.amountCents));
+export function returnedCents({ returns }: PaidCharge): number {
+    return sumCents(returns.filter((part) => part.status === "done").map((part) => part.amountCents));
 }

@@ -108,7 +108,7 @@ describe.each(RIGS)("$name, paying by $method", ({ method, refundDays, start }) 
         return rig.pay(paymentId);
     }
     const paid = () => ({ status: "paid", paidAt: new Date(START), submittedAt: null, paidCents: 33_304, returns: [] });
-    const refundedCents = async () => returnedCents(await gateway.readCharge(key()), "done");
+    const refundedCents = async () => returnedCents(await gateway.readCharge(key()));
 
     async function refundToItsEnd(amountCents: number, refundId = randomUUID()) {
         await refund(amountCents, refundId);

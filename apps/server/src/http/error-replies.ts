@@ -25,7 +25,7 @@ function describe({ code, message }: z.core.$ZodIssue): string {
     return code === "custom" ? (EXPECTED_FORMS.get(message) ?? message.replaceAll("_", " ")) : message;
 }
 
-export function invalidInput({ issues }: z.ZodError): Refusal {
+function invalidInput({ issues }: z.ZodError): Refusal {
     const named = issues.map((issue) => ({ field: issue.path.join(".") || "body", issue }));
     return new Refusal(422, {
         code: "invalid_input",

@@ -1,4 +1,4 @@
-import { pricesOf } from "@boat-rental/core";
+import { priceVaries } from "@boat-rental/core";
 import type { ListedItinerary, Listing } from "../application/catalogue/listings";
 import type { SearchResult } from "../application/catalogue/search";
 import type { Tally } from "../application/catalogue/selection";
@@ -47,7 +47,7 @@ export function searchPageWriter(publicUrl: string): (result: SearchResult) => B
     });
     const itineraryPart = encodedOnce(
         (itinerary: ListedItinerary) =>
-            `,"priceVaries":${pricesOf(itinerary).length > 1},"itinerary":${leftOpen(UnpricedOutline.parse(itinerary))}`
+            `,"priceVaries":${priceVaries(itinerary)},"itinerary":${leftOpen(UnpricedOutline.parse(itinerary))}`
     );
     return ({ offers, ...rest }) =>
         writeList(

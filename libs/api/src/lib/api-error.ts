@@ -12,8 +12,6 @@ export interface ApiError {
     percent?: number;
     /** The booking that stands in the way. */
     bookingId?: string;
-    /** When it is worth asking again, in ISO 8601. */
-    retryAt?: string;
     /** How long to wait, after too many tries. */
     retryAfterSeconds?: number;
 }

@@ -15,7 +15,7 @@ export interface ApiRequest {
     headers?: Record<string, string | undefined>;
     /** For uploads, which may need longer than other calls. */
     timeoutMs?: number;
-    responseType?: "json" | "arraybuffer" | "blob";
+    responseType?: "arraybuffer";
 }
 
 /** The store hands this to its thunks. */
@@ -44,16 +44,8 @@ export function createHttpClient(baseURL: string, adapter?: AxiosAdapter): Axios
 }
 
 function refusalOf(response: AxiosResponse<Partial<ApiError> | null>): ApiError {
-    const {
-        code = "unexpected",
-        fields,
-        amountCents,
-        percent,
-        bookingId,
-        retryAt,
-        retryAfterSeconds,
-    } = response.data ?? {};
-    return { status: response.status, code, fields, amountCents, percent, bookingId, retryAt, retryAfterSeconds };
+    const { code = "unexpected", fields, amountCents, percent, bookingId, retryAfterSeconds } = response.data ?? {};
+    return { status: response.status, code, fields, amountCents, percent, bookingId, retryAfterSeconds };
 }
 
 export const axiosBaseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async (request, api) => {

@@ -3,6 +3,7 @@ import { HOUR_MS } from "./calendar";
 import {
     savingAsksForReview,
     isReviewOverdue,
+    marinaMatches,
     readDurationHours,
     readItineraryPrice,
     readLengthFt,
@@ -43,4 +44,13 @@ test("a luxury tag needs a review on each itinerary that gains it", () => {
 
 test("a review is overdue past 20 hours", () => {
     expect([isReviewOverdue(0, 20 * HOUR_MS), isReviewOverdue(0, 20 * HOUR_MS + 1)]).toEqual([false, true]);
+});
+
+test.each([
+    ["verolme angra", true],
+    ["Angra dos Reis, RJ", true],
+    ["  MARÍNA ", true],
+    ["verolme paraty", false],
+])("typing %j finds Marina Verolme: %s", (typed, isFound) => {
+    expect(marinaMatches({ name: "Marina Verolme", city: "Angra dos Reis", state: "RJ" }, typed)).toBe(isFound);
 });

@@ -137,3 +137,11 @@ export function isWithdrawn({ status, rejectReason }: { status: VesselStatus; re
 export function isReviewOverdue(submittedAt: number, now: number): boolean {
     return now - submittedAt > REVIEW_REMINDER_HOURS * HOUR_MS;
 }
+
+/** Whether its name, city or state holds every typed word, whatever the case and accents. */
+export function marinaMatches({ name, city, state }: MarinaName, typed: string): boolean {
+    const text = cityKey(`${name} ${city} ${state}`);
+    return cityKey(typed)
+        .split(/[\s,/-]+/)
+        .every((word) => text.includes(word));
+}

@@ -1,4 +1,4 @@
-import type { BookingStatus } from "./vocabulary";
+import type { BookingStatus, PayStage } from "./vocabulary";
 
 export type BookingStep = "pay_in_full" | "lapse" | "move" | "postpone" | "cancel" | "cancel_as_staff" | "finish";
 
@@ -40,3 +40,15 @@ export const STATUSES_OF_TAB: Record<TripTab, readonly BookingStatus[]> = {
     pending: ["pending_payment"],
     past: ["completed", "cancelled", "expired"],
 };
+
+/** Held or confirmed, and not yet over. */
+export const OPEN_STATUSES: readonly BookingStatus[] = ["pending_payment", "confirmed"];
+
+export function isOpen({ status }: { status: BookingStatus }): boolean {
+    return OPEN_STATUSES.includes(status);
+}
+
+/** A link under review still owes, but paying it again would pay twice. */
+export function canBePaid({ owedCents, stage }: { owedCents: number; stage: PayStage }): boolean {
+    return owedCents > 0 && stage !== "under_review";
+}

@@ -75,7 +75,7 @@ export function nearestOffer<Itinerary extends OfferedItinerary>(
     wish: TripWish,
     now: number
 ): TrueOffer<Itinerary> | undefined {
-    const occasion = OCCASIONS.find((known) => known === wish.occasion);
+    const occasion = knownOccasion(wish);
     const preferences = [
         vessel.itineraries.filter(({ id }) => id === wish.itineraryId),
         vessel.itineraries.filter(({ occasions }) => occasion && occasions.includes(occasion)),
@@ -121,4 +121,8 @@ export function boatPageUrl(serverUrl: string, vesselId: string, wish: TripWish 
 
 export function comparePageUrl(serverUrl: string, vesselIds: readonly string[], wish: TripWish = {}): string {
     return `${serverUrl}/compare/${vesselIds.join("_")}${wishQuery(wish)}`;
+}
+
+export function knownOccasion({ occasion }: TripWish): Occasion | undefined {
+    return OCCASIONS.find((known) => known === occasion);
 }

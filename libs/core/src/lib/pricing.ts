@@ -38,6 +38,11 @@ export interface EvenPlan {
 }
 
 /** How an amount reads when cut into installments or shares. */
+/** For one card payment. A friend in a group may spread their share too. */
+export function maxCardInstallments(mode: PaymentMode, amountCents: number): number {
+    return mode === "full" ? 1 : maxInstallments(amountCents);
+}
+
 export function evenPlan(amountCents: number, count: number): EvenPlan {
     const [firstCents = 0, eachCents = firstCents] = splitEvenly(amountCents, count);
     return { count, firstCents, eachCents };

@@ -22,9 +22,9 @@ export function amenitiesFor(occasion: Occasion, amenities: readonly Amenity[]):
     return OCCASION_AMENITIES[occasion].filter((amenity) => amenities.includes(amenity));
 }
 
-/** One share of the total, among as many of the party as can pay. While its size is unknown, the boat is full. */
-export function pricePerPersonCents(totalCents: number, capacity: number, partySize?: number): number {
-    return evenPlan(totalCents, maxShares(partySize ?? capacity)).eachCents;
+/** One share of the total, among as many of the party as can pay. */
+export function pricePerPersonCents(totalCents: number, people: number): number {
+    return evenPlan(totalCents, maxShares(people)).eachCents;
 }
 
 /** What an order looks at, besides the total of the vessel's matching itinerary. */

@@ -86,3 +86,8 @@ export function seasonProblems(seasons: readonly DateRange[]): SeasonProblem[] {
         return seasons.slice(0, index).some(overlaps) ? [{ index, field: "from", code: "seasons_overlap" }] : [];
     });
 }
+
+/** Whether a price shown without a date is only a "from" price. */
+export function priceVaries(tariff: Tariff): boolean {
+    return pricesOf(tariff).length > 1;
+}

@@ -1,6 +1,6 @@
-import { DAY_MS, HOUR_MS } from "./calendar";
+import { dateOf, DAY_MS, HOUR_MS } from "./calendar";
 import { canTake, type BookingStep } from "./lifecycle";
-import type { BookingStatus, Canceller, Role } from "./vocabulary";
+import { POSTPONE_REASONS, type BookingStatus, type CallOffReason, type Canceller, type Role } from "./vocabulary";
 
 export const FULL_REFUND_HOURS = 168;
 export const HALF_REFUND_HOURS = 48;
@@ -122,4 +122,18 @@ export function acceptsDatePrice(trip: { priceCents: number; isPostponed: boolea
 export function showsContact(trip: Trip & { endsAt: number }, now: number): boolean {
     if (trip.status !== "confirmed" && trip.status !== "completed") return false;
     return Boolean(trip.postponedUntil) || now < trip.endsAt + DAY_MS;
+}
+
+/** A boat that has to stay in port is not offered again for that day. */
+export function stoppingBlocksDate(
+    trip: { date: string; isPostponed: boolean },
+    reason: CallOffReason | undefined,
+    now: number
+): boolean {
+    return POSTPONE_REASONS.some((known) => known === reason) && !trip.isPostponed && trip.date >= dateOf(now);
+}
+
+/** A party that was booked stays allowed. */
+export function seatsOf({ capacity, partySize }: { capacity: number; partySize: number }): number {
+    return Math.max(capacity, partySize);
 }

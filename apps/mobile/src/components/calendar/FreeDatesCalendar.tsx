@@ -22,7 +22,7 @@ interface FreeDatesCalendarProps extends Pick<FreeDaysOptions, "trip"> {
     /** Keeps a day open when another itinerary can stand in on it, at this total. */
     standInOn?: (date: string) => number | undefined;
     /** Rules out more days. */
-    accepts?: (date: string, totalCents: number) => boolean;
+    accepts?: (totalCents: number) => boolean;
     value: string | null | undefined;
     onChange: (date: string) => void;
     /** Where to open while nothing is chosen. */
@@ -56,7 +56,7 @@ export function FreeDatesCalendar(props: FreeDatesCalendarProps): ReactElement {
             : free.days?.find((day) => day.date === date)?.totalCents;
     const totalOn = (date: string): number | undefined => {
         const total = freeDays?.includes(date) ? (ownTotalOn(date) ?? standInOn?.(date)) : undefined;
-        return total !== undefined && (accepts?.(date, total) ?? true) ? total : undefined;
+        return total !== undefined && (accepts?.(total) ?? true) ? total : undefined;
     };
     const isOpen = (date: string): boolean => totalOn(date) !== undefined;
 

@@ -4,14 +4,12 @@ import { Text } from "react-native-paper";
 import { pressedLook, radius, space, tabular, useAppTheme } from "../../theme";
 import { Icon } from "../Icon";
 import { QuietText } from "../QuietText";
-import { StatusLabel } from "../StatusLabel";
 
 export interface ChoiceCardContent {
     label: string;
     /** A price, beside the label. */
     amount?: string;
     detail?: string;
-    badge?: string;
     disabled?: boolean;
 }
 
@@ -27,7 +25,7 @@ const MARKS = {
 } as const;
 
 export function ChoiceCard(props: ChoiceCardProps): ReactElement {
-    const { role, label, amount, detail, badge, disabled, selected, onPress } = props;
+    const { role, label, amount, detail, disabled, selected, onPress } = props;
     const { colors } = useAppTheme();
     return (
         <Pressable
@@ -63,7 +61,6 @@ export function ChoiceCard(props: ChoiceCardProps): ReactElement {
                     ) : null}
                 </View>
                 {detail ? <QuietText>{detail}</QuietText> : null}
-                {badge ? <StatusLabel tone="paid" icon="star-outline" label={badge} /> : null}
             </View>
         </Pressable>
     );

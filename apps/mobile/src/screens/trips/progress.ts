@@ -1,5 +1,5 @@
 import type { Booking, Share } from "@boat-rental/api";
-import { HOUR_MS, instantOf, timeOf, type PayStage } from "@boat-rental/core";
+import { canBePaid, HOUR_MS, instantOf, timeOf, type PayStage } from "@boat-rental/core";
 
 export function openShares({ shares }: Booking): Share[] {
     return shares.filter(({ status }) => status === "open");
@@ -7,7 +7,7 @@ export function openShares({ shares }: Booking): Share[] {
 
 /** Those whom a reminder is for. The first share is the organiser's. */
 export function friendsToPay({ shares }: Booking): Share[] {
-    return shares.slice(1).filter(({ owedCents, stage }) => owedCents > 0 && stage !== "under_review");
+    return shares.slice(1).filter(canBePaid);
 }
 
 /** What the renter pays themselves: their share of a group's total, or else all of it. */

@@ -1,5 +1,5 @@
-import type { Booking, Marina } from "@boat-rental/api";
-import { evenPlan, marinaTime } from "@boat-rental/core";
+import type { Booking } from "@boat-rental/api";
+import { evenPlan } from "@boat-rental/core";
 import { useTranslation } from "react-i18next";
 import { useFormat } from "../../hooks/useFormat";
 
@@ -12,8 +12,6 @@ export interface TripWords {
     shareName: (booking: Booking, shareId: string | null) => string;
     /** Who made a payment: the name that they gave, or else whose shares it was for. */
     payer: (booking: Booking, paymentId: string | null) => string;
-    /** A start time by both clocks, or null where the marina keeps Brasília's. */
-    bothClocks: (marina: Marina, time: string) => string | null;
 }
 
 export function useTripWords(): TripWords {
@@ -36,10 +34,6 @@ export function useTripWords(): TripWords {
         payer(booking, paymentId) {
             const { payerName, shareIds = [] } = booking.payments.find(({ id }) => id === paymentId) ?? {};
             return payerName || list(shareIds.map((id) => shareName(booking, id))) || t("board.you");
-        },
-        bothClocks(marina, time) {
-            const localTime = marinaTime(marina, time);
-            return localTime && t("bothClocks", { time, localTime, city: marina.city });
         },
     };
 }

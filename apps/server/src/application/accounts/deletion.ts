@@ -2,6 +2,7 @@ import { sql, type RawBuilder } from "kysely";
 import type { Database } from "../../database/connection";
 import { conflict, Refusal } from "../../domain/errors";
 import type { DeletionWait, LeavingUser, Proof, User } from "../../domain/users";
+import { IS_OPEN } from "../bookings/filters";
 import type { Context } from "../context";
 import { queueMail } from "../mail/outbox";
 import { inTransaction, type Work } from "../transaction";
@@ -12,7 +13,6 @@ import { lockUser, presentUser, updateUser, type UserRecord } from "./users";
 
 const BATCH_SIZE = 20;
 
-const IS_OPEN = sql`b.status in ('pending_payment', 'confirmed')`;
 const HOSTED = sql`bookings b where vessel_id = any(array(select id from vessels where owner_id = u.id))`;
 
 /**

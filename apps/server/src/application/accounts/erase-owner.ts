@@ -1,4 +1,5 @@
 import { sql } from "kysely";
+import { FILE_TABLES } from "../fleet/uploads";
 import type { Work } from "../transaction";
 import { ERASED, withoutMentions } from "./mentions";
 import type { UserRecord } from "./users";
@@ -33,7 +34,7 @@ export async function eraseOwnerData({ db }: Work, owner: UserRecord): Promise<v
         .execute();
     for (const table of ["vesselFilings", "pausedVessels"] as const)
         await db.deleteFrom(table).where(ofTheirVessels).execute();
-    for (const table of ["unattachedUploads", "photos", "documents"] as const) {
+    for (const table of FILE_TABLES) {
         await db.deleteFrom(table).where("ownerId", "=", ownerId).execute();
     }
 

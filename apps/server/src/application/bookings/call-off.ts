@@ -1,4 +1,4 @@
-import { dateOf, POSTPONE_REASONS, roleToward } from "@boat-rental/core";
+import { OPEN_STATUSES, roleToward, stoppingBlocksDate } from "@boat-rental/core";
 import {
     decideCancellation,
     decidePostponement,
@@ -47,8 +47,7 @@ function stopTrip(
         await decideOn(work, booking, (_booking, moment) => decide(booking, actor, moment));
 
         const { vesselId, date, postponedUntil } = booking;
-        const staysInPort = POSTPONE_REASONS.some((known) => known === reason);
-        if (staysInPort && postponedUntil === null && date >= dateOf(work.now()))
+        if (stoppingBlocksDate({ date, isPostponed: postponedUntil !== null }, reason, work.now()))
             await work.db.insertInto("takenDates").values({ vesselId, date }).execute();
     });
 }
@@ -72,7 +71,7 @@ export function postpone(context: Context, caller: Caller, bookingId: string, re
 /** Staff have suspended or rejected a vessel, whose lock they hold. Its holds end, and its other renters are told. */
 export async function withdrawBookings(work: Work, vesselId: string, staffUserId: string): Promise<void> {
     // The list is hidden from the planner, which would otherwise read the index of all unpaid bookings.
-    const isOpen = sql<boolean>`${where.ref("b.status")} = any(array(select unnest('{pending_payment,confirmed}'::text[])))`;
+    const isOpen = sql<boolean>`${where.ref("b.status")} = any(array(select unnest(${OPEN_STATUSES}::text[])))`;
     const bookings = await lockBookings(work, where.and([where("b.vesselId", "=", vesselId), isOpen]));
     const staff = { role: "staff", userId: staffUserId } as const;
     for (const booking of bookings)

@@ -1,9 +1,13 @@
+import { OPEN_STATUSES } from "@boat-rental/core";
 import { sql, type CompiledQuery, type Expression, type SqlBool } from "kysely";
 import { prepared, QUERIES, type Blanks } from "../../database/prepared";
 import { where } from "./record-query";
 
 /** A compiled condition on `bookings b`. */
 export type BookingFilter = CompiledQuery<SqlBool>;
+
+/** For any query over `bookings`. The statuses are literals, so that the planner sees the partial indexes. */
+export const IS_OPEN = sql<boolean>`status in (${sql.join(OPEN_STATUSES.map((status) => sql.lit(status)))})`;
 
 export function matching(condition: Expression<SqlBool>): BookingFilter {
     return sql<SqlBool>`${condition}`.compile(QUERIES);

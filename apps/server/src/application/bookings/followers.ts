@@ -1,4 +1,4 @@
-import { DAY_MS, type HistoryKind } from "@boat-rental/core";
+import { DAY_MS, isOpen, type HistoryKind } from "@boat-rental/core";
 import { attemptsOf, paidPayments, type ShareRecord } from "@boat-rental/core/ledger";
 import { sql } from "kysely";
 import { conflict } from "../../domain/errors";
@@ -25,15 +25,13 @@ const TRIP_NEWS: Partial<Record<HistoryKind, FollowerNews>> = {
     group_changed: "group_changed",
 };
 
-const isAhead = ({ status }: BookingRecord): boolean => status === "pending_payment" || status === "confirmed";
-
 function hasNewsToCome(booking: BookingRecord): boolean {
-    return isAhead(booking) || booking.refunds.some((refund) => refund.status !== "succeeded");
+    return isOpen(booking) || booking.refunds.some((refund) => refund.status !== "succeeded");
 }
 
 /** The spare day lets the last letter leave. */
 function eraseTime(booking: BookingRecord, now: number): Date {
-    return new Date(Math.max(now, isAhead(booking) ? booking.endsAt : now) + DAY_MS);
+    return new Date(Math.max(now, isOpen(booking) ? booking.endsAt : now) + DAY_MS);
 }
 
 export function canFollow(booking: BookingRecord, share: ShareRecord): boolean {

@@ -3,7 +3,14 @@ import { conflict } from "../../domain/errors";
 import { newLinkToken } from "../../domain/tokens";
 import type { Work } from "../transaction";
 import { requireNoHolder } from "./dates";
-import { readOffer, requireHoldAllowed, requireValidPayment, requireValidTrip } from "./offer";
+import {
+    readOffer,
+    requireHoldAllowed,
+    requireValidPayment,
+    requireValidTrip,
+    type Offer,
+    type OfferedTrip,
+} from "./offer";
 import { withId } from "./filters";
 import { insertBooking, loadBooking, type BookingRecord } from "./record";
 
@@ -24,6 +31,13 @@ function requireSameOrder(booking: BookingRecord, order: BookingOrder): BookingR
     throw conflict("idempotency_key_reused", "This Idempotency-Key was already used for a different booking.");
 }
 
+/** Every check of an order for a valid trip. Answers the deadline of its hold. */
+export function requireCanHold(offer: Offer, trip: OfferedTrip, order: BookingOrder, now: number): number {
+    requireValidPayment(trip, order, now);
+    requireNoHolder({ now: () => now }, offer.dateIsTaken ? offer : undefined);
+    return requireHoldAllowed(offer, trip, order, now);
+}
+
 /** Holds the date, or finds the booking that the key already made. Needs the account's and the vessel's locks. */
 export async function placeOrder(
     work: Work,
@@ -37,9 +51,7 @@ export async function placeOrder(
 
     const now = work.now();
     const trip = requireValidTrip(offer, order, now);
-    requireValidPayment(trip, order, now);
-    requireNoHolder(work, offer.dateIsTaken ? offer : undefined);
-    const holdUntil = requireHoldAllowed(offer, trip, order, now);
+    const holdUntil = requireCanHold(offer, trip, order, now);
 
     return insertBooking(work, {
         ...trip.price,

@@ -11,6 +11,7 @@ import {
     countedCents,
     historyEntry,
     revisionOf,
+    shareNumber,
     shareStanding,
     standingOf,
     whyNotMovable,
@@ -73,7 +74,7 @@ function presentShare(publicUrl: string, booking: BookingRecord, share: ShareRec
     return {
         id: share.id,
         bookingId: booking.id,
-        number: share.position + 1,
+        number: shareNumber(share),
         label: share.label,
         amountCents: share.amountCents,
         paidCents,

@@ -1,4 +1,4 @@
-import { isWithdrawn, statusAfterDecision, type StaffDecision } from "@boat-rental/core";
+import { isWithdrawn, OPEN_STATUSES, statusAfterDecision, type StaffDecision } from "@boat-rental/core";
 import { conflict, forbidden, invalid } from "../../domain/errors";
 import type { VesselFile } from "../../domain/fleet";
 import type { DecisionRequest } from "../../domain/fleet-requests";
@@ -56,7 +56,7 @@ async function refuseOwnTrip(work: Work, staff: Caller, vesselId: string): Promi
         .select("id")
         .where("renterId", "=", staff.userId)
         .where("vesselId", "=", vesselId)
-        .where("status", "in", ["pending_payment", "confirmed"])
+        .where("status", "in", OPEN_STATUSES)
         .executeTakeFirst();
     if (ownTrip)
         throw forbidden("own_trip", "Another member of staff has to do this, since you have booked this vessel.");

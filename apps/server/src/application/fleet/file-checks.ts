@@ -1,7 +1,7 @@
 import { MAX_PICTURE_PIXELS, PICTURE_SIDE } from "@boat-rental/core";
 import { fileTypeFromBuffer } from "file-type";
 import sharp, { type Metadata } from "sharp";
-import { invalid } from "../../domain/errors";
+import { busy, invalid } from "../../domain/errors";
 import type { Upload } from "../../domain/fleet";
 import { checkInTurn, MAX_DECODED_BYTES } from "../heavy-work";
 import { tryOpeningPdf } from "./pdf-reader";
@@ -15,6 +15,12 @@ const PICTURE_TYPES = ["image/jpeg", "image/png", "image/webp"];
 
 function refuseAsDamaged(): never {
     throw invalid("file", "file_damaged", "This file is damaged and cannot be opened.");
+}
+
+/** libvips and libjpeg say only in words that the machine, and not the file, is at fault. */
+function refusePicture(error: Error): never {
+    if (/(out of|insufficient) memory/i.test(error.message)) throw busy();
+    refuseAsDamaged();
 }
 
 function refuseAsTooHeavy(): never {
@@ -48,9 +54,9 @@ function bytesHeldWhole({
 
 /** Encoding afresh proves that the picture decodes, and leaves its EXIF data behind. */
 async function cleanPicture(bytes: Buffer): Promise<CleanFile> {
-    const header = await sharp(bytes, { limitInputPixels: false }).metadata().catch(refuseAsDamaged);
+    const header = await sharp(bytes, { limitInputPixels: false }).metadata().catch(refusePicture);
     if (header.width * header.height > MAX_PICTURE_PIXELS) {
-        throw invalid("file", "too_many_pixels", "A picture may have at most 100 megapixels.");
+        throw invalid("file", "too_many_pixels", `A picture may have at most ${MAX_PICTURE_PIXELS / 1e6} megapixels.`);
     }
     if (bytesHeldWhole(header) > MAX_DECODED_BYTES) refuseAsTooHeavy();
     const content = await sharp(bytes, { autoOrient: true, failOn: "error" })
@@ -58,7 +64,7 @@ async function cleanPicture(bytes: Buffer): Promise<CleanFile> {
         .flatten({ background: "white" })
         .jpeg({ quality: 85 })
         .toBuffer()
-        .catch(refuseAsDamaged);
+        .catch(refusePicture);
     return { mediaType: "image/jpeg", content };
 }
 

@@ -28,6 +28,9 @@ export async function refusePastQuota({ db }: Work, ownerId: string): Promise<vo
         .select(({ fn }) => fn.coalesce(fn.sum<number>("bytes"), sql.lit(0)).as("bytes"))
         .executeTakeFirstOrThrow();
     if (bytes > MAX_UNREVIEWED_BYTES) {
-        throw conflict("storage_quota", "An account may keep 240 MB of files that staff have not approved yet.");
+        throw conflict(
+            "storage_quota",
+            `An account may keep ${MAX_UNREVIEWED_BYTES / 2 ** 20} MB of files that staff have not approved yet.`
+        );
     }
 }

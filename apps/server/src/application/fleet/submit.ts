@@ -1,4 +1,4 @@
-import { isSameMarina, savingAsksForReview } from "@boat-rental/core";
+import { isSameMarina, OPEN_STATUSES, savingAsksForReview } from "@boat-rental/core";
 import { sql, type Insertable } from "kysely";
 import type { VesselsTable } from "../../database/tables/catalogue";
 import { conflict, notFound } from "../../domain/errors";
@@ -64,7 +64,7 @@ async function requireRoomForBookedParties({ db }: Work, vesselId: string, capac
         .selectFrom("bookings")
         .select("partySize")
         .where("vesselId", "=", vesselId)
-        .where("status", "in", ["pending_payment", "confirmed"])
+        .where("status", "in", OPEN_STATUSES)
         .orderBy("partySize", "desc")
         .limit(1)
         .executeTakeFirst();

@@ -11,6 +11,7 @@ import { isOwnerOrStaff, lockStayingOwner } from "./access";
 import { cleanFile, type CleanFile } from "./file-checks";
 import { refusePastQuota } from "./storage-quota";
 
+export const FILE_TABLES = ["unattachedUploads", "photos", "documents"] as const;
 /** Over three full drafts. Beyond it the oldest goes, so that abandoned drafts never lock an owner out. */
 export const MAX_UNATTACHED_UPLOADS = 60;
 export const UNATTACHED_UPLOAD_DAYS = 30;
@@ -26,7 +27,7 @@ export function presentDocument(publicUrl: string, id: string, mediaType: Upload
 
 export async function deleteFiles({ db }: Work, ids: string[]): Promise<void> {
     if (ids.length === 0) return;
-    for (const table of ["unattachedUploads", "photos", "documents"] as const) {
+    for (const table of FILE_TABLES) {
         await db
             .deleteFrom(table)
             .where(sql<boolean>`id = any(${ids})`)

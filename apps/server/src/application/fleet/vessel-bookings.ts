@@ -1,4 +1,4 @@
-import { hasStarted, isSameMarina, postponeRefusal, roleToward, showsContact } from "@boat-rental/core";
+import { hasStarted, isOpen, isSameMarina, postponeRefusal, roleToward, showsContact } from "@boat-rental/core";
 import { callOffRefusal, tripStage } from "@boat-rental/core/ledger";
 import { sql } from "kysely";
 import type { VesselBooking } from "../../domain/fleet";
@@ -16,13 +16,12 @@ function present(booking: BookingRecord, caller: Caller, home: Marina, now: numb
     const { status, marina, postponedUntil } = booking;
     const role = roleToward(caller, booking);
     const by = role === "own_booking" ? null : role;
-    const isOpen = status === "pending_payment" || status === "confirmed";
     return {
         ...booking,
         renterName: booking.renterName ?? "",
         renterPhone: by === "owner" && showsContact(booking, now) ? booking.renterPhone : null,
         stage: status === "confirmed" && hasStarted(booking, now) ? "under_way" : tripStage(booking, now),
-        keepsFormerMarina: isOpen && !isSameMarina(marina, home),
+        keepsFormerMarina: isOpen(booking) && !isSameMarina(marina, home),
         postponedUntil: postponedUntil === null ? null : new Date(postponedUntil).toISOString(),
         canCallOff: by !== null && !callOffRefusal(booking, by, now),
         canPostpone: by !== null && !postponeRefusal(booking, by, now),

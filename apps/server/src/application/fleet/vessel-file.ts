@@ -1,10 +1,11 @@
-import { sizeBandOf, type DocumentKind } from "@boat-rental/core";
+import { DOCUMENT_KINDS, sizeBandOf, type DocumentKind } from "@boat-rental/core";
 import { sql, type Selectable } from "kysely";
 import type { Database } from "../../database/connection";
 import type { VesselsTable } from "../../database/tables/catalogue";
 import { notFound } from "../../domain/errors";
 import type { Upload, VesselFile } from "../../domain/fleet";
 import { photoUrl } from "../../domain/links";
+import { IS_OPEN } from "../bookings/filters";
 import type { Caller } from "../caller";
 import { lockVessel } from "../locks";
 import type { Context } from "../context";
@@ -29,12 +30,12 @@ async function loadVessel(db: Database, vesselId: string): Promise<VesselRecord>
             (select coalesce(json_agg(json_build_object(
                     'id', id, 'date', date, 'start_time', start_time, 'party_size', party_size) order by starts_at), '[]')
                 from bookings where vessel_id = v.id and marina_id = v.marina_id
-                    and status in ('pending_payment', 'confirmed')) as open_trips,
+                    and ${IS_OPEN}) as open_trips,
             json_build_object('id', u.id, 'name', u.name, 'cpf', u.cpf, 'email', u.email, 'phone', u.phone) as owner,
             (select coalesce(json_agg(i order by position), '[]') from itineraries i
                 where vessel_id = v.id and active) as itineraries,
             (select coalesce(json_agg(json_build_object('id', d.id, 'kind', kind, 'media_type', media_type)
-                    order by array_position('{registration,insurance,owner_id}', kind)), '[]')
+                    order by array_position(${DOCUMENT_KINDS}::text[], kind)), '[]')
                 from vessel_documents join documents d on d.id = document_id where vessel_id = v.id) as documents
         from vessels v
         join marinas m on m.id = v.marina_id

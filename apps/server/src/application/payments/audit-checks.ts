@@ -16,7 +16,7 @@ export function* gatewayProblems(booking: Ledger, payment: PaymentRecord, charge
     const received = payment.paidAt === null ? 0 : payment.amountCents;
     if (paid !== received) yield `payment ${payment.id}: the gateway received ${paid}, the books say ${received}`;
 
-    const refunded = charge.status === "paid" ? returnedCents(charge, "done") : 0;
+    const refunded = charge.status === "paid" ? returnedCents(charge) : 0;
     const byGateway = refundsOf(booking, payment.id).filter((refund) => refund.manualReference === null);
     const done = totalOf(byGateway.filter((refund) => refund.status === "succeeded"));
     // One that was sent may already have been made.

@@ -1,6 +1,7 @@
 import { DAY_MS } from "@boat-rental/core";
 import { sql } from "kysely";
 import type { Database } from "../../database/connection";
+import { IS_OPEN } from "../bookings/filters";
 import { holdForStatement } from "../bookings/money-due";
 import type { Context } from "../context";
 import { inTransaction } from "../transaction";
@@ -37,7 +38,7 @@ async function periodSinceLastAttempt(db: Database, now: number): Promise<LostPe
 async function holdUnsettledBookings(context: Context): Promise<void> {
     const { rows } = await sql<{ id: string }>`
         select id from bookings where held_at is null and (
-            status in ('pending_payment', 'confirmed')
+            ${IS_OPEN}
             or id in (select booking_id from payouts where status = 'due')
             or id in (select booking_id from refunds where status <> 'succeeded'))`.execute(context.db);
     for (let start = 0; start < rows.length; start += HOLDS_PER_TRANSACTION) {

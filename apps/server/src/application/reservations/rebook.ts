@@ -4,11 +4,11 @@ import type { BookingOrder, RebookRequest } from "../../domain/booking-requests"
 import type { Booking, RebookingPreview } from "../../domain/bookings";
 import type { Database } from "../../database/connection";
 import { conflict, Refusal } from "../../domain/errors";
-import { isLapsedHold, requireNoHolder } from "../bookings/dates";
+import { isLapsedHold } from "../bookings/dates";
 import { decideOn } from "../bookings/decisions";
 import { splitInto } from "../bookings/group";
-import { readOffer, requireHoldAllowed, requireValidPayment, requireValidTrip } from "../bookings/offer";
-import { placeOrder } from "../bookings/order";
+import { readOffer, requireValidTrip } from "../bookings/offer";
+import { placeOrder, requireCanHold } from "../bookings/order";
 import { presentBooking } from "../bookings/present";
 import { ofRenter, withId } from "../bookings/filters";
 import { loadBooking, type BookingRecord } from "../bookings/record";
@@ -56,10 +56,8 @@ export async function previewRebooking(
         try {
             const trip = requireValidTrip(offer, order, now);
             ({ totalCents } = trip.price);
-            if (offer.dateIsTaken && !isLapsedHold(offer, now)) requireNoHolder(reader, offer);
             requireModeOnOffer(context, order.paymentMode);
-            requireValidPayment(trip, order, now);
-            requireHoldAllowed(offer, trip, order, now);
+            requireCanHold({ ...offer, dateIsTaken: offer.dateIsTaken && !isLapsedHold(offer, now) }, trip, order, now);
             return null;
         } catch (error) {
             if (error instanceof Refusal) return error.body.code;

@@ -6,7 +6,7 @@ import {
     maxInstallments,
     maxShares,
     pricePerPersonCents,
-    pricesOf,
+    priceVaries,
     sizedPhoto,
     wishQuery,
     type TripWish,
@@ -70,7 +70,7 @@ function timesOf({ vessel: { marina }, offer }: PublicBoat): string {
 
 /** "From", where the price depends on a date that is not chosen yet. */
 export function pricePrefix({ date, itinerary }: PublicBoat["offer"]): string | null {
-    return !date && pricesOf(itinerary.tariff).length > 1 ? t("boatPages.from") : null;
+    return !date && priceVaries(itinerary.tariff) ? t("boatPages.from") : null;
 }
 
 function installmentsOf(context: Context, totalCents: number): string | null {

@@ -1,4 +1,4 @@
-import { MAX_COMPARED_BOATS, OCCASIONS, type TripWish } from "@boat-rental/core";
+import { knownOccasion, MAX_COMPARED_BOATS, type TripWish } from "@boat-rental/core";
 import type { FastifyReply } from "fastify";
 import { z } from "zod";
 import type { CatalogueMirror } from "../../application/catalogue/mirror";
@@ -26,7 +26,7 @@ const Wish: z.ZodType<TripWish> = z.object({
     itineraryId: linkPart((text) => text.toLowerCase() || undefined),
     date: linkPart((text) => text || undefined),
     partySize: linkPart((text) => (/^0*[1-9]\d{0,5}$/.test(text) ? Number(text) : undefined)),
-    occasion: linkPart((text) => OCCASIONS.find((occasion) => occasion === text)),
+    occasion: linkPart((occasion) => knownOccasion({ occasion })),
 });
 
 // Five ids are longer than a named parameter may be.

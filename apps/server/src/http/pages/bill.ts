@@ -3,6 +3,7 @@ import {
     lackingOnShare,
     owedCents,
     paidShareCount,
+    shareNumber,
     sharesFor,
     type ShareRecord,
 } from "@boat-rental/core/ledger";
@@ -57,6 +58,6 @@ export function billOfShares(booking: BookingRecord, shareIds: string[], now: nu
 
 /** The page on which these shares are paid together. */
 export function severalPath(booking: BookingRecord, shareIds: string[]): string {
-    const numbers = sharesFor(booking, shareIds).map(({ position }) => `cota=${position + 1}`);
+    const numbers = sharesFor(booking, shareIds).map((share) => `cota=${shareNumber(share)}`);
     return `${groupLinkUrl("", booking.groupToken ?? "")}/pay?${numbers.join("&")}`;
 }

@@ -4,8 +4,8 @@ import {
     HALF_REFUND_HOURS,
     installmentPlans,
     MAX_NAME_LENGTH,
+    maxCardInstallments,
     methodsOfMode,
-    PAYMENT_METHODS,
     POSTPONE_DAYS,
     type EvenPlan,
     type PaymentMethod,
@@ -38,7 +38,7 @@ export interface ChoiceView extends Bill {
     /** Null where the name is not asked. */
     payerName: string | null;
     problem: string | null;
-    faultyField: string | undefined;
+    isNameAtFault: boolean;
     isRetry: boolean;
     /** There is no card gateway, and the payer may want installments. */
     suggestsSpreadingPix: boolean;
@@ -78,8 +78,8 @@ export function choiceView(
     { onOffer, asksName, refused }: { onOffer: PaymentMethod[]; asksName: boolean; refused?: RefusedForm }
 ): ChoiceView {
     const { owedCents } = bill;
-    const plans = booking.paymentMode === "full" ? [] : installmentPlans(owedCents);
-    const most = Math.max(1, plans.length);
+    const plans = installmentPlans(owedCents);
+    const most = maxCardInstallments(booking.paymentMode, owedCents);
     const allowed = methodsOfMode(booking.paymentMode);
     const usable = allowed.filter((method) => onOffer.includes(method));
 
@@ -106,7 +106,7 @@ export function choiceView(
 
     return {
         ...bill,
-        methods: PAYMENT_METHODS.filter((method) => allowed.includes(method)).map((method) => ({
+        methods: allowed.map((method) => ({
             method,
             available: usable.includes(method),
             checked: method === chosen,
@@ -118,7 +118,7 @@ export function choiceView(
                 : [],
         payerName: asksName || payerName ? String(payerName ?? "") : null,
         problem: refused ? wordRefusal(refused.refusal, most) : wordSetback(),
-        faultyField: Object.keys(refused?.refusal.body.fields ?? {}).at(-1),
+        isNameAtFault: Boolean(refused?.refusal.body.fields?.["payerName"]),
         isRetry: setback === "failed",
         suggestsSpreadingPix: !onOffer.includes("card") && usable.includes("pix"),
         inclusions: inclusionLines(booking.inclusions),

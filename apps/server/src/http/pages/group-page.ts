@@ -1,4 +1,5 @@
-import { currentShares, shareStanding, standingOf, type ShareRecord } from "@boat-rental/core/ledger";
+import { canBePaid } from "@boat-rental/core";
+import { currentShares, shareNumber, shareStanding, standingOf, type ShareRecord } from "@boat-rental/core/ledger";
 import type { FastifyReply } from "fastify";
 import type { BookingRecord } from "../../application/bookings/record";
 import type { Context } from "../../application/context";
@@ -27,7 +28,7 @@ function shareRow(booking: BookingRecord, share: ShareRecord, now: number) {
     const { stage, owedCents, paidCents } = shareStanding(booking, share, now);
     const amount = money(owedCents || share.amountCents);
     return {
-        number: share.position + 1,
+        number: shareNumber(share),
         name: shareName(share, words),
         amount: share.removedAt
             ? t("pages.group.left")
@@ -35,7 +36,7 @@ function shareRow(booking: BookingRecord, share: ShareRecord, now: number) {
               ? t("pages.group.lacks", { amount })
               : amount,
         stage,
-        isPayable: owedCents > 0 && stage !== "under_review",
+        isPayable: canBePaid({ owedCents, stage }),
         path: payLinkUrl("", share.token),
     };
 }

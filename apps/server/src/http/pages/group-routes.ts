@@ -1,3 +1,4 @@
+import { shareNumber } from "@boat-rental/core/ledger";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import type { Context } from "../../application/context";
 import { startGroupAttempt } from "../../application/payments/attempts";
@@ -36,7 +37,7 @@ export function groupRoutes(app: App, context: Context): void {
     app.get("/group/:token/pay", LINK_ROUTE, async ({ params, query }, reply) => {
         const link = await linkOf(params.token);
         const numbers = valuesOf((query as Record<string, unknown>)["cota"]);
-        const ticked = link.booking.shares.filter(({ position }) => numbers.includes(String(position + 1)));
+        const ticked = link.booking.shares.filter((share) => numbers.includes(String(shareNumber(share))));
         return sendSeveralPage(
             reply,
             context,

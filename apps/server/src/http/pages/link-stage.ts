@@ -19,7 +19,7 @@ export type LinkStage =
     | { name: "receipt" };
 
 /** The renter's own link has one holder, while a share's may be open on several friends' phones. */
-export function ownAttempts({ booking, share }: PayLink, viewer: Viewer): PaymentRecord[] {
+function ownAttempts({ booking, share }: PayLink, viewer: Viewer): PaymentRecord[] {
     return attemptsOf(booking, share?.id ?? null).filter((attempt) => !share || isOwn(attempt, viewer));
 }
 

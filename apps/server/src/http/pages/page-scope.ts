@@ -4,6 +4,7 @@ import { z } from "zod";
 import type { Context } from "../../application/context";
 import { findPayLink, type PayLink } from "../../application/payments/links";
 import { notFound, type Refusal } from "../../domain/errors";
+import { LINK_TOKEN } from "../../domain/tokens";
 import { refusalFor, replyWithError } from "../error-replies";
 import type { App } from "../router";
 import { sendPage, words } from "./html";
@@ -19,7 +20,7 @@ export const FORM_ROUTE = {
     ...PAGE_ROUTE,
     config: { access: "public", rateLimit: { max: 30, timeWindow: "1 minute" } },
 } as const;
-export const LinkParams = z.object({ token: z.string().regex(/^[\w-]{22}$/) });
+export const LinkParams = z.object({ token: z.string().regex(LINK_TOKEN) });
 export const LINK_ROUTE = { ...PAGE_ROUTE, schema: { hide: true, params: LinkParams } };
 
 export function found<Thing>(thing: Thing | undefined | null): Thing {
@@ -69,7 +70,6 @@ export async function makePageScope(app: App, publicUrl: string, testMode: boole
         "cache-control": "no-store",
         "referrer-policy": "no-referrer",
         "x-robots-tag": "noindex, nofollow",
-        "x-content-type-options": "nosniff",
         // form-action also governs where a post is redirected. A gateway's page is reached by a link, never by a post.
         "content-security-policy":
             "default-src 'none'; style-src 'self'; script-src 'self'; img-src 'self' data:; connect-src 'self'; " +

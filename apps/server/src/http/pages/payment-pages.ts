@@ -1,4 +1,5 @@
 import type { Context } from "../../application/context";
+import { LINK_TOKEN_PATTERN } from "../../domain/tokens";
 import type { App } from "../router";
 import { followerRoutes } from "./follower-routes";
 import { groupRoutes } from "./group-routes";
@@ -7,7 +8,7 @@ import { linkRoutes } from "./link-routes";
 import { found, isTestMode, makePageScope, PAGE_ROUTE } from "./page-scope";
 
 /** A link that was copied with the punctuation after it. */
-const LINK_IN_A_SENTENCE = /^(\/(?:pay|group)\/[\w-]{22})(?:[/.,;:!)*]|%20)+$/;
+const LINK_IN_A_SENTENCE = new RegExp(`^(/(?:pay|group)/${LINK_TOKEN_PATTERN})(?:[/.,;:!)*]|%20)+$`);
 
 export async function paymentPages(app: App, context: Context): Promise<void> {
     await makePageScope(app, context.publicUrl, isTestMode(context));

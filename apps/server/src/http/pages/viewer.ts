@@ -1,7 +1,7 @@
 import { isSamePayer, type PaymentRecord } from "@boat-rental/core/ledger";
 import { parse, serialize } from "cookie";
 import type { FastifyReply, FastifyRequest } from "fastify";
-import { newLinkToken } from "../../domain/tokens";
+import { LINK_TOKEN, newLinkToken } from "../../domain/tokens";
 
 /** Who is looking at a link, as far as can be told without an account. */
 export type Viewer = Pick<PaymentRecord, "payerKey" | "payerName">;
@@ -11,7 +11,7 @@ const COOKIE_SECONDS = 30 * 24 * 60 * 60;
 
 export function payerKeyOf({ headers }: FastifyRequest): string | null {
     const key = parse(headers.cookie ?? "")[COOKIE];
-    return key && /^[\w-]{22}$/.test(key) ? key : null;
+    return key && LINK_TOKEN.test(key) ? key : null;
 }
 
 /** Gives the browser a key before it opens an attempt, so that two friends on one link each get their own. */

@@ -1,5 +1,5 @@
 import { HOUR_MS } from "../calendar";
-import { maxInstallments, methodsOfMode } from "../pricing";
+import { maxCardInstallments, maxInstallments, methodsOfMode } from "../pricing";
 import type { PaymentMethod, PaymentMode } from "../vocabulary";
 import { countedCents, isCollecting, lackingOnShare, owedCents, sharesFor } from "./balances";
 import { Draft, type Moment, type Verdict } from "./draft";
@@ -58,7 +58,7 @@ export function decideAttempt(ledger: Ledger, order: AttemptOrder, moment: Momen
         return { refusal: "amount_changed", figures: { amountCents } };
     if (!methodsOfMode(ledger.paymentMode).includes(method)) return { refusal: "card_only" };
     const installments = order.installments ?? ledger.installments;
-    if (installments > (method === "card" && ledger.paymentMode !== "full" ? maxInstallments(amountCents) : 1))
+    if (installments > (method === "card" ? maxCardInstallments(ledger.paymentMode, amountCents) : 1))
         return { refusal: "too_many_installments" };
 
     const unpaid = sharesFor(ledger, order.shareIds).filter((share) => lackingOnShare(ledger, share) > 0);

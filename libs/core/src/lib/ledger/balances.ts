@@ -79,3 +79,8 @@ export function shouldClose(ledger: Ledger, payment: PaymentRecord, now: number)
     const isInTime = payment.processing ? ledger.status === "pending_payment" : isCollecting(ledger, now);
     return !isInTime || lackingCents(ledger, payment.shareIds) === 0;
 }
+
+/** From 1, and never changes. */
+export function shareNumber({ position }: ShareRecord): number {
+    return position + 1;
+}

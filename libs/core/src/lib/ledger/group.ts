@@ -1,6 +1,6 @@
 import { splitEvenly } from "../money";
 import { MAX_GROUP_CHANGES, maxShares } from "../pricing";
-import { cancelRefusal, type CancelRefusal } from "../trip-changes";
+import { cancelRefusal, seatsOf, type CancelRefusal } from "../trip-changes";
 import { currentShares, isCollecting, lackingOnShare, paidOnShare, totalOf } from "./balances";
 import { Draft, type Moment, type Verdict } from "./draft";
 import type { Actor, Ledger, ShareRecord } from "./record";
@@ -117,7 +117,7 @@ export function decideGroupChange(ledger: Ledger, change: GroupChange, moment: M
         (resplits ? resplitRefusal(ledger, moment.now) : null);
     if (refusal) return { refusal };
     if ((change.expectedRevision ?? revisionOf(ledger)) !== revisionOf(ledger)) return { refusal: "group_changed" };
-    if (partySize > Math.max(ledger.capacity, ledger.partySize)) return { refusal: "over_capacity" };
+    if (partySize > seatsOf(ledger)) return { refusal: "over_capacity" };
     if (wanted.length > maxShares(partySize)) return { refusal: "more_shares_than_people" };
 
     const draft = new Draft(ledger, moment);

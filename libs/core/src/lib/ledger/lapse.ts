@@ -3,11 +3,12 @@ import { countedCents, wouldComplete } from "./balances";
 import { Draft, SYSTEM, type Decision, type Moment } from "./draft";
 import { takeReading, type Reading } from "./readings";
 import type { Ledger } from "./record";
+import { tripStage } from "./standing";
 
 const ASK_AGAIN_MS = 15_000;
 
 function isLapsedHold(ledger: Ledger, now: number): boolean {
-    return ledger.status === "pending_payment" && hasLapsed(ledger.holdUntil, now);
+    return tripStage(ledger, now) === "checking";
 }
 
 function expire(draft: Draft): void {

@@ -1,5 +1,5 @@
 import { checkingDeadline, hasLapsed } from "../deadlines";
-import { isLive } from "../lifecycle";
+import { canBePaid, isLive } from "../lifecycle";
 import { methodsOfMode } from "../pricing";
 import { cancelRefusal, refundPercent } from "../trip-changes";
 import type { PayStage, ShareStatus, TripStage } from "../vocabulary";
@@ -158,7 +158,7 @@ export function standingOf(ledger: Ledger, now: number): Standing {
         refundPercent: refundPercent(ledger, "renter", now),
         groupChangesLeft: groupChangesLeft(ledger),
         can: {
-            pay: link.owedCents > 0 && link.stage !== "under_review",
+            pay: canBePaid(link),
             switchMode: canSwitchMode(ledger, now),
             changeShares: resplitRefusal(ledger, now) === null,
             editParty: isAhead,

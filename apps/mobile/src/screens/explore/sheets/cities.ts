@@ -1,5 +1,5 @@
 import type { Marina } from "@boat-rental/api";
-import { cityKey } from "@boat-rental/core";
+import { cityKey, marinaMatches } from "@boat-rental/core";
 
 /** A city is its name and its state: there is a Valença in Bahia and another in Rio de Janeiro. */
 export interface City {
@@ -12,11 +12,9 @@ export const keyOfCity = ({ city, state }: Pick<City, "city" | "state">): string
 
 /** The cities of the marinas whose name, city or state holds every typed word, whatever its case and accents. */
 export function citiesOf(marinas: readonly Marina[], typed: string): City[] {
-    const words = cityKey(typed).split(/[\s,/-]+/);
     const cities = new Map<string, City>();
     for (const marina of marinas) {
-        const text = cityKey(`${marina.name} ${marina.city} ${marina.state}`);
-        if (!words.every((word) => text.includes(word))) continue;
+        if (!marinaMatches(marina, typed)) continue;
         const city = cities.get(keyOfCity(marina)) ?? { city: marina.city, state: marina.state, marinas: [] };
         city.marinas.push(marina);
         cities.set(keyOfCity(marina), city);

@@ -1,5 +1,5 @@
 import type { Itinerary } from "@boat-rental/api";
-import { bookableWindow, MINUTE_MS, OCCASIONS, offersOn, pricesOf, type Occasion } from "@boat-rental/core";
+import { bookableWindow, MINUTE_MS, OCCASIONS, offersOn, priceVaries, type Occasion } from "@boat-rental/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Choice, type ChoiceOption } from "../../../components/form/Choice";
@@ -61,7 +61,7 @@ export function Itineraries({ plan }: { plan: TripPlan }): ReactElement {
         return {
             value: id,
             label: title,
-            amount: !dayOffer && pricesOf(tariff).length > 1 ? `${t("vessel.price.from")} ${amount}` : amount,
+            amount: !dayOffer && priceVaries(tariff) ? `${t("vessel.price.from")} ${amount}` : amount,
             detail: limit ? `${schedule}\n${limit}` : schedule,
         };
     };

@@ -1,3 +1,4 @@
+import { knownOccasion } from "@boat-rental/core";
 import { selectListedCard, useAppSelector } from "@boat-rental/redux";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -7,7 +8,7 @@ import { QueryPlaceholder } from "../../../components/QueryView";
 import { Screen } from "../../../components/Screen";
 import type { RouteProps } from "../../../navigation/types";
 import { offerOfCard } from "../pitch";
-import { knownOccasion, useTripPlan } from "./useTripPlan";
+import { useTripPlan } from "./useTripPlan";
 import { VesselPage } from "./VesselPage";
 
 /** The choices live in the route's params, so a reload or a copied address keeps them. */

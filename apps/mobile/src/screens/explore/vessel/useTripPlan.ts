@@ -1,5 +1,12 @@
 import { toApiError, useGetVesselQuery, type Itinerary, type Vessel } from "@boat-rental/api";
-import { isCalendarDate, nearestOffer, OCCASIONS, pricesOf, type TripWish, type TrueOffer } from "@boat-rental/core";
+import {
+    isCalendarDate,
+    knownOccasion,
+    nearestOffer,
+    priceVaries,
+    type TripWish,
+    type TrueOffer,
+} from "@boat-rental/core";
 import { selectSaved, useAppSelector } from "@boat-rental/redux";
 import { useFreeDays } from "../../../components/calendar/useFreeDays";
 import { useRefreshOnReturn } from "../../../hooks/useRefreshOnReturn";
@@ -28,8 +35,6 @@ interface PlannedBoat {
 const GONE_STATUSES: unknown[] = [404, 422];
 const TICK_MS = 60_000;
 
-export const knownOccasion = (wish: TripWish): Offer["occasion"] => OCCASIONS.find((known) => known === wish.occasion);
-
 /** Reads a boat and its free days, again whenever the screen comes back into view, and holds the wish against them. */
 export function useTripPlan(vesselId: string, wish: TripWish): PlannedBoat {
     const now = useServerNow(TICK_MS);
@@ -55,7 +60,7 @@ export function useTripPlan(vesselId: string, wish: TripWish): PlannedBoat {
         wish,
         freeDays,
         occasion: knownOccasion(wish),
-        isFrom: !offer.date && pricesOf(offer.itinerary.tariff).length > 1,
+        isFrom: !offer.date && priceVaries(offer.itinerary.tariff),
         changed: offer.changed.filter((part) => part !== "date" || freeDays || free.error),
         offerOn(date) {
             const other = freeDays?.includes(date) ? nearestOffer(vessel, [date], { ...wish, date }, now) : undefined;

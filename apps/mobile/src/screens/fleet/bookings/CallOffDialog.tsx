@@ -4,6 +4,7 @@ import {
     MAX_CALL_OFF_NOTE_LENGTH,
     POSTPONE_DAYS,
     POSTPONE_REASONS,
+    stoppingBlocksDate,
     type CallOffReason,
     type PostponeReason,
 } from "@boat-rental/core";
@@ -17,6 +18,7 @@ import { FormChoice } from "../../../components/form/Choice";
 import { FormTextField } from "../../../components/form/TextField";
 import { QuietText } from "../../../components/QuietText";
 import { useFormat } from "../../../hooks/useFormat";
+import { useServerNow } from "../../../hooks/useServerNow";
 import { useSubmit } from "../../../hooks/useSubmit";
 import { optionalLines } from "../text-rules";
 
@@ -59,6 +61,7 @@ interface CallOffDialogProps {
 export function CallOffDialog({ booking, isWithdrawn, onClose }: CallOffDialogProps): ReactElement {
     const { t } = useTranslation();
     const format = useFormat();
+    const now = useServerNow();
     const { id, date: expectedDate, canPostpone } = booking;
     const [callOff] = useCallOffBookingMutation();
     const [postpone] = usePostponeBookingMutation();
@@ -114,7 +117,7 @@ export function CallOffDialog({ booking, isWithdrawn, onClose }: CallOffDialogPr
             ) : (
                 <QuietText>{t(isUndecided ? "callOff.mayPostpone" : "callOff.cancel.text")}</QuietText>
             )}
-            {portReason && booking.stage !== "postponed" && booking.stage !== "completed" && (
+            {stoppingBlocksDate({ date: booking.date, isPostponed: booking.stage === "postponed" }, reason, now) && (
                 <QuietText>{t("callOff.blocksDate")}</QuietText>
             )}
         </ConfirmDialog>

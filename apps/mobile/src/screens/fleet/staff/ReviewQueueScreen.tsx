@@ -3,15 +3,13 @@ import { MAX_TITLE_LENGTH } from "@boat-rental/core";
 import { fleetApi } from "@boat-rental/redux";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable } from "react-native";
 import { EmptyState } from "../../../components/EmptyState";
 import { Choice } from "../../../components/form/Choice";
 import { TextField } from "../../../components/form/TextField";
 import { PagedList } from "../../../components/PagedList";
-import { Panel } from "../../../components/Panel";
 import { Screen } from "../../../components/Screen";
 import type { RouteProps } from "../../../navigation/types";
-import { pressedLook } from "../../../theme";
+import { LinkCard } from "../support/parts";
 import { VesselSummary } from "../VesselSummary";
 import { ReviewStatus } from "./ReviewStatus";
 
@@ -53,17 +51,11 @@ export function ReviewQueueScreen({ navigation }: RouteProps<"ReviewQueue">): Re
                 empty={<EmptyState title={t(isQueue ? "review.empty" : "review.noMatch")} />}
             >
                 {(vessel: FleetVessel) => (
-                    <Pressable
-                        role="button"
-                        onPress={() => navigation.navigate("VesselReview", { vesselId: vessel.id })}
-                        style={({ pressed }) => pressed && pressedLook}
-                    >
-                        <Panel>
-                            <VesselSummary vessel={vessel}>
-                                <ReviewStatus {...vessel} />
-                            </VesselSummary>
-                        </Panel>
-                    </Pressable>
+                    <LinkCard onPress={() => navigation.navigate("VesselReview", { vesselId: vessel.id })}>
+                        <VesselSummary vessel={vessel}>
+                            <ReviewStatus {...vessel} />
+                        </VesselSummary>
+                    </LinkCard>
                 )}
             </PagedList>
         </Screen>

@@ -49,7 +49,7 @@ export function VesselFileView({ vessel }: { vessel: VesselFile }): ReactElement
     const facts = [
         t(`vesselType.${vessel.type}`),
         vessel.style && t(`vesselStyle.${vessel.style}`),
-        t("wizard.details.feet", { feet: format.decimal(vessel.lengthFt) }),
+        t("vessel.feet", { length: format.decimal(vessel.lengthFt) }),
         t("common.people", { count: vessel.capacity }),
         vessel.cabins && t("cabins", { count: vessel.cabins }),
     ].filter(Boolean);

@@ -1,4 +1,5 @@
 import { useGetVesselFileQuery } from "@boat-rental/api";
+import { STAFF_DECISIONS, statusAfterDecision } from "@boat-rental/core";
 import { selectUser, useAppSelector } from "@boat-rental/redux";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -21,7 +22,7 @@ export function VesselReviewScreen({ route, navigation }: RouteProps<"VesselRevi
     const userId = useAppSelector(selectUser)?.id;
     const shown = query.currentData;
     const isOwn = shown?.owner.id === userId;
-    const isDecidable = shown && !isOwn && shown.status !== "rejected" && shown.status !== "draft";
+    const isDecidable = shown && !isOwn && STAFF_DECISIONS.some((decision) => statusAfterDecision(shown, decision));
 
     return (
         <Screen title={shown?.name ?? t("review.title")} footer={isDecidable && <Decisions vessel={shown} />}>

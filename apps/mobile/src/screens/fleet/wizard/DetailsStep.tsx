@@ -34,7 +34,7 @@ export function DetailsStep({ control }: StepProps): ReactElement {
                 control={control}
                 name="lengthFt"
                 label={t("wizard.details.length")}
-                hint={feet ? t("wizard.details.feet", { feet: format.decimal(feet) }) : t("wizard.details.lengthHint")}
+                hint={feet ? t("vessel.feet", { length: format.decimal(feet) }) : t("wizard.details.lengthHint")}
                 inputMode="decimal"
             />
             <FormStepper

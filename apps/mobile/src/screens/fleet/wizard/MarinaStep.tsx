@@ -1,5 +1,5 @@
 import { useListMarinasQuery } from "@boat-rental/api";
-import { cityKey } from "@boat-rental/core";
+import { marinaMatches } from "@boat-rental/core";
 import { readCoordinates } from "@boat-rental/core/coordinates";
 import { useState, type ReactElement } from "react";
 import { useWatch } from "react-hook-form";
@@ -23,9 +23,7 @@ function ListedMarinas({ control }: StepProps): ReactElement {
             <TextField label={t("wizard.marina.search")} value={search} onChangeText={setSearch} inputMode="search" />
             <QueryView query={query}>
                 {({ items }) => {
-                    const matches = items.filter(({ name, city }) =>
-                        cityKey(`${name} ${city}`).includes(cityKey(search))
-                    );
+                    const matches = items.filter((marina) => marinaMatches(marina, search));
                     const shown = matches.slice(0, MOST_SHOWN);
                     const chosenElsewhere = items.filter((marina) => marina.id === chosenId && !shown.includes(marina));
                     return (

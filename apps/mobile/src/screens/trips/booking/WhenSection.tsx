@@ -4,9 +4,9 @@ import { useTranslation } from "react-i18next";
 import { FreeDatesCalendar } from "../../../components/calendar/FreeDatesCalendar";
 import { Choice } from "../../../components/form/Choice";
 import { Section } from "../../../components/Section";
+import { useBothClocks } from "../../../hooks/useBothClocks";
 import { useFormat } from "../../../hooks/useFormat";
 import { returnTime } from "../progress";
-import { useTripWords } from "../useTripWords";
 import { FoldedPick } from "./FoldedPick";
 import type { Picks, Plan } from "./plan";
 
@@ -22,14 +22,14 @@ interface WhenSectionProps {
 export function WhenSection({ vessel, plan, needsDate, onPick }: WhenSectionProps): ReactElement | null {
     const { t } = useTranslation();
     const format = useFormat();
-    const { bothClocks } = useTripWords();
+    const bothClocks = useBothClocks(vessel.marina);
     const { itinerary, date, startTime, openTimes } = plan;
     const [unfolded, setUnfolded] = useState(!date);
     if (needsDate && !unfolded) setUnfolded(true);
     if (!itinerary) return null;
 
     const isTimed = openTimes.includes(startTime);
-    const clocks = isTimed && bothClocks(vessel.marina, startTime);
+    const clocks = isTimed && bothClocks(startTime);
     const hint = [
         clocks ? `${clocks}.` : t("booking.inBrasilia"),
         isTimed && date && t("booking.backAt", { end: returnTime(date, startTime, itinerary.durationHours) }),

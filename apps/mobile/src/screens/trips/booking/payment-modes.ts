@@ -1,4 +1,4 @@
-import { groupRefusal, type Occasion, type PaymentMethod, type PaymentMode } from "@boat-rental/core";
+import { groupRefusal, methodsOfMode, type Occasion, type PaymentMethod, type PaymentMode } from "@boat-rental/core";
 
 export const SUGGESTED_MODE: Record<Occasion, PaymentMode> = {
     celebration: "group",
@@ -18,11 +18,11 @@ interface Circumstances {
 }
 
 export function modeRefusals({ startsAt = Infinity, partySize, methods, now }: Circumstances): ModeRefusals {
-    const unpayable = methods.length === 0 ? "method_unavailable" : null;
+    const isPayable = (mode: PaymentMode): boolean => methodsOfMode(mode).some((method) => methods.includes(method));
     return {
-        full: unpayable,
-        installments: methods.includes("card") ? null : "card_unavailable",
-        group: unpayable ?? groupRefusal(startsAt, partySize, now),
+        full: isPayable("full") ? null : "method_unavailable",
+        installments: isPayable("installments") ? null : "card_unavailable",
+        group: isPayable("group") ? groupRefusal(startsAt, partySize, now) : "method_unavailable",
     };
 }
 

@@ -87,7 +87,7 @@ function ChangeDate({ booking }: { booking: Booking }): ReactElement {
                 openAt={booking.date}
                 value={date}
                 // Totals compare as their prices do.
-                accepts={(_day, dayCents) => acceptsDatePrice({ priceCents: totalCents, isPostponed }, dayCents)}
+                accepts={(dayCents) => acceptsDatePrice({ priceCents: totalCents, isPostponed }, dayCents)}
                 // The move itself takes the day, and a refusal is beside the button.
                 message={isLoading || error ? false : undefined}
                 onChange={(day) => {

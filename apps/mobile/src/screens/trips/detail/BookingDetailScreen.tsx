@@ -1,4 +1,5 @@
 import type { Booking } from "@boat-rental/api";
+import { isOpen } from "@boat-rental/core";
 import { useEffect, useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { ScrollView } from "react-native";
@@ -44,7 +45,7 @@ function nextStepOf(booking: Booking): ReactElement | null {
 function BookingDetail({ booking }: { booking: Booking }): ReactElement {
     const { t } = useTranslation();
     const isPending = booking.status === "pending_payment";
-    const isAhead = isPending || booking.status === "confirmed";
+    const isAhead = isOpen(booking);
     const board = booking.shares.length > 0 && <GroupBoard booking={booking} />;
     useClosePageAfter(isPending && ownLink(booking).stage !== "paid");
 

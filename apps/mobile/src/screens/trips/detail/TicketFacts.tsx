@@ -4,13 +4,13 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { QuietText } from "../../../components/QuietText";
+import { useBothClocks } from "../../../hooks/useBothClocks";
 import { space, tabular } from "../../../theme";
-import { useTripWords } from "../useTripWords";
 
 export function TicketFacts({ booking }: { booking: Booking }): ReactElement {
     const { t } = useTranslation();
-    const { bothClocks } = useTripWords();
-    const clock = bothClocks(booking.marina, booking.startTime) ?? t("trip.timeZone");
+    const bothClocks = useBothClocks(booking.marina);
+    const clock = bothClocks(booking.startTime) ?? t("trip.timeZone");
 
     return (
         <View style={styles.row}>

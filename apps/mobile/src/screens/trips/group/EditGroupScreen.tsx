@@ -1,4 +1,5 @@
 import { useChangeGroupMutation, type Booking, type GroupChangePreview } from "@boat-rental/api";
+import { seatsOf } from "@boat-rental/core";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/Button";
@@ -14,7 +15,7 @@ import { useReturnToTrip } from "../useReturnToTrip";
 import { useTripWords } from "../useTripWords";
 import { summarise, type ChangeSummary } from "./change-summary";
 import { ChangePreviewSheet } from "./ChangePreviewSheet";
-import { applyEdits, NO_EDITS, seatsOf, type EditedGroup, type GroupEdits } from "./group-edits";
+import { applyEdits, NO_EDITS, type EditedGroup, type GroupEdits } from "./group-edits";
 import { LinkSheet } from "./LinkSheet";
 import { MembersSection } from "./MembersSection";
 import { partyProblem, rosterProblem } from "./roster";

@@ -1,5 +1,5 @@
 import type { Booking, ChangeGroupApiArg, GroupChangePreview } from "@boat-rental/api";
-import { tellApart } from "@boat-rental/core";
+import { seatsOf, tellApart } from "@boat-rental/core";
 import type { Roster } from "./roster";
 
 /** Only what the organiser changed, so that it still applies when the group changes under the screen. */
@@ -57,11 +57,6 @@ export function applyEdits(booking: Booking, edits: GroupEdits): EditedGroup {
         isEdited: resplits || renames || partySize !== booking.partySize,
         body: { partySize, shares: resplits || renames ? wanted : undefined },
     };
-}
-
-/** A party that was booked stays allowed. */
-export function seatsOf({ capacity, partySize }: Booking): number {
-    return Math.max(capacity, partySize);
 }
 
 /** Whether the booking now has the shares that a preview foresaw, as it does when only the answer was lost. */

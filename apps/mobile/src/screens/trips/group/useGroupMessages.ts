@@ -1,5 +1,7 @@
 import type { Booking, Share } from "@boat-rental/api";
+import { canBePaid } from "@boat-rental/core";
 import { useTranslation } from "react-i18next";
+import { useBothClocks } from "../../../hooks/useBothClocks";
 import { useFormat } from "../../../hooks/useFormat";
 import { friendsToPay } from "../progress";
 import { useTripWords } from "../useTripWords";
@@ -24,14 +26,15 @@ export interface GroupMessages {
 export function useGroupMessages(booking: Booking): GroupMessages {
     const { t } = useTranslation();
     const format = useFormat();
-    const { shareName, bothClocks } = useTripWords();
+    const { shareName } = useTripWords();
+    const bothClocks = useBothClocks(booking.marina);
     const { stage } = booking.standing;
     const link = booking.groupUrl ?? "";
     const facts = {
         link,
         boat: booking.vesselName,
         date: format.date(booking.date),
-        time: bothClocks(booking.marina, booking.startTime) ?? booking.startTime,
+        time: bothClocks(booking.startTime) ?? booking.startTime,
         deadline: format.instant(booking.holdUntil),
         amount: format.money(booking.shares.at(-1)?.amountCents ?? 0),
     };
@@ -82,7 +85,7 @@ export function useGroupMessages(booking: Booking): GroupMessages {
         }),
         personal({ id, linkUrl, owedCents, paidCents, stage: shareStage }) {
             const owed = { ...facts, link: linkUrl, amount: format.money(owedCents) };
-            const asks = owedCents > 0 && shareStage !== "under_review";
+            const asks = canBePaid({ owedCents, stage: shareStage });
             const whileCollecting = asks ? (paidCents > 0 ? "personalMore" : "personal") : "personalFollow";
             return {
                 link: linkUrl,

@@ -32,8 +32,11 @@ export function OwnPayment({ booking }: { booking: Booking }): ReactElement {
         if (paymentMode === "installments") await switchMode({ id, body: { paymentMode: "full" } }).unwrap();
         openPage(url);
     });
-    const lastTry = booking.payments.filter(({ shareId }) => shareId === (mine?.id ?? null)).pop();
-    const offersPix = stage === "declined" && lastTry?.method === "card" && methods?.includes("pix");
+    // A resumed attempt keeps its place in the list, so the declined one need not be the last.
+    const declined = booking.payments
+        .filter(({ status, shareId }) => status === "failed" && shareId === (mine?.id ?? null))
+        .pop();
+    const offersPix = stage === "declined" && declined?.method === "card" && methods?.includes("pix");
 
     function caption(): string {
         if (mine) return t(mine.paidCents > 0 ? "checkout.difference" : "checkout.mine");
