@@ -75,11 +75,15 @@ test("a day taken while the calendar is open is said so beside it, and nothing c
     organiser,
     rival,
 }) => {
-    // The socket's first connection would also read the days again, perhaps before the tap.
+    const id = await idOfBoat(server, "Angra dos Reis", "Maré Mansa");
+    // The socket's first connection and the calendar's first draw also read the days, perhaps just before the tap.
     await page.routeWebSocket(/socket\.io/, () => {});
-    await organiser.open(`boats/${await idOfBoat(server, "Angra dos Reis", "Maré Mansa")}`);
+    const earlier = await server.call("GET", `/vessels/${id}/free-dates`);
+    await page.route(/free-dates/, (route) => route.fulfill({ json: earlier }));
+    await organiser.open(`boats/${id}`);
     await expect(day(page, SATURDAY)).toHaveAccessibleName("Saturday, March 16, 2030, R$1,000, free");
     await rival.book(SATURDAY);
+    await page.unrouteAll({ behavior: "wait" });
     await day(page, SATURDAY).click();
 
     const message = page.getByRole("alert").filter({ hasText: "isn't free on Sat, Mar 16" });
