@@ -83,6 +83,8 @@ it("erases the address a day after the trip", async () => {
 
 it("keeps the address while a refund is owed", async () => {
     const { news, isStored } = await followedGroup();
+    // Letters that are due together leave side by side, in no set order.
+    expect(await news()).toEqual(["Avisos ativados"]);
     const refund = vi
         .spyOn(server.context.gateways[0], "refund")
         .mockResolvedValue({ status: "pending", providerRef: null, lastWord: "EM_PROCESSAMENTO" });
