@@ -43,10 +43,10 @@ export function isLapsedHold({ holdUntil }: DateHolder, now: number): boolean {
 }
 
 /** Call it in a date transaction, on a holder that was read under the vessel's lock. */
-export function requireNoHolder(work: Pick<Work, "now">, holder?: DateHolder & { isCallersOwn?: boolean }): void {
+export function requireNoHolder(now: number, holder?: DateHolder & { isCallersOwn?: boolean }): void {
     if (!holder) return;
     const { bookingId, isCallersOwn } = holder;
-    if (bookingId && isLapsedHold(holder, work.now())) throw new LapsedHoldInTheWay(bookingId);
+    if (bookingId && isLapsedHold(holder, now)) throw new LapsedHoldInTheWay(bookingId);
     throw conflict("date_taken", "This boat is not free on that date.", {
         fields: { date: "date_taken" },
         ...(isCallersOwn && bookingId && { bookingId }),

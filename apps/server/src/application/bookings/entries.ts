@@ -13,12 +13,9 @@ type Columns<Fields> = {
 };
 
 function columnsOf<Fields extends object>(fields: Fields, isWanted: (field: keyof Fields) => boolean): Columns<Fields> {
-    const columns = Object.keys(fields)
-        .filter((field) => isWanted(field as keyof Fields))
-        .map((field) => {
-            const value = fields[field as keyof Fields];
-            return [field, typeof value === "number" && INSTANT_FIELD.test(field) ? new Date(value) : value];
-        });
+    const columns = Object.entries(fields)
+        .filter(([field]) => isWanted(field as keyof Fields))
+        .map(([field, value]) => [field, value !== null && INSTANT_FIELD.test(field) ? new Date(value) : value]);
     return Object.fromEntries(columns);
 }
 

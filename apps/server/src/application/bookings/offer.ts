@@ -17,7 +17,7 @@ import {
 } from "@boat-rental/core";
 import { mostInstallments } from "@boat-rental/core/ledger";
 import { sql } from "kysely";
-import { prepared, type Blanks } from "../../database/prepared";
+import { firstRow, prepared, type Blanks } from "../../database/prepared";
 import type { BookingOrder } from "../../domain/booking-requests";
 import { conflict, invalid, notFound } from "../../domain/errors";
 import type { Work } from "../transaction";
@@ -93,11 +93,9 @@ export async function readOffer(
     idempotencyKey: string | null
 ): Promise<Offer> {
     const now = new Date(work.now());
-    const { rows } = await work.db.executeQuery(
-        selectOffer({ renterId, vesselId, itineraryId, date, idempotencyKey, now })
-    );
-    if (!rows[0]) throw notFound("vessel");
-    return rows[0];
+    const offer = await firstRow(work.db, selectOffer({ renterId, vesselId, itineraryId, date, idempotencyKey, now }));
+    if (!offer) throw notFound("vessel");
+    return offer;
 }
 
 export interface OfferedTrip {

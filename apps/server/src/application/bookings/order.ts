@@ -34,7 +34,7 @@ function requireSameOrder(booking: BookingRecord, order: BookingOrder): BookingR
 /** Every check of an order for a valid trip. Answers the deadline of its hold. */
 export function requireCanHold(offer: Offer, trip: OfferedTrip, order: BookingOrder, now: number): number {
     requireValidPayment(trip, order, now);
-    requireNoHolder({ now: () => now }, offer.dateIsTaken ? offer : undefined);
+    requireNoHolder(now, offer.dateIsTaken ? offer : undefined);
     return requireHoldAllowed(offer, trip, order, now);
 }
 

@@ -48,7 +48,7 @@ export function blockDate(context: Context, caller: Caller, vesselId: string, da
         await lockVessel(work, vesselId);
         const holder = await findDateHolder(work, vesselId, date);
         if (holder?.bookingId === null) return;
-        requireNoHolder(work, holder);
+        requireNoHolder(work.now(), holder);
         await addBlocks(work, caller, vesselId, [date]);
     });
 }
@@ -74,7 +74,7 @@ export function blockRange(
         const booked = holders.filter((holder) => holder.bookingId);
         // A lapsed hold is settled first, so that its day is not left on sale.
         requireNoHolder(
-            work,
+            work.now(),
             booked.find((holder) => isLapsedHold(holder, work.now()))
         );
 

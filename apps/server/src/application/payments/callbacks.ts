@@ -1,8 +1,8 @@
 import { sql } from "kysely";
 import pMap from "p-map";
-import { z } from "zod";
 import { prepared, QUERIES, type Blanks } from "../../database/prepared";
 import { busy, notFound, unauthenticated } from "../../domain/errors";
+import { Id } from "../../domain/fields";
 import type { CallbackSubject, GatewayCallback, PaymentGateway } from "../../gateways/payment-gateway";
 import type { Context } from "../context";
 import { countHit } from "../operations/rate-counters";
@@ -13,8 +13,6 @@ import { checkPayment, type Charge } from "./readings";
 const READS_PER_WINDOW = 3;
 const WINDOW_MS = 10_000;
 const READ_LATER_MS = 5000;
-
-const PaymentId = z.guid();
 
 // The subqueries hide the lists from the planner, which would otherwise plan afresh for each callback.
 const selectCharges = prepared(({ gateway, ids, refs }: Blanks<{ gateway: string; ids: string[]; refs: string[] }>) =>
@@ -31,7 +29,7 @@ const selectCharges = prepared(({ gateway, ids, refs }: Blanks<{ gateway: string
 async function findCharges({ db }: Context, gateway: string, subjects: CallbackSubject[]): Promise<Charge[]> {
     const ids = subjects
         .flatMap((subject) => ("paymentId" in subject ? subject.paymentId : []))
-        .filter((id) => PaymentId.safeParse(id).success);
+        .filter((id) => Id.safeParse(id).success);
     const refs = subjects.flatMap((subject) => ("providerRef" in subject ? subject.providerRef : []));
     return (await db.executeQuery(selectCharges({ gateway, ids, refs }))).rows;
 }

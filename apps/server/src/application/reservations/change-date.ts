@@ -28,7 +28,7 @@ export async function changeDate(
         const move = { actor: { role: "renter", userId: renterId }, date, priceCents: priceOn(tariff, date) } as const;
         return decideOn(work, booking, (ledger, moment) => {
             const decision = accepted(decideMove(ledger, move, moment));
-            if (holder?.bookingId !== bookingId) requireNoHolder(work, holder);
+            if (holder?.bookingId !== bookingId) requireNoHolder(work.now(), holder);
             return decision;
         });
     });

@@ -78,7 +78,6 @@ export function choiceView(
     { onOffer, asksName, refused }: { onOffer: PaymentMethod[]; asksName: boolean; refused?: RefusedForm }
 ): ChoiceView {
     const { owedCents } = bill;
-    const plans = installmentPlans(owedCents);
     const most = maxCardInstallments(booking.paymentMode, owedCents);
     const allowed = methodsOfMode(booking.paymentMode);
     const usable = allowed.filter((method) => onOffer.includes(method));
@@ -114,7 +113,11 @@ export function choiceView(
         })),
         plans:
             most > 1 && usable.includes("card")
-                ? plans.map((plan) => ({ ...wordPlan(plan), count: plan.count, checked: plan.count === count }))
+                ? installmentPlans(owedCents).map((plan) => ({
+                      ...wordPlan(plan),
+                      count: plan.count,
+                      checked: plan.count === count,
+                  }))
                 : [],
         payerName: asksName || payerName ? String(payerName ?? "") : null,
         problem: refused ? wordRefusal(refused.refusal, most) : wordSetback(),
