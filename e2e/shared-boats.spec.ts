@@ -1,4 +1,4 @@
-import { expect, expectAccessible } from "./support";
+import { expect, expectAccessible, waitOutTapShield } from "./support";
 import { field } from "./support/controls";
 import { boat, idOfBoat, otherPeople, pickCity, pickDate, pickPartySize, scrollResults } from "./support/explore";
 import { button, copyWith, SATURDAY, shown, test } from "./support/organiser";
@@ -21,6 +21,7 @@ test("someone without an account books a boat from the public page that a friend
 
     const friendsPhone = await browser.newContext();
     const friend = await friendsPhone.newPage();
+    await waitOutTapShield(friend);
     await friend.goto(address);
     await expect(friend.getByRole("heading", { name: "Maré Mansa" })).toBeVisible();
     await expect(friend.getByText(/R\$\s?250\b/).first()).toBeVisible();

@@ -1,10 +1,12 @@
 import { test as base } from "@playwright/test";
 import { StandIn } from "./stand-in";
+import { waitOutTapShield } from "./tap-shield";
 
 export { expect } from "@playwright/test";
 export * from "./accessibility";
 export * from "./accounts";
 export * from "./stand-in";
+export * from "./tap-shield";
 
 interface Fixtures {
     /** Extra environment for the server, set with `test.use`. */
@@ -24,4 +26,8 @@ export const test = base.extend<Fixtures>({
         { timeout: 150_000 },
     ],
     baseURL: ({ server }, provide) => provide(server.url),
+    page: async ({ page }, provide) => {
+        await waitOutTapShield(page);
+        await provide(page);
+    },
 });
