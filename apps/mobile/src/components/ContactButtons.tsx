@@ -1,10 +1,9 @@
 import { chatUrl } from "@boat-rental/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Linking } from "react-native";
 import { Button } from "./Button";
 import { ButtonRow } from "./ButtonRow";
-import { useNotify } from "./SnackbarHost";
+import { useHandOver } from "../hooks/useHandOver";
 
 interface ContactButtonsProps {
     /** E.164. */
@@ -16,8 +15,7 @@ interface ContactButtonsProps {
 /** Hands a number to the phone's dialler or to WhatsApp. */
 export function ContactButtons({ phone, message }: ContactButtonsProps): ReactElement {
     const { t } = useTranslation();
-    const notify = useNotify();
-    const open = (url: string): void => void Linking.openURL(url).catch(() => notify(t("contact.noApp")));
+    const open = useHandOver(t("contact.noApp"));
 
     return (
         <ButtonRow>

@@ -1,6 +1,6 @@
-import { timed } from "../database/driver";
+import { CompiledQuery } from "kysely";
 import type { Context } from "./context";
 
 export async function checkDatabase({ db }: Context): Promise<void> {
-    await db.executeQuery(timed("select 1"));
+    await db.executeQuery(CompiledQuery.raw("select 1"));
 }

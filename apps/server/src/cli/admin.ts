@@ -32,8 +32,8 @@ async function requirePurpose({ db }: Storage): Promise<Purpose> {
 }
 
 export function runMigrate(): Promise<void> {
-    return withStorage(async ({ db }) => {
-        for (const revision of await applyRevisions(db)) console.log(`Applied ${revision}`);
+    return withStorage(async (storage) => {
+        for (const revision of await applyRevisions(storage)) console.log(`Applied ${revision}`);
         console.log("The database is up to date.");
     });
 }
@@ -64,7 +64,7 @@ export function runAudit(): Promise<void> {
 export function runDeclareRestore(): Promise<void> {
     return withStorage(async (storage) => {
         await requirePurpose(storage);
-        await applyRevisions(storage.db);
+        await applyRevisions(storage);
         await declareRestore(storage.db);
         console.log("The server will reread the gateways, and hold transfers by hand until staff check the statement.");
     });

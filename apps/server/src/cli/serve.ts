@@ -39,7 +39,7 @@ export async function runServe(port: number): Promise<void> {
     const publicUrl = settings.PUBLIC_URL;
     const log = createLog(settings.LOG_LEVEL);
     const storage = await connectToPostgres(settings.DATABASE_URL, log);
-    await prepareDatabase(storage.db, payments === "sandbox" ? "sandbox" : "real");
+    await prepareDatabase(storage, payments === "sandbox" ? "sandbox" : "real");
 
     const guards = { rateLimits: true, trustedProxies: settings.TRUSTED_PROXIES };
     const server = await assemble({ storage, log, publicUrl, payments, guards, metricsAt, ...accountGateways });

@@ -15,15 +15,15 @@ beforeEach(async () => {
 afterEach(() => Promise.all(processes.map(({ close }) => close())).then(database.drop));
 
 test("when eight servers migrate an empty database together, one applies every revision and none fails", async () => {
-    const applied = await Promise.all(processes.map(({ db }) => migrate(db)));
+    const applied = await Promise.all(processes.map(migrate));
     expect(applied.filter((revisions) => revisions.length > 0)).toHaveLength(1);
 });
 
 test("when real and sandbox servers start together, only one kind runs", async () => {
     const started = await Promise.allSettled(
-        processes.map(({ db }, index) => {
+        processes.map((storage, index) => {
             const purpose = index % 2 ? "real" : "sandbox";
-            return prepareDatabase(db, purpose).then(() => purpose);
+            return prepareDatabase(storage, purpose).then(() => purpose);
         })
     );
     const running = started.filter(({ status }) => status === "fulfilled").map(({ value }) => value);

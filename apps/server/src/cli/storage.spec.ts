@@ -7,12 +7,12 @@ import { prepareDatabase } from "./storage";
 const PURPOSES = ["demo", "sandbox", "real"] as const;
 
 test.each(PURPOSES)("a database first used for %s refuses every other purpose", async (purpose) => {
-    const { db, close } = await openInMemory(pino({ level: "silent" }));
-    await prepareDatabase(db, purpose);
+    const storage = await openInMemory(pino({ level: "silent" }));
+    await prepareDatabase(storage, purpose);
     for (const other of PURPOSES.filter((candidate) => candidate !== purpose)) {
-        await expect(prepareDatabase(db, other)).rejects.toThrow(/^This database holds .* Use another database/);
+        await expect(prepareDatabase(storage, other)).rejects.toThrow(/^This database holds .* Use another database/);
     }
-    await prepareDatabase(db, purpose);
-    expect(await readPurpose(db)).toBe(purpose);
-    await close();
+    await prepareDatabase(storage, purpose);
+    expect(await readPurpose(storage.db)).toBe(purpose);
+    await storage.close();
 });

@@ -1,7 +1,7 @@
 import { resolve } from "node:path";
 import { sql } from "kysely";
 import type { Logger } from "pino";
-import { openPostgres, type Database, type Storage } from "../database/connection";
+import { openPostgres, type Storage } from "../database/connection";
 import { openOnDisk } from "../database/embedded";
 import { migrate } from "../database/migrate";
 import { claimPurpose, readPurpose } from "../database/purpose";
@@ -26,19 +26,19 @@ export async function openStorage(url: string | undefined, folder: string, log: 
     return openOnDisk(resolve(folder), log).catch(failsWith("Cannot open the data folder"));
 }
 
-export function applyRevisions(db: Database): Promise<string[]> {
-    return migrate(db).catch(failsWith("Cannot bring the database up to date"));
+export function applyRevisions(storage: Storage): Promise<string[]> {
+    return migrate(storage).catch(failsWith("Cannot bring the database up to date"));
 }
 
 /** Makes the database ready for one purpose. One that serves another is refused before anything in it changes. */
-export async function prepareDatabase(db: Database, purpose: Purpose): Promise<void> {
+export async function prepareDatabase(storage: Storage, purpose: Purpose): Promise<void> {
     function refuseOther(found: Purpose | null): void {
         if (found === null || found === purpose) return;
         throw new OperatorError(
             `This database holds ${CONTENTS[found]}, so it cannot be used for ${CONTENTS[purpose]}. Use another database.`
         );
     }
-    refuseOther(await readPurpose(db));
-    await applyRevisions(db);
-    refuseOther(await claimPurpose(db, purpose));
+    refuseOther(await readPurpose(storage.db));
+    await applyRevisions(storage);
+    refuseOther(await claimPurpose(storage.db, purpose));
 }

@@ -23,12 +23,7 @@ function statementName({ sql, parameters }: CompiledQuery): string | undefined {
     return statementNames.get(sql);
 }
 
-type Statement = CompiledQuery & { waitsForNext?: true; isTimed?: true };
-
-/** A statement without parameters that, unlike a revision, must be answered in time. */
-export function timed(text: string): Statement {
-    return { ...CompiledQuery.raw(text), isTimed: true };
-}
+type Statement = CompiledQuery & { waitsForNext?: true };
 
 /** For a statement inside a transaction. It leaves just ahead of the next one, which fails if this one does. */
 export function aheadOfNext(statement: CompiledQuery): Statement {
@@ -67,11 +62,9 @@ class PipelinedConnection implements DatabaseConnection {
     /** One write for them all. Answers as the last one does, or fails as the first that fails. */
     private send(statements: Statement[]): Promise<pg.QueryResult> {
         const socket = this.client.connection.stream;
-        // Revisions have no parameters, and may take as long as they need.
-        const silence =
-            this.silenceLimitMs && statements.some(({ parameters, isTimed }) => isTimed || parameters.length > 0)
-                ? setTimeout(() => socket.destroy(new Error("The database did not answer")), this.silenceLimitMs)
-                : undefined;
+        const silence = this.silenceLimitMs
+            ? setTimeout(() => socket.destroy(new Error("The database did not answer")), this.silenceLimitMs)
+            : undefined;
 
         return new Promise((resolve, reject) => {
             let failure: Error | undefined;

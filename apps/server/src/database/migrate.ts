@@ -1,6 +1,6 @@
 import { readdir, readFile } from "node:fs/promises";
 import { Migrator, sql, type Migration } from "kysely";
-import type { Database } from "./connection";
+import { databaseOver, type Storage } from "./connection";
 
 async function readFolder(name: "revisions" | "code"): Promise<{ file: string; text: string }[]> {
     const folder = new URL(`${name}/`, import.meta.url);
@@ -22,9 +22,10 @@ async function readRevisions(): Promise<Record<string, Migration>> {
 }
 
 /** Applies the missing revisions in one transaction, under a lock, and returns their names. */
-export async function migrate(db: Database): Promise<string[]> {
-    const { error, results = [] } = await db.connection().execute(async (db) => {
-        // A revision takes as long as it needs, and so does a process that waits for another's.
+export async function migrate({ pool }: Storage): Promise<string[]> {
+    // A revision takes as long as it needs, and so does a process that waits for another's.
+    const patient = databaseOver(pool);
+    const { error, results = [] } = await patient.connection().execute(async (db) => {
         await sql`set statement_timeout = 0; set lock_timeout = 0`.execute(db);
         const outcome = await new Migrator({ db, provider: { getMigrations: readRevisions } }).migrateToLatest();
         await sql`reset statement_timeout; reset lock_timeout`.execute(db);

@@ -1,12 +1,12 @@
 import { CompiledQuery } from "kysely";
 import pRetry from "p-retry";
 import { LOCK_PATIENCE_MS, type Database } from "./connection";
-import { aheadOfNext, timed } from "./driver";
+import { aheadOfNext } from "./driver";
 import { isLockTimeout, isOutdatedPlan } from "./errors";
 
 const BEGIN = aheadOfNext(CompiledQuery.raw("begin; set local lock_timeout = '200ms'"));
-const COMMIT = timed("commit");
-const ROLLBACK = timed("rollback");
+const COMMIT = CompiledQuery.raw("commit");
+const ROLLBACK = CompiledQuery.raw("rollback");
 
 function attempt<Result>(pool: Database, run: (db: Database) => Promise<Result>): Promise<Result> {
     return pool.connection().execute(async (db) => {

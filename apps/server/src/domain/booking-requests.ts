@@ -30,6 +30,15 @@ export const BookingOrder = z.object({
 });
 export type BookingOrder = z.infer<typeof BookingOrder>;
 
+export const HoldQuery = BookingOrder.pick({
+    vesselId: true,
+    itineraryId: true,
+    date: true,
+    startTime: true,
+    paymentMode: true,
+});
+export type HoldQuery = z.infer<typeof HoldQuery>;
+
 const IdempotencyKey = z.string().min(1).max(200);
 export const IdempotencyHeaders = z.looseObject({ "idempotency-key": IdempotencyKey.optional() });
 export const KeyParams = z.object({ key: IdempotencyKey });

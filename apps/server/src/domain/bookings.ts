@@ -25,6 +25,8 @@ import { z } from "zod";
 import { Instant } from "./fields";
 import { Marina } from "./marinas";
 
+const DeclinedMethod = z.enum(PAYMENT_METHODS).nullable().describe("What was tried, while the stage is declined.");
+
 export const Share = z
     .object({
         id: z.string(),
@@ -35,6 +37,7 @@ export const Share = z
         paidCents: z.number(),
         owedCents: z.number().describe("What its link asks for now."),
         stage: z.enum(PAY_STAGES),
+        declinedMethod: DeclinedMethod,
         payerNames: z.array(z.string()),
         linkUrl: z.string(),
         providerRef: z.string().nullable(),
@@ -95,6 +98,7 @@ const Standing = z
     .object({
         stage: z.enum(TRIP_STAGES),
         payStage: z.enum(PAY_STAGES).describe("Of paymentUrl."),
+        declinedMethod: DeclinedMethod,
         attemptUrl: z.string().nullable().describe("The attempt on paymentUrl that is open or under review."),
         owedCents: z.number(),
         receivedCents: z.number().describe("All that came in, whether or not it counted."),
@@ -212,6 +216,9 @@ export const GroupChangePreview = z
     })
     .meta({ id: "GroupChangePreview" });
 export type GroupChangePreview = z.infer<typeof GroupChangePreview>;
+
+export const HoldPreview = z.object({ holdUntil: Instant }).meta({ id: "HoldPreview" });
+export type HoldPreview = z.infer<typeof HoldPreview>;
 
 export const RebookingPreview = z
     .object({

@@ -58,3 +58,7 @@ export const Cents = z.int().min(0).max(2_000_000_000);
 
 /** In answers: an ISO 8601 instant in UTC. */
 export const Instant = z.string().describe("ISO 8601 instant");
+
+export function iso(instant: number): string {
+    return new Date(instant).toISOString();
+}

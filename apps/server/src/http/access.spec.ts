@@ -86,6 +86,10 @@ const ROWS = {
                 .post("/bookings", orderFor(boat, "2027-03-20"), { "idempotency-key": "lost" })
                 .then(() => ({ key: "lost" })),
     ],
+    "GET /bookings/hold-preview": [
+        signedIn(),
+        ({ boat }) => ({ query: `?${new URLSearchParams(orderFor(boat, "2027-03-20"))}` }),
+    ],
     "GET /bookings/{id}/rebooking": [renterOnly(), (scene) => scene.expiredHold()],
     "POST /bookings/{id}/postpone": [OWNER_OR_STAFF, sending({ reason: "weather" }, paidTrip)],
     "POST /group/{token}/attempts": [

@@ -28,7 +28,7 @@ export async function startTestServer(
         ? openPostgres(database.url, log)
         : await openInMemory(log, await openAsBlob(inject("emptyCluster")));
     await beforeMigrating?.(storage.db);
-    await migrate(storage.db);
+    await migrate(storage);
 
     const port = await getPort({ host: "127.0.0.1" });
     const url = `http://127.0.0.1:${port}`;

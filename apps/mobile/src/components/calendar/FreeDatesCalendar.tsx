@@ -12,7 +12,8 @@ import { ErrorNotice } from "../ErrorNotice";
 import { Notice } from "../Notice";
 import { QuietText } from "../QuietText";
 import type { DayLook } from "./CalendarDay";
-import { MonthCalendar, monthOf } from "./MonthCalendar";
+import { MonthCalendar } from "./MonthCalendar";
+import { monthOf } from "./months";
 import { useFreeDays, type FreeDaysOptions } from "./useFreeDays";
 
 interface FreeDatesCalendarProps extends Pick<FreeDaysOptions, "trip"> {

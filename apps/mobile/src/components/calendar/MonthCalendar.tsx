@@ -11,8 +11,6 @@ import { CalendarDay, type DayLook } from "./CalendarDay";
 import { MonthJump } from "./MonthJump";
 import { monthAfter, monthBefore, monthOf, monthsBetween, weeksOf } from "./months";
 
-export { monthOf };
-
 export interface MonthCalendarProps {
     /** `YYYY-MM`. */
     month: string;

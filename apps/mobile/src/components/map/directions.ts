@@ -1,13 +1,11 @@
-import { Linking, Platform } from "react-native";
+import { Platform } from "react-native";
 
-/** Hands the place to the device's maps app. */
-export function openDirections({ lat, lng }: { lat: number; lng: number }): Promise<unknown> {
+/** The address that the device's maps app answers with a route to the place. */
+export function directionsUrl({ lat, lng }: { lat: number; lng: number }): string {
     const place = `${lat},${lng}`;
-    return Linking.openURL(
-        Platform.select({
-            ios: `https://maps.apple.com/?daddr=${place}`,
-            android: `geo:${place}?q=${place}`,
-            default: `https://www.google.com/maps/dir/?api=1&destination=${place}`,
-        })
-    );
+    return Platform.select({
+        ios: `https://maps.apple.com/?daddr=${place}`,
+        android: `geo:${place}?q=${place}`,
+        default: `https://www.google.com/maps/dir/?api=1&destination=${place}`,
+    });
 }

@@ -1,5 +1,5 @@
 import type { Booking, Share } from "@boat-rental/api";
-import { canBePaid, HOUR_MS, instantOf, timeOf, type PayStage } from "@boat-rental/core";
+import { canBePaid, HOUR_MS, instantOf, timeOf, type PaymentMethod, type PayStage } from "@boat-rental/core";
 
 export function openShares({ shares }: Booking): Share[] {
     return shares.filter(({ status }) => status === "open");
@@ -13,14 +13,16 @@ export function friendsToPay({ shares }: Booking): Share[] {
 /** What the renter pays themselves: their share of a group's total, or else all of it. */
 export interface OwnLink {
     stage: PayStage;
+    declinedMethod: PaymentMethod | null;
     owedCents: number;
     url: string;
 }
 
 export function ownLink({ shares: [mine], standing, paymentUrl }: Booking): OwnLink {
-    if (!mine)
-        return { stage: standing.payStage, owedCents: standing.owedCents, url: standing.attemptUrl ?? paymentUrl };
-    return { stage: mine.stage, owedCents: mine.owedCents, url: mine.linkUrl };
+    const { declinedMethod, owedCents } = mine ?? standing;
+    return mine
+        ? { declinedMethod, owedCents, stage: mine.stage, url: mine.linkUrl }
+        : { declinedMethod, owedCents, stage: standing.payStage, url: standing.attemptUrl ?? paymentUrl };
 }
 
 export function isUnderReview(booking: Booking): boolean {

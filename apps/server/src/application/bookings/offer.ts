@@ -10,6 +10,7 @@ import {
     quote,
     startRefusal,
     type Inclusions,
+    type PaymentMode,
     type Quote,
     type Tariff,
     type VesselStatus,
@@ -18,7 +19,7 @@ import {
 import { mostInstallments } from "@boat-rental/core/ledger";
 import { sql } from "kysely";
 import { firstRow, prepared, type Blanks } from "../../database/prepared";
-import type { BookingOrder } from "../../domain/booking-requests";
+import type { BookingOrder, HoldQuery } from "../../domain/booking-requests";
 import { conflict, invalid, notFound } from "../../domain/errors";
 import type { Work } from "../transaction";
 import type { DateHolder } from "./dates";
@@ -89,7 +90,7 @@ const selectOffer = prepared(
 export async function readOffer(
     work: Pick<Work, "db" | "now">,
     renterId: string,
-    { vesselId, itineraryId, date }: BookingOrder,
+    { vesselId, itineraryId, date }: HoldQuery,
     idempotencyKey: string | null
 ): Promise<Offer> {
     const now = new Date(work.now());
@@ -148,8 +149,12 @@ export function requireHoldAllowed(offer: Offer, { startsAt }: OfferedTrip, orde
         throw conflict("deletion_pending", "An account that is being deleted takes no new bookings.");
     if (offer.unpaidHolds >= MAX_UNPAID_HOLDS)
         throw conflict("too_many_holds", `Pay or cancel one of your ${MAX_UNPAID_HOLDS} unpaid bookings first.`);
+    return requireHoldTerms(offer, order.paymentMode, startsAt, now);
+}
 
-    const terms = holdTerms(order.paymentMode, startsAt, offer.wastedHolds, now);
+/** Answers the deadline that the account's earlier holds of this date leave it. */
+export function requireHoldTerms({ wastedHolds }: Offer, mode: PaymentMode, startsAt: number, now: number): number {
+    const terms = holdTerms(mode, startsAt, wastedHolds, now);
     if ("holdUntil" in terms) return terms.holdUntil;
     if (terms.refusal === "group_hold_used")
         throw conflict(terms.refusal, "Your group's time for this date is over. Pay in full or in installments.");

@@ -5,6 +5,7 @@ import {
     HOUR_MS,
     showsContact,
     type ActivityKind,
+    type PaymentMethod,
     type PayStage,
 } from "@boat-rental/core";
 import {
@@ -16,19 +17,17 @@ import {
     standingOf,
     whyNotMovable,
     type HistoryEntry,
+    type LinkStanding,
     type PaymentRecord,
     type ShareRecord,
 } from "@boat-rental/core/ledger";
 import type { Activity, Booking, Share } from "../../domain/bookings";
+import { iso } from "../../domain/fields";
 import { attemptUrl, calendarUrl, groupLinkUrl, payLinkUrl, photoUrl, receiptUrl } from "../../domain/links";
 import type { Context } from "../context";
 import type { BookingRecord } from "./record";
 
 const STAGES_WITH_ATTEMPT: readonly PayStage[] = ["pix_open", "card_open", "under_review"];
-
-function iso(instant: number): string {
-    return new Date(instant).toISOString();
-}
 
 function isoOrNull(instant: number | null | undefined): string | null {
     return instant ? iso(instant) : null;
@@ -68,8 +67,13 @@ function presentPayment(bookingId: string, payment: PaymentRecord): Booking["pay
     };
 }
 
+function declinedMethodOf({ stage, attempt }: LinkStanding): PaymentMethod | null {
+    return stage === "declined" && attempt ? attempt.method : null;
+}
+
 function presentShare(publicUrl: string, booking: BookingRecord, share: ShareRecord, now: number): Share {
-    const { stage, status, paidCents, owedCents, payments } = shareStanding(booking, share, now);
+    const standing = shareStanding(booking, share, now);
+    const { stage, status, paidCents, owedCents, payments } = standing;
     const completing = paidCents === share.amountCents ? payments.at(-1) : undefined;
     return {
         id: share.id,
@@ -80,6 +84,7 @@ function presentShare(publicUrl: string, booking: BookingRecord, share: ShareRec
         paidCents,
         owedCents,
         stage,
+        declinedMethod: declinedMethodOf(standing),
         status,
         payerNames: [...new Set(payments.flatMap((payment) => payment.payerName ?? []))],
         linkUrl: payLinkUrl(publicUrl, share.token),
@@ -96,6 +101,7 @@ function presentStanding(publicUrl: string, booking: BookingRecord, now: number)
     return {
         stage: standing.stage,
         payStage,
+        declinedMethod: declinedMethodOf(standing.link),
         owedCents,
         attemptUrl: isOwnAndOpen ? attemptUrl(publicUrl, booking.payToken, attempt.id) : null,
         checkingUntil: isoOrNull(standing.checkingUntil),

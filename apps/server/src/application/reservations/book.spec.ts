@@ -150,6 +150,20 @@ describe("a group booking", () => {
         });
         expect((await order({ paymentMode: "full" })).status).toBe(201);
     });
+
+    test("is told beforehand the deadline that it would get, or that it would get none", async () => {
+        const query = new URLSearchParams(orderFor(scene.boat, DATE, { paymentMode: "group" }));
+        const preview = () => scene.renter.get(`/bookings/hold-preview?${query}`);
+        const { holdUntil } = await ok(preview());
+        const first = await bookAsGroup(scene.renter, scene.boat, DATE);
+        expect(first.holdUntil).toBe(holdUntil);
+
+        await ok(scene.renter.post(`/bookings/${first.id}/cancel`));
+        await setClock(scene.server.visitor, START + 40 * HOUR_MS);
+        expect(await ok(preview())).toEqual({ holdUntil });
+        await setClock(scene.server.visitor, holdUntil);
+        expect(await preview()).toMatchObject({ status: 409, body: { code: "group_hold_used" } });
+    });
 });
 
 test("My trips pages through a tab without repeats or gaps", async () => {

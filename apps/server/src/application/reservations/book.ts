@@ -1,5 +1,9 @@
-import type { BookingOrder } from "../../domain/booking-requests";
-import type { Booking } from "../../domain/bookings";
+import { instantOf } from "@boat-rental/core";
+import type { BookingOrder, HoldQuery } from "../../domain/booking-requests";
+import type { Booking, HoldPreview } from "../../domain/bookings";
+import { notFound } from "../../domain/errors";
+import { iso } from "../../domain/fields";
+import { readOffer, requireHoldTerms } from "../bookings/offer";
 import { placeOrder } from "../bookings/order";
 import { presentBooking } from "../bookings/present";
 import type { Context } from "../context";
@@ -19,4 +23,12 @@ export async function createBooking(
         return placeOrder(work, renterId, order, idempotencyKey);
     });
     return presentBooking(context, booking);
+}
+
+/** It judges only the caller's earlier holds of the date. The rest of an order is checked when it is placed. */
+export async function previewHold({ db, clock }: Context, renterId: string, query: HoldQuery): Promise<HoldPreview> {
+    const now = clock.now();
+    const offer = await readOffer({ db, now: () => now }, renterId, query, null);
+    if (offer.status !== "approved") throw notFound("vessel");
+    return { holdUntil: iso(requireHoldTerms(offer, query.paymentMode, instantOf(query.date, query.startTime), now)) };
 }

@@ -114,6 +114,23 @@ describe("the way of paying", () => {
             attemptUrl: `${booking.paymentUrl}/attempts/${pix}`,
         });
     });
+
+    test.each(["full", "group"])("names the declined method by the try made last, when paying as %s", async (mode) => {
+        const booking = await (mode === "group" ? bookAsGroup(scene.renter, scene.boat, TRIP_DATE) : ok(order()));
+        const link = booking.shares[0]?.linkUrl ?? booking.paymentUrl;
+        const declined = async () => {
+            const { shares, standing } = await scene.reload(booking);
+            return (shares[0] ?? standing).declinedMethod;
+        };
+        const card = await openAttempt(scene.renter, link, "card");
+        await settle(scene.renter, await openAttempt(scene.renter, link), "failed");
+        expect(await declined()).toBe("pix");
+
+        expect(await openAttempt(scene.renter, link, "card")).toBe(card);
+        expect(await declined()).toBeNull();
+        await settle(scene.renter, card, "failed");
+        expect(await declined()).toBe("card");
+    });
 });
 
 describe("rebooking", () => {

@@ -1,5 +1,6 @@
 import { standingOf, type PaymentRecord } from "@boat-rental/core/ledger";
 import pMap from "p-map";
+import { iso } from "../../domain/fields";
 import { notFound } from "../../domain/errors";
 import { receiptNumber } from "../../domain/receipt-number";
 import type { Party, StaffBooking } from "../../domain/staff-bookings";
@@ -11,8 +12,6 @@ import { loadBooking, loadBookings, type BookingRecord } from "../bookings/recor
 import type { Caller } from "../caller";
 import type { Context } from "../context";
 import { chargeOf, checkPayment } from "../payments/readings";
-
-const iso = (instant: number): string => new Date(instant).toISOString();
 
 /** The gateway's, or ours for an attempt that it never acknowledged. */
 export function referenceOf({ providerRef, id }: PaymentRecord): string {

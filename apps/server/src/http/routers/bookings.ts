@@ -4,7 +4,7 @@ import { changeGroup, previewGroupChange, splitBooking } from "../../application
 import { findTripByKey, listTrips, readTrip } from "../../application/bookings/trips";
 import type { Context } from "../../application/context";
 import { switchPaymentMode } from "../../application/payments/attempts";
-import { createBooking } from "../../application/reservations/book";
+import { createBooking, previewHold } from "../../application/reservations/book";
 import { changeDate } from "../../application/reservations/change-date";
 import { previewRebooking, rebook } from "../../application/reservations/rebook";
 import {
@@ -14,6 +14,7 @@ import {
     DateChangeRequest,
     GroupChangeRequest,
     GroupSplit,
+    HoldQuery,
     IdempotencyHeaders,
     KeyParams,
     ModeRequest,
@@ -21,7 +22,7 @@ import {
     RebookRequest,
     TripsQuery,
 } from "../../domain/booking-requests";
-import { Booking, CancellationPreview, GroupChangePreview, RebookingPreview } from "../../domain/bookings";
+import { Booking, CancellationPreview, GroupChangePreview, HoldPreview, RebookingPreview } from "../../domain/bookings";
 import { IdParams } from "../../domain/fields";
 import { pageShape } from "../../domain/paging";
 import { Done, DONE, type App } from "../router";
@@ -58,6 +59,20 @@ export function bookingRoutes(app: App, context: Context): void {
             },
         },
         ({ caller, query }) => listTrips(context, caller.userId, query)
+    );
+
+    app.get(
+        "/bookings/hold-preview",
+        {
+            schema: {
+                operationId: "previewHold",
+                summary: "Until when a booking made now would hold its date, given the caller's earlier holds of it",
+                tags,
+                querystring: HoldQuery,
+                response: { 200: HoldPreview },
+            },
+        },
+        ({ caller, query }) => previewHold(context, caller.userId, query)
     );
 
     app.get(

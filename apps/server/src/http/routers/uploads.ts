@@ -10,15 +10,17 @@ import { Upload } from "../../domain/fleet";
 import { FileUpload } from "../../domain/fleet-requests";
 import type { App } from "../router";
 
+const MAX_SIZE = `${MAX_FILE_BYTES / 2 ** 20} MB`;
+
 const UPLOADS = [
-    { kind: "photo", operationId: "uploadPhoto", summary: "Store a JPEG, PNG or WebP picture of up to 15 MB" },
-    { kind: "document", operationId: "uploadDocument", summary: "Store a PDF or a picture of up to 15 MB" },
+    { kind: "photo", operationId: "uploadPhoto", summary: `Store a JPEG, PNG or WebP picture of up to ${MAX_SIZE}` },
+    { kind: "document", operationId: "uploadDocument", summary: `Store a PDF or a picture of up to ${MAX_SIZE}` },
 ] as const;
 
 const MAX_ENVELOPE_BYTES = 16 * 1024;
 
 function refuseAsTooLarge(): never {
-    throw new Refusal(413, invalid("file", "file_too_large", "A file may be at most 15 MB.").body);
+    throw new Refusal(413, invalid("file", "file_too_large", `A file may be at most ${MAX_SIZE}.`).body);
 }
 
 function refuseAsCutShort(error: Error): never {

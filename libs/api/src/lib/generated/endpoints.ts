@@ -289,6 +289,19 @@ const injectedRtkApi = api
                 }),
                 providesTags: ["bookings"],
             }),
+            previewHold: build.query<PreviewHoldApiResponse, PreviewHoldApiArg>({
+                query: (queryArg) => ({
+                    url: `/bookings/hold-preview`,
+                    params: {
+                        vesselId: queryArg.vesselId,
+                        itineraryId: queryArg.itineraryId,
+                        date: queryArg.date,
+                        startTime: queryArg.startTime,
+                        paymentMode: queryArg.paymentMode,
+                    },
+                }),
+                providesTags: ["bookings"],
+            }),
             getBooking: build.query<GetBookingApiResponse, GetBookingApiArg>({
                 query: (queryArg) => ({ url: `/bookings/${queryArg.id}` }),
                 providesTags: ["bookings"],
@@ -912,6 +925,16 @@ export type ListBookingsApiResponse = /** status 200 Default Response */ {
 export type ListBookingsApiArg = {
     tab?: "upcoming" | "pending" | "past";
     cursor?: string;
+};
+export type PreviewHoldApiResponse = /** status 200 Default Response */ HoldPreview;
+export type PreviewHoldApiArg = {
+    vesselId: string;
+    itineraryId: string;
+    /** YYYY-MM-DD */
+    date: string;
+    /** HH:mm, Brasília time */
+    startTime: string;
+    paymentMode: "full" | "installments" | "group";
 };
 export type GetBookingApiResponse = /** status 200 Default Response */ Booking;
 export type GetBookingApiArg = {
@@ -1766,6 +1789,8 @@ export type Standing = {
         | "refunding"
         | "refunded"
         | "closed";
+    /** What was tried, while the stage is declined. */
+    declinedMethod: ("pix" | "card") | null;
     /** The attempt on paymentUrl that is open or under review. */
     attemptUrl: string | null;
     owedCents: number;
@@ -1813,6 +1838,8 @@ export type Share = {
         | "refunding"
         | "refunded"
         | "closed";
+    /** What was tried, while the stage is declined. */
+    declinedMethod: ("pix" | "card") | null;
     payerNames: string[];
     linkUrl: string;
     providerRef: string | null;
@@ -1967,6 +1994,10 @@ export type Booking = {
     refunds: Refund[];
     /** Oldest first. */
     history: Activity[];
+};
+export type HoldPreview = {
+    /** ISO 8601 instant */
+    holdUntil: string;
 };
 export type GroupChangePreview = {
     /** Send it as expectedRevision. */
@@ -2407,6 +2438,8 @@ export const {
     useCreateBookingMutation,
     useListBookingsQuery,
     useLazyListBookingsQuery,
+    usePreviewHoldQuery,
+    useLazyPreviewHoldQuery,
     useGetBookingQuery,
     useLazyGetBookingQuery,
     useFindBookingByKeyQuery,

@@ -20,6 +20,7 @@ function upgradeShare(share: Share, index: number, { payments }: Booking): Share
         paidCents: share.paidAt ? amountCents : 0,
         owedCents: status === "open" ? amountCents : 0,
         stage: isInReview ? "under_review" : SHARE_STAGES[status],
+        declinedMethod: null,
         payerNames: [],
     };
 }
@@ -33,6 +34,7 @@ function standingOf(booking: Booking): Booking["standing"] {
     return {
         stage: isPending ? "collecting" : status,
         payStage: isPending ? (isInReview ? "under_review" : "to_pay") : "closed",
+        declinedMethod: null,
         attemptUrl: null,
         owedCents: isPending ? booking.totalCents - booking.paidCents : 0,
         receivedCents: total(payments.filter((payment) => ["succeeded", "refunded"].includes(payment.status))),

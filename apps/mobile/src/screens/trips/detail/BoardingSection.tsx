@@ -2,18 +2,17 @@ import type { Booking } from "@boat-rental/api";
 import { formatMobile } from "@boat-rental/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Linking } from "react-native";
 import { Button } from "../../../components/Button";
 import { ContactButtons } from "../../../components/ContactButtons";
 import { InfoRow } from "../../../components/InfoRow";
 import { MarinaMap } from "../../../components/map/MarinaMap";
 import { Section } from "../../../components/Section";
-import { useNotify } from "../../../components/SnackbarHost";
+import { useHandOver } from "../../../hooks/useHandOver";
 
 /** All that the group needs at the pier. */
 export function BoardingSection({ booking }: { booking: Booking }): ReactElement {
     const { t } = useTranslation();
-    const notify = useNotify();
+    const open = useHandOver(t("checkout.cannotOpen"));
     const { contact, calendarUrl, code, vesselName } = booking;
     const isPending = booking.status === "pending_payment";
 
@@ -40,7 +39,7 @@ export function BoardingSection({ booking }: { booking: Booking }): ReactElement
                     icon="calendar-plus"
                     label={t("trip.addToCalendar")}
                     // The system's browser hands the file to the calendar, which the in-app one may not.
-                    onPress={() => Linking.openURL(calendarUrl).catch(() => notify(t("checkout.cannotOpen")))}
+                    onPress={() => open(calendarUrl)}
                 />
             )}
         </Section>

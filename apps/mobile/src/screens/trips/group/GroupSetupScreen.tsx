@@ -1,11 +1,11 @@
-import type { Itinerary, Vessel } from "@boat-rental/api";
-import { holdDeadline, instantOf, MIN_SHARES, tellApart } from "@boat-rental/core";
+import { usePreviewHoldQuery, type Itinerary, type Vessel } from "@boat-rental/api";
+import { instantOf, MIN_SHARES, MINUTE_MS, tellApart } from "@boat-rental/core";
 import { selectSavedTrip, useAppSelector } from "@boat-rental/redux";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { ErrorNotice } from "../../../components/ErrorNotice";
 import { useNotify } from "../../../components/SnackbarHost";
 import { useFormat } from "../../../hooks/useFormat";
-import { useServerNow } from "../../../hooks/useServerNow";
 import type { RootParams, RouteProps } from "../../../navigation/types";
 import { quoteOn } from "../booking/plan";
 import { BoatSummary } from "../parts/BoatSummary";
@@ -27,7 +27,6 @@ function GroupSetup({ vessel, itinerary, totalCents, params }: GroupSetupProps):
     const { namesFrom, ...trip } = params;
     const { t } = useTranslation();
     const format = useFormat();
-    const now = useServerNow();
     const notify = useNotify();
     const split = useSplit();
     const { show } = useOpenNewTrip();
@@ -36,7 +35,12 @@ function GroupSetup({ vessel, itinerary, totalCents, params }: GroupSetupProps):
         trip.partySize,
         earlier?.shares.map(({ label }) => label)
     );
-    const startsAt = instantOf(trip.date, trip.startTime);
+    const { itineraryId, date, startTime } = trip;
+    // The usual deadline moves with the clock, and an earlier hold of the date may leave less time or none.
+    const hold = usePreviewHoldQuery(
+        { vesselId: vessel.id, itineraryId, date, startTime, paymentMode: "group" },
+        { pollingInterval: MINUTE_MS, refetchOnFocus: true }
+    );
 
     const { run, running, error } = useOrder(
         vessel.id,
@@ -54,7 +58,7 @@ function GroupSetup({ vessel, itinerary, totalCents, params }: GroupSetupProps):
             roster={roster}
             totalCents={totalCents}
             capacity={vessel.capacity}
-            deadline={holdDeadline("group", startsAt, now)}
+            deadline={hold.error ? undefined : hold.currentData?.holdUntil}
             sending={running}
             error={error}
             onSend={run}
@@ -62,8 +66,9 @@ function GroupSetup({ vessel, itinerary, totalCents, params }: GroupSetupProps):
             <BoatSummary
                 photoUrl={vessel.coverUrl}
                 name={vessel.name}
-                lines={[itinerary.title, format.instant(startsAt)]}
+                lines={[itinerary.title, format.instant(instantOf(date, startTime))]}
             />
+            {!error && <ErrorNotice error={hold.error} onRetry={hold.refetch} />}
         </SharesForm>
     );
 }

@@ -17,7 +17,7 @@ function ResumeGroupSetup({ booking }: { booking: Booking }): ReactElement {
         <SharesForm
             roster={roster}
             totalCents={booking.totalCents}
-            deadline={Date.parse(booking.holdUntil)}
+            deadline={booking.holdUntil}
             sending={running}
             error={error}
             onSend={run}

@@ -23,7 +23,8 @@ interface SharesFormProps {
     totalCents: number;
     /** Left out once the trip is booked, and its party is fixed. */
     capacity?: number;
-    deadline: number;
+    /** Left out while it is not known. */
+    deadline?: string;
     sending: boolean;
     error: unknown;
     onSend: () => void;
@@ -101,11 +102,13 @@ export function SharesForm(props: SharesFormProps): ReactElement {
                     <QuietText>{t("groupSetup.oddCents", { amount: format.money(firstCents) })}</QuietText>
                 )}
             </Section>
-            <Notice
-                icon="timer-sand"
-                title={t("groupSetup.deadlineTitle", { when: format.instant(deadline) })}
-                text={t("groupSetup.deadlineText")}
-            />
+            {deadline && (
+                <Notice
+                    icon="timer-sand"
+                    title={t("groupSetup.deadlineTitle", { when: format.instant(deadline) })}
+                    text={t("groupSetup.deadlineText")}
+                />
+            )}
             {pasting && (
                 <PasteListSheet
                     refusalOf={(names) => {

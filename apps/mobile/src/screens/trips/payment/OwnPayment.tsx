@@ -25,18 +25,14 @@ export function OwnPayment({ booking }: { booking: Booking }): ReactElement {
     const [switchMode] = useSwitchPaymentModeMutation();
     const { id, paymentMode, installments } = booking;
     const [mine] = booking.shares;
-    const { stage, owedCents, url } = ownLink(booking);
+    const { stage, declinedMethod, owedCents, url } = ownLink(booking);
 
     // The Installments page takes cards only. The hold and its deadline stay.
     const payByPix = useAction(async () => {
         if (paymentMode === "installments") await switchMode({ id, body: { paymentMode: "full" } }).unwrap();
         openPage(url);
     });
-    // A resumed attempt keeps its place in the list, so the declined one need not be the last.
-    const declined = booking.payments
-        .filter(({ status, shareId }) => status === "failed" && shareId === (mine?.id ?? null))
-        .pop();
-    const offersPix = stage === "declined" && declined?.method === "card" && methods?.includes("pix");
+    const offersPix = declinedMethod === "card" && methods?.includes("pix");
 
     function caption(): string {
         if (mine) return t(mine.paidCents > 0 ? "checkout.difference" : "checkout.mine");
