@@ -39,8 +39,12 @@ export function isClockTime(text: string): boolean {
     return /^([01]\d|2[0-3]):[0-5]\d$/.test(text);
 }
 
+/** NaN for what is no date or time. It spares luxon's parser, which a search would run for every start time. */
 export function instantOf(date: string, time: string): number {
-    return DateTime.fromISO(`${date}T${time}`, brasilia).toMillis();
+    if (!isCalendarDate(date) || !isClockTime(time)) return NaN;
+    const onTheWall = Date.parse(`${date}T${time}Z`);
+    const offsetAt = (instant: number): number => brasilia.zone.offset(instant) * MINUTE_MS;
+    return onTheWall - offsetAt(onTheWall - offsetAt(onTheWall));
 }
 
 export function dateOf(instant: number): string {

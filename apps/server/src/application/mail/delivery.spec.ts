@@ -176,6 +176,16 @@ test("a vessel's name cannot add a header or a recipient", async () => {
     expect(smtp.recipientsTried).toHaveLength(2);
 });
 
+test.each([
+    ["plain words", "Hello.\n"],
+    ["accents, signs and emoji", "Olá, João 🎂 =3D = R$ 1.000  \n\nFim\t\n"],
+    ["lines that could end the message", "a\n.\n..\n.b\nQUIT\n"],
+    ["a line past SMTP's limit", `${"Maré https://example.com/a?b=c ".repeat(80)}.\n`],
+])("a letter with %s arrives as it was written", async (_kind, text) => {
+    await send({ to: "ana@example.com", subject: "Réveillon ⛵", text });
+    expect(smtp.mailTo("ana@example.com")).toMatchObject([{ subject: "Réveillon ⛵", text }]);
+});
+
 test("where TLS is required, a server without it gets nothing, and the letter is kept", async () => {
     send.mockImplementation(smtpMailer({ url: smtp.env.SMTP_URL, from: smtp.env.MAIL_FROM, requireTls: true }).send);
     await queueNotices(["private@example.com"]);

@@ -1,8 +1,7 @@
 import { setImmediate, setTimeout } from "node:timers/promises";
 import { HOUR_MS, MINUTE_MS, type Language } from "@boat-rental/core";
 import { sql } from "kysely";
-import pMap from "p-map";
-import { compileWrite, deleting } from "../../database/writes";
+import { prepared, QUERIES, type Blanks } from "../../database/prepared";
 import { LetterRefused } from "../../gateways/mailer";
 import type { Context } from "../context";
 import { WORDING } from "../wording";
@@ -13,7 +12,7 @@ import type { Mail } from "./outbox";
 
 const BATCH_SIZE = 35;
 /** As many as the mailer keeps connections, and few enough to leave database connections to requests. */
-const CONCURRENCY = 5;
+const ROUND_SIZE = 5;
 /** Longer than a batch can take, so that only a process that died loses its lease. */
 const LEASE_MS = 10 * MINUTE_MS;
 const PATIENCE_MS = 3000;
@@ -40,46 +39,59 @@ function nextTry({ clock }: Context, { tries }: Leased): Date {
     return new Date(clock.now() + Math.min(HOUR_MS, 15_000 * 2 ** tries));
 }
 
-async function remove({ db }: Context, { id }: Leased): Promise<void> {
-    await db.executeQuery(compileWrite(deleting("mailOutbox", { id })));
-}
+const deleteMail = prepared(({ ids }: Blanks<{ ids: string[] }>) =>
+    QUERIES.deleteFrom("mailOutbox").where("id", "=", sql<string>`any(${ids})`)
+);
 
-async function retryOrGiveUp(context: Context, mail: Leased, error: unknown): Promise<void> {
+/** `unsent` means that no mail can be sent, which says nothing about this letter. */
+type Outcome = "finished" | "putOff" | "unsent";
+
+function judgeFailure({ log }: Context, mail: Leased, error: unknown): Outcome {
     const badRecipient = error instanceof LetterRefused && error.badRecipient;
     const givesUp = mail.tries >= MAX_TRIES[badRecipient ? "badRecipient" : "other"];
     const entry = { err: error, mailId: mail.id, userId: mail.userId, kind: mail.kind };
-    context.log.warn(entry, givesUp ? "gave up on a letter" : "could not send a letter");
-    if (givesUp) return remove(context, mail);
-    await context.db
-        .updateTable("mailOutbox")
-        .set({ sendAt: nextTry(context, mail) })
-        .where("id", "=", mail.id)
-        .execute();
+    log.warn(entry, givesUp ? "gave up on a letter" : "could not send a letter");
+    return givesUp ? "finished" : "putOff";
 }
 
-/** Answers false when no mail can be sent, which says nothing about this letter. */
 async function deliver(
     context: Context,
     writers: LetterWriters,
     mail: Leased,
     readBooking: BookingReader
-): Promise<boolean> {
+): Promise<Outcome> {
     let worded = false;
     try {
         const words = WORDING[mail.recipient?.language ?? mail.language ?? "pt-BR"];
         const letter = await wordLetter(writers, { ...mail, context, words, readBooking });
         worded = true;
         if (letter) await context.mailer.send(letter);
+        return "finished";
     } catch (error) {
-        if (worded && !(error instanceof LetterRefused)) {
-            context.log.warn({ err: error }, "the mail server is unavailable");
-            return false;
-        }
-        await retryOrGiveUp(context, mail, error);
-        return true;
+        if (!worded || error instanceof LetterRefused) return judgeFailure(context, mail, error);
+        context.log.warn({ err: error }, "the mail server is unavailable");
+        return "unsent";
     }
-    await remove(context, mail);
-    return true;
+}
+
+/** Sends the letters together, and strikes them off before any other leaves. Answers those left unsent. */
+async function sendRound(
+    context: Context,
+    round: Leased[],
+    send: (mail: Leased) => Promise<Outcome>
+): Promise<Leased[]> {
+    const { db } = context;
+    const outcomes = await Promise.all(round.map(send));
+    const those = (outcome: Outcome): Leased[] => round.filter((_mail, index) => outcomes[index] === outcome);
+    await db.executeQuery(deleteMail({ ids: those("finished").map(({ id }) => id) }));
+    for (const mail of those("putOff")) {
+        await db
+            .updateTable("mailOutbox")
+            .set({ sendAt: nextTry(context, mail) })
+            .where("id", "=", mail.id)
+            .execute();
+    }
+    return those("unsent");
 }
 
 /** Everything that is due waits, so that an outage costs one try and not one for each letter. */
@@ -95,15 +107,18 @@ async function waitOutOutage(context: Context, unsent: Leased[], until: Date): P
 async function sendBatch(context: Context, writers: LetterWriters): Promise<number> {
     const batch = await leaseDueMail(context);
     const readBooking = readerOfBatch(context, batch);
-    const unsent: Leased[] = [];
-    async function send(mail: Leased): Promise<void> {
+    const waiting = [...batch];
+    while (waiting.length > 0) {
         // Lets waiting requests in: the embedded database answers without yielding to them.
         await setImmediate();
-        if (unsent.length > 0 || !(await deliver(context, writers, mail, readBooking))) unsent.push(mail);
+        const round = waiting.splice(0, ROUND_SIZE);
+        const unsent = await sendRound(context, round, (mail) => deliver(context, writers, mail, readBooking));
+        if (unsent[0]) {
+            await waitOutOutage(context, [...unsent, ...waiting], nextTry(context, unsent[0]));
+            return batch.length - unsent.length - waiting.length;
+        }
     }
-    await pMap(batch, send, { concurrency: CONCURRENCY });
-    if (unsent[0]) await waitOutOutage(context, unsent, nextTry(context, unsent[0]));
-    return batch.length - unsent.length;
+    return batch.length;
 }
 
 const sending = new WeakSet<Context>();
