@@ -1,5 +1,5 @@
 import type { FleetVessel } from "@boat-rental/api";
-import type { VesselStatus } from "@boat-rental/core";
+import { sizedPhoto, type VesselStatus } from "@boat-rental/core";
 import { Image } from "expo-image";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -45,7 +45,12 @@ export function Thumbnail({ uri }: { uri?: string | null }): ReactElement {
     return (
         <View style={[styles.thumbnail, { backgroundColor: colors.surfaceVariant }]}>
             {uri ? (
-                <Image source={{ uri }} recyclingKey={uri} accessibilityLabel="" style={StyleSheet.absoluteFill} />
+                <Image
+                    source={sizedPhoto(uri, "thumb")}
+                    recyclingKey={uri}
+                    accessibilityLabel=""
+                    style={StyleSheet.absoluteFill}
+                />
             ) : (
                 <Icon name="sail-boat" size={28} />
             )}
