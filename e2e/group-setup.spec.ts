@@ -1,3 +1,4 @@
+import { ok } from "../apps/server/src/testing/api-client";
 import { expect, expectAccessible } from "./support";
 import { field } from "./support/controls";
 import { button, mode, pasteList, SATURDAY, shown, test } from "./support/organiser";
@@ -56,4 +57,22 @@ test("a list longer than the boat takes is refused, and stays to be edited", asy
     await expect(shown(page, /^With you that is 20 people, and there is room for 8\./)).toBeInViewport();
     await expect(button(page, "Use these 19 names")).toBeDisabled();
     await expect(field(page, "List of names")).toHaveValue(numbered(FRIENDS));
+});
+
+test("a second group for a date is shown the first one's deadline, and told before any typing when it is over", async ({
+    page,
+    server,
+    organiser,
+}) => {
+    const first = await organiser.bookGroup();
+    await ok(organiser.api.post(`/bookings/${first.id}/cancel`));
+    await server.setClock("2030-03-05T12:00:00-03:00");
+    await organiser.openBooking({ date: SATURDAY, occasion: "celebration" });
+    await button(page, "Book").click();
+    await expect(shown(page, /^The date is held until Wed, Mar 6/)).toBeVisible();
+
+    await server.setClock(first.holdUntil);
+    await page.reload();
+    await expect(shown(page, /^Your group's time for this date ran out/)).toBeInViewport({ ratio: 1 });
+    await expect(shown(page, /^The date is held until/)).toHaveCount(0);
 });

@@ -12,6 +12,18 @@ export const SOCIAL_RETURN_URL = "abordo://social-return";
 /** In a browser, the provider's window reports back on the BroadcastChannel of this name. */
 export const SOCIAL_RETURN_CHANNEL = "social-return";
 
+interface Addresses {
+    email: string | null;
+    pendingEmail?: string | null;
+    /** A user whom an earlier release stored on the phone has no such flag, and counts as confirmed. */
+    emailConfirmed?: boolean;
+}
+
+/** The address that is waiting for its code, if any. */
+export function emailToConfirm(user: Addresses | null): string | null {
+    return user?.pendingEmail ?? (user?.emailConfirmed === false ? user.email : null);
+}
+
 function readBankNumber(typed: string, form: RegExp): string | null {
     const clean = withoutInvisibles(typed)
         .toUpperCase()

@@ -4,7 +4,7 @@ import {
     useGetMeQuery,
     useResendEmailCodeMutation,
 } from "@boat-rental/api";
-import { readMailedCode } from "@boat-rental/core";
+import { emailToConfirm, readMailedCode } from "@boat-rental/core";
 import { selectUser, useAppSelector } from "@boat-rental/redux";
 import { yupResolver } from "@hookform/resolvers/yup";
 import type { ReactElement } from "react";
@@ -23,7 +23,6 @@ import { Screen } from "../../components/Screen";
 import { useNotify } from "../../components/SnackbarHost";
 import { useSubmit } from "../../hooks/useSubmit";
 import type { RouteProps } from "../../navigation/types";
-import { emailToConfirm } from "./UnconfirmedEmailNotice";
 
 const resolver = yupResolver(object({ code: readableBy(readMailedCode, "invalid_code") }));
 

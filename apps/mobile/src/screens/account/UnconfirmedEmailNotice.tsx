@@ -1,15 +1,10 @@
-import type { User } from "@boat-rental/api";
+import { emailToConfirm } from "@boat-rental/core";
 import { selectUser, useAppSelector } from "@boat-rental/redux";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../components/Button";
 import { Notice } from "../../components/Notice";
-
-export function emailToConfirm(user: User | null): string | null {
-    // A user stored by an earlier release has no such flag, and counts as confirmed.
-    return user?.pendingEmail ?? (user?.emailConfirmed === false ? user.email : null);
-}
 
 /** For wherever someone would count on our mail. It shows only while an address awaits its code. */
 export function UnconfirmedEmailNotice(): ReactElement | null {

@@ -1,5 +1,12 @@
 import { randomInt } from "node:crypto";
-import { EMAIL_CODE_HOURS, HOUR_MS, MAILED_CODE_DIGITS, MINUTE_MS, PROOF_CODE_MINUTES } from "@boat-rental/core";
+import {
+    EMAIL_CODE_HOURS,
+    emailToConfirm,
+    HOUR_MS,
+    MAILED_CODE_DIGITS,
+    MINUTE_MS,
+    PROOF_CODE_MINUTES,
+} from "@boat-rental/core";
 import type { MailedCodesTable } from "../../database/tables/accounts";
 import { conflict, invalid, type Refusal } from "../../domain/errors";
 import { hashToken } from "../../domain/tokens";
@@ -7,7 +14,7 @@ import type { Context } from "../context";
 import { queueMail, URGENT } from "../mail/outbox";
 import { inTransaction, type Work } from "../transaction";
 import { spendAllowance } from "./allowances";
-import { emailToConfirm, lockUser, type UserRecord } from "./users";
+import { lockUser, type UserRecord } from "./users";
 
 /** `email` confirms an address, and `proof` stands in for the password. */
 export type CodePurpose = MailedCodesTable["purpose"];

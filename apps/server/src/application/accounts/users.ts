@@ -1,3 +1,4 @@
+import { emailToConfirm } from "@boat-rental/core";
 import { suggestEmail } from "@boat-rental/core/email-suggestion";
 import type { Insertable, Selectable, Updateable } from "kysely";
 import type { Database } from "../../database/connection";
@@ -28,11 +29,6 @@ const COLUMNS = [
 ] as const;
 
 export type UserRecord = Pick<Selectable<UsersTable>, (typeof COLUMNS)[number]>;
-
-/** The address that is waiting for its code, if any. */
-export function emailToConfirm(user: UserRecord): string | null {
-    return user.pendingEmail ?? (user.emailConfirmed ? null : user.email);
-}
 
 export function presentUser(user: UserRecord): User {
     return {

@@ -4,6 +4,7 @@ import type { TripsQuery } from "../../domain/booking-requests";
 import type { Booking } from "../../domain/bookings";
 import { PAGE_SIZE, pageOf, type Page } from "../../domain/paging";
 import type { Context } from "../context";
+import { pageAfter } from "../keyset";
 import { lockAccount } from "../locks";
 import { inTransaction } from "../transaction";
 import { presentBooking } from "./present";
@@ -33,21 +34,16 @@ export async function listTrips(
     renterId: string,
     { tab, cursor }: TripsQuery
 ): Promise<Page<Booking>> {
-    const soonestFirst = tab === "upcoming" || tab === "pending";
-    const order = sql.raw(soonestFirst ? "b.starts_at, b.id" : "b.starts_at desc, b.id desc");
-    const afterCursor = cursor
-        ? sql`and (starts_at, id) ${sql.raw(soonestFirst ? ">" : "<")} (${cursor.at}, ${cursor.id})`
-        : sql``;
-    const limit = sql.lit(PAGE_SIZE + 1);
+    const direction = tab === "upcoming" || tab === "pending" ? "asc" : "desc";
+    const order = sql.raw(`b.starts_at ${direction}, b.id ${direction}`);
     // A page of each status comes straight off the index, so the cost does not grow with the account.
     const bookings = await loadBookings(
         context.db,
         matching(sql`b.id = any(array(
             select id from unnest(${tab ? STATUSES_OF_TAB[tab] : BOOKING_STATUSES}::text[]) wanted, lateral (
                 select id, starts_at from bookings b
-                where renter_id = ${renterId} and status = wanted ${afterCursor}
-                order by ${order} limit ${limit}
-            ) b order by ${order} limit ${limit}
+                where renter_id = ${renterId} and status = wanted ${pageAfter(cursor, ["starts_at", "id"], direction)}
+            ) b order by ${order} limit ${sql.lit(PAGE_SIZE + 1)}
         )) order by ${order}`)
     );
     return pageOf(

@@ -3,7 +3,7 @@ import type { Database } from "../../database/connection";
 import type { Payout } from "../../domain/fleet";
 import { pageOf, type Page, type PageKey } from "../../domain/paging";
 import type { Context } from "../context";
-import { keyOf, pageAfter } from "./keyset";
+import { keyOf, pageAfter } from "../keyset";
 
 type Row = Omit<Payout, "paidAt"> & PageKey & { paidAt: Date | null };
 

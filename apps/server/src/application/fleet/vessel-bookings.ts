@@ -10,7 +10,7 @@ import { loadBookings, type BookingRecord } from "../bookings/record";
 import type { Caller } from "../caller";
 import type { Context } from "../context";
 import { requireVessel } from "./access";
-import { keyOf, pageAfter } from "./keyset";
+import { keyOf, pageAfter } from "../keyset";
 
 function present(booking: BookingRecord, caller: Caller, home: Marina, now: number): VesselBooking {
     const { status, marina, postponedUntil } = booking;

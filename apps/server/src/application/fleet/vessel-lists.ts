@@ -5,7 +5,7 @@ import { photoUrl } from "../../domain/links";
 import { PAGE_SIZE, pageOf, type Page, type PageKey } from "../../domain/paging";
 import type { Context } from "../context";
 import { AWAITS_REVIEW } from "./filings";
-import { keyOf, pageAfter } from "./keyset";
+import { keyOf, pageAfter } from "../keyset";
 
 interface Row extends Omit<FleetVessel, "photoUrl" | "submittedAt"> {
     coverId: string | null;

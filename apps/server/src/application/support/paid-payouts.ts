@@ -2,7 +2,7 @@ import { sql } from "kysely";
 import { pageOf, type Page, type PageKey } from "../../domain/paging";
 import type { PaidPayout } from "../../domain/staff-tasks";
 import type { Context } from "../context";
-import { keyOf, pageAfter } from "../fleet/keyset";
+import { keyOf, pageAfter } from "../keyset";
 
 export async function listPaidPayouts({ db }: Context, cursor?: PageKey): Promise<Page<PaidPayout>> {
     const { rows } = await sql<Omit<PaidPayout, "paidAt"> & PageKey>`

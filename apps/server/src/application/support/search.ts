@@ -4,7 +4,7 @@ import { pageOf, type Page, type PageKey } from "../../domain/paging";
 import type { BookingLookup, StaffBooking } from "../../domain/staff-bookings";
 import type { Caller } from "../caller";
 import type { Context } from "../context";
-import { keyOf, pageAfter } from "../fleet/keyset";
+import { keyOf, pageAfter } from "../keyset";
 import { readStaffBookings } from "./bookings";
 
 /** Whatever was typed is tried as each thing that it could be. Newest first. */

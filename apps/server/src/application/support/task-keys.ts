@@ -3,7 +3,7 @@ import { sql, type RawBuilder } from "kysely";
 import type { PageKey } from "../../domain/paging";
 import type { StaffTask } from "../../domain/staff-tasks";
 import type { Context } from "../context";
-import { pageAfter } from "../fleet/keyset";
+import { pageAfter } from "../keyset";
 
 export type TaskKind = StaffTask["kind"];
 

@@ -9,7 +9,7 @@ import { withId, withIds } from "../bookings/filters";
 import { loadBooking, loadBookings, type BookingRecord } from "../bookings/record";
 import type { Caller } from "../caller";
 import type { Context } from "../context";
-import { keyOf } from "../fleet/keyset";
+import { keyOf } from "../keyset";
 import { rereadBookings } from "../payments/readings";
 import { referenceOf } from "./bookings";
 import { findTasks, type TaskKey, type TaskKind } from "./task-keys";

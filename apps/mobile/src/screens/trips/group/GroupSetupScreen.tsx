@@ -1,4 +1,4 @@
-import { usePreviewHoldQuery, type Itinerary, type Vessel } from "@boat-rental/api";
+import { mayPass, usePreviewHoldQuery, type Itinerary, type Vessel } from "@boat-rental/api";
 import { instantOf, MIN_SHARES, MINUTE_MS, tellApart } from "@boat-rental/core";
 import { selectSavedTrip, useAppSelector } from "@boat-rental/redux";
 import type { ReactElement } from "react";
@@ -41,6 +41,8 @@ function GroupSetup({ vessel, itinerary, totalCents, params }: GroupSetupProps):
         { vesselId: vessel.id, itineraryId, date, startTime, paymentMode: "group" },
         { pollingInterval: MINUTE_MS, refetchOnFocus: true }
     );
+    // An unanswered refresh leaves the last deadline standing.
+    const holdError = hold.currentData && mayPass(hold.error) ? undefined : hold.error;
 
     const { run, running, error } = useOrder(
         vessel.id,
@@ -58,7 +60,7 @@ function GroupSetup({ vessel, itinerary, totalCents, params }: GroupSetupProps):
             roster={roster}
             totalCents={totalCents}
             capacity={vessel.capacity}
-            deadline={hold.error ? undefined : hold.currentData?.holdUntil}
+            deadline={holdError ? undefined : hold.currentData?.holdUntil}
             sending={running}
             error={error}
             onSend={run}
@@ -68,7 +70,7 @@ function GroupSetup({ vessel, itinerary, totalCents, params }: GroupSetupProps):
                 name={vessel.name}
                 lines={[itinerary.title, format.instant(instantOf(date, startTime))]}
             />
-            {!error && <ErrorNotice error={hold.error} onRetry={hold.refetch} />}
+            {!error && <ErrorNotice error={holdError} onRetry={hold.refetch} />}
         </SharesForm>
     );
 }

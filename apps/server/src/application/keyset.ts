@@ -1,5 +1,5 @@
 import { sql, type RawBuilder } from "kysely";
-import { PAGE_SIZE, type PageKey } from "../../domain/paging";
+import { PAGE_SIZE, type PageKey } from "../domain/paging";
 
 /** Ends a `where` clause: the rows after the cursor in the order of `[instant, id]`, one more than a page holds. */
 export function pageAfter(
