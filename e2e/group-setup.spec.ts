@@ -76,3 +76,17 @@ test("a second group for a date is shown the first one's deadline, and told befo
     await expect(shown(page, /^Your group's time for this date ran out/)).toBeInViewport({ ratio: 1 });
     await expect(shown(page, /^The date is held until/)).toHaveCount(0);
 });
+
+test("the deadline stays in view when its refresh fails", async ({ page, server, organiser }) => {
+    await organiser.openBooking({ date: SATURDAY, occasion: "celebration" });
+    await button(page, "Book").click();
+    await expect(shown(page, /^The date is held until/)).toBeVisible();
+
+    await server.addFault({ method: "GET", path: "/bookings/hold-preview", status: 503 });
+    const refresh = page.waitForResponse((response) => response.status() === 503);
+    await page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
+    await (await refresh).finished();
+    await pasteList(page, numbered(["Ana", "Bia", "Caio"]));
+    await expect(field(page, "Party size")).toHaveValue("3");
+    await expect(shown(page, /^The date is held until/)).toBeInViewport();
+});
