@@ -43,12 +43,14 @@ test("on coming back, the list drops a boat that was booked, blocked or suspende
     await expect(day(page, SATURDAY)).toHaveAccessibleName(/R\$4,400/);
 });
 
-test("a list that is refreshed keeps its place on a later page, though a boat above it has gone", async ({
+test("a list that is refreshed keeps its place on a later page, though boats above it have gone", async ({
     page,
     server,
     organiser,
 }) => {
     const others = await otherPeople(server);
+    // With these to spare, two pages stay full, and so as long as they were.
+    for (const name of ["Alfa", "Bravo", "Coral", "Delta"]) await others.list({ name });
     const { items, total } = await server.call("GET", "/vessels");
     const firstPage = items.map(({ name }) => name);
     await organiser.open();
@@ -62,11 +64,16 @@ test("a list that is refreshed keeps its place on a later page, though a boat ab
     await page.getByRole("tab", { name: "Profile" }).hover();
     await page.waitForLoadState("networkidle");
     const before = await inView();
-    await page.getByRole("tab", { name: "Profile" }).click();
-    await others.suspend(items[1].id);
-    await page.getByRole("tab", { name: "Explore" }).click();
-    await expect(heading(page, `${total - 1} boats`)).toBeAttached();
-    await expect.poll(inView).toEqual(before);
+    let left = total;
+    // Three at once move the boat in view out of the rows that are drawn.
+    for (const gone of [items.slice(1, 2), items.slice(2, 5)]) {
+        await page.getByRole("tab", { name: "Profile" }).click();
+        for (const { id } of gone) await others.suspend(id);
+        left -= gone.length;
+        await page.getByRole("tab", { name: "Explore" }).click();
+        await expect(heading(page, `${left} boats`)).toBeAttached();
+        await expect.poll(inView).toEqual(before);
+    }
 });
 
 test("a day taken while the calendar is open is said so beside it, and nothing calls it free", async ({

@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flas
 import { startTransition, type ReactElement, type Ref } from "react";
 import { Platform, ScrollView, type ScrollViewProps } from "react-native";
 import { PicturesWait } from "../pictures-wait";
+import { useAnchoredRows, type Rows } from "./useAnchoredRows";
 import { useRacing } from "./useRacing";
 
 /** About one boat beyond each edge. Each that is drawn fetches its picture, at the cost of those in view. */
@@ -14,13 +15,20 @@ function renderYieldingScroller({ onScroll, ...props }: ScrollViewProps): ReactE
     return <ScrollView {...props} onScroll={(event) => startTransition(() => onScroll?.(event))} />;
 }
 
+export type BoatListRef<Item> = FlashListRef<Item | null>;
+
+type BoatListProps<Item> = Rows<Item> &
+    Omit<FlashListProps<Item | null>, keyof Rows<Item>> & { ref: Ref<BoatListRef<Item>> };
+
 /** A list that, while it is flung, asks for no pictures: they would only delay those where it comes to rest. */
-export function BoatList<Item>(props: FlashListProps<Item> & { ref: Ref<FlashListRef<Item>> }): ReactElement {
+export function BoatList<Item extends object>(props: BoatListProps<Item>): ReactElement {
+    const rows = useAnchoredRows(props);
     const [isRacing, onOffset] = useRacing();
     return (
         <PicturesWait value={isRacing}>
             <FlashList
                 {...props}
+                {...rows}
                 {...(isRacing ? RACING : CALM)}
                 onScroll={({ nativeEvent }) => onOffset(nativeEvent.contentOffset.y)}
                 renderScrollComponent={Platform.OS === "web" ? renderYieldingScroller : undefined}

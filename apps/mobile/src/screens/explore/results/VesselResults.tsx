@@ -1,6 +1,5 @@
 import type { VesselCard } from "@boat-rental/api";
 import { searchKey, selectIsOffline, useAppSelector } from "@boat-rental/redux";
-import type { FlashListRef } from "@shopify/flash-list";
 import { memo, useCallback, useLayoutEffect, useMemo, useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -15,7 +14,7 @@ import { OccasionEntries } from "../search/OccasionEntries";
 import { useTileWording } from "../tiles/useTileWording";
 import { useServerTraits } from "../useCatalogue";
 import type { SearchControl } from "../useFilters";
-import { BoatList } from "./BoatList";
+import { BoatList, type BoatListRef } from "./BoatList";
 import { NoMatches } from "./NoMatches";
 import { ResultsHeading } from "./ResultsHeading";
 import { Unanswered } from "./Unanswered";
@@ -36,7 +35,7 @@ export const VesselResults = memo(function VesselResults({ control, search }: Ve
     const { takesCards } = useServerTraits();
     const isOffline = useAppSelector(selectIsOffline);
     const [refreshing, setRefreshing] = useState(false);
-    const list = useRef<FlashListRef<VesselCard>>(null);
+    const list = useRef<BoatListRef<VesselCard>>(null);
     const { Lead, Tile, shape } = experienceOf(occasion);
 
     const key = searchKey(filters);
